@@ -1,0 +1,17 @@
+import Sqlite from 'better-sqlite3';
+
+/** A real SQLite connection under Node, with expo-sqlite's async calls and the phone's defaults. */
+export function openNodeConnection(path = ':memory:') {
+  const sqlite = new Sqlite(path, { timeout: 0 });
+  sqlite.pragma('foreign_keys = OFF');
+  return {
+    execAsync: async (sql) => void sqlite.exec(sql),
+    runAsync: async (sql, params = []) => {
+      const { changes, lastInsertRowid } = sqlite.prepare(sql).run(params);
+      return { changes, lastInsertRowId: lastInsertRowid };
+    },
+    getAllAsync: async (sql, params = []) => sqlite.prepare(sql).all(params),
+    getFirstAsync: async (sql, params = []) => sqlite.prepare(sql).get(params) ?? null,
+    closeAsync: async () => void sqlite.close(),
+  };
+}

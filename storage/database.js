@@ -1,0 +1,29 @@
+import { Mutex } from 'async-mutex';
+
+/**
+ * The one way into SQLite. `connection` has expo-sqlite's `execAsync`, `runAsync`, `getAllAsync`
+ * and `getFirstAsync`. Jobs take turns, because a query on a shared connection would otherwise
+ * join, or roll back, whichever transaction happened to be open.
+ */
+export function createDatabase(connection) {
+  const turns = new Mutex();
+
+  async function transact(job) {
+    await connection.execAsync('BEGIN IMMEDIATE');
+    try {
+      const result = await job(connection);
+      await connection.execAsync('COMMIT');
+      return result;
+    } catch (error) {
+      // A full disk has already rolled back, and the first error is the one that explains.
+      await connection.execAsync('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  return {
+    read: (job) => turns.runExclusive(() => job(connection)),
+    /** All of the job's statements take effect, or none. */
+    write: (job) => turns.runExclusive(() => transact(job)),
+  };
+}
