@@ -1,3 +1,5 @@
+const { transform: expoTransform } = require('jest-expo/jest-preset');
+
 const ESM_PACKAGES = [
   'd3-.*',
   'internmap',
@@ -16,10 +18,37 @@ const ESM_PACKAGES = [
   'nativewind',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+// Tests in these folders need React Native. All others run, much sooner, under plain Node.
+const APP_FOLDERS = ['app', 'components', 'hooks', 'device', 'testing'];
+
+const shared = {
+  transform: { ...expoTransform, '\\.mjs$': expoTransform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testPathIgnorePatterns: ['/node_modules/', `<rootDir>/(e2e|${APP_FOLDERS.join('|')})/`],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: APP_FOLDERS.map((folder) => `<rootDir>/${folder}/**/*.test.{js,jsx}`),
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      moduleNameMapper: {
+        // NativeWind's stylesheet is compiled by Metro; tests go by text, roles and labels.
+        '\\.css$': '<rootDir>/testing/noStyles.js',
+        // The compiled copies lack the worklets that Reanimated looks for.
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+    },
+  ],
 };
