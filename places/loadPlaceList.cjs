@@ -1,0 +1,2 @@
+// `require` defers loading in Metro, Jest and Node alike, where Jest cannot run `import()`.
+module.exports = () => require('./placeList.json');
