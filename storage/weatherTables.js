@@ -1,0 +1,14 @@
+// pressure_hpa is the sensor's own reading. weather_hpa is the weather curve, which has no fixed
+// zero; it is filled in about every fifth row, once later readings can no longer improve it.
+export const WEATHER_TABLES = `
+  CREATE TABLE weather_history (
+    time_ms INTEGER PRIMARY KEY,
+    pressure_hpa REAL NOT NULL,
+    alt_m REAL,
+    weather_hpa REAL
+  );
+  CREATE TABLE weather_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    json TEXT NOT NULL
+  );
+`;
