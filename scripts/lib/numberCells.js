@@ -8,6 +8,7 @@ const PATTERNS = { '.': pattern('.', ','), ',': pattern(',', '.') };
 const GROUPING = { '.': /[,\s'’]/g, ',': /[.\s'’]/g };
 const MARKS = Object.keys(PATTERNS);
 
+const PLAIN = /^-?\d{1,15}(?:\.\d+)?$/;
 const NO_VALUE = /^(|-|–|#?n\/?a|nan|null|none)$/i;
 
 const marksFitting = (text) => MARKS.filter((mark) => PATTERNS[mark].test(text));
@@ -26,6 +27,7 @@ export function numberReader(columns, usualMark) {
   const fileMark = provenMarks.length > 1 ? undefined : (provenMarks[0] ?? usualMark);
 
   return (cell) => {
+    if (fileMark === '.' && PLAIN.test(cell)) return Number(cell);
     if (NO_VALUE.test(cell)) return null;
     const text = cell.replace('−', '-');
     const marks = PATTERNS[fileMark]?.test(text) ? [fileMark] : marksFitting(text);
