@@ -69,7 +69,7 @@ function samplesOf(rows, { delimiter, names, fields }) {
     const column = fields.indexOf(field);
     return rows.map(({ cells }) => cells[column] ?? '');
   };
-  const trackCount = new Set(textsOf('trackNumber')).size;
+  const trackCount = new Set(textsOf('trackNumber').filter(Number)).size;
   if (trackCount > 1) {
     throw new Error(`the file holds ${trackCount} tracks; export one track as CSV to replay it`);
   }
