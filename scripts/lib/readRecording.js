@@ -69,11 +69,6 @@ function samplesOf(rows, { delimiter, names, fields }) {
     const column = fields.indexOf(field);
     return rows.map(({ cells }) => cells[column] ?? '');
   };
-  const trackCount = new Set(textsOf('trackNumber').filter(Number)).size;
-  if (trackCount > 1) {
-    throw new Error(`the file holds ${trackCount} tracks; export one track as CSV to replay it`);
-  }
-
   const sampleFields = fields.filter((field) => field in EMPTY_SAMPLE);
   const readTime = timeReader(textsOf('timeMs'));
   const readNumber = numberReader(
@@ -87,7 +82,7 @@ function samplesOf(rows, { delimiter, names, fields }) {
     return value ?? EMPTY_SAMPLE[field];
   }
 
-  return rows.map(({ line, cells }) => {
+  const samples = rows.map(({ line, cells }) => {
     const sample = { ...EMPTY_SAMPLE };
     for (const field of sampleFields) {
       const column = fields.indexOf(field);
@@ -106,6 +101,12 @@ function samplesOf(rows, { delimiter, names, fields }) {
     }
     return sample;
   });
+
+  const trackCount = new Set(textsOf('trackNumber').filter(Number)).size;
+  if (trackCount > 1) {
+    throw new Error(`the file holds ${trackCount} tracks; export one track as CSV to replay it`);
+  }
+  return samples;
 }
 
 /** The samples of a recording, or of a track that the app exported as CSV, in file order. */
