@@ -3,6 +3,7 @@ import { unitOf } from './units.js';
 
 export const UNKNOWN = '–';
 export const UNKNOWN_PLACE = 'Unknown place';
+export const NOT_AVAILABLE = 'Not available on this device';
 
 /** Fixed decimals, with no minus sign on a value that rounds to zero. */
 export const formatDecimal = (value, decimals) =>
@@ -32,3 +33,9 @@ export const formatCoordinates = ({ lat, lon }) =>
   `${formatDecimal(lat, 6)}, ${formatDecimal(lon, 6)}`;
 
 export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A change, with its sign either way: "+1.2 hPa", "−0.4 hPa". */
+export function formatChange(measure, value, settings) {
+  const text = formatMeasure(measure, value, settings);
+  return parseFloat(text) > 0 ? `+${text}` : text.replace('-', '−');
+}

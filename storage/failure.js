@@ -1,0 +1,14 @@
+import { NewerFormatError } from './schema.js';
+
+/** Why storage refused, and what the user can do about it. */
+export function explainStorageFailure(error) {
+  if (error instanceof NewerFormatError) {
+    return 'Your tracks were saved by a newer version of this app. Update the app to open them.';
+  }
+  const message = String(error?.message);
+  if (/disk is full|no space/i.test(message)) return 'Storage is full. Free up some space.';
+  if (/locked|busy/i.test(message)) return 'Storage is busy. Wait a moment.';
+  if (/not a database|malformed/i.test(message))
+    return 'The file that holds your tracks is damaged.';
+  return `Storage reported: ${message}`;
+}

@@ -1,0 +1,86 @@
+import { createDatabase } from './database.js';
+import { WEATHER_TABLES } from './weatherTables.js';
+
+// Entry N turns format N into format N + 1. A released entry is never edited.
+const MIGRATIONS = [
+  `CREATE TABLE tracks (
+    key INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    name TEXT NOT NULL,
+    status TEXT NOT NULL CHECK (status IN ('recording', 'saved')),
+    startedAt TEXT NOT NULL,
+    endedAt TEXT,
+    distanceM REAL, durationS REAL, movingS REAL, gapS REAL,
+    maxSpeedMs REAL, minSpeedMs REAL, avgSpeedMs REAL,
+    maxAltM REAL, minAltM REAL, avgAltM REAL, ascentM REAL, descentM REAL,
+    startLat REAL, startLon REAL, placeName TEXT,
+    pointCount INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE TABLE segments (
+    trackKey INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
+    startMs INTEGER NOT NULL,
+    endMs INTEGER,
+    isClosed INTEGER NOT NULL DEFAULT 0,
+    unattendedMs INTEGER,
+    PRIMARY KEY (trackKey, segment)
+  ) WITHOUT ROWID;
+  CREATE TABLE journal (
+    trackKey INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
+    timeMs INTEGER NOT NULL,
+    lat REAL, lon REAL, altM REAL, speedMs REAL,
+    accuracyM REAL, altAccuracyM REAL, headingDeg REAL, pressureHpa REAL,
+    PRIMARY KEY (trackKey, position)
+  ) WITHOUT ROWID;
+  CREATE TABLE points (
+    trackKey INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
+    timeMs INTEGER NOT NULL,
+    lat REAL NOT NULL, lon REAL NOT NULL, altM REAL, speedMs REAL, accuracyM REAL,
+    PRIMARY KEY (trackKey, position)
+  ) WITHOUT ROWID;
+  ${WEATHER_TABLES}`,
+];
+
+export class NewerFormatError extends Error {}
+
+async function prepare(connection) {
+  const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
+  if (format > MIGRATIONS.length) throw new NewerFormatError(`Unknown storage format ${format}`);
+  // FULL syncs every commit, so an acknowledged fix outlives a battery that cuts out in the cold.
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  const database = createDatabase(connection);
+  for (let from = format; from < MIGRATIONS.length; from++) {
+    await database.write((sql) =>
+      sql.execAsync(`${MIGRATIONS[from]}; PRAGMA user_version = ${from + 1}`),
+    );
+  }
+  return database;
+}
+
+/**
+ * A database that connects and migrates on first use. If that fails, the file is left as it is,
+ * the job rejects, and the next job tries again.
+ */
+export function openDatabase(connect) {
+  let connection;
+  let opening;
+  async function open() {
+    connection ??= await connect();
+    return prepare(connection);
+  }
+  function opened() {
+    opening ??= open().catch((error) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
+  }
+  return {
+    read: async (job) => (await opened()).read(job),
+    write: async (job) => (await opened()).write(job),
+  };
+}

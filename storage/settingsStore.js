@@ -1,0 +1,44 @@
+import { MEASURES } from '../utils/units.js';
+
+const ON = [true, false];
+const OFF = [false, true];
+
+// The values that each setting may take. The first is its default.
+const CHOICES = {
+  ...Object.fromEntries(
+    Object.values(MEASURES)
+      .filter(({ setting }) => setting)
+      .map(({ setting, units }) => [setting, Object.keys(units)]),
+  ),
+  keepAwake: OFF,
+  backgroundTracking: ON,
+  locationPromptSeen: OFF,
+  notificationPromptSeen: OFF,
+  stormAlert: ON,
+  stormSensitivity: ['normal', 'low', 'high'],
+  weatherWatch: OFF,
+};
+
+const withDefaults = (stored) =>
+  Object.fromEntries(
+    Object.entries(CHOICES).map(([name, choices]) => [
+      name,
+      choices.includes(stored?.[name]) ? stored[name] : choices[0],
+    ]),
+  );
+
+export const DEFAULT_SETTINGS = withDefaults({});
+
+/** Settings as one JSON value under `key` in async-storage. What is damaged takes its default. */
+export function createSettingsStore(keyValues, key) {
+  return {
+    async load() {
+      try {
+        return withDefaults(JSON.parse(await keyValues.getItem(key)));
+      } catch {
+        return DEFAULT_SETTINGS;
+      }
+    },
+    save: (settings) => keyValues.setItem(key, JSON.stringify(settings)),
+  };
+}
