@@ -1,0 +1,17 @@
+import { SECOND_MS } from '../utils/time.js';
+import { POINT_ACCURACY_M, START_ACCURACY_M } from './limits.js';
+
+// Long enough to ride out a bridge or a missed fix or two without a flickering message.
+export const SIGNAL_LOST_MS = 10 * SECOND_MS;
+
+/** 'good' makes points, 'weak' is enough for Start alone, 'none' is no use. */
+export function qualityOf({ accuracyM }) {
+  if (accuracyM === null || accuracyM <= POINT_ACCURACY_M) return 'good';
+  return accuracyM <= START_ACCURACY_M ? 'weak' : 'none';
+}
+
+/** The best quality of late, given when a fix of each quality was last taken. */
+export function signalAt(lastSeenMs, nowMs) {
+  const isRecent = (quality) => Math.abs(nowMs - lastSeenMs[quality]) <= SIGNAL_LOST_MS;
+  return ['good', 'weak'].find(isRecent) ?? 'none';
+}
