@@ -1,0 +1,31 @@
+import { Barometer, Pedometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+import { SECOND_MS } from '../utils/time.js';
+import { toReading, unavailable } from './sensorReading.js';
+
+// Android drops events that come sooner than this, which leaves about one a second of its five.
+const MIN_INTERVAL_MS = 900;
+
+/**
+ * After this much silence the subscription is renewed. Android unregisters the sensor on every
+ * lock, and registers it again only for a new first listener. iOS is slow to give its first value.
+ */
+export const silenceLimitMs = (Platform.OS === 'android' ? 3 : 10) * SECOND_MS;
+
+// The barometer's own permission call always says granted; the pedometer's tells the truth.
+const isMotionRefused = async () =>
+  Platform.OS === 'ios' && (await Pedometer.getPermissionsAsync()).status === 'denied';
+
+export async function subscribe(onReading) {
+  const isFitted = await Barometer.isAvailableAsync();
+  const isRefused = isFitted && (await isMotionRefused());
+  if (!isFitted || isRefused) {
+    onReading(unavailable('pressure', { isRefused }));
+    return () => {};
+  }
+  Barometer.setUpdateInterval(MIN_INTERVAL_MS);
+  const subscription = Barometer.addListener(({ pressure }) => {
+    if (pressure > 0) onReading(toReading('pressure', pressure));
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,1 @@
+export { setStringAsync as copy } from 'expo-clipboard';

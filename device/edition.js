@@ -1,0 +1,4 @@
+// What the demo replaces, apart from the hardware.
+export const isDemo = false;
+export const storageName = 'outdoor-tracker';
+export const takeEarlierSamples = () => [];
