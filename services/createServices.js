@@ -1,0 +1,63 @@
+import { placeNamer } from '../places/placeNamer.js';
+import { openDatabase } from '../storage/schema.js';
+import { createExports } from './exports.js';
+import { createHardware } from './hardware.js';
+import { createPermissions } from './permissions.js';
+import { createReadings } from './readings.js';
+import { createSettings } from './settings.js';
+import { stormWarning } from './stormWarning.js';
+import { createTrackServices } from './trackServices.js';
+import { createWeatherLog } from './weatherLog.js';
+
+/** Everything below the screens, wired to a device. */
+export function createServices(device) {
+  const { now } = device.clock;
+  const { connect, newId } = device.storage;
+  const database = openDatabase(connect);
+  const settings = createSettings(device.storage);
+  const readings = createReadings(now);
+  const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
+  const weather = createWeatherLog({
+    database,
+    now,
+    alertSettings: settings.state.getState,
+    async onAlert(alert) {
+      if (device.appState.isOnScreen()) return;
+      await device.notifications.show(stormWarning(alert, settings.state.getState()));
+    },
+  });
+  const hardware = createHardware({ device, settings, readings, recorder, weather });
+  const { location } = hardware;
+
+  let loading;
+  const load = () => (loading ??= Promise.all([settings.load(), weather.open().catch(() => {})]));
+
+  return {
+    settings,
+    readings,
+    recorder,
+    library,
+    places,
+    weather,
+    location,
+    permissions: createPermissions({ device, settings, location }),
+    exports: createExports({ ...device, now, settings, readings, library, places, weather }),
+    attachScreens: hardware.attachScreens,
+
+    /** What the first screen waits for. */
+    async launch() {
+      await load();
+      await weather.add(device.edition.takeEarlierSamples());
+    },
+
+    /** The location task. It may be the first thing to run in a fresh runtime, with no screen. */
+    async onTaskFixes(fixes) {
+      await load();
+      if (settings.state.getState().backgroundTracking) {
+        // On screen this is a launch, where a killed recording is offered and not carried on.
+        await (device.appState.isOnScreen() ? recorder.open() : recorder.wake()).catch(() => {});
+      }
+      await hardware.onTaskFixes(fixes);
+    },
+  };
+}

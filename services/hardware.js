@@ -1,0 +1,112 @@
+import { createBarometerFeed } from './barometerFeed.js';
+import { createLocationControl } from './locationControl.js';
+import { isFresh } from './readings.js';
+import { createSampleFeed } from './sampleFeed.js';
+import { createSwitchable } from './switchable.js';
+
+/** Runs GPS, the location task and the sensors exactly while something needs them. */
+export function createHardware({ device, settings, readings, recorder, weather }) {
+  const { now } = device.clock;
+  const feed = createSampleFeed({ recorder, weather });
+  let hasScreens = false;
+
+  const isOnScreen = () => hasScreens && device.appState.isOnScreen();
+  const isForTrack = () => isOnScreen() || settings.state.getState().backgroundTracking;
+
+  async function onFixes(fixes) {
+    if (fixes.length === 0) return;
+    readings.addFix(fixes.at(-1));
+    await feed.addFixes(fixes, { isForTrack: isForTrack() });
+  }
+
+  async function onPressure(reading) {
+    readings.addReading(reading);
+    if (reading.available) await feed.addPressure(reading, { isForTrack: isForTrack() });
+  }
+
+  const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
+  const barometer = createBarometerFeed({
+    barometer: device.barometer,
+    now,
+    onReading: onPressure,
+  });
+  const keepAwake = createSwitchable(device.keepAwake.hold);
+  const whileOnScreen = [
+    ...[device.light, device.battery, device.ambientSensors].map((sensor) =>
+      createSwitchable(() => sensor.subscribe(readings.addReading)),
+    ),
+    createSwitchable(() => device.clock.everySecond(tick)),
+  ];
+
+  function taskMode() {
+    const { backgroundTracking, weatherWatch } = settings.state.getState();
+    const { phase } = recorder.state.getState();
+    if (backgroundTracking && phase === 'recording') return 'record';
+    // While the journal cannot be read, a running task may be a recording's.
+    if (backgroundTracking && phase === 'closed') return null;
+    return weatherWatch ? 'watch' : 'off';
+  }
+
+  async function apply({ mayBeStalled = false } = {}) {
+    const { keepAwake: keepsAwake, locationPromptSeen } = settings.state.getState();
+    const isRecording = recorder.state.getState().phase === 'recording';
+    // iOS asks for Motion on the first subscription, which must not cover the welcome screen.
+    const isInUse = isOnScreen() && locationPromptSeen;
+    await Promise.all([
+      location.apply({ taskMode: taskMode(), isOnScreen: isInUse, mayBeStalled }),
+      barometer.want(isInUse || ['record', 'watch'].includes(taskMode())),
+      keepAwake.want(isInUse && isRecording && keepsAwake),
+      ...whileOnScreen.map((part) => part.want(isInUse)),
+    ]);
+  }
+
+  async function tick() {
+    readings.tick();
+    recorder.tick();
+    weather.refresh();
+    if (recorder.state.getState().writeError) recorder.flush();
+    // Quick settings can switch location without the app ever leaving the screen.
+    if (!isFresh(readings.state.getState().fix, now())) await location.refreshAccess();
+    await Promise.all([apply(), barometer.revive()]);
+  }
+
+  async function onAppStateChange() {
+    readings.tick();
+    recorder.tick();
+    if (isOnScreen()) await location.refreshAccess();
+    // The user may be back from allowing Motion.
+    if (isOnScreen() && readings.state.getState().pressure?.isRefused) barometer.renew();
+    await apply({ mayBeStalled: isOnScreen() });
+  }
+
+  settings.state.subscribe(() => hasScreens && apply());
+  recorder.state.subscribe((next, last) => next.phase !== last.phase && apply());
+  location.state.subscribe(
+    (next, last) => next.access !== last.access && apply({ mayBeStalled: true }),
+  );
+
+  return {
+    location,
+
+    /** For as long as the screens are mounted. Returns a function to call when they go. */
+    attachScreens() {
+      hasScreens = true;
+      const stopListening = device.appState.onChange(onAppStateChange);
+      onAppStateChange();
+      return () => {
+        hasScreens = false;
+        stopListening();
+        apply();
+      };
+    },
+
+    /** Uses no timer on the way to the journal, since Android may have frozen them. */
+    async onTaskFixes(fixes) {
+      if (fixes.length) location.noteTaskFix(fixes.at(-1));
+      await onFixes(fixes);
+      await Promise.all([apply(), barometer.revive()]);
+      const needsPressure = !isFresh(readings.state.getState().pressure, now());
+      if (taskMode() === 'watch' && needsPressure) await barometer.nextReading();
+    },
+  };
+}
