@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import {
+  AlertsCard,
+  Card,
+  Page,
+  Segmented,
+  SettingSwitch,
+  Typography,
+} from '../components/index.js';
+import { changeSettings, useIsMissing, useSettings, version } from '../hooks/index.js';
+import { MEASURES } from '../utils/units.js';
+
+const UNIT_ROWS = {
+  altitude: 'Altitude',
+  speed: 'Speed and distance',
+  pressure: 'Pressure',
+  temperature: 'Temperature',
+  light: 'Light',
+};
+
+function UnitRow({ measure, label }) {
+  const { setting, units } = MEASURES[measure];
+  const symbols = Object.entries(units).map(([name, { symbol }]) => [name, symbol]);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Typography className="grow basis-24">{label}</Typography>
+      <Segmented
+        className="w-36"
+        label={`${label} unit`}
+        options={Object.fromEntries(symbols)}
+        value={useSettings()[setting]}
+        onChange={(unit) => changeSettings({ [setting]: unit })}
+      />
+    </View>
+  );
+}
+
+export function SettingsScreen() {
+  const hasBarometer = !useIsMissing('pressure');
+  return (
+    <Page>
+      <Card title="Units">
+        {Object.entries(UNIT_ROWS).map(([measure, label]) => (
+          <UnitRow key={measure} measure={measure} label={label} />
+        ))}
+      </Card>
+      <Card title="Recording">
+        <SettingSwitch
+          name="backgroundTracking"
+          label="Background recording"
+          hint="Carries on with the screen locked or another app open."
+        />
+        <SettingSwitch
+          name="keepAwake"
+          label="Keep screen on"
+          hint="While recording. Uses more battery."
+        />
+      </Card>
+      {hasBarometer && <AlertsCard />}
+      <Card title="About">
+        <Typography>Version {version}</Typography>
+        <Typography variant="note">
+          Place names: GeoNames (geonames.org), CC BY 4.0. Sea-level heights: the EGM96 geoid, by
+          NGA and NASA. Typeface: Jost. Icons: Feather.
+        </Typography>
+      </Card>
+    </Page>
+  );
+}

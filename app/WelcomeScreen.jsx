@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { Image, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import mark from '../assets/splash.png';
+import { ArcBackdrop, Card, Page, PillButton, Typography } from '../components/index.js';
+import { askForLocation, changeSettings } from '../hooks/index.js';
+
+const finish = () => changeSettings({ locationPromptSeen: true });
+
+export function WelcomeScreen() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <ArcBackdrop>
+      <StatusBar style="light" />
+      <View className="flex-1" style={{ paddingTop: top }}>
+        <Page>
+          <Image
+            source={mark}
+            aria-hidden
+            style={{ width: 144, height: 144, alignSelf: 'center' }}
+          />
+          <Typography variant="figure" tone="onDark" role="heading" className="text-center">
+            Outdoor Tracker
+          </Typography>
+          <Card title="Why it needs your location">
+            <Typography>
+              Your altitude, speed and tracks all come from GPS, so choose precise location.
+            </Typography>
+            <Typography tone="muted">
+              It works offline, with no account. Your tracks stay on this phone unless you share
+              them.
+            </Typography>
+          </Card>
+          <PillButton
+            label="Continue"
+            icon="navigation"
+            look="soft"
+            onPress={() => askForLocation().then(finish)}
+          />
+        </Page>
+      </View>
+    </ArcBackdrop>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Typography } from './Typography.jsx';
+
+/** A value under its label, read out as one. */
+export function Figure({ label, value, note, variant = 'value', className = '' }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[`${label}: ${value}`, note].filter(Boolean).join('. ')}
+      className={`max-w-full ${className}`}
+    >
+      <Typography variant="note">{label}</Typography>
+      <Typography variant={variant}>{value}</Typography>
+      {note && <Typography variant="note">{note}</Typography>}
+    </View>
+  );
+}
+
+/** Figures side by side, wrapping when the text is large. */
+export function FigureRow({ figures, variant, inColumns }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-2">
+      {Object.entries(figures).map(([label, value]) => (
+        <Figure
+          key={label}
+          label={label}
+          value={value}
+          variant={variant}
+          className={inColumns ? 'min-w-[48%]' : 'grow'}
+        />
+      ))}
+    </View>
+  );
+}

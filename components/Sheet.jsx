@@ -1,0 +1,59 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton.jsx';
+import { Typography } from './Typography.jsx';
+import { SHEET_LOOK } from './sheetLook.jsx';
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+);
+
+/** A bottom sheet over the whole app. Mount it to show it, and unmount it in `onClose`. */
+export function Sheet({ title, onClose, children }) {
+  const sheet = useRef(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    sheet.current.present();
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current.dismiss();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      {...SHEET_LOOK}
+      ref={sheet}
+      topInset={insets.top}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="w-full max-w-xl gap-3 self-center px-4 pb-4"
+        >
+          <View className="flex-row items-center">
+            <Typography variant="title" role="heading" className="flex-1">
+              {title}
+            </Typography>
+            <IconButton label="Close" icon="x" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,20 @@
+import { openRecorder, useLoaded, useRecorder } from '../../hooks/index.js';
+import { Pending } from '../Pending.jsx';
+import { LiveTrackCard } from './LiveTrackCard.jsx';
+import { RecordingNotices } from './RecordingNotices.jsx';
+import { UnfinishedTrack } from './UnfinishedTrack.jsx';
+
+/** The track under way, or the one that waits to be resumed or saved. */
+export function RecordingPanel() {
+  const opening = useLoaded(openRecorder);
+  const phase = useRecorder((state) => state.phase);
+  if (opening.problem) return <Pending what="your tracks" {...opening} />;
+  if (phase === 'interrupted') return <UnfinishedTrack />;
+  if (phase !== 'recording' && phase !== 'saving') return null;
+  return (
+    <>
+      <LiveTrackCard />
+      {phase === 'recording' && <RecordingNotices />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+// Importing react-native-maps crashes a web page.
+export { PlainMap as MapSurface } from './PlainMap.jsx';

@@ -1,0 +1,129 @@
+import { range, tickStep } from 'd3-array';
+import { line } from 'd3-shape';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import { useSettings } from '../../hooks/index.js';
+import { unitOf } from '../../utils/units.js';
+import { IconButton } from '../IconButton.jsx';
+import { Typography } from '../Typography.jsx';
+import { colors, fonts } from '../theme.js';
+import { dragView, fitView, project, zoomView } from './plainView.js';
+
+const GRID_PX = 70;
+const ZOOM_STEP = 2;
+
+function Dot({ at: [cx, cy], color, label, labelOffset }) {
+  return (
+    <G>
+      <Circle cx={cx} cy={cy} r={8} fill={colors[color]} stroke={colors.card} strokeWidth={3} />
+      {label && (
+        <Text
+          x={cx}
+          y={cy + labelOffset}
+          textAnchor="middle"
+          fill={colors.heading}
+          fontFamily={fonts.semibold}
+          fontSize={14}
+        >
+          {label}
+        </Text>
+      )}
+    </G>
+  );
+}
+
+function gridPath([originX, originY], stepPx, { width, height }) {
+  const upright = range(originX % stepPx, width, stepPx).map((x) => `M${x},0V${height}`);
+  const level = range(originY % stepPx, height, stepPx).map((y) => `M0,${y}H${width}`);
+  return [...upright, ...level].join('');
+}
+
+/** A grid with the track and the user's dot on it, for where there is no map. */
+export function PlainMap({ label, region, lines = [], position, onRegionChange }) {
+  const [size, setSize] = useState({ width: 320, height: 240 });
+  const [moved, setMoved] = useState(null);
+  const lastTouch = useRef(null);
+  const unit = unitOf('distance', useSettings());
+  const view = moved?.region === region ? moved.view : fitView(region, size);
+  const toScreen = (place) => project(place, view, size);
+  const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
+
+  function moveTo(next) {
+    setMoved({ region, view: next });
+    onRegionChange?.({ latitude: next.latitude, longitude: next.longitude });
+  }
+
+  function grab({ nativeEvent: { pageX, pageY } }) {
+    lastTouch.current = { pageX, pageY, view };
+    // Keeps Android's scroll view from taking the drag over.
+    return true;
+  }
+
+  function drag({ nativeEvent: { pageX, pageY } }) {
+    const from = lastTouch.current;
+    moveTo(dragView(from.view, pageX - from.pageX, pageY - from.pageY));
+  }
+
+  return (
+    <View className="absolute inset-0 bg-brand-tint">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        className="flex-1 touch-none select-none"
+        onLayout={({ nativeEvent: { layout } }) => layout.width && layout.height && setSize(layout)}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={grab}
+        onResponderMove={drag}
+      >
+        <Svg width="100%" height="100%">
+          <Path
+            d={gridPath(
+              toScreen({ lat: region.latitude, lon: region.longitude }),
+              unit.toCanonical(gridStep) / view.metresPerPx,
+              size,
+            )}
+            stroke={colors['on-dark-muted']}
+          />
+          {lines.length > 0 && (
+            <G>
+              <Path
+                d={lines.map((points) => line().digits(1)(points.map(toScreen))).join('')}
+                fill="none"
+                stroke={colors.track}
+                strokeWidth={3}
+                strokeLinejoin="round"
+              />
+              <Dot at={toScreen(lines[0][0])} color="brand" label="Start" labelOffset={24} />
+              <Dot at={toScreen(lines.at(-1).at(-1))} color="ink" label="End" labelOffset={-14} />
+            </G>
+          )}
+          {position && <Dot at={toScreen(position)} color="position" />}
+        </Svg>
+      </View>
+      <Typography
+        variant="caption"
+        tone="heading"
+        className="pointer-events-none absolute left-3 top-2"
+      >
+        Grid {gridStep} {unit.symbol}
+      </Typography>
+      <View className="absolute right-2 top-2 gap-2">
+        <IconButton
+          label="Zoom in"
+          icon="plus"
+          className="bg-card"
+          onPress={() => moveTo(zoomView(view, ZOOM_STEP))}
+        />
+        <IconButton
+          label="Zoom out"
+          icon="minus"
+          className="bg-card"
+          onPress={() => moveTo(zoomView(view, 1 / ZOOM_STEP))}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../utils/geo.js';
+
+// A view is a centre, `latitude` and `longitude`, and a scale, `metresPerPx`.
+const SCALE_LIMITS = { min: 0.05, max: 50_000 };
+// Keeps a degree of longitude from shrinking to nothing at the poles.
+const MIN_NARROWING = 0.01;
+
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+const metresPerLon = (latitude) =>
+  METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(latitude * RADIANS_PER_DEGREE));
+
+export const fitView = ({ latitude, longitude, latitudeDelta, longitudeDelta }, size) => ({
+  latitude,
+  longitude,
+  metresPerPx: Math.max(
+    (latitudeDelta * METRES_PER_DEGREE) / size.height,
+    (longitudeDelta * metresPerLon(latitude)) / size.width,
+  ),
+});
+
+export const dragView = (view, rightPx, downPx) => ({
+  ...view,
+  latitude: clamp(view.latitude + (downPx * view.metresPerPx) / METRES_PER_DEGREE, -90, 90),
+  longitude: wrapLongitude(
+    view.longitude - (rightPx * view.metresPerPx) / metresPerLon(view.latitude),
+  ),
+});
+
+export const zoomView = (view, factor) => ({
+  ...view,
+  metresPerPx: clamp(view.metresPerPx / factor, SCALE_LIMITS.min, SCALE_LIMITS.max),
+});
+
+/** Where a place falls on a view of the given size, as [x, y]. */
+export const project = ({ lat, lon }, view, size) => [
+  size.width / 2 +
+    (wrapLongitude(lon - view.longitude) * metresPerLon(view.latitude)) / view.metresPerPx,
+  size.height / 2 - ((lat - view.latitude) * METRES_PER_DEGREE) / view.metresPerPx,
+];

@@ -1,0 +1,30 @@
+import { extent } from 'd3-array';
+import { wrapLongitude } from '../../utils/geo.js';
+
+// About 300 m: the closest that a map opens.
+const MIN_SPAN_DEG = 0.003;
+// Leaves the markers clear of the edges.
+const MARGIN_FACTOR = 1.4;
+
+export const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+
+export const regionAt = (place, spanDeg) => ({
+  ...toCoordinate(place),
+  latitudeDelta: spanDeg,
+  longitudeDelta: spanDeg,
+});
+
+/** The region that shows all of `points`, also across the 180th meridian. */
+export function regionAround(points) {
+  const [{ lon: firstLon }] = points;
+  const [south, north] = extent(points, ({ lat }) => lat);
+  const [west, east] = extent(points, ({ lon }) => wrapLongitude(lon - firstLon));
+  const span = (sizeDeg, maxDeg) =>
+    Math.min(maxDeg, Math.max(MIN_SPAN_DEG, sizeDeg * MARGIN_FACTOR));
+  return {
+    latitude: (south + north) / 2,
+    longitude: wrapLongitude(firstLon + (west + east) / 2),
+    latitudeDelta: span(north - south, 170),
+    longitudeDelta: span(east - west, 350),
+  };
+}

@@ -1,0 +1,19 @@
+import { appConfig, clipboard, edition } from '../device/index.js';
+
+export const { hasMap, version } = appConfig;
+export const { isDemo } = edition;
+export const { copy } = clipboard;
+
+export * from './toast.js';
+export * from './useDraft.js';
+export * from './useExport.js';
+export * from './useFeedback.js';
+export * from './useLaunch.js';
+export * from './useLoaded.js';
+export * from './usePermissions.js';
+export * from './usePinPlace.js';
+export * from './useReadings.js';
+export * from './useRecorder.js';
+export * from './useSettings.js';
+export * from './useTracks.js';
+export * from './useWeather.js';

@@ -1,0 +1,14 @@
+import Toast from 'react-native-toast-message';
+import { explainStorageFailure } from '../storage/failure.js';
+
+// A failure takes longer to read, and says what to do next.
+const FAILURE_MS = 8000;
+
+export const toast = (text1) => Toast.show({ type: 'info', text1 });
+
+export const toastFailure = (text1, text2) =>
+  Toast.show({ type: 'error', text1, text2, visibilityTime: FAILURE_MS });
+
+/** A rejection handler that says what failed in storage, and why. */
+export const storageFailure = (title) => (error) =>
+  toastFailure(title, explainStorageFailure(error));

@@ -1,0 +1,22 @@
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { services } from '../services/index.js';
+import { useLoaded } from './useLoaded.js';
+
+const { library } = services;
+const useRevision = () => useStore(library.state, ({ revision }) => revision);
+
+export const { rename: renameTrack, remove: deleteTrack } = library;
+
+export const useTracks = () => useLoaded(library.list, useRevision());
+
+/** One track, null if it is gone. Opening it also retries a missing place name. */
+export function useTrack(id) {
+  const find = useCallback(() => library.find(id), [id]);
+  useEffect(() => void library.namePlace(id), [id]);
+  return useLoaded(find, useRevision());
+}
+
+export function useTrackOverview({ key }) {
+  return useLoaded(useCallback(() => library.overview({ key }), [key]));
+}
