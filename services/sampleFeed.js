@@ -1,18 +1,8 @@
+import { EMPTY_SAMPLE } from '../recording/sample.js';
 import { SECOND_MS } from '../utils/time.js';
 
 // A pressure and a fix this close share a journal row, which halves the writes.
 const SAME_MOMENT_MS = SECOND_MS;
-
-const EMPTY_SAMPLE = {
-  lat: null,
-  lon: null,
-  altM: null,
-  speedMs: null,
-  accuracyM: null,
-  altAccuracyM: null,
-  headingDeg: null,
-  pressureHpa: null,
-};
 
 const toSample = ({ at, ...values }) => ({ ...EMPTY_SAMPLE, ...values, timeMs: Date.parse(at) });
 

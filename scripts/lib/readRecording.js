@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { getSystemErrorMap } from 'node:util';
 import Papa from 'papaparse';
+import { EMPTY_SAMPLE } from '../../recording/sample.js';
 import { numberReader } from './numberCells.js';
 import { findHeader } from './recordingHeader.js';
 import { timeReader } from './timeCells.js';
@@ -9,19 +10,6 @@ import { timeReader } from './timeCells.js';
 const MAX_SIZE_MB = 100;
 const MAX_QUOTED_LENGTH = 40;
 const MAX_DEGREES = { lat: 90, lon: 180 };
-
-const EMPTY_SAMPLE = {
-  timeMs: null,
-  lat: null,
-  lon: null,
-  altM: null,
-  speedMs: null,
-  accuracyM: null,
-  altAccuracyM: null,
-  headingDeg: null,
-  pressureHpa: null,
-  segment: 0,
-};
 
 function readText(path) {
   try {
@@ -83,7 +71,7 @@ function samplesOf(rows, { delimiter, names, fields }) {
   }
 
   const samples = rows.map(({ line, cells }) => {
-    const sample = { ...EMPTY_SAMPLE };
+    const sample = { ...EMPTY_SAMPLE, timeMs: null, segment: 0 };
     for (const field of sampleFields) {
       const column = fields.indexOf(field);
       const text = cells[column] ?? '';
