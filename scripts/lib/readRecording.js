@@ -10,6 +10,7 @@ import { timeReader } from './timeCells.js';
 const MAX_SIZE_MB = 100;
 const MAX_QUOTED_LENGTH = 40;
 const MAX_DEGREES = { lat: 90, lon: 180 };
+const EMPTY_ROW = { timeMs: null, ...EMPTY_SAMPLE, segment: 0 };
 
 function readText(path) {
   try {
@@ -57,7 +58,7 @@ function samplesOf(rows, { delimiter, names, fields }) {
     const column = fields.indexOf(field);
     return rows.map(({ cells }) => cells[column] ?? '');
   };
-  const sampleFields = fields.filter((field) => field in EMPTY_SAMPLE);
+  const sampleFields = fields.filter((field) => field in EMPTY_ROW);
   const readTime = timeReader(textsOf('timeMs'));
   const readNumber = numberReader(
     sampleFields.filter((field) => field !== 'timeMs').map(textsOf),
@@ -67,11 +68,11 @@ function samplesOf(rows, { delimiter, names, fields }) {
   function readCell(field, text) {
     const value = field === 'timeMs' ? readTime(text) : readNumber(text);
     if (Math.abs(value) > MAX_DEGREES[field]) throw new Error(`is beyond ±${MAX_DEGREES[field]}°`);
-    return value ?? EMPTY_SAMPLE[field];
+    return value ?? EMPTY_ROW[field];
   }
 
   const samples = rows.map(({ line, cells }) => {
-    const sample = { ...EMPTY_SAMPLE, timeMs: null, segment: 0 };
+    const sample = { ...EMPTY_ROW };
     for (const field of sampleFields) {
       const column = fields.indexOf(field);
       const text = cells[column] ?? '';
