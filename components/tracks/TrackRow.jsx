@@ -13,7 +13,7 @@ import { IconButton } from '../IconButton.jsx';
 import { Typography } from '../Typography.jsx';
 
 const DeleteHint = () => (
-  <View className="w-24 items-center justify-center">
+  <View className="w-24 items-center justify-center bg-danger">
     <Icon name="trash-2" color="on-dark" />
   </View>
 );
@@ -36,7 +36,7 @@ export function TrackRow({ track, onOpen, onDelete }) {
   }
 
   return (
-    <View className="overflow-hidden rounded-lg bg-danger">
+    <View className="overflow-hidden rounded-lg">
       <Swipeable
         ref={swipeable}
         testID="track-row"
