@@ -11,7 +11,7 @@ const quarterOf = (sample) => sample && Math.floor(sample.timeMs / (15 * MINUTE_
 const isoTime = (timeMs) => new Date(timeMs).toISOString();
 
 await eachFile(process.argv.slice(2), async (file) => {
-  const samples = await readRecording(file);
+  const samples = readRecording(file);
   const connection = openNodeConnection();
   await connection.execAsync(WEATHER_TABLES);
   const [alerts, tendency] = [[], []];
@@ -34,5 +34,5 @@ await eachFile(process.argv.slice(2), async (file) => {
     }
   }
   await connection.closeAsync();
-  return { file, alerts, tendency };
+  return { alerts, tendency };
 });

@@ -1,43 +1,52 @@
 import { Mutex } from 'async-mutex';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createWeatherStore } from '../storage/weatherStore.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import {
   addSample,
-  anchorCurve,
   calibrate,
   createBarometer,
   currentEstimate,
   followClock,
   offsetHpaOf,
-  readOut,
   rowOf,
   watchForStorm,
 } from '../weather/barometer.js';
 import { chartRuns } from '../weather/chartRuns.js';
-import { weatherCurve } from '../weather/estimate.js';
+import { moveTimes } from '../weather/clockStep.js';
+import { anchorCurve, readOut } from '../weather/readOut.js';
+import { GAP_MS, since } from '../weather/readings.js';
+import { fromSnapshot, toSnapshot } from '../weather/snapshot.js';
+import { liveCurve, valueAt } from '../weather/tendency.js';
 
 const KEPT_MS = 7 * DAY_MS;
-const GLANCE_SAVE_MS = 5 * SECOND_MS;
+// A glance, or a runtime started for one batch, may end at any moment, so its first minute is
+// saved again this often, and as soon as it has a fix.
+const FIRST_MINUTE_SAVE_MS = 5 * SECOND_MS;
 
+const nothingUnsaved = () => ({ moves: [], rows: [], curve: [] });
+
+/** The barometer's estimate, alert and history, kept in the database. See docs/barometer.md. */
 export function createWeatherLog({ database, now, alertSettings, onAlert }) {
   const store = createWeatherStore(database);
   const turns = new Mutex();
   let barometer = createBarometer(0);
   let estimate = null;
-  let unsaved = { moves: [], rows: [], curve: [] };
-  let savedMs = 0;
+  let restoredMs = null;
+  let unsaved = nothingUnsaved();
+  let lastSave = null;
   const state = createStore(() => ({
-    ...readOut(barometer, null, 0),
+    ...readOut(barometer, estimate, 0),
     lastLoggedMs: null,
     writeFailed: false,
   }));
 
   function refresh() {
-    const next = readOut(barometer, estimate, now());
-    const { tendency } = state.getState();
-    state.setState(shallow(tendency, next.tendency) ? { ...next, tendency } : next);
+    const [shown, next] = [state.getState(), readOut(barometer, estimate, now())];
+    if (shallow(shown.tendency, next.tendency)) next.tendency = shown.tendency;
+    if (next.alert && !alertSettings().stormAlert) next.alert = null;
+    if (!shallow(shown, { ...shown, ...next })) state.setState(next);
   }
 
   function reckon() {
@@ -45,102 +54,145 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
     if (estimate) anchorCurve(barometer, estimate);
   }
 
+  async function restore() {
+    if (restoredMs !== null) return;
+    const { snapshot, lastLoggedMs, lastWeatherHpa } = await store.load();
+    barometer = fromSnapshot(snapshot) ?? createBarometer(lastWeatherHpa ?? 0);
+    [restoredMs, unsaved] = [now(), nothingUnsaved()];
+    reckon();
+    state.setState({ lastLoggedMs });
+    refresh();
+  }
+
+  function isSaveDue() {
+    const { startMs, place } = estimate.minute;
+    if (startMs !== lastSave?.minute.startMs) return true;
+    const isFirstMinute = barometer.open.resumed || now() - restoredMs < MINUTE_MS;
+    const hasNewFix = place !== null && lastSave.minute.place === null;
+    return isFirstMinute && (hasNewFix || now() - lastSave.timeMs >= FIRST_MINUTE_SAVE_MS);
+  }
+
   async function save() {
     if (!estimate) return;
-    savedMs = now();
+    lastSave = { timeMs: now(), minute: estimate.minute };
+    const keepFromMs = now() - KEPT_MS;
     const row = rowOf(barometer, estimate);
-    try {
-      await store.save({
-        ...unsaved,
-        rows: [...unsaved.rows, row],
-        stateJson: JSON.stringify(barometer),
-        keepFromMs: now() - KEPT_MS,
-      });
-      unsaved = { moves: [], rows: [], curve: [] };
+    // Stored state that could not be read is not written over.
+    const saved =
+      restoredMs !== null &&
+      (await store
+        .save({
+          ...unsaved,
+          rows: [...unsaved.rows, row],
+          snapshot: toSnapshot(barometer),
+          keepFromMs,
+        })
+        .then(
+          () => true,
+          () => false,
+        ));
+    if (saved) {
+      unsaved = nothingUnsaved();
       state.setState({ lastLoggedMs: row.timeMs, writeFailed: false });
-    } catch {
+    } else {
+      for (const key of ['rows', 'curve']) unsaved[key] = since(unsaved[key], keepFromMs);
       state.setState({ writeFailed: true });
     }
   }
 
-  const change = (job) =>
-    turns.runExclusive(async () => {
-      job();
-      reckon();
-      refresh();
-      await save();
-    });
+  function takeIn(samples, nowMs) {
+    for (const move of followClock(barometer, nowMs)) {
+      moveTimes([...unsaved.rows, ...unsaved.curve], move);
+      unsaved.moves.push(move);
+    }
+    for (const sample of samples) {
+      if (!Number.isFinite(sample?.timeMs)) continue;
+      // Nothing is measured in the future: that is a wild time, or GPS ahead of the phone's clock.
+      const timeMs = Math.floor(Math.min(sample.timeMs, nowMs));
+      const closed = addSample(barometer, { ...sample, timeMs });
+      if (!closed) continue;
+      unsaved.rows.push(closed.row);
+      unsaved.curve.push(...closed.curve);
+    }
+    reckon();
+  }
 
-  async function seaLevelCurve(fromMs) {
-    if (barometer.seaLevelBaseHpa === null) return [];
-    return [...(await store.curve(fromMs)), ...weatherCurve(estimate)]
-      .filter((p) => p.timeMs >= fromMs)
-      .map((p) => ({ timeMs: p.timeMs, pressureHpa: p.weatherHpa + barometer.seaLevelBaseHpa }));
+  async function add(samples) {
+    const alert = await turns.runExclusive(async () => {
+      // With no database the live figures still work, and `writeFailed` tells of the rest.
+      await restore().catch(() => {});
+      const nowMs = now();
+      takeIn(samples, nowMs);
+      const raised = watchForStorm(barometer, estimate, alertSettings(), nowMs);
+      refresh();
+      if (raised || (estimate && isSaveDue())) await save();
+      return raised;
+    });
+    try {
+      if (alert) await onAlert(alert);
+    } catch {
+      // A refused notification must not stop the log; the banner still shows the alert.
+    }
+  }
+
+  async function edit(change) {
+    change();
+    reckon();
+    refresh();
+    await turns.runExclusive(save);
+  }
+
+  async function seaLevelPoints(fromMs) {
+    const baseHpa = barometer.seaLevelBaseHpa;
+    if (baseHpa === null) return [];
+    const curve = [...(await store.curve(fromMs)), ...unsaved.curve, ...liveCurve(estimate)];
+    return since(curve, fromMs).map(({ timeMs, weatherHpa }) => ({
+      timeMs,
+      pressureHpa: weatherHpa + baseHpa,
+    }));
+  }
+
+  async function measuredRows(fromMs) {
+    const [rows, offsetHpa] = [await store.rows(fromMs), offsetHpaOf(barometer)];
+    for (const row of rows) row.pressureHpa += offsetHpa;
+    return rows;
   }
 
   return {
     state,
+    add,
     refresh,
-    open: () =>
-      turns.runExclusive(async () => {
-        const { stateJson, lastLoggedMs, lastWeatherHpa } = await store.load();
-        try {
-          barometer = JSON.parse(stateJson);
-          reckon();
-        } catch {
-          barometer = createBarometer(lastWeatherHpa ?? 0);
-          reckon();
-        }
-        state.setState({ lastLoggedMs });
-        refresh();
-      }),
-    add: (samples) =>
-      turns.runExclusive(async () => {
-        const nowMs = now();
-        const openMs = barometer.open?.startMs;
-        const move = followClock(barometer, nowMs);
-        if (move) unsaved.moves.push(move);
-        for (const sample of samples) {
-          const closed = addSample(barometer, {
-            ...sample,
-            timeMs: Math.round(Math.min(sample.timeMs, nowMs)),
-          });
-          if (closed) {
-            unsaved.rows.push(closed.row);
-            unsaved.curve.push(...closed.curve);
-          }
-        }
-        reckon();
-        const alert = watchForStorm(barometer, estimate, alertSettings(), nowMs);
-        refresh();
-        if (
-          alert ||
-          barometer.open?.startMs !== openMs ||
-          (barometer.open?.resumed && nowMs - savedMs >= GLANCE_SAVE_MS)
-        )
-          await save();
-        if (alert) await onAlert(alert);
-      }),
-    calibrate: (known) => change(() => calibrate(barometer, known, now())),
+    open: () => turns.runExclusive(restore),
+
+    calibrate: (known) => edit(() => calibrate(barometer, known, now())),
+
     resetCalibration: () =>
-      change(() => {
+      edit(() => {
         barometer.calibration = null;
       }),
+
     dismissAlert: () =>
-      change(() => {
-        if (barometer.episode) barometer.episode.dismissed = true;
+      edit(() => {
+        barometer.episode &&= { ...barometer.episode, dismissed: true };
       }),
-    async chart(spanMs, kind) {
-      const fromMs = now() - spanMs;
-      if (kind === 'seaLevel') return chartRuns(await seaLevelCurve(fromMs));
-      return chartRuns(
-        (await store.rows(fromMs)).map((r) => ({
-          timeMs: r.timeMs,
-          pressureHpa: r.pressureHpa + offsetHpaOf(barometer),
-        })),
-      );
-    },
-    history: async () =>
-      (await store.rows(now() - KEPT_MS)).map((r) => ({ ...r, seaLevelHpa: null })),
+
+    chart: (spanMs, kind) =>
+      turns.runExclusive(async () => {
+        const read = kind === 'seaLevel' ? seaLevelPoints : measuredRows;
+        const runs = chartRuns(await read(now() - spanMs));
+        return runs.map((run) => run.map(({ timeMs, pressureHpa }) => ({ timeMs, pressureHpa })));
+      }),
+
+    history: () =>
+      turns.runExclusive(async () => {
+        const fromMs = now() - KEPT_MS;
+        const curve = await seaLevelPoints(fromMs - GAP_MS);
+        return (await measuredRows(fromMs)).map(({ timeMs, pressureHpa, altM }) => ({
+          timeMs,
+          pressureHpa,
+          seaLevelHpa: altM === null ? null : valueAt(curve, 'pressureHpa', timeMs, GAP_MS / 2),
+          altM,
+        }));
+      }),
   };
 }

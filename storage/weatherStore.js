@@ -31,7 +31,7 @@ export function createWeatherStore(database) {
     load: () =>
       database.read((sql) =>
         sql.getFirstAsync(
-          `SELECT (SELECT json FROM weather_state) AS stateJson,
+          `SELECT (SELECT json FROM weather_state) AS snapshot,
              (SELECT max(time_ms) FROM weather_history) AS lastLoggedMs,
              (SELECT weather_hpa FROM weather_history WHERE weather_hpa NOT NULL
               ORDER BY time_ms DESC LIMIT 1) AS lastWeatherHpa`,
@@ -40,13 +40,13 @@ export function createWeatherStore(database) {
       ),
 
     /** `moves` are steps of the clock, which the rows already stored follow first. */
-    save: ({ moves, rows, curve, stateJson, keepFromMs }) =>
+    save: ({ moves, rows, curve, snapshot, keepFromMs }) =>
       database.write(async (sql) => {
         for (const { byMs, fromMs } of moves) await sql.runAsync(MOVE, [byMs, fromMs]);
         await sql.runAsync(SAVE_ROWS, [JSON.stringify(rows)]);
         if (curve.length) await sql.runAsync(SAVE_CURVE, [JSON.stringify(curve)]);
         await sql.runAsync(PRUNE, [keepFromMs, rows.length + SPARE_DELETIONS]);
-        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [stateJson]);
+        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [snapshot]);
       }),
 
     rows: (fromMs) =>

@@ -24,9 +24,7 @@ export function solveCalibration({ knownAltM, knownSeaLevelHpa }, sensorHpa, ear
     const entry = knownAltM === null ? 'sea-level pressure' : 'height';
     throw new Error(`That ${entry} doesn't fit the pressure here. Check the number and its unit.`);
   }
-  if (knownAltM === null) return { source: 'knownPressure', altM, offsetHpa: earlierOffsetHpa };
-  if (knownSeaLevelHpa === null)
-    return { source: 'knownHeight', altM, offsetHpa: earlierOffsetHpa };
+  if (knownAltM === null || knownSeaLevelHpa === null) return { altM, offsetHpa: earlierOffsetHpa };
 
   const offsetHpa = pressureAtHeightHpa(knownSeaLevelHpa, knownAltM) - sensorHpa;
   if (Math.abs(offsetHpa) > LARGEST_OFFSET_HPA) {
@@ -34,5 +32,5 @@ export function solveCalibration({ knownAltM, knownSeaLevelHpa }, sensorHpa, ear
       'That height and sea-level pressure disagree by more than a sensor can be off. Check both, or enter just one.',
     );
   }
-  return { source: 'knownHeight', altM, offsetHpa };
+  return { altM, offsetHpa };
 }

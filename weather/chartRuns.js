@@ -1,33 +1,38 @@
 import { GAP_MS } from './readings.js';
 
+// Two for each pixel column of a phone's chart.
 const MAX_POINTS = 600;
 
-/** The first and last point of each run, and the lowest and highest of each slice of time. */
-function thin(runs, sliceMs) {
-  return runs.map((run) => {
-    const kept = [run[0]];
-    const keep = (point) => point !== kept.at(-1) && kept.push(point);
-    for (let i = 0; i < run.length;) {
-      const endMs = run[i].timeMs + sliceMs;
-      let [low, high] = [run[i], run[i]];
-      for (; i < run.length && run[i].timeMs < endMs; i++) {
-        if (run[i].pressureHpa < low.pressureHpa) low = run[i];
-        if (run[i].pressureHpa > high.pressureHpa) high = run[i];
-      }
-      keep(low.timeMs < high.timeMs ? low : high);
-      keep(low.timeMs < high.timeMs ? high : low);
+/** Flags the lowest and the highest point in each of `count` equal slices of the points. */
+function flagExtremes(points, count, flags) {
+  for (let slice = 0; slice < count; slice++) {
+    const from = Math.floor((slice * points.length) / count);
+    const to = Math.floor(((slice + 1) * points.length) / count);
+    let [low, high] = [from, from];
+    for (let i = from + 1; i < to; i++) {
+      if (points[i].pressureHpa < points[low].pressureHpa) low = i;
+      if (points[i].pressureHpa > points[high].pressureHpa) high = i;
     }
-    keep(run.at(-1));
-    return kept;
-  });
+    flags[low] = flags[high] = 1;
+  }
 }
 
+/** Points in time order, as unbroken runs that are thinned for drawing and keep their extremes. */
 export function chartRuns(points) {
-  const runs = [];
-  points.forEach((point, i) => {
-    if (i === 0 || point.timeMs - points[i - 1].timeMs > GAP_MS) runs.push([]);
-    runs.at(-1).push(point);
-  });
-  if (points.length <= MAX_POINTS) return runs;
-  return thin(runs, (points.at(-1).timeMs - points[0].timeMs) / 280);
+  const spans = [];
+  for (let i = 0; i < points.length; i++) {
+    if (i === 0 || points[i].timeMs - points[i - 1].timeMs > GAP_MS) spans.push([i, i]);
+    else spans[spans.length - 1][1] = i;
+  }
+
+  const flags = new Uint8Array(points.length).fill(points.length <= MAX_POINTS ? 1 : 0);
+  if (points.length > MAX_POINTS) {
+    // A week of glances has more runs than can keep both their ends.
+    const ends = spans.length <= MAX_POINTS / 4 ? spans.flat() : [0, points.length - 1];
+    for (const index of ends) flags[index] = 1;
+    flagExtremes(points, (MAX_POINTS - ends.length) / 2, flags);
+  }
+  return spans
+    .map(([first, last]) => points.slice(first, last + 1).filter((_, i) => flags[first + i]))
+    .filter((run) => run.length > 0);
 }

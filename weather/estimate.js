@@ -1,225 +1,179 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { LEVEL_HPA_PER_M, fromLevelHpa, standardAltitudeM, toLevelHpa } from './atmosphere.js';
+import { LEVEL_HPA_PER_M } from './atmosphere.js';
+import { ON_THE_GROUND, followCabin } from './cabin.js';
+import { addMark, assign, copyFilter, disturb, meanOf, observe, varianceOf } from './kalman.js';
 import {
-  addMark,
-  assign,
-  changeVariance,
-  copyFilter,
-  createFilter,
-  disturb,
-  meanOf,
-  observe,
-  varianceOf,
-} from './kalman.js';
-import { ON_THE_GROUND, followCabin, hasMoved } from './movement.js';
+  AIR,
+  GPS_DATUM,
+  GPS_DRIFT,
+  GPS_LAG,
+  HEIGHT,
+  KNOWN_DATUM,
+  LEVEL,
+  UNKNOWN_HPA,
+  WEATHER,
+  changeHeight,
+  createModel,
+  passTime,
+  reducedLevel,
+} from './model.js';
+import { LONG_GAP_MS, hasMoved, nextSpot } from './movement.js';
 import { GAP_MS } from './readings.js';
 import { tideChangeHpa } from './tide.js';
 
+// Shares each minute's change of pressure between weather and height. At rest the pressure is the
+// weather. On the move it is the height, and only its disagreement with GPS is weather.
 const T = (name, value) => Number(globalThis.TUNE?.[name] ?? value);
 
-const [HEIGHT, WEATHER, RATE, AIR, GPS_DATUM, GPS_DRIFT, GPS_LAG, KNOWN_DATUM] = [
-  0, 1, 2, 3, 4, 5, 6, 7,
-];
+const SENSOR_NOISE_HPA = 0.03;
+// A surprise of this many deviations is a change of height. Weather has heavy tails, so a phone
+// that was seen lying still gets more room than one that was moving, or unwatched.
+const STEP_AT_REST = T('step', 4.5);
+const STEP_IN_DOUBT = T('doubt', 3);
+// How far GPS height may argue either way, as twice the log of the odds.
+const GPS_SAY = [-5, 30];
+// After a change of height, the next minute still holds its tail. With no fix to show that a long
+// climb has ended, it may only have eased, so the wait grows with the climb.
+const SETTLING_MS = 1.5 * MINUTE_MS;
+const LONGEST_SETTLING_MS = T('longest', 10) * MINUTE_MS;
 
-export const TENDENCY_SPAN_MS = 3 * HOUR_MS;
-const MARK_SPACING_MS = 5 * MINUTE_MS;
-const UNKNOWN_HPA = 100;
-const SENSOR_NOISE_HPA = T('noise', 0.03);
-const WANDERING = [
-  { index: RATE, deviation: T('rate', 0.6), memoryMs: T('rateH', 6) * HOUR_MS },
-  { index: AIR, deviation: 0.04, memoryMs: T('airH', 72) * HOUR_MS },
-  {
-    index: GPS_DRIFT,
-    deviation: T('drift', 2) * LEVEL_HPA_PER_M,
-    memoryMs: T('driftH', 0.5) * HOUR_MS,
-  },
-  { index: GPS_LAG, deviation: T('lag', 10), memoryMs: 24 * HOUR_MS },
-];
-const RIPPLE_HPA2_PER_HOUR = T('ripple', 0.05);
-const STEP_DEVIATIONS = T('step', 3.5);
-const SETTLING_MS = T('settle', 1.5) * MINUTE_MS;
-const GPS_MEMORY_MS = T('gpsS', 90) * SECOND_MS;
-const GPS_GATE = T('gate', 3.5);
-const MAX_TRUST = 30;
+// Roughness scales the ripples that are expected, and follows those that are seen.
+const ROUGHNESS = {
+  max: T('maxR', 20),
+  learningMs: T('tau', 10) * MINUTE_MS,
+  maxGain: 0.2,
+  fadingMs: 12 * HOUR_MS,
+};
+
+// GPS height errors last a minute or two, so fixes closer together than that partly repeat.
+const GPS_MEMORY_MS = 90 * SECOND_MS;
+const GPS_OUTLIER = T('gate', 3.5);
+// Minutes of agreement that GPS must outlast with disagreement before it resets the height.
+const MAX_GPS_TRUST = 60;
+const GPS_TRUST_AFTER_GAP = 2;
+
 const KNOWN_ERROR_M = 1;
-const KNOWN_M2_PER_HOUR = 9;
+// Fine enough for the tendency and the chart, and it keeps the marks to a few dozen.
+const MARK_SPACING_MS = 5 * MINUTE_MS;
 
-function startEstimate(minute, weatherHpa) {
-  const deviations = [UNKNOWN_HPA, 0, 0, 0, UNKNOWN_HPA, 0, 0, UNKNOWN_HPA];
-  for (const { index, deviation } of WANDERING) deviations[index] = deviation;
-  const filter = createFilter(deviations);
-  filter.means[WEATHER] = weatherHpa;
-  filter.means[HEIGHT] = minute.levelHpa - weatherHpa;
-  return {
-    filter,
-    minute,
-    spot: null,
-    cabin: ON_THE_GROUND,
-    restFromMs: 0,
-    gpsMs: 0,
-    gpsTrust: 0,
-    knownSource: null,
-  };
-}
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
-function passTime({ filter, spot }, fromMs, toMs) {
-  const [rate] = WANDERING;
-  const hours = (toMs - fromMs) / HOUR_MS;
-  const memoryH = rate.memoryMs / HOUR_MS;
-  const kept = Math.exp(-hours / memoryH);
-  const carriedH = memoryH * (1 - kept);
-  const shared = (rate.deviation ** 2 * carriedH ** 2) / memoryH;
-  const own = rate.deviation ** 2 * (2 * memoryH * (hours - carriedH) - carriedH ** 2);
-  assign(
-    filter,
-    WEATHER,
-    [
-      [WEATHER, 1],
-      [RATE, carriedH],
-    ],
-    { plus: tideChangeHpa(spot, fromMs, toMs), variance: own + RIPPLE_HPA2_PER_HOUR * hours },
-  );
-  for (const { index, deviation, memoryMs } of WANDERING) {
-    const share = Math.exp((fromMs - toMs) / memoryMs);
-    assign(filter, index, [[index, share]], { variance: deviation ** 2 * (1 - share ** 2) });
-  }
-  filter.covariance[WEATHER][RATE] += shared;
-  filter.covariance[RATE][WEATHER] += shared;
-}
+/** An estimate that knows nothing yet, and whose weather curve starts at `weatherHpa`. */
+export const createEstimate = (minute, weatherHpa) => ({
+  filter: createModel(minute.levelHpa, weatherHpa),
+  minute,
+  spot: null,
+  cabin: ON_THE_GROUND,
+  roughness: 1,
+  unsettledMs: 0,
+  sinceGpsMs: LONG_GAP_MS,
+  gpsTrust: 0,
+  // Weather from before this belongs to another place, and is no part of the tendency.
+  hereSinceMs: minute.startMs,
+});
 
-const LEVEL = [
-  [HEIGHT, 1],
-  [WEATHER, 1],
-];
-
-function changeHeight({ filter }, changeHpa, elapsedMs) {
-  disturb(filter, [[HEIGHT, 1]], UNKNOWN_HPA ** 2);
-  filter.means[HEIGHT] += changeHpa;
-  for (const datum of [GPS_DATUM, KNOWN_DATUM])
-    assign(filter, datum, [
-      [datum, 1],
-      [AIR, changeHpa],
-    ]);
-  disturb(
-    filter,
-    [[KNOWN_DATUM, 1]],
-    (KNOWN_M2_PER_HOUR * LEVEL_HPA_PER_M ** 2 * elapsedMs) / HOUR_MS,
-  );
-}
-
-function usePressure(estimate, minute, elapsedMs) {
-  const { filter } = estimate;
-  const surpriseHpa = minute.levelHpa - meanOf(filter, LEVEL);
-  const spreadHpa = Math.sqrt(varianceOf(filter, LEVEL) + SENSOR_NOISE_HPA ** 2);
-  const moved = hasMoved(estimate.spot, minute.place, elapsedMs);
-  const stepped = Math.abs(surpriseHpa) > STEP_DEVIATIONS * spreadHpa;
-  if (moved || stepped || estimate.cabin.until) estimate.restFromMs = minute.timeMs + SETTLING_MS;
-  if (moved || !estimate.spot) estimate.spot = minute.place ?? estimate.spot;
-  if (minute.timeMs < estimate.restFromMs) changeHeight(estimate, surpriseHpa, elapsedMs);
-  observe(filter, LEVEL, minute.levelHpa, SENSOR_NOISE_HPA ** 2);
-}
-
-const reducedTerms = ({ minute }, datum, levelHpa) => [
-  [WEATHER, 1],
-  [datum, 1],
-  [AIR, levelHpa - minute.levelHpa],
-];
-
-function useGpsHeight(estimate, { gps, timeMs }) {
-  const { filter } = estimate;
+function compareGps(filter, { gps, levelHpa }) {
   const terms = [
-    ...reducedTerms(estimate, GPS_DATUM, gps.levelHpa),
+    ...reducedLevel(GPS_DATUM, gps.levelHpa - levelHpa),
     [GPS_DRIFT, 1],
     [GPS_LAG, gps.climbMs * LEVEL_HPA_PER_M],
   ];
-  const variance = (gps.errorM * LEVEL_HPA_PER_M) ** 2;
+  const noise = (gps.errorM * LEVEL_HPA_PER_M) ** 2;
   const surpriseHpa = gps.reducedHpa - meanOf(filter, terms);
-  if (surpriseHpa ** 2 > GPS_GATE ** 2 * (varianceOf(filter, terms) + variance)) {
-    if (--estimate.gpsTrust >= 0) return;
-    disturb(filter, [[GPS_DATUM, 1]], UNKNOWN_HPA ** 2);
+  return { terms, noise, surpriseHpa, variance: varianceOf(filter, terms) + noise };
+}
+
+/** Positive if GPS height says that a surprise in the pressure is weather, negative if height. */
+function gpsSay(filter, minute, surpriseHpa) {
+  if (!minute.gps) return 0;
+  const gps = compareGps(filter, minute);
+  // At rest the pressure is known, so only the height's own uncertainty is left.
+  const restVariance = varianceOf(filter, [...gps.terms, [WEATHER, -1], [HEIGHT, -1]]) + gps.noise;
+  const say =
+    gps.surpriseHpa ** 2 / gps.variance - (gps.surpriseHpa - surpriseHpa) ** 2 / restVariance;
+  return clamp(say, ...GPS_SAY);
+}
+
+function learnRoughness(estimate, squaredDeviations, elapsedMs) {
+  const gain = Math.min(ROUGHNESS.maxGain, elapsedMs / ROUGHNESS.learningMs);
+  const evidence = Math.min(STEP_IN_DOUBT ** 2, squaredDeviations) - 1;
+  estimate.roughness = clamp(estimate.roughness * (1 + gain * evidence), 1, ROUGHNESS.max);
+}
+
+function takePressure(estimate, elapsedMs) {
+  const { filter, minute, spot } = estimate;
+  const moved = estimate.cabin.inside || hasMoved(spot, minute.place, elapsedMs);
+  const settling = estimate.unsettledMs > elapsedMs;
+  const surpriseHpa = minute.levelHpa - meanOf(filter, LEVEL);
+  const squaredDeviations = surpriseHpa ** 2 / (varianceOf(filter, LEVEL) + SENSOR_NOISE_HPA ** 2);
+  const step = settling || elapsedMs > GAP_MS ? STEP_IN_DOUBT : STEP_AT_REST;
+  const stepped = squaredDeviations > step ** 2 + gpsSay(filter, minute, surpriseHpa);
+  if (!moved && !settling) learnRoughness(estimate, squaredDeviations, elapsedMs);
+
+  const longestMs = minute.gps ? SETTLING_MS : LONGEST_SETTLING_MS;
+  estimate.unsettledMs =
+    moved || stepped
+      ? clamp(settling ? estimate.unsettledMs + elapsedMs / 2 : 0, SETTLING_MS, longestMs)
+      : Math.max(0, estimate.unsettledMs - elapsedMs);
+  estimate.spot = nextSpot(spot, minute.place, moved);
+  if (estimate.unsettledMs > 0) changeHeight(filter, surpriseHpa, elapsedMs);
+  observe(filter, LEVEL, minute.levelHpa, SENSOR_NOISE_HPA ** 2);
+}
+
+function takeGpsHeight(estimate) {
+  const { filter, minute, sinceGpsMs } = estimate;
+  const { terms, noise, surpriseHpa, variance } = compareGps(filter, minute);
+  if (surpriseHpa ** 2 > GPS_OUTLIER ** 2 * variance) {
+    if (estimate.gpsTrust-- > 0) return;
+    // Weather does not jump, so it was the height that was wrong.
+    disturb(filter, GPS_DATUM, UNKNOWN_HPA ** 2);
   }
-  const repeats = 1 / Math.tanh((timeMs - estimate.gpsMs) / (2 * GPS_MEMORY_MS));
-  observe(filter, terms, gps.reducedHpa, variance * repeats);
-  estimate.gpsMs = timeMs;
-  estimate.gpsTrust = Math.min(MAX_TRUST, estimate.gpsTrust + 1);
+  const repetition = 1 / Math.tanh(sinceGpsMs / (2 * GPS_MEMORY_MS));
+  observe(filter, terms, minute.gps.reducedHpa, noise * repetition);
+  estimate.sinceGpsMs = 0;
+  estimate.gpsTrust = clamp(estimate.gpsTrust + 1, 1, MAX_GPS_TRUST);
 }
 
-function useKnownHeight(estimate, { source, reducedHpa, levelHpa }) {
-  const rest = [
-    [WEATHER, -1],
-    [AIR, estimate.minute.levelHpa - levelHpa],
-  ];
-  assign(estimate.filter, KNOWN_DATUM, rest, {
-    plus: reducedHpa,
-    variance: (KNOWN_ERROR_M * LEVEL_HPA_PER_M) ** 2,
-  });
-  estimate.knownSource = source;
-}
-
-function markWeather({ filter }, timeMs) {
-  const { marks } = filter;
-  if (timeMs - marks.at(-2)?.timeMs <= MARK_SPACING_MS) marks.pop();
+function markWeather(filter, timeMs) {
+  if (timeMs - filter.marks.at(-2)?.timeMs <= MARK_SPACING_MS) filter.marks.pop();
   addMark(filter, WEATHER, timeMs);
 }
 
-export function advance(previous, minute, known, firstWeatherHpa) {
-  const estimate = previous
-    ? { ...previous, filter: copyFilter(previous.filter), minute }
-    : startEstimate(minute, firstWeatherHpa);
-  const before = previous?.minute ?? minute;
-  estimate.cabin = followCabin(estimate.cabin, before, minute);
-  passTime(estimate, before.timeMs, minute.timeMs);
-  usePressure(estimate, minute, minute.timeMs - before.timeMs);
-  if (!estimate.cabin.until) {
-    if (minute.gps) useGpsHeight(estimate, minute);
-    markWeather(estimate, minute.startMs);
+/** The estimate one minute (see summariseMinute) later. The earlier one is left as it was. */
+export function advance(earlier, minute) {
+  const estimate = { ...earlier, filter: copyFilter(earlier.filter), minute };
+  const elapsedMs = minute.timeMs - earlier.minute.timeMs;
+  estimate.cabin = followCabin(earlier.cabin, earlier.minute, minute);
+  estimate.sinceGpsMs += elapsedMs;
+  estimate.roughness **= Math.exp(-elapsedMs / ROUGHNESS.fadingMs);
+  passTime(estimate.filter, elapsedMs, {
+    tideHpa: tideChangeHpa(earlier.spot, earlier.minute.timeMs, minute.timeMs),
+    roughness: estimate.roughness,
+  });
+  takePressure(estimate, elapsedMs);
+
+  if (earlier.cabin.inside || (elapsedMs > LONG_GAP_MS && estimate.unsettledMs > 0)) {
+    estimate.hereSinceMs = minute.startMs;
+    estimate.gpsTrust = Math.min(estimate.gpsTrust, GPS_TRUST_AFTER_GAP);
   }
-  if (known) useKnownHeight(estimate, known);
+  if (estimate.cabin.inside) return estimate;
+  if (minute.gps) takeGpsHeight(estimate);
+  markWeather(estimate.filter, minute.startMs);
   return estimate;
 }
 
-/** Takes out the marks that the tendency no longer needs, whose values are now final. */
-export function retireMarks({ filter: { marks }, minute }) {
-  const retired = [];
-  while (marks[1]?.timeMs <= minute.startMs - TENDENCY_SPAN_MS) retired.push(marks.shift());
-  return retired.map(({ timeMs, mean }) => ({ timeMs, weatherHpa: mean }));
-}
-
-export const weatherHpaOf = ({ filter }) => filter.means[WEATHER];
-
-export const weatherCurve = ({ filter }) =>
-  filter.marks.map((mark) => ({
-    timeMs: mark.timeMs,
-    weatherHpa: mark.mean,
-    changeErrorHpa: Math.sqrt(changeVariance(filter, WEATHER, mark)),
-  }));
-
-export function heightAt(estimate, pressureHpa, calibrated) {
-  if (estimate.cabin.until) return null;
-  const levelHpa = toLevelHpa(pressureHpa);
-  const from = (source, datum) => {
-    const terms = reducedTerms(estimate, datum, levelHpa);
-    return {
-      source,
-      altM: standardAltitudeM(fromLevelHpa(levelHpa - meanOf(estimate.filter, terms))),
-      errorM: Math.sqrt(varianceOf(estimate.filter, terms)) / LEVEL_HPA_PER_M,
-    };
-  };
-  const gps = from('gps', GPS_DATUM);
-  const known = calibrated && estimate.knownSource && from(estimate.knownSource, KNOWN_DATUM);
-  const best = known && known.errorM <= Math.hypot(gps.errorM, 4) ? known : gps;
-  return best.errorM <= 20 ? best : null;
-}
-
-export function shiftEstimate(estimate, shift) {
-  const { minute, filter } = estimate;
-  for (const mark of filter.marks) mark.timeMs = shift(mark.timeMs);
-  estimate.minute = {
-    ...minute,
-    startMs: shift(minute.startMs),
-    timeMs: shift(minute.timeMs),
-    repeat: null,
-  };
-  estimate.restFromMs = shift(estimate.restFromMs);
-  estimate.gpsMs = shift(estimate.gpsMs);
+/** Sets the user's datum so that `levelHpa` reduces to `reducedHpa`. No other state is touched. */
+export function takeKnownHeight({ filter, minute }, { levelHpa, reducedHpa }) {
+  assign(
+    filter,
+    KNOWN_DATUM,
+    [
+      [WEATHER, -1],
+      [AIR, minute.levelHpa - levelHpa],
+    ],
+    {
+      plus: reducedHpa,
+      variance: (KNOWN_ERROR_M * LEVEL_HPA_PER_M) ** 2,
+    },
+  );
 }

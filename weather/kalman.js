@@ -43,13 +43,8 @@ export function assign(filter, index, terms, { plus = 0, variance = 0 } = {}) {
   for (const mark of filter.marks) mark.links[index] = weigh(mark.links, terms);
 }
 
-/** Adds one random amount to the states of `terms`, to each by its weight. */
-export function disturb(filter, terms, variance) {
-  for (const [row, rowWeight] of terms) {
-    for (const [column, columnWeight] of terms) {
-      filter.covariance[row][column] += rowWeight * columnWeight * variance;
-    }
-  }
+export function disturb(filter, index, variance) {
+  filter.covariance[index][index] += variance;
 }
 
 export function observe(filter, terms, value, variance) {

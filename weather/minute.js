@@ -10,6 +10,7 @@ const HEIGHT_TO_POSITION_ERROR = 1.5;
 const HEIGHT_ERROR_FLOOR_M = 4;
 // A height from a coarser fix comes from a mast or a map, not from satellites.
 const WORST_ACCURACY_M = 50;
+// From below the lowest land to above any airliner.
 const HEIGHT_RANGE_M = [-500, 20000];
 // A fix and a pressure belong together if the phone can't have climbed much between them.
 const SAME_MOMENT_MS = 2 * SECOND_MS;
@@ -89,7 +90,6 @@ export function summariseMinute({ pressures, fixes }, startMs, previous) {
   // A fix far in time from any pressure is a cached one, perhaps from another place.
   const usable = fixes.filter(
     ({ timeMs }) =>
-      timeMs < startMs + MINUTE_MS &&
       Math.abs(pressures[byTime.center(pressures, timeMs)].timeMs - timeMs) <= MINUTE_MS,
   );
   return {

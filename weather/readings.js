@@ -26,26 +26,31 @@ export const byTime = bisector((item) => item.timeMs);
 
 export const createReadings = () => ({ pressures: [], fixes: [], suspect: null });
 
-export const isPressure = (pressureHpa) =>
+const isPressure = (pressureHpa) =>
   Number.isFinite(pressureHpa) &&
   pressureHpa >= PRESSURE_RANGE_HPA[0] &&
   pressureHpa <= PRESSURE_RANGE_HPA[1];
 
-export const isFix = ({ lat, lon }) =>
+const isFix = ({ lat, lon }) =>
   Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 
 export const since = (items, timeMs) => items.slice(byTime.left(items, timeMs));
 
-function insert(items, item) {
-  const index = byTime.right(items, item.timeMs);
-  if (index > 0 && item.timeMs - items[index - 1].timeMs < MIN_SPACING_MS) return;
-  items.splice(index, 0, item);
+function isCrowded(items, { timeMs }) {
+  const nearest = items[byTime.center(items, timeMs)];
+  return Math.abs(timeMs - nearest?.timeMs) < MIN_SPACING_MS;
+}
+
+function keepRecent(items, item) {
+  items.splice(byTime.right(items, item.timeMs), 0, item);
+  while (items[0].timeMs < items.at(-1).timeMs - KEPT_MS) items.shift();
 }
 
 const riseM = (from, to) => standardAltitudeM(to.pressureHpa) - standardAltitudeM(from.pressureHpa);
 
-/** Whether to believe a reading, which is remembered as a suspect if not. */
+/** Whether a reading is new and believable. A wild one is remembered as a suspect. */
 export function screenPressure(readings, reading) {
+  if (!isPressure(reading.pressureHpa) || isCrowded(readings.pressures, reading)) return false;
   const [last, { suspect }] = [readings.pressures.at(-1), readings];
   readings.suspect = null;
   if (!last) return true;
@@ -57,14 +62,10 @@ export function screenPressure(readings, reading) {
   return false;
 }
 
-function keepRecent(items, item) {
-  insert(items, item);
-  while (items[0].timeMs < items.at(-1).timeMs - KEPT_MS) items.shift();
-}
-
 export const addPressure = (readings, reading) => keepRecent(readings.pressures, reading);
 
 export function addFix(readings, { timeMs, lat, lon, altM, speedMs, accuracyM, altAccuracyM }) {
+  if (!isFix({ lat, lon }) || isCrowded(readings.fixes, { timeMs })) return;
   const positive = (value) => (Number.isFinite(value) && value > 0 ? value : null);
   keepRecent(readings.fixes, {
     timeMs,

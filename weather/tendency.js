@@ -1,7 +1,9 @@
-import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { TENDENCY_SPAN_MS } from './estimate.js';
-import { byTime } from './readings.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { changeVariance } from './kalman.js';
+import { WEATHER } from './model.js';
+import { byTime, since } from './readings.js';
 
+export const TENDENCY_SPAN_MS = 3 * HOUR_MS;
 // The start of the 3 hours may fall in a gap, if a reading lies this near to it.
 const NEAREST_READING_MS = 45 * MINUTE_MS;
 // Knowing nothing, the change is uncertain by about 1.7 hPa; near that, a figure is only a guess.
@@ -49,36 +51,47 @@ export function describeChange(exactHpa) {
   return { changeHpa, direction, words: verb + band.pace, meaning: band[direction] };
 }
 
-/** The curve's value of `key` at a time between two of its points. */
-export function interpolate(before, after, timeMs, key) {
+const toPoint = ({ timeMs, mean }) => ({ timeMs, weatherHpa: mean });
+
+/** The newest 3 hours of the weather curve, which later readings may still improve. */
+export const liveCurve = ({ filter }) => filter.marks.map(toPoint);
+
+/** Takes the points that the tendency no longer needs out of an estimate. They are now final. */
+export function retireCurve({ filter: { marks }, minute }) {
+  const needed = byTime.right(marks, minute.startMs - TENDENCY_SPAN_MS) - 1;
+  return marks.splice(0, Math.max(0, needed)).map(toPoint);
+}
+
+/** A curve's `key` at a time, or null outside the curve or farther than `reachMs` from its points. */
+export function valueAt(curve, key, timeMs, reachMs) {
+  const index = byTime.right(curve, timeMs);
+  const [before, after] = [curve[index - 1], curve[index]];
+  if (before?.timeMs === timeMs) return before[key];
+  if (!before || !after || Math.min(timeMs - before.timeMs, after.timeMs - timeMs) > reachMs)
+    return null;
   const share = (timeMs - before.timeMs) / (after.timeMs - before.timeMs);
   return before[key] + share * (after[key] - before[key]);
 }
 
-function pointAt(curve, timeMs) {
-  const index = byTime.right(curve, timeMs);
-  const [before, after] = [curve[index - 1], curve[index]];
-  if (!before || Math.min(timeMs - before.timeMs, after.timeMs - timeMs) > NEAREST_READING_MS) {
-    return null;
-  }
-  return {
-    timeMs,
-    weatherHpa: interpolate(before, after, timeMs, 'weatherHpa'),
-    changeErrorHpa: interpolate(before, after, timeMs, 'changeErrorHpa'),
-  };
-}
-
-/** The weather's change over as much of the curve's last 3 hours as is known. */
-export function recentChange(curve) {
-  const { timeMs: toMs, weatherHpa } = curve.at(-1);
+/** The weather's change over as much of the last 3 hours as is known, and the time still missing. */
+export function recentChange({ filter, hereSinceMs }) {
+  const curve = since(filter.marks, hereSinceMs).map((mark) => ({
+    timeMs: mark.timeMs,
+    changeHpa: filter.means[WEATHER] - mark.mean,
+    variance: changeVariance(filter, WEATHER, mark),
+  }));
+  const toMs = curve.at(-1).timeMs;
   const startMs = toMs - TENDENCY_SPAN_MS;
-  const isKnown = (point) => point?.timeMs >= startMs && point.changeErrorHpa <= WORST_ERROR_HPA;
-  const from = [pointAt(curve, startMs), ...curve].find(isKnown);
+  const [changeHpa, variance] = ['changeHpa', 'variance'].map((key) =>
+    valueAt(curve, key, startMs, NEAREST_READING_MS),
+  );
+  const from = [{ timeMs: startMs, changeHpa, variance }, ...since(curve, startMs)].find(
+    (point) => point.changeHpa !== null && point.variance <= WORST_ERROR_HPA ** 2,
+  );
   return {
     fromMs: from.timeMs,
     toMs,
-    changeHpa: weatherHpa - from.weatherHpa,
-    errorHpa: from.changeErrorHpa,
+    changeHpa: from.changeHpa,
     missingS: Math.ceil((from.timeMs - startMs) / SECOND_MS),
   };
 }
