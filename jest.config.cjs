@@ -27,7 +27,8 @@ const shared = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // With an empty cache, the first launch of the app has to compile React Native.
+  testTimeout: 180000,
   projects: [
     {
       ...shared,
@@ -45,6 +46,7 @@ module.exports = {
         // NativeWind's stylesheet is compiled by Metro; tests go by text, roles and labels.
         '\\.css$': '<rootDir>/testing/noStyles.js',
         // The compiled copies lack the worklets that Reanimated looks for.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
         '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -1,0 +1,15 @@
+/** expo-clipboard. */
+export function createClipboard() {
+  const clipboard = {
+    text: '',
+    modules: () => ({
+      'expo-clipboard': {
+        async setStringAsync(text) {
+          clipboard.text = text;
+          return true;
+        },
+      },
+    }),
+  };
+  return clipboard;
+}

@@ -1,0 +1,50 @@
+import { nativeError } from './system.js';
+
+const CACHE = 'file:///cache/';
+
+/** expo-file-system's `File`, `Directory` and `Paths`, in memory. */
+export function createFileSystem({ system }) {
+  const folders = new Set([CACHE]);
+  const files = new Map();
+
+  function store(file, text) {
+    if (!folders.has(file.folder)) throw nativeError('ERR_UNABLE_TO_CREATE', 'No such folder');
+    if (system.isDiskFull && text) {
+      throw nativeError('ERR_UNABLE_TO_WRITE', 'ENOSPC (No space left on device)');
+    }
+    files.set(file.uri, text);
+  }
+
+  class Directory {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}${name}/`;
+    }
+    create({ idempotent = false } = {}) {
+      if (folders.has(this.uri) && !idempotent) throw nativeError('ERR_UNABLE_TO_CREATE', 'Exists');
+      folders.add(this.uri);
+    }
+  }
+
+  class File {
+    constructor(parent, name) {
+      this.uri = new URL(name, parent.uri).href;
+      this.folder = new URL('.', this.uri).href;
+    }
+    create({ overwrite = false } = {}) {
+      if (files.has(this.uri) && !overwrite) throw nativeError('ERR_UNABLE_TO_CREATE', 'Exists');
+      store(this, '');
+    }
+    write(text, { append = false } = {}) {
+      store(this, append ? (files.get(this.uri) ?? '') + text : text);
+    }
+    delete() {
+      if (!files.delete(this.uri)) throw nativeError('ERR_UNABLE_TO_DELETE', 'No such file');
+    }
+  }
+
+  return {
+    /** Text by address. */
+    files,
+    modules: () => ({ 'expo-file-system': { Directory, File, Paths: { cache: { uri: CACHE } } } }),
+  };
+}

@@ -1,0 +1,192 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { SECOND_MS } from '../../utils/time.js';
+import { createAsyncStorage } from './asyncStorage.js';
+import { createBattery } from './battery.js';
+import { createClipboard } from './clipboard.js';
+import { drainPromises, installClock } from './clock.js';
+import { createConstants } from './constants.js';
+import { createFileSystem } from './fileSystem.js';
+import { createFonts } from './fonts.js';
+import { createKeepAwake } from './keepAwake.js';
+import { createLocation } from './location.js';
+import { createMailComposer } from './mailComposer.js';
+import { createMaps } from './maps.js';
+import { createNotifications } from './notifications.js';
+import { createReactNative } from './reactNative.js';
+import { startRuntime } from './runtime.js';
+import { createSensors } from './sensors.js';
+import { createSharing } from './sharing.js';
+import { createSqlite } from './sqlite.js';
+import { createSystem } from './system.js';
+import { createTaskManager } from './taskManager.js';
+
+const START_MS = Date.UTC(2026, 6, 4, 9);
+// Android ends a runtime that has neither a screen nor a service this long after its last task.
+const HEADLESS_IDLE_MS = 2 * SECOND_MS;
+// A long wait redraws this often, and a short one after every step.
+const STEPS_PER_REDRAW = 30;
+
+/**
+ * A simulated iPhone or Android phone with the app installed. Only native modules are replaced;
+ * each stand-in's file lists the options that it takes. `replace` swaps modules of the app itself.
+ */
+export function createPhone({ platform = 'ios', replace = {}, ...options } = {}) {
+  const system = createSystem(platform);
+  const folder = mkdtempSync(join(tmpdir(), 'phone-'));
+  let runtime = null;
+  let route = [].values();
+  let sample = {};
+
+  const clock = installClock(START_MS, () => {
+    if (system.isInFront() || parts.taskManager.isExecuting()) return true;
+    return !system.isAndroid && parts.location.keepsAppAwake();
+  });
+
+  // Each stand-in is given the ones made before it.
+  const parts = {};
+  const context = { hasAndroidMapsKey: true, ...options, system, clock, folder, wake, hasScreen };
+  for (const [name, create] of Object.entries({
+    taskManager: createTaskManager,
+    location: createLocation,
+    sensors: createSensors,
+    battery: createBattery,
+    keepAwake: createKeepAwake,
+    notifications: createNotifications,
+    database: createSqlite,
+    asyncStorage: createAsyncStorage,
+    fileSystem: createFileSystem,
+    sharing: createSharing,
+    mail: createMailComposer,
+    clipboard: createClipboard,
+    constants: createConstants,
+    splash: createFonts,
+    maps: createMaps,
+    reactNative: createReactNative,
+  })) {
+    parts[name] = create({ ...context, ...parts });
+  }
+
+  function hasScreen() {
+    return Boolean(runtime?.screen);
+  }
+
+  function wake() {
+    if (runtime) return;
+    system.emit('start');
+    runtime = startRuntime({ parts, replace });
+  }
+
+  function endRuntime() {
+    runtime?.end();
+    runtime = null;
+    system.emit('end');
+    clock.dropTimers();
+  }
+
+  /** Does something to the phone, and lets the app do all that it can before time passes. */
+  async function act(action) {
+    const settle = async () => {
+      await action();
+      await drainPromises();
+      clock.runOverdueTimers();
+      clock.advance(0);
+      await drainPromises();
+    };
+    await (hasScreen() ? runtime.act(settle) : settle());
+  }
+
+  async function step(stepS) {
+    clock.advance(stepS * SECOND_MS);
+    const next = route.next();
+    sample = next.done ? { ...sample, speedMs: 0 } : next.value;
+    system.emit('second', { ...sample, timeMs: Date.now() });
+    await drainPromises();
+    clock.runOverdueTimers();
+  }
+
+  const phone = {
+    ...parts,
+    platform,
+    prompts: system.prompts,
+    act,
+    /** The app's current runtime: its `screen`, and the testing library that drew it. */
+    runtime: () => runtime,
+
+    /** From now on the hardware senses these samples, one a step, and then rests at the last. */
+    follow(samples) {
+      route = samples[Symbol.iterator]();
+    },
+
+    /** Lets time pass. Hours go by sooner with a `stepS`, and one sample in that many seconds. */
+    async wait(durationS, { stepS = 1 } = {}) {
+      let stepsLeft = Math.ceil(durationS / stepS);
+      while (stepsLeft > 0) {
+        const steps = stepsLeft > STEPS_PER_REDRAW ? Math.min(STEPS_PER_REDRAW, stepsLeft - 2) : 1;
+        stepsLeft -= steps;
+        await act(async () => {
+          for (let done = 0; done < steps; done++) await step(stepS);
+        });
+        const isIdle = Date.now() - parts.taskManager.lastEventMs >= HEADLESS_IDLE_MS;
+        if (runtime?.isHeadless && isIdle && !parts.taskManager.isExecuting()) endRuntime();
+      }
+    },
+
+    async answerPrompts() {
+      while (system.openPrompts > 0) await phone.wait(1);
+    },
+
+    /** Opens the app. A runtime that is already alive for the task gets the screen. */
+    async launch() {
+      await act(() => system.setAppState('active'));
+      wake();
+      runtime.showScreen();
+      await act(() => {});
+      await act(() => {});
+      await phone.answerPrompts();
+    },
+
+    /**
+     * Ends the process at once. With `taskSurvives` the system goes on delivering to the task, in
+     * a fresh runtime with no screen; otherwise nothing runs until the next launch.
+     */
+    kill({ taskSurvives = false } = {}) {
+      endRuntime();
+      system.setAppState('background');
+      if (!taskSurvives) parts.location.haltTasks();
+    },
+
+    async restart() {
+      phone.kill();
+      await phone.launch();
+    },
+
+    /** Android only: the screen is destroyed, and the foreground service keeps the process. */
+    async swipeFromRecents() {
+      await phone.lock();
+      await act(() => system.emit('screenDestroyed'));
+      runtime.closeScreen();
+      await act(() => {});
+    },
+
+    async lock() {
+      if (!system.isAndroid) await act(() => system.setAppState('inactive'));
+      await act(() => system.setAppState('background'));
+    },
+    unlock: () => act(() => system.setAppState('active')),
+
+    setDiskFull(isFull) {
+      system.isDiskFull = isFull;
+      system.emit('disk');
+    },
+
+    dispose() {
+      phone.kill();
+      parts.database.unlock();
+      jest.useRealTimers();
+      rmSync(folder, { recursive: true });
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,30 @@
+import { notify, subscribe } from './system.js';
+
+/** React Native's own native parts: Platform, AppState, Linking and Share. */
+export function createReactNative({ system, sharing }) {
+  const appStateListeners = new Set();
+  system.on('appState', (appState) => notify(appStateListeners, appState));
+  system.on('end', () => appStateListeners.clear());
+
+  const reactNative = {
+    timesSettingsOpened: 0,
+
+    /** Call on a fresh module registry, before anything reads `Platform`. */
+    install() {
+      const ReactNative = require('react-native');
+      const { AppState, Linking, Platform, Share } = ReactNative;
+      const openSettings = async () => void reactNative.timesSettingsOpened++;
+      Platform.OS = system.platform;
+      Platform.select = (choices) =>
+        choices[[system.platform, 'native'].find((key) => key in choices) ?? 'default'];
+      Object.defineProperty(AppState, 'currentState', { get: () => system.appState });
+      AppState.addEventListener = (type, listener) =>
+        subscribe(type === 'change' ? appStateListeners : new Set(), listener);
+      Object.assign(Linking, { openSettings, sendIntent: openSettings });
+      Share.share = sharing.shareText;
+      // No view is native here, and the bottom sheet warns about one without a handle.
+      Object.defineProperty(ReactNative, 'findNodeHandle', { value: () => 1 });
+    },
+  };
+  return reactNative;
+}

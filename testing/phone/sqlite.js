@@ -1,0 +1,121 @@
+import Sqlite from 'better-sqlite3';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { nativeError } from './system.js';
+
+const RESULT_CODES = { SQLITE_BUSY: 5, SQLITE_CORRUPT: 11, SQLITE_FULL: 13, SQLITE_NOTADB: 26 };
+const UNLIMITED_PAGES = 2 ** 30;
+// By path, since the package does not export its inner modules.
+const BUILD = '../../node_modules/expo-sqlite/build';
+
+/** expo-sqlite's native half on real SQLite files in `folder`, with the phone's defaults. */
+export function createSqlite({ system, folder }) {
+  const connections = new Set();
+  let rival = null;
+  let resumed = Promise.resolve();
+
+  // SQLite raises a limit below the file's size to that size.
+  const limitPages = (connection) =>
+    connection.pragma(`max_page_count = ${system.isDiskFull ? 1 : UNLIMITED_PAGES}`);
+
+  system.on('disk', () => connections.forEach(limitPages));
+  system.on('end', () => {
+    connections.forEach((connection) => connection.close());
+    connections.clear();
+  });
+
+  function nativeModule(runtime) {
+    async function call(job) {
+      await resumed;
+      if (!runtime.isAlive) return new Promise(() => {});
+      try {
+        return job();
+      } catch (error) {
+        const message = `Error code ${RESULT_CODES[error.code] ?? 1}: ${error.message}`;
+        throw nativeError('ERR_INTERNAL_SQLITE_ERROR', message);
+      }
+    }
+
+    class NativeDatabase {
+      constructor(path) {
+        this.path = path;
+      }
+      initAsync = () =>
+        call(() => {
+          this.connection = new Sqlite(this.path, { timeout: 0 });
+          connections.add(this.connection);
+          this.connection.pragma('foreign_keys = OFF');
+          if (system.isDiskFull) limitPages(this.connection);
+        });
+      execAsync = (sql) =>
+        call(() => {
+          this.connection.exec(sql);
+          // No test cuts the power, so none needs to wait for the disk.
+          if (!this.connection.inTransaction) this.connection.pragma('synchronous = OFF');
+        });
+      prepareAsync = (statement, sql) =>
+        call(() => void (statement.prepared = this.connection.prepare(sql)));
+      closeAsync = () => call(() => connections.delete(this.connection.close()));
+    }
+
+    class NativeStatement {
+      runAsync = (database, params, blobs, isArray) =>
+        call(() => {
+          const entries = Object.entries({ ...params, ...blobs });
+          const bound = isArray
+            ? entries.map(([, value]) => value)
+            : Object.fromEntries(entries.map(([name, value]) => [name.slice(1), value]));
+          if (this.prepared.reader) {
+            this.rows = this.prepared.raw().all(bound);
+            return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
+          }
+          const { changes, lastInsertRowid } = this.prepared.run(bound);
+          this.rows = [];
+          return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
+        });
+      stepAsync = () => call(() => this.rows.shift() ?? null);
+      getAllAsync = () => call(() => this.rows.splice(0));
+      getColumnNamesAsync = () =>
+        call(() => (this.prepared.reader ? this.prepared.columns().map(({ name }) => name) : []));
+      finalizeAsync = () => call(() => {});
+    }
+
+    return {
+      NativeDatabase,
+      NativeStatement,
+      defaultDatabaseDirectory: folder,
+      ensureDatabasePathExistsAsync: async () => {},
+    };
+  }
+
+  const sqlite = {
+    /** The app's one database file. */
+    path: () => join(folder, readdirSync(folder).sort()[0]),
+
+    /** Another connection holds the write lock until `unlock`. */
+    lock() {
+      rival = new Sqlite(sqlite.path());
+      rival.exec('BEGIN IMMEDIATE');
+    },
+    unlock() {
+      rival?.close();
+      rival = null;
+    },
+
+    /** Calls hang, as on a slow disk, until the returned function is called. */
+    stall() {
+      let resume;
+      resumed = new Promise((resolve) => (resume = resolve));
+      return resume;
+    },
+
+    modules: (runtime) => ({
+      [`${BUILD}/ExpoSQLite`]: { default: nativeModule(runtime) },
+      [`${BUILD}/SQLiteDevToolsClient`]: {
+        registerDatabaseForDevToolsAsync() {},
+        unregisterDatabaseForDevToolsAsync() {},
+      },
+    }),
+  };
+  return sqlite;
+}
