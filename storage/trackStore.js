@@ -36,12 +36,12 @@ export function createTrackStore(database) {
     );
 
   return {
+    /** Does nothing to a track that is already saved, or gone, so two saves may overlap. */
     save: (trackKey, { points: rows, stats }) =>
       database.write(async (sql) => {
-        await points.append(sql, trackKey, rows);
-        await sql.runAsync(
+        const { changes } = await sql.runAsync(
           `UPDATE tracks SET status = 'saved', startedAt = ?, endedAt = ?,
-            ${STATS.map((name) => `${name} = ?`)} WHERE key = ?`,
+            ${STATS.map((name) => `${name} = ?`)} WHERE key = ? AND status = 'recording'`,
           [
             new Date(stats.startedAtMs).toISOString(),
             new Date(stats.endedAtMs).toISOString(),
@@ -49,6 +49,7 @@ export function createTrackStore(database) {
             trackKey,
           ],
         );
+        if (changes) await points.append(sql, trackKey, rows);
       }),
 
     /** Newest first. */
