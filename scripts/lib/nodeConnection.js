@@ -15,3 +15,12 @@ export function openNodeConnection(path = ':memory:') {
     closeAsync: async () => void sqlite.close(),
   };
 }
+
+/** The connection with every call passed through `around(call, sql)`, to delay, time or fail it. */
+export const aroundCalls = (connection, around) =>
+  Object.fromEntries(
+    Object.entries(connection).map(([name, method]) => [
+      name,
+      (sql, params) => around(() => method(sql, params), sql),
+    ]),
+  );

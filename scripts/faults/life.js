@@ -1,0 +1,112 @@
+// One life of the app, in a process of its own: it recovers, records, saves and deletes until it is
+// killed. It prints what it is about to do and what was acknowledged, one JSON line each.
+import assert from 'node:assert';
+import { randomUUID } from 'node:crypto';
+import { writeSync } from 'node:fs';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { createRecorder } from '../../recording/recorder.js';
+import { createRandom } from '../../simulation/random.js';
+import { createJournalStore } from '../../storage/journalStore.js';
+import { PAGE_ROWS } from '../../storage/rowTable.js';
+import { openDatabase } from '../../storage/schema.js';
+import { createTrackStore } from '../../storage/trackStore.js';
+import { aroundCalls, openNodeConnection } from '../lib/nodeConnection.js';
+import { numberedFixes, timeOfFix } from './numberedFixes.js';
+
+// Stop discards a shorter track on purpose, which an audit could not tell from a loss.
+const ENOUGH_FIXES = 15;
+const ROLL_OVER_SAMPLES = 25;
+// A late batch makes a track long enough to be saved and read in several pages.
+const LATE_BATCH = { chance: 0.04, fixes: 1.5 * PAGE_ROWS };
+const MOST_TRACKS = 5;
+
+const plan = JSON.parse(process.argv[2]);
+const random = createRandom(plan.seed);
+const chance = (share) => random.next() < share;
+// Synchronous, so that a line is in the pipe before the step after it begins.
+const report = (event) => writeSync(1, `${JSON.stringify(event)}\n`);
+
+let nextFix = plan.firstFix;
+let fixesInTrack = plan.unfinishedFixes ?? 0;
+
+// On a phone every SQL call leaves the JavaScript thread, and other work runs in between.
+const connection = aroundCalls(openNodeConnection(plan.path), async (call) => {
+  await (chance(0.5) ? setTimeout(1) : setImmediate());
+  return call();
+});
+const database = openDatabase(() => connection);
+const tracks = createTrackStore(database);
+const recorder = createRecorder({
+  journal: createJournalStore(database),
+  tracks: {
+    ...tracks,
+    async save(trackKey, track) {
+      await tracks.save(trackKey, track);
+      report({ saved: trackKey, end: 'rollingOver' });
+    },
+  },
+  now: () => timeOfFix(nextFix),
+  newId() {
+    if (phase() === 'recording') report({ begin: 'rollingOver' });
+    fixesInTrack = 0;
+    return randomUUID();
+  },
+  maxSamples: plan.target === 'rollingOver' ? ROLL_OVER_SAMPLES : undefined,
+});
+const phase = () => recorder.state.getState().phase;
+
+async function during(activity, job) {
+  report({ begin: activity });
+  await job();
+  report({ end: activity });
+}
+
+async function deliver(count) {
+  const fixes = { first: nextFix, count };
+  report({ offered: fixes });
+  nextFix += count;
+  fixesInTrack += count;
+  const offeredMs = performance.now();
+  await recorder.add(numberedFixes(fixes.first, count));
+  assert.ifError(recorder.state.getState().writeError);
+  report({ acknowledged: fixes, waitedMs: performance.now() - offeredMs });
+}
+
+async function record() {
+  if (chance(LATE_BATCH.chance)) await deliver(LATE_BATCH.fixes);
+  for (let left = random.between(0, 10); left > 0 || fixesInTrack < ENOUGH_FIXES; left--) {
+    await deliver(1);
+  }
+}
+
+async function save() {
+  const { trackId } = await recorder.save();
+  assert(trackId, 'the track was discarded');
+}
+
+/** Woken by the location task, opened by the user, or one after the other. */
+async function recover() {
+  if (chance(0.4)) await recorder.wake();
+  if (phase() !== 'recording' || chance(0.5)) await recorder.open();
+  assert.equal(phase() === 'idle', plan.unfinishedFixes === null, `the launch is ${phase()}`);
+  if (phase() !== 'interrupted') return;
+  await (fixesInTrack >= ENOUGH_FIXES && chance(0.3) ? during('saving', save) : recorder.resume());
+}
+
+async function deleteOldest() {
+  const trackKey = plan.savedKeys.shift();
+  report({ deleting: trackKey });
+  await tracks.remove(trackKey);
+  report({ deleted: trackKey });
+}
+
+await during('resuming', recover);
+if (plan.target === 'deleting') await during('deleting', deleteOldest);
+while (plan.savedKeys.length > MOST_TRACKS) await during('deleting', deleteOldest);
+for (;;) {
+  await during('recording', async () => {
+    await recorder.start();
+    await record();
+  });
+  if (plan.target !== 'rollingOver') await during('saving', save);
+}
