@@ -1,25 +1,90 @@
+import simplify from 'simplify-js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
+import { blocksOf, runsOf } from './conditioning/series.js';
 
-function thinnedSegments(points, most) {
-  const stride = Math.ceil(points.length / most);
-  const lines = [];
-  points.forEach((point, index) => {
-    if (index % stride === 0) (lines[point.segment] ??= []).push(point);
-  });
-  return lines.filter(Boolean);
+// More points than these add nothing on a phone's screen, and make it slow.
+const MOST_MAP_POINTS = 2000;
+const MOST_PROFILE_POINTS = 600;
+// About the error of a point. The tolerance grows from here until the lines are short enough.
+const FINEST_TOLERANCE_M = 1.5;
+const TOLERANCE_GROWTH = 1.6;
+// Douglas–Peucker can take quadratic time, so it is given pieces of a bounded length.
+const PIECE_POINTS = 256;
+
+const bySegment = (points) =>
+  runsOf(points.length, (index) => points[index].segment !== points[index - 1].segment).map(
+    ({ from, to }) => points.slice(from, to),
+  );
+
+const countOf = (lines) => lines.reduce((sum, line) => sum + line.length, 0);
+
+/** Every line keeps its two ends, so there is room for only so many. The longest stay. */
+function longest(lines, most) {
+  if (lines.length <= most) return lines;
+  const kept = new Set([...lines].sort((a, b) => b.length - a.length).slice(0, most));
+  return lines.filter((line) => kept.has(line));
 }
 
-export const mapLines = (points) => thinnedSegments(points, 2000);
+/** Metres on a flat sheet, with longitude carried on past ±180°. */
+function flatten(line) {
+  const metresPerLon = METRES_PER_DEGREE * Math.cos(line[0].lat * RADIANS_PER_DEGREE);
+  let lon = line[0].lon;
+  return line.map((point) => {
+    lon += wrapLongitude(point.lon - lon);
+    return { x: lon * metresPerLon, y: point.lat * METRES_PER_DEGREE, point };
+  });
+}
 
+const simplifyInPieces = (line, toleranceM) =>
+  blocksOf(line.length, PIECE_POINTS).flatMap(({ from, to }) =>
+    simplify(line.slice(Math.max(0, from - 1), to), toleranceM, true).slice(from ? 1 : 0),
+  );
+
+/** The path of each segment, with its shape kept in at most 2,000 points in all. */
+export function mapLines(points) {
+  if (points.length <= MOST_MAP_POINTS) return bySegment(points);
+  let lines = longest(bySegment(points), MOST_MAP_POINTS / 2).map(flatten);
+  let toleranceM = FINEST_TOLERANCE_M;
+  for (let count = countOf(lines); count > MOST_MAP_POINTS; count = countOf(lines)) {
+    lines = lines.map((line) => simplifyInPieces(line, toleranceM));
+    toleranceM *= Math.max(TOLERANCE_GROWTH, countOf(lines) / MOST_MAP_POINTS);
+  }
+  return lines.map((line) => line.map(({ point }) => point));
+}
+
+/** The two ends, and the lowest and highest point of each of `blockCount` blocks. */
+function extremesOf(line, blockCount) {
+  const kept = new Set([0, line.length - 1]);
+  for (const { from, to } of blocksOf(line.length, line.length / blockCount)) {
+    let [low, high] = [from, from];
+    for (let index = from; index < to; index++) {
+      if (line[index].altM < line[low].altM) low = index;
+      if (line[index].altM > line[high].altM) high = index;
+    }
+    kept.add(low).add(high);
+  }
+  return [...kept].sort((a, b) => a - b).map((index) => line[index]);
+}
+
+/** Height over the recorded time in each segment, peaks kept, in at most 600 points in all. */
 export function altitudeProfile(points) {
-  let beforeS = 0;
-  const withHeight = points.filter((point) => point.altM !== null);
-  return thinnedSegments(withHeight, 600).map((line) => {
-    const profile = line.map(({ timeMs, altM }) => ({
-      elapsedS: beforeS + (timeMs - line[0].timeMs) / SECOND_MS,
-      altM,
-    }));
-    beforeS = profile[profile.length - 1].elapsedS;
+  let earlierS = 0;
+  const profiles = bySegment(points).map((line) => {
+    const elapsedS = ({ timeMs }) => earlierS + (timeMs - line[0].timeMs) / SECOND_MS;
+    const profile = line
+      .filter(({ altM }) => altM !== null)
+      .map((point) => ({ elapsedS: elapsedS(point), altM: point.altM }));
+    earlierS = elapsedS(line.at(-1));
     return profile;
   });
+  const lines = longest(
+    profiles.filter((line) => line.length),
+    MOST_PROFILE_POINTS / 4,
+  );
+  const count = countOf(lines);
+  if (count <= MOST_PROFILE_POINTS) return lines;
+  // Each line takes four points for its ends and its first block. The rest go by length.
+  const spareBlocks = MOST_PROFILE_POINTS / 2 - 2 * lines.length;
+  return lines.map((line) => extremesOf(line, 1 + Math.floor((spareBlocks * line.length) / count)));
 }

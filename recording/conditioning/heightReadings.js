@@ -1,0 +1,57 @@
+import { expectedRates, withoutStrays } from './jumps.js';
+import { runsOf } from './series.js';
+
+// Honest heights land within this of where the last few point, even in a city.
+const SCATTER_M = 6;
+// How much the rate of climb can change between two fixes, beyond doubling or stopping.
+const SWERVE_MS = 2;
+// A receiver's first heights can be 100 m out, and settle within a minute or two.
+const COLD_START = { settlesInS: 30, surprisePerChange: 4 };
+
+/** For each of `{ timeS, altM }`, the rate of climb that its neighbours suggest. */
+export const expectedClimbsMs = (readings) =>
+  expectedRates(
+    readings.map(({ timeS, altM }, index) => {
+      const before = readings[index - 1];
+      return before ? (altM - before.altM) / (timeS - before.timeS) : 0;
+    }),
+  );
+
+/** The GPS heights, without those that jump away from the rest. `index` is that of the fix. */
+export function readGpsHeights(fixes) {
+  const readings = [];
+  fixes.forEach(({ timeS, altM }, index) => altM !== null && readings.push({ index, timeS, altM }));
+  const climbsMs = expectedClimbsMs(readings);
+  return withoutStrays(readings, (from, to) => {
+    const elapsedS = readings[to].timeS - readings[from].timeS;
+    const climbMs = climbsMs[to] ?? 0;
+    const missM = Math.abs(readings[to].altM - readings[from].altM - climbMs * elapsedS);
+    return missM > SCATTER_M + (SWERVE_MS + Math.abs(climbMs)) * elapsedS ? missM : 0;
+  });
+}
+
+/**
+ * Groups the readings into knots, each until `isFull(first, next)`. Returns a function that gives
+ * the mean of any quantity of a reading in each knot.
+ */
+export function knotAverager(readings, isFull) {
+  let first = readings[0];
+  const runs = runsOf(readings.length, (index) => {
+    if (!isFull(first, readings[index])) return false;
+    first = readings[index];
+    return true;
+  });
+  return (valueOf) =>
+    runs.map(({ from, to }) => {
+      let sum = 0;
+      for (let index = from; index < to; index++) sum += valueOf(readings[index]);
+      return sum / (to - from);
+    });
+}
+
+/** How much of a knot's change may be the receiver settling, `sinceFirstS` after its first height. */
+export function coldSurpriseM(heightsM, at, sinceFirstS) {
+  const changeM = (other) => Math.abs(heightsM[at] - (heightsM[other] ?? heightsM[at]));
+  const coldness = Math.exp(-sinceFirstS / COLD_START.settlesInS);
+  return COLD_START.surprisePerChange * coldness * Math.max(changeM(at - 1), changeM(at + 1));
+}

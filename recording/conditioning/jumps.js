@@ -1,0 +1,60 @@
+import { runsOf } from './series.js';
+
+// A reading is given up rather than accept this many metres of unexplained jump.
+const METRES_PER_READING = 1;
+// A jump that lasts longer than this many readings is believed, however large.
+const LONGEST_STRAY_READINGS = 120;
+// Bounds the work where almost every reading jumps.
+const MOST_SKIPPED_RUNS = 16;
+
+/**
+ * For each rate of change, what its four nearest neighbours suggest: their median, which one jump
+ * out and one jump back leave untouched. Rate 0 is not used, since nothing leads up to it.
+ */
+export function expectedRates(rates) {
+  const count = rates.length;
+  if (count < 6) return rates.map(() => null);
+  return rates.map((_, index) => {
+    const own = index || 1;
+    const first = own < 3 ? 1 : own > count - 3 ? count - 5 : own - 2;
+    let sum = 0;
+    let low = Infinity;
+    let high = -Infinity;
+    for (let near = first; near < first + 5; near++) {
+      if (near === own) continue;
+      const rate = rates[near];
+      sum += rate;
+      if (rate < low) low = rate;
+      if (rate > high) high = rate;
+    }
+    return (sum - low - high) / 2;
+  });
+}
+
+/**
+ * The readings that make the longest story with the fewest jumps, wherever the strays fall.
+ * `jumpM(from, to)` is how much of the move between two readings cannot be explained.
+ */
+export function withoutStrays(readings, jumpM) {
+  const runs = runsOf(readings.length, (index) => jumpM(index - 1, index) > 0);
+  if (runs.length < 2) return readings;
+
+  const stories = [];
+  runs.forEach((run, index) => {
+    let before = null;
+    let score = 0;
+    for (const story of stories.slice(Math.max(0, index - 1 - MOST_SKIPPED_RUNS))) {
+      const costReadings = jumpM(story.run.to - 1, run.from) / METRES_PER_READING;
+      const joined = story.score - Math.min(costReadings, LONGEST_STRAY_READINGS);
+      if (joined < score) continue;
+      before = story;
+      score = joined;
+    }
+    stories.push({ run, before, score: score + run.to - run.from });
+  });
+
+  const kept = [];
+  const best = stories.reduce((a, b) => (b.score >= a.score ? b : a));
+  for (let story = best; story; story = story.before) kept.push(story.run);
+  return kept.reverse().flatMap(({ from, to }) => readings.slice(from, to));
+}

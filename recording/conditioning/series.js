@@ -1,0 +1,128 @@
+import { median } from 'simple-statistics';
+
+// The median size of a normally distributed error, in standard deviations.
+const MEDIAN_PER_SPREAD = 0.6745;
+// A variance so large that it stands for "unknown", and still safe to add and divide.
+export const UNKNOWN = 1e12;
+
+export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
+
+/** The standard deviation of errors around 0, unmoved by a minority of wild ones. */
+export const spreadOf = (errors) =>
+  errors.length ? median(errors.map(Math.abs)) / MEDIAN_PER_SPREAD : 0;
+
+/** The stretches of neighbours that belong together, as `{ from, to }` with `to` left out. */
+export function runsOf(count, startsRun) {
+  const runs = [];
+  let from = 0;
+  for (let index = 1; index <= count; index++) {
+    if (index < count && !startsRun(index)) continue;
+    runs.push({ from, to: index });
+    from = index;
+  }
+  return runs;
+}
+
+/** The stretches in which every flag is set. */
+export const runsWhere = (flags) =>
+  runsOf(flags.length, (index) => flags[index] !== flags[index - 1]).filter(
+    ({ from }) => flags[from],
+  );
+
+/** Cuts `count` items into even blocks of about `size`. */
+export function blocksOf(count, size) {
+  const blockCount = Math.max(1, Math.round(count / size));
+  const edge = (block) => Math.round((block * count) / blockCount);
+  return Array.from({ length: blockCount }, (_, block) => ({
+    from: edge(block),
+    to: edge(block + 1),
+  }));
+}
+
+/**
+ * A Kalman filter and its backward pass, for quantities that wander at random. `noise[i]` is the
+ * variance of reading i, and `change[i]` that of the true change since the reading before.
+ * Returns a function that smooths any series of such readings.
+ */
+export function createSmoother(noise, change) {
+  const count = noise.length;
+  const forward = new Float64Array(count);
+  const backward = new Float64Array(count);
+  let variance = UNKNOWN;
+  for (let index = 0; index < count; index++) {
+    const expected = variance + change[index];
+    backward[index] = variance / expected;
+    forward[index] = expected / (expected + noise[index]);
+    variance = forward[index] * noise[index];
+  }
+  return (readings) => {
+    const smooth = new Float64Array(count);
+    let value = 0;
+    for (let index = 0; index < count; index++) {
+      smooth[index] = value += forward[index] * (readings[index] - value);
+    }
+    for (let index = count - 1; index > 0; index--) {
+      const filtered = smooth[index - 1];
+      smooth[index - 1] = value = filtered + backward[index] * (value - filtered);
+    }
+    return smooth;
+  };
+}
+
+/** A smoother that averages over about `memoryS` either side, trusting each value by its weight. */
+export const createAverager = (intervalsS, memoryS, weights) =>
+  createSmoother(
+    intervalsS.map((intervalS, index) => {
+      const weight = weights ? weights[index] : 1;
+      return weight > 0 ? 1 / (weight * Math.min(intervalS, memoryS)) : UNKNOWN;
+    }),
+    intervalsS.map((intervalS) => intervalS / (memoryS * memoryS)),
+  );
+
+/**
+ * The median of the values within `reachS(index)` of each. The window is always centred, so a
+ * steady rise or fall passes unchanged; at the two ends it keeps its size and leans inwards.
+ */
+export function runningMedian(timesS, values, reachS) {
+  const count = values.length;
+  const sorted = [];
+  let from = 0;
+  let to = 0;
+  const insert = (value) => {
+    let place = sorted.length;
+    for (; place > 0 && sorted[place - 1] > value; place--) sorted[place] = sorted[place - 1];
+    sorted[place] = value;
+  };
+  const remove = (value) => sorted.splice(sorted.indexOf(value), 1);
+
+  return values.map((_, index) => {
+    const limitS = reachS(index);
+    const timeS = timesS[index];
+    let reach = 0;
+    while (
+      2 * reach + 3 <= count &&
+      !(timeS - timesS[index - reach - 1] > limitS || timesS[index + reach + 1] - timeS > limitS)
+    ) {
+      reach++;
+    }
+    const first = clamp(index - reach, 0, count - 2 * reach - 1);
+    const end = first + 2 * reach + 1;
+    while (to < end) insert(values[to++]);
+    while (from > first) insert(values[--from]);
+    while (to > end) remove(values[--to]);
+    while (from < first) remove(values[from++]);
+    return sorted[reach];
+  });
+}
+
+/** The line through the points (`xs` rising), read at each of `ats` (rising); level past its ends. */
+export function interpolate(xs, ys, ats) {
+  let next = 0;
+  return ats.map((at) => {
+    while (next < xs.length && xs[next] <= at) next++;
+    if (next === 0) return ys[0];
+    if (next === xs.length) return ys[next - 1];
+    const share = (at - xs[next - 1]) / (xs[next] - xs[next - 1]);
+    return ys[next - 1] + share * (ys[next] - ys[next - 1]);
+  });
+}

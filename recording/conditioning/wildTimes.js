@@ -1,0 +1,100 @@
+import { median } from 'simple-statistics';
+import { haversineM } from '../../utils/geo.js';
+import { SECOND_MS } from '../../utils/time.js';
+import { hasPosition } from './readings.js';
+
+// The last moment that a Date can hold.
+const LAST_DATE_MS = 8.64e15;
+// One fix this far out of line with both neighbours has a wrong time, or is not worth placing.
+const OUT_OF_LINE_MS = 5 * SECOND_MS;
+// A first or last sample is alone when this many usual intervals part it from the rest.
+const ALONE_INTERVALS = 20;
+// A lone last fix this far on has crossed a real gap.
+const TRAVELLED_M = 100;
+// Enough intervals to tell the phone's beat.
+const BEAT_SAMPLES = 200;
+// A receiver that has just woken replays its cache for no longer than this many fixes.
+const MOST_CACHED_FIXES = 60;
+
+/** Each sample once: overlapping batches deliver the same fix again. */
+function distinctEntries(samples) {
+  const fixAt = new Map();
+  const entries = [];
+  samples.forEach((sample, arrival) => {
+    if (!Number.isFinite(sample?.timeMs) || Math.abs(sample.timeMs) > LAST_DATE_MS / 2) return;
+    const timeMs = Math.round(sample.timeMs);
+    const isFix = hasPosition(sample);
+    if (isFix) {
+      const twin = fixAt.get(timeMs);
+      if (twin?.lat === sample.lat && twin.lon === sample.lon) return;
+      fixAt.set(timeMs, sample);
+    }
+    entries.push({ sample, arrival, timeMs, isFix });
+  });
+  return entries;
+}
+
+function usualIntervalMs(fixes) {
+  const intervalsMs = fixes
+    .slice(1, BEAT_SAMPLES)
+    .map((fix, index) => Math.abs(fix.timeMs - fixes[index].timeMs))
+    .filter((intervalMs) => intervalMs > 0);
+  return intervalsMs.length > 2 ? median(intervalsMs) : SECOND_MS;
+}
+
+function outOfLine(fixes) {
+  return fixes.filter(({ timeMs }, index) => {
+    const beforeMs = fixes[index - 1]?.timeMs;
+    const afterMs = fixes[index + 1]?.timeMs;
+    return (
+      beforeMs < afterMs &&
+      (timeMs > afterMs + OUT_OF_LINE_MS || timeMs < beforeMs - OUT_OF_LINE_MS)
+    );
+  });
+}
+
+function cachedBeforeStart(fixes, startMs) {
+  const leading = fixes.slice(0, MOST_CACHED_FIXES);
+  const freshAt = leading.findIndex(({ timeMs }) => timeMs >= startMs);
+  return leading.slice(0, Math.max(0, freshAt));
+}
+
+function isWildFirst([first, ...next], intervalMs) {
+  const isApart = ({ timeMs }) =>
+    first.timeMs - timeMs > OUT_OF_LINE_MS || timeMs - first.timeMs > ALONE_INTERVALS * intervalMs;
+  return next.length === 2 && next.every(isApart);
+}
+
+function isWildLast([earlier, before, last], intervalMs) {
+  if (!last) return false;
+  const hasTravelled =
+    last.isFix && before.isFix && haversineM(before.sample, last.sample) > TRAVELLED_M;
+  const silenceMs = last.timeMs - Math.max(earlier.timeMs, before.timeMs);
+  return silenceMs > ALONE_INTERVALS * intervalMs && !hasTravelled;
+}
+
+/**
+ * Leaves out repeats, cached fixes and single samples with a wild time. A Start or Stop that was
+ * read off the same wild clock moves to where that sample should have been.
+ */
+export function dropWildTimes(segment) {
+  let entries = distinctEntries(segment.samples);
+  let startMs = Math.round(
+    Number.isFinite(segment.startMs) ? segment.startMs : (entries[0]?.timeMs ?? 0),
+  );
+  let endMs = Number.isFinite(segment.endMs) ? Math.round(segment.endMs) : null;
+  const intervalMs = Math.round(usualIntervalMs(entries.filter(({ isFix }) => isFix)));
+
+  if (entries[0]?.timeMs === startMs && isWildFirst(entries.slice(0, 3), intervalMs)) {
+    entries = entries.slice(1);
+    startMs = entries[0].timeMs - intervalMs;
+  }
+  if (entries.at(-1)?.timeMs === endMs && isWildLast(entries.slice(-3), intervalMs)) {
+    entries = entries.slice(0, -1);
+    endMs = entries.at(-1).timeMs + intervalMs;
+  }
+  const fixes = entries.filter(({ isFix }) => isFix);
+  const dropped = new Set([...cachedBeforeStart(fixes, startMs), ...outOfLine(fixes)]);
+  if (dropped.size) entries = entries.filter((entry) => !dropped.has(entry));
+  return { startMs, endMs, intervalMs, entries };
+}
