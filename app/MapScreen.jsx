@@ -5,12 +5,11 @@ import { useLocationProblem, useReading } from '../hooks/index.js';
 import { wrapLongitude } from '../utils/geo.js';
 
 const NEARBY_DEG = 0.01;
-const WORLD = regionAt({ lat: 30, lon: 0 }, 100);
+const WORLD = regionAt({ lat: 0, lon: 0 }, 100);
 
 const toPin = ({ latitude, longitude }) => ({ lat: latitude, lon: wrapLongitude(longitude) });
 // A map reports its opening region too, give or take its rounding.
-const isStillAtWorld = ({ lat, lon }) =>
-  Math.hypot(lat - WORLD.latitude, lon - WORLD.longitude) < 1;
+const isStillAtWorld = ({ lat, lon }) => Math.hypot(lat, lon) < 1;
 
 export function MapScreen() {
   const problem = useLocationProblem();

@@ -12,7 +12,7 @@ import { MEASURES } from '../utils/units.js';
 
 const UNIT_ROWS = {
   altitude: 'Altitude',
-  speed: 'Speed and distance',
+  speed: 'Speed',
   pressure: 'Pressure',
   temperature: 'Temperature',
   light: 'Light',
@@ -23,9 +23,9 @@ function UnitRow({ measure, label }) {
   const symbols = Object.entries(units).map(([name, { symbol }]) => [name, symbol]);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-      <Typography className="grow basis-24">{label}</Typography>
+      <Typography className="grow">{label}</Typography>
       <Segmented
-        className="w-36"
+        className="min-w-36"
         label={`${label} unit`}
         options={Object.fromEntries(symbols)}
         value={useSettings()[setting]}

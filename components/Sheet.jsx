@@ -33,7 +33,8 @@ export function Sheet({ title, onClose, children }) {
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      onDismiss={onClose}
+      // An unmounted sheet still slides out, and by the end another may have taken its place.
+      onDismiss={() => sheet.current && onClose()}
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"

@@ -18,7 +18,7 @@ function BarometerLink() {
       className="max-w-[40%] items-center justify-center bg-brand-tint px-3 active:bg-brand-soft"
     >
       {tendency ? <TrendArrow tendency={tendency} size={32} /> : <Icon name="cloud" size={32} />}
-      <Typography variant="caption" tone="heading" numberOfLines={1}>
+      <Typography variant="caption" tone="heading" maxFontSizeMultiplier={1.2}>
         Barometer ›
       </Typography>
     </Pressable>

@@ -34,16 +34,18 @@ export function Tile({ title, measure, value, note, icon, isFresh, isSmall, asid
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Typography variant={isSmall ? 'label' : 'heading'}>{title}</Typography>
             <FreshnessDot isFresh={isFresh} />
-            {note && <Typography variant="caption">{note}</Typography>}
           </View>
-          <View className="flex-row items-center justify-between">
-            <Typography
-              variant={isSmall || aside ? 'figure' : 'reading'}
-              tone={isFresh ? 'ink' : 'muted'}
-              className="shrink"
-            >
-              {number} <Typography tone="muted">{unit.symbol}</Typography>
-            </Typography>
+          <View className="flex-row items-center">
+            <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+              <Typography
+                variant={isSmall || aside ? 'figure' : 'reading'}
+                tone={isFresh ? 'ink' : 'muted'}
+              >
+                {number}
+              </Typography>
+              <Typography tone="muted">{unit.symbol}</Typography>
+              {note && <Typography variant="caption">{note}</Typography>}
+            </View>
             {isSmall && <Icon name={icon} />}
           </View>
         </View>

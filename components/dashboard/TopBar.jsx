@@ -13,24 +13,21 @@ import { RecordButton } from './RecordButton.jsx';
 export function TopBar() {
   const { top } = useSafeAreaInsets();
   const [sheet, setSheet] = useState(null);
-  // A sheet reports its closing late, by when another may have taken its place.
-  const closing = (name) => () => setSheet((open) => (open === name ? null : open));
+  const close = () => setSheet(null);
   return (
     <View className="bg-brand" style={{ paddingTop: top }}>
       <StatusBar style={useIsFocused() ? 'light' : 'dark'} />
       {isDemo && (
         <Typography variant="caption" tone="ink" className="bg-caution text-center">
-          Demo: a simulated hike at 10× speed
+          Demo: simulated hike, 10× speed
         </Typography>
       )}
       <View className="w-full max-w-xl flex-row items-center gap-2 self-center py-2 pl-4 pr-2">
         <RecordButton />
         <IconButton label="Menu" icon="menu" color="on-dark" onPress={() => setSheet('menu')} />
       </View>
-      {sheet === 'menu' && (
-        <MenuSheet onExport={() => setSheet('export')} onClose={closing('menu')} />
-      )}
-      {sheet === 'export' && <ExportSheet onClose={closing('export')} />}
+      {sheet === 'menu' && <MenuSheet onExport={() => setSheet('export')} onClose={close} />}
+      {sheet === 'export' && <ExportSheet onClose={close} />}
     </View>
   );
 }
