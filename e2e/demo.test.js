@@ -1,0 +1,133 @@
+// `npm run demo`, used as a person would. Numbers in titles are the spec's acceptance checks.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, download, drag, figure, record, serveForTests } from './helpers.js';
+
+const install = serveForTests('demo');
+
+async function launch(context, options) {
+  const user = await install(context, options);
+  await user.tap('Continue');
+  await user.see('Start');
+  return user;
+}
+
+async function rename(user, name) {
+  await user.tap('Rename');
+  await user.page.getByLabel('Name', { exact: true }).fill(name);
+  await user.tap('Save name');
+  await user.page.getByRole('heading', { name }).waitFor();
+}
+
+test('3, 9: a five-minute track is saved, exported, and still listed after a reload', async (t) => {
+  const user = await launch(t);
+  await record(user, '5:');
+  await user.see('Zermatt');
+  await user.page.getByLabel('Path of the track').waitFor();
+  assert.match(await figure(user, 'Duration'), /^5:/);
+  for (const stat of ['Max', 'Min', 'Average']) {
+    assert.match(await figure(user, `${stat} speed`), /^\d\.\d km\/h$/);
+    assert.match(await figure(user, `${stat} altitude`), /^16\d\d m$/);
+  }
+  assert.match(await figure(user, 'Total ascent'), /^\d\d m$/);
+  await assertAccessible(user, 'Track detail');
+
+  await rename(user, 'Zürich <&> 🏔');
+  await user.tap('Export');
+  await assertAccessible(user, 'Export sheet');
+  const gpx = await download(user, 'GPX');
+  assert.match(gpx.name, /^Zürich.*\.gpx$/);
+  assert.ok(gpx.text.includes('<name>Zürich &lt;&amp;&gt; 🏔</name>'));
+  assert.ok(gpx.text.split('<trkpt ').length > 50);
+  await user.see('Exported');
+
+  await user.page.reload();
+  await user.openFromMenu('Tracks');
+  await user.see('Zürich <&> 🏔');
+  await assertAccessible(user, 'Tracks');
+});
+
+test('a reload in the middle of a recording offers Resume, and loses nothing', async (t) => {
+  const user = await launch(t);
+  await user.tap('Start');
+  await user.page.getByLabel(/^Time: 1:/).waitFor();
+  await assertAccessible(user, 'Recording');
+  await user.page.reload();
+  await user.see('Unfinished track');
+  await assertAccessible(user, 'Recovery');
+  await user.tap('Resume');
+  await user.page.getByLabel(/^Time: 2:/).waitFor();
+  await user.tap('Stop');
+  await user.tap('Stop and save');
+  await user.tap('Export');
+  assert.equal((await download(user, 'GPX')).text.match(/<trkseg>/g).length, 2);
+});
+
+test('10: swiping deletes one of two tracks for good', async (t) => {
+  const user = await launch(t);
+  for (const name of ['First', 'Second']) {
+    await record(user, '0:[3-5]');
+    await rename(user, name);
+    await user.back();
+  }
+  await user.openFromMenu('Tracks');
+  const row = user.page.getByRole('button', { name: /^First/ });
+  await drag(user, row, -150, 0);
+  await user.see('Delete this track?');
+  await user.tap('Delete');
+  await row.waitFor({ state: 'detached' });
+
+  await user.page.reload();
+  await user.openFromMenu('Tracks');
+  await user.see('Second');
+  assert.equal(await row.count(), 0);
+});
+
+test('7: the pressure tile switches to psi', async (t) => {
+  const user = await launch(t);
+  const tile = user.page.getByLabel(/^Pressure: \d/);
+  const pressureHpa = parseFloat(await figure(user, 'Pressure'));
+  await tile.click();
+  const text = await figure(user, 'Pressure');
+  assert.match(text, /^\d\d\.\d\d psi/);
+  assert.ok(Math.abs(parseFloat(text) - pressureHpa * 0.0145038) < 0.03);
+});
+
+test('the barometer has history, reads out under the finger, and calibrates', async (t) => {
+  const user = await launch(t);
+  await user.openFromMenu('Barometer');
+  await user.page.getByText(/^Falling/).waitFor();
+  await user.page.getByLabel('Pressure over time').hover();
+  await user.page.mouse.down();
+  await user.page.getByText(/^\d+\.\d\d hPa on /).waitFor();
+  await user.page.mouse.up();
+  await assertAccessible(user, 'Barometer');
+  assert.ok((await download(user, 'Export history')).text.split('\n').length > 1000);
+
+  await user.tap('Calibrate');
+  const field = user.page.getByLabel('Known sea-level pressure (hPa)');
+  await field.fill('50');
+  await user.tap('Save calibration');
+  await user.page.getByRole('dialog').getByRole('alert').waitFor();
+  await assertAccessible(user, 'Calibration');
+  await field.fill('1013,2');
+  await user.tap('Save calibration');
+  await user.see('Calibrated');
+  const seaLevelHpa = parseFloat(await figure(user, 'At sea level (QNH)'));
+  assert.ok(Math.abs(seaLevelHpa - 1013.2) < 0.5, `${seaLevelHpa} hPa`);
+});
+
+test('the other screens are accessible on a small phone', async (t) => {
+  const user = await install(t, { viewport: { width: 320, height: 568 } });
+  await assertAccessible(user, 'Welcome');
+  await user.tap('Continue');
+  await assertAccessible(user, 'Dashboard');
+  await user.tap('Menu');
+  await assertAccessible(user, 'Menu');
+  await user.tap('Close');
+  for (const screen of ['Tracks', 'Map', 'Settings', 'Feedback']) {
+    await user.openFromMenu(screen);
+    await assertAccessible(user, screen);
+    await user.back();
+  }
+});
