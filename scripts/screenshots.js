@@ -1,0 +1,28 @@
+// Takes the README's pictures from the demo, in about five minutes.
+import { startBrowserApp } from './lib/browserApp.js';
+
+const RECORDING_MS = 600_000;
+const SETTLE_MS = 1500;
+
+const app = await startBrowserApp('demo');
+try {
+  const { page, tap, see, back, openFromMenu } = await app.install({ deviceScaleFactor: 1.5 });
+  async function shoot(name) {
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `docs/pictures/${name}.png` });
+  }
+  await tap('Continue');
+  await openFromMenu('Barometer');
+  await shoot('barometer');
+  await back();
+  await tap('Start');
+  await page.getByLabel(/^Time: 4\d:/).waitFor({ timeout: RECORDING_MS });
+  await shoot('dashboard');
+  await tap('Stop');
+  await tap('Stop and save');
+  await see('Zermatt');
+  await shoot('track');
+} finally {
+  await app.stop();
+}
