@@ -1,5 +1,6 @@
 import { scaleTime } from 'd3-scale';
 import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useExport, usePressureHistory, useSettings } from '../../hooks/index.js';
 import { formatDateTime } from '../../utils/format.js';
@@ -25,16 +26,22 @@ const EMPTY = {
 };
 const MIN_RANGE_HPA = 3;
 
-const clockAxis = (domain) => ({
-  title: 'Local time',
-  domain,
-  ticks: (count) => scaleTime().domain(domain).ticks(count).map(Number),
-  label: (timeMs) =>
-    format(
-      timeMs,
-      new Date(timeMs).getHours() === 0 && new Date(timeMs).getMinutes() === 0 ? 'EEE' : 'HH:mm',
-    ),
-});
+function clockAxis({ fromMs, toMs }) {
+  const domain = [fromMs, toMs];
+  // A week shows every day, in two letters: every other day would skip unevenly at a month's end.
+  const isWeek = toMs - fromMs > 2 * DAY_MS;
+  const dayFormat = isWeek ? 'EEEEEE' : 'EEE';
+  return {
+    title: 'Local time',
+    domain,
+    ticks: (count) =>
+      scaleTime()
+        .domain(domain)
+        .ticks(isWeek ? 7 : count)
+        .map(Number),
+    label: (timeMs) => format(timeMs, timeMs === +startOfDay(timeMs) ? dayFormat : 'HH:mm'),
+  };
+}
 
 function HistoryChart({ spanMs, kind }) {
   const { data, ...loading } = usePressureHistory(spanMs, kind);
@@ -46,7 +53,7 @@ function HistoryChart({ spanMs, kind }) {
     <LineChart
       label="Pressure over time"
       runs={data.runs.map((run) => run.map(toPoint))}
-      xAxis={clockAxis([data.fromMs, data.toMs])}
+      xAxis={clockAxis(data)}
       yTitle={`Pressure (${unit.symbol})`}
       minYRange={unit.fromCanonical(MIN_RANGE_HPA)}
       color="brand"
