@@ -1,55 +1,27 @@
-import { coldSurpriseM, knotAverager } from './heightReadings.js';
-import { interpolate, runsWhere, spreadOf } from './series.js';
+import { compareSensors } from './agreement.js';
+import { LEAST_HEIGHT_ERROR_M } from './heightNoise.js';
+import { coldSurprisesM, knotAverager } from './heightReadings.js';
+import { interpolate, spreadOf } from './series.js';
 import { fitTrend, likelyScale, lingeringErrors, lingeringSlopes, misfitsOf } from './trendFit.js';
 
 const HOUR_S = 3600;
 const KNOT_S = 30;
 // GPS and the barometer are compared over minutes, where the slowest GPS errors are what count.
 const ERROR_MEMORY_S = 120;
-const LEAST_ERROR_M = 0.5;
+// With that memory, the bend over three knots a minute apart is this many times the error.
+const BEND_PER_ERROR = 1.4;
 // Air 10 °C warmer or colder than standard stretches or shrinks every climb by 3.5%.
 const SCALE_SPREAD = 0.04;
 // Weather moves the pressure height by about 4 m an hour (0.5 hPa), and a front by 4 times that.
 const WEATHER_RATES_MS = [1, 2, 4, 8, 16].map((metresPerHour) => metresPerHour / HOUR_S);
 const ANY_WEATHER = { usual: 4 / HOUR_S, within: 2 };
 const WEATHER_MEMORY_S = 6 * HOUR_S;
-// The most that the two can honestly part by: GPS in a street, a hot day, a storm, a deep low.
-const PARTING = { leastM: 40, perError: 5, perClimb: 0.12, perSecondM: 30 / HOUR_S, everM: 600 };
-// They are compared over 2, 10 and 40 minutes, once the receiver has settled.
-const PARTING_LAGS = [4, 20, 80];
-const SETTLED_S = 120;
 
 function gpsErrorM(excessesM) {
   const bendsM = excessesM
     .slice(4)
     .map((excessM, at) => excessM - 2 * excessesM[at + 2] + excessesM[at]);
-  // At the usual memory, such a bend is about 1.6 times the error.
-  return Math.max(LEAST_ERROR_M, spreadOf(bendsM) / 1.6);
-}
-
-/** False for each knot in a stretch where the barometer is not following the land: a cabin, a dry bag. */
-function findAgreement(knots, errorM) {
-  const agrees = knots.map(
-    ({ excessM, pressureM }) =>
-      Math.abs(excessM) < PARTING.everM + PARTING.perClimb * Math.abs(pressureM),
-  );
-  const noiseM = Math.max(PARTING.leastM, PARTING.perError * errorM);
-  for (const lag of PARTING_LAGS) {
-    for (const { from, to } of runsWhere(agrees)) {
-      for (let at = from; at < to - 1; at++) {
-        const end = Math.min(at + lag, to - 1);
-        const [first, last] = [knots[at], knots[end]];
-        const limitM =
-          noiseM +
-          PARTING.perClimb * Math.abs(last.pressureM - first.pressureM) +
-          PARTING.perSecondM * (last.timeS - first.timeS) +
-          first.surpriseM;
-        if (first.sinceFirstS > SETTLED_S && Math.abs(last.excessM - first.excessM) > limitM)
-          agrees.fill(false, at, end + 1);
-      }
-    }
-  }
-  return agrees;
+  return Math.max(LEAST_HEIGHT_ERROR_M, spreadOf(bendsM) / BEND_PER_ERROR);
 }
 
 /** Splits GPS height less pressure height into a share of the height, and a slow drift. */
@@ -77,7 +49,7 @@ function fitAtmosphere(knots) {
   );
   const rateMs = likelyScale(WEATHER_RATES_MS, misfits, ANY_WEATHER);
   const scale = scaleAt(rateMs);
-  return { timesS, scale, driftsM: fitTrend(leftAfter(scale), errors, slopes, rateMs) };
+  return { scale, driftsM: fitTrend(leftAfter(scale), errors, slopes, rateMs) };
 }
 
 /**
@@ -91,19 +63,21 @@ export function calibrate(pressuresM, readings, { fixes, doubt }) {
   const levelsM = meansOf(({ index }) => pressuresM[index]);
   const doubts = meansOf(({ index }) => doubt[index]);
   const errorM = gpsErrorM(excessesM);
-  const knots = meansOf(({ timeS }) => timeS - readings[0].timeS).map((sinceFirstS, at) => ({
-    timeS: readings[0].timeS + sinceFirstS,
-    sinceFirstS,
+  const timesS = meansOf(({ timeS }) => timeS);
+  const surprisesM = coldSurprisesM(timesS, excessesM, readings[0].timeS);
+  const knots = timesS.map((timeS, at) => ({
+    timeS,
     excessM: excessesM[at],
     pressureM: levelsM[at],
     spreadM: doubts[at] * errorM,
-    surpriseM: coldSurpriseM(excessesM, at, sinceFirstS),
+    surpriseM: surprisesM[at],
   }));
+  const { believed, stretches } = compareSensors(knots, errorM);
 
   const heightsM = fixes.map(() => null);
   const fixTimesS = fixes.map(({ timeS }) => timeS);
   let first = 0;
-  for (const { from, to } of runsWhere(findAgreement(knots, errorM))) {
+  for (const { from, to } of stretches) {
     const [fromS, toS] = [
       from ? knots[from].timeS : -Infinity,
       to < knots.length ? knots[to - 1].timeS : Infinity,
@@ -111,11 +85,13 @@ export function calibrate(pressuresM, readings, { fixes, doubt }) {
     while (fixTimesS[first] < fromS) first++;
     let end = first;
     while (fixTimesS[end] <= toS) end++;
-    const { timesS, scale, driftsM } = fitAtmosphere(knots.slice(from, to));
-    interpolate(timesS, driftsM, fixTimesS.slice(first, end)).forEach((driftM, offset) => {
-      const pressureM = pressuresM[first + offset];
-      if (pressureM !== null) heightsM[first + offset] = (1 + scale) * pressureM + driftM;
-    });
+    const { scale, driftsM } = fitAtmosphere(believed.slice(from, to));
+    interpolate(timesS.slice(from, to), driftsM, fixTimesS.slice(first, end)).forEach(
+      (driftM, offset) => {
+        const pressureM = pressuresM[first + offset];
+        if (pressureM !== null) heightsM[first + offset] = (1 + scale) * pressureM + driftM;
+      },
+    );
   }
   return heightsM;
 }

@@ -4,7 +4,7 @@ import { spreadOf } from './series.js';
 // Phones' height errors last from half a minute to three.
 const ERROR_MEMORY_S = 60;
 // No phone is better than this.
-const LEAST_ERROR_M = 0.5;
+export const LEAST_HEIGHT_ERROR_M = 0.5;
 // Within a square this wide the ground is level, as near as GPS can tell.
 const SPOT_M = 15;
 const SPOTS_PER_ROW = 2 ** 22;
@@ -56,7 +56,7 @@ function revisitErrorM(readings, { places, alongM }) {
  * error than the drift explains, then the same drift goes on for longer.
  */
 export function judgeHeightNoise(readings, { timesS, heightsM, isMoving }, motion) {
-  const roughM = Math.max(LEAST_ERROR_M, roughnessM(timesS, heightsM, isMoving));
+  const roughM = Math.max(LEAST_HEIGHT_ERROR_M, roughnessM(timesS, heightsM, isMoving));
   const errorM = Math.max(roughM, revisitErrorM(readings, motion));
   return { errorM, memoryS: ERROR_MEMORY_S * (errorM / roughM) ** 2 };
 }

@@ -6,7 +6,7 @@ const SCATTER_M = 6;
 // How much the rate of climb can change between two fixes, beyond doubling or stopping.
 const SWERVE_MS = 2;
 // A receiver's first heights can be 100 m out, and settle within a minute or two.
-const COLD_START = { settlesInS: 30, surprisePerChange: 4 };
+const COLD_START = { settlesInS: 30, warmAfterS: 90, surprisePerChange: 4 };
 
 /** For each of `{ timeS, altM }`, the rate of climb that its neighbours suggest. */
 export const expectedClimbsMs = (readings) =>
@@ -18,11 +18,11 @@ export const expectedClimbsMs = (readings) =>
   );
 
 /** The GPS heights, without those that jump away from the rest. `index` is that of the fix. */
-export function readGpsHeights(fixes) {
+export function readGpsHeights({ fixes, timeline }) {
   const readings = [];
   fixes.forEach(({ timeS, altM }, index) => altM !== null && readings.push({ index, timeS, altM }));
   const climbsMs = expectedClimbsMs(readings);
-  return withoutStrays(readings, (from, to) => {
+  return withoutStrays(readings, timeline, (from, to) => {
     const elapsedS = readings[to].timeS - readings[from].timeS;
     const climbMs = climbsMs[to] ?? 0;
     const missM = Math.abs(readings[to].altM - readings[from].altM - climbMs * elapsedS);
@@ -49,9 +49,16 @@ export function knotAverager(readings, isFull) {
     });
 }
 
-/** How much of a knot's change may be the receiver settling, `sinceFirstS` after its first height. */
-export function coldSurpriseM(heightsM, at, sinceFirstS) {
-  const changeM = (other) => Math.abs(heightsM[at] - (heightsM[other] ?? heightsM[at]));
-  const coldness = Math.exp(-sinceFirstS / COLD_START.settlesInS);
-  return COLD_START.surprisePerChange * coldness * Math.max(changeM(at - 1), changeM(at + 1));
+/** How much of each knot's change may be the receiver settling after its first height, at `firstS`. */
+export function coldSurprisesM(timesS, heightsM, firstS) {
+  const climbMs = (at) => (heightsM[at] - heightsM[at - 1]) / (timesS[at] - timesS[at - 1]) || 0;
+  // A climb that goes on at the same rate once the receiver is warm was real all along.
+  const warmMs = climbMs(timesS.findIndex((timeS) => timeS - firstS > COLD_START.warmAfterS));
+  const oddChangeM = (at) =>
+    Math.min(Math.abs(climbMs(at)), Math.abs(climbMs(at) - warmMs)) *
+    (timesS[at] - timesS[at - 1] || 0);
+  return timesS.map((timeS, at) => {
+    const coldness = Math.exp((firstS - timeS) / COLD_START.settlesInS);
+    return COLD_START.surprisePerChange * coldness * Math.max(oddChangeM(at), oddChangeM(at + 1));
+  });
 }

@@ -20,7 +20,7 @@ function joined(barometricM, terrainM, timesS) {
 /** The height at each fix, or null. Without any GPS height, a pressure has no level to go by. */
 export function* conditionHeights(motion) {
   const { fixes, timeline } = motion;
-  const readings = readGpsHeights(fixes);
+  const readings = readGpsHeights(motion);
   if (!readings.length) return fixes.map(() => null);
   yield;
   const terrainM = yield* traceTerrain(readings, motion);

@@ -1,9 +1,11 @@
+import { SECOND_MS } from '../../utils/time.js';
+import { SILENCE_S } from './readings.js';
 import { runsOf } from './series.js';
 
-// A reading is given up rather than accept this many metres of unexplained jump.
-const METRES_PER_READING = 1;
-// A jump that lasts longer than this many readings is believed, however large.
-const LONGEST_STRAY_READINGS = 120;
+// A second of readings is given up rather than accept this many metres of unexplained jump.
+const JUMP_PER_SECOND_M = 1;
+// A jump that lasts longer than this is believed, however large.
+const LONGEST_STRAY_S = 120;
 // Bounds the work where almost every reading jumps.
 const MOST_SKIPPED_RUNS = 16;
 
@@ -35,22 +37,28 @@ export function expectedRates(rates) {
  * The readings that make the longest story with the fewest jumps, wherever the strays fall.
  * `jumpM(from, to)` is how much of the move between two readings cannot be explained.
  */
-export function withoutStrays(readings, jumpM) {
-  const runs = runsOf(readings.length, (index) => jumpM(index - 1, index) > 0);
+export function withoutStrays(readings, { intervalMs }, jumpM) {
+  const runs = runsOf(
+    readings.length,
+    (index) =>
+      readings[index].timeS - readings[index - 1].timeS > SILENCE_S || jumpM(index - 1, index) > 0,
+  );
   if (runs.length < 2) return readings;
 
+  // However sparse the readings, a handful of them can be strays.
+  const readingS = Math.min(intervalMs / SECOND_MS, LONGEST_STRAY_S / 10);
   const stories = [];
   runs.forEach((run, index) => {
     let before = null;
     let score = 0;
     for (const story of stories.slice(Math.max(0, index - 1 - MOST_SKIPPED_RUNS))) {
-      const costReadings = jumpM(story.run.to - 1, run.from) / METRES_PER_READING;
-      const joined = story.score - Math.min(costReadings, LONGEST_STRAY_READINGS);
+      const costS = jumpM(story.run.to - 1, run.from) / JUMP_PER_SECOND_M;
+      const joined = story.score - Math.min(costS, LONGEST_STRAY_S);
       if (joined < score) continue;
       before = story;
       score = joined;
     }
-    stories.push({ run, before, score: score + run.to - run.from });
+    stories.push({ run, before, score: score + (run.to - run.from) * readingS });
   });
 
   const kept = [];

@@ -1,14 +1,12 @@
 import { RADIANS_PER_DEGREE } from '../../utils/geo.js';
-import { blocksOf } from './series.js';
+import { DOPPLER_MEMORY_S } from './noise.js';
+import { SILENCE_S } from './readings.js';
+import { blocksOf, lengthOf } from './series.js';
 
 // Headings are checked against the positions every two minutes, given enough travel to tell.
-const HEADING_CHECK = { fixes: 120, leastMs: 0.7, leastAgreement: 0.6 };
-// Across a longer silence nothing is known but the straight line.
-const LONGEST_STEP_S = 30;
+const HEADING_CHECK = { fixes: 120, leastMs: 0.7, agreement: 1.6 };
 // A step that leaves the Doppler velocity this far behind has jumped for good.
 const LASTING_JUMP_M = 30;
-// Doppler errors last a few seconds, so averaging them gains less than their size suggests.
-const DOPPLER_MEMORY_S = 4;
 // Doppler errs by a share of the speed too, so at speed the positions are the better guide.
 const DOPPLER_SCALE_ERROR = 0.05;
 // The same share grows with every second in which a turn could have gone unseen.
@@ -25,7 +23,8 @@ function headingsAreFalse(doppler, steps, { from, to }) {
     claimed += eastMs * eastMs + northMs * northMs;
   }
   const hasTravelled = claimed > (to - from) * HEADING_CHECK.leastMs ** 2;
-  return hasTravelled && agreed < HEADING_CHECK.leastAgreement * claimed;
+  const { agreement } = HEADING_CHECK;
+  return hasTravelled && (agreed < claimed / agreement || agreed > claimed * agreement);
 }
 
 function dopplerVelocities({ fixes, steps, reportedMs }) {
@@ -51,7 +50,7 @@ export function measureVelocity(motion) {
   const eastMs = steps.eastMs.slice();
   const northMs = steps.northMs.slice();
   const dopplerShare = new Float64Array(doppler.length);
-  const isBridge = steps.intervalsS.map((intervalS) => intervalS > LONGEST_STEP_S);
+  const isBridge = steps.intervalsS.map((intervalS) => intervalS > SILENCE_S);
 
   const variance = steps.intervalsS.map((intervalS, index) => {
     const positionVariance = (positionNoiseMs[index] * doubt[index]) ** 2 / intervalS;
@@ -63,7 +62,7 @@ export function measureVelocity(motion) {
     const dopplerNorthMs = (from.northMs + to.northMs) / 2;
     const eastGapMs = dopplerEastMs - eastMs[index];
     const northGapMs = dopplerNorthMs - northMs[index];
-    isBridge[index] = Math.hypot(eastGapMs, northGapMs) * intervalS > LASTING_JUMP_M;
+    isBridge[index] = lengthOf(eastGapMs, northGapMs) * intervalS > LASTING_JUMP_M;
     if (isBridge[index]) return positionVariance;
 
     const errorShare =
@@ -73,6 +72,7 @@ export function measureVelocity(motion) {
     dopplerShare[index] = share;
     eastMs[index] += share * eastGapMs;
     northMs[index] += share * northGapMs;
+    // Errors that linger gain less from averaging than their size suggests.
     const dopplerVariance =
       dopplerNoiseMs[index] ** 2 * Math.max(0.5, DOPPLER_MEMORY_S / intervalS);
     return share * dopplerVariance + (1 - share) * positionVariance;

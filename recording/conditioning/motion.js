@@ -17,7 +17,9 @@ import { dropWildTimes } from './wildTimes.js';
 export function* conditionMotion(segment) {
   const timeline = placeInTime(dropWildTimes(segment));
   yield;
-  const fixes = dropStrayFixes(readFixes(timeline));
+  const usable = readFixes(timeline);
+  yield;
+  const fixes = dropStrayFixes(usable, timeline);
   yield;
   const motion = { timeline, fixes, steps: stepsOf(fixes) };
   Object.assign(motion, judgeNoise(motion));

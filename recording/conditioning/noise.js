@@ -8,8 +8,8 @@ const BLOCK_FIXES = 240;
 const POSITION_NOISE_MS = { low: 0.15, high: 1.2, untold: 0.7 };
 const DOPPLER_NOISE_MS = { low: 0.08, high: 0.35, untold: 0.12 };
 const LEAST_ERRORS = 6;
-// Doppler errors last a few seconds, so they are larger than their change from fix to fix.
-const DOPPLER_NOISE_PER_CHANGE = 1.4;
+// Doppler errors last a few seconds, so only a part of them shows from one fix to the next.
+export const DOPPLER_MEMORY_S = 3.5;
 // Any faster, and a change of heading is more likely a real turn than noise.
 const SLOW_MS = 1;
 
@@ -32,14 +32,15 @@ function positionErrors({ intervalsS, eastMs, northMs }, { from, to }) {
 function dopplerErrors(fixes, { from, to }) {
   const errors = [];
   for (let index = from + 1; index < to; index++) {
-    const { speedMs, headingDeg } = fixes[index];
+    const { timeS, speedMs, headingDeg } = fixes[index];
     const before = fixes[index - 1];
     if (!speedMs || !before.speedMs) continue;
-    errors.push(DOPPLER_NOISE_PER_CHANGE * (speedMs - before.speedMs));
+    const shown = Math.sqrt(2 - 2 * Math.exp((before.timeS - timeS) / DOPPLER_MEMORY_S));
+    errors.push((speedMs - before.speedMs) / shown);
     if (speedMs > SLOW_MS || !headingDeg || !before.headingDeg) continue;
     const halfTurn = ((headingDeg - before.headingDeg) * RADIANS_PER_DEGREE) / 2;
     const sidewaysMs = 2 * Math.sqrt(speedMs * before.speedMs) * Math.sin(halfTurn);
-    errors.push(DOPPLER_NOISE_PER_CHANGE * sidewaysMs);
+    errors.push(sidewaysMs / shown);
   }
   return errors;
 }

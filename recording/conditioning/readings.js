@@ -2,6 +2,8 @@ import { wrapLongitude } from '../../utils/geo.js';
 import { SECOND_MS } from '../../utils/time.js';
 import { MAX_SPEED_MS, POINT_ACCURACY_M } from '../limits.js';
 
+// After this long without a reading, nothing is known of what happened in between.
+export const SILENCE_S = 30;
 // Points are sampled every second. Half of that leaves room for an uneven beat.
 const SHORTEST_INTERVAL_MS = 500;
 // From below the Dead Sea, with room for error, to above any balloon that carries a phone.

@@ -3,6 +3,7 @@ import { blocksOf, runsWhere } from './series.js';
 
 // A reported speed and the positions may differ by this factor and margin before it is doubted.
 const DISAGREEMENT = { factor: 2, leastMs: 1, perNoise: 4 };
+// Some receivers report a trace instead of 0.
 const NEXT_TO_NOTHING_MS = 0.1;
 // Zeros are checked against the positions about a minute at a time.
 const CHECK_S = 60;
@@ -44,11 +45,10 @@ function falseZeros(run, { fixes, positionNoiseMs }) {
 /** The reported speeds, with null for each that the positions contradict. */
 export function credibleSpeedsMs(motion) {
   const { fixes, steps, positionNoiseMs, doubt } = motion;
-  const steppedMs = steps.eastMs.map((eastMs, index) => Math.hypot(eastMs, steps.northMs[index]));
   const speedsMs = fixes.map(({ speedMs }, index) => {
     if (speedMs === null) return null;
-    const beforeMs = steppedMs[index];
-    const afterMs = steppedMs[index + 1] ?? beforeMs;
+    const beforeMs = steps.speedsMs[index];
+    const afterMs = steps.speedsMs[index + 1] ?? beforeMs;
     const marginMs =
       DISAGREEMENT.leastMs + DISAGREEMENT.perNoise * positionNoiseMs[index] * doubt[index];
     const isTooFast = speedMs > DISAGREEMENT.factor * Math.max(beforeMs, afterMs) + marginMs;

@@ -7,6 +7,9 @@ export const UNKNOWN = 1e12;
 
 export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
+// Math.hypot guards against overflow, and is several times slower without a JIT.
+export const lengthOf = (east, north) => Math.sqrt(east * east + north * north);
+
 /** The standard deviation of errors around 0, unmoved by a minority of wild ones. */
 export const spreadOf = (errors) =>
   errors.length ? median(errors.map(Math.abs)) / MEDIAN_PER_SPREAD : 0;
@@ -31,7 +34,7 @@ export const runsWhere = (flags) =>
 
 /** Cuts `count` items into even blocks of about `size`. */
 export function blocksOf(count, size) {
-  const blockCount = Math.max(1, Math.round(count / size));
+  const blockCount = count && clamp(Math.round(count / size), 1, count);
   const edge = (block) => Math.round((block * count) / blockCount);
   return Array.from({ length: blockCount }, (_, block) => ({
     from: edge(block),

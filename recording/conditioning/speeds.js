@@ -1,5 +1,5 @@
 import { MAX_SPEED_MS } from '../limits.js';
-import { clamp, createSmoother, runningMedian } from './series.js';
+import { UNKNOWN, clamp, createSmoother, lengthOf, runningMedian } from './series.js';
 
 // A speed counts once it is held for 10 m either side: a blip at a walk lasts as long as a real
 // sprint does. Speeds worked out from positions are rougher, and must be held the longest.
@@ -13,6 +13,8 @@ const PACE_CHANGE_SHARE = 0.05;
 const LEAST_PACE_MS = 0.1;
 // A bias measured over minutes is trusted only this far for one moment's speed.
 const LARGEST_BIAS = { share: 0.05, speedMs: 0.1 };
+// While a receiver's accuracy is still improving, its positions slide home at a false speed.
+const SETTLED = { doubt: 1.3, withinS: 60 };
 
 function rawSpeedsMs({ fixes, reportedMs, biasMs, velocity, isMoving, isBridge }) {
   let reportedAt = null;
@@ -25,13 +27,13 @@ function rawSpeedsMs({ fixes, reportedMs, biasMs, velocity, isMoving, isBridge }
       return speedMs + clamp(biasMs[index], -limitMs, limitMs);
     }
     const step = isBridge[index] && isBridge[index + 1] === false ? index + 1 : index;
-    return Math.hypot(velocity.eastMs[step], velocity.northMs[step]);
+    return lengthOf(velocity.eastMs[step], velocity.northMs[step]);
   });
 }
 
 /** The speed at each fix: the reported one where it is credible, and the path's otherwise. */
 export function* conditionSpeeds(motion) {
-  const { steps, reportedMs, dopplerNoiseMs } = motion;
+  const { steps, reportedMs, dopplerNoiseMs, doubt } = motion;
   const rawMs = rawSpeedsMs(motion);
   let sumS = 0;
   const timesS = steps.intervalsS.map(
@@ -49,8 +51,13 @@ export function* conditionSpeeds(motion) {
     return clamp(HELD.distanceM / paceMs, HELD.shortestS, HELD.longestS);
   });
   yield;
+  const settledAt = doubt.findIndex(
+    (times, index) => times < SETTLED.doubt || timesS[index] > SETTLED.withinS,
+  );
   const smooth = createSmoother(
-    dopplerNoiseMs.map((noiseMs) => noiseMs * noiseMs),
+    dopplerNoiseMs.map((noiseMs, index) =>
+      index < settledAt && reportedMs[index] === null ? UNKNOWN : noiseMs * noiseMs,
+    ),
     steps.intervalsS.map((intervalS, index) => {
       const paceMs = Math.max(heldMs[index], heldMs[index - 1] ?? 0, LEAST_PACE_MS);
       return (PACE_CHANGE_SHARE * paceMs) ** 2 * intervalS;

@@ -1,7 +1,9 @@
-import { clamp, createAverager } from './series.js';
+import { SECOND_MS } from '../../utils/time.js';
+import { clamp, createAverager, lengthOf } from './series.js';
 
 // Long enough for noise to cancel, and short enough to follow a zigzag path.
 const COURSE_MEMORY_S = 8;
+const COURSE_MEMORY_FIXES = 2;
 // Slower than the slowest scramble, and faster than a phone drifts under open sky.
 export const SLOWEST_TRAVEL_MS = 0.15;
 // Noise alone seems to gain ground at about this share of its size.
@@ -10,38 +12,41 @@ const DRIFT_PER_NOISE = 0.45;
 const CRAWL = { shareOfPace: 0.3, fastestMs: 0.5, paceMemoryS: 60 };
 // What setting off or stopping costs, in seconds of noise: a rare run of noise gains no more.
 const SWITCH_PRICE_S = 7;
+// Positions alone also hop by some metres at once, which Doppler never shows.
+const HOP_M = 5;
+// A reported speed below this is noise.
+const DENYING_MS = 0.25;
 // Across a gap, a smaller move than this is the receiver's error.
 const SHORTEST_BRIDGE_M = 15;
 
 /** Metres gained along the course in each step, beyond what drift alone would give. */
-function gainsM({ measured, steps: { intervalsS }, reportedMs, isBridge }, noisesMs) {
+function gainsM({ measured, steps: { intervalsS }, reportedMs, isBridge, timeline }, noisesMs) {
   const { eastMs, northMs, dopplerShare } = measured;
   const weights = isBridge.map((bridge) => (bridge ? 0 : 1));
-  const average = createAverager(intervalsS, COURSE_MEMORY_S, weights);
+  const average = createAverager(
+    intervalsS,
+    Math.max(COURSE_MEMORY_S, (COURSE_MEMORY_FIXES * timeline.intervalMs) / SECOND_MS),
+    weights,
+  );
   const courseEastMs = average(eastMs);
   const courseNorthMs = average(northMs);
-  const coursesMs = courseEastMs.map((valueMs, index) => Math.hypot(valueMs, courseNorthMs[index]));
+  const coursesMs = courseEastMs.map((valueMs, index) => lengthOf(valueMs, courseNorthMs[index]));
   const pacesMs = createAverager(intervalsS, CRAWL.paceMemoryS, weights)(coursesMs);
 
   return intervalsS.map((intervalS, index) => {
     if (isBridge[index])
-      return Math.hypot(eastMs[index], northMs[index]) * intervalS - SHORTEST_BRIDGE_M;
+      return lengthOf(eastMs[index], northMs[index]) * intervalS - SHORTEST_BRIDGE_M;
     const courseMs = coursesMs[index];
     let alongMs =
       courseMs &&
       (eastMs[index] * courseEastMs[index] + northMs[index] * courseNorthMs[index]) / courseMs;
-    if (!dopplerShare[index]) {
-      // A speed with no heading cannot give the path, but it can still deny that there was one.
-      alongMs = Math.min(
-        alongMs,
-        SPEED_SLACK * Math.max(reportedMs[index] ?? Infinity, reportedMs[index - 1] ?? Infinity),
-      );
-    }
+    // A speed with no heading cannot give the path, but it can still deny that there was one.
+    const fastestMs = Math.max(reportedMs[index] ?? Infinity, reportedMs[index - 1] ?? Infinity);
+    if (!dopplerShare[index] && fastestMs < DENYING_MS) alongMs = fastestMs / 2;
     const crawlMs = clamp(CRAWL.shareOfPace * pacesMs[index], SLOWEST_TRAVEL_MS, CRAWL.fastestMs);
     return (alongMs - Math.max(crawlMs, DRIFT_PER_NOISE * noisesMs[index])) * intervalS;
   });
 }
-const SPEED_SLACK = 4;
 
 /**
  * Whether each step was travelled or stood through. Setting off and stopping each have a price in
@@ -52,7 +57,8 @@ export function findMoving(motion) {
   const noisesMs = steps.intervalsS.map((intervalS, index) =>
     Math.sqrt(measured.variance[index] * intervalS),
   );
-  const priceM = (index) => SWITCH_PRICE_S * noisesMs[index];
+  const priceM = (index) =>
+    Math.max(SWITCH_PRICE_S * noisesMs[index], measured.dopplerShare[index] ? 0 : HOP_M);
   // How far the best story that ends moving is ahead of the best that ends standing.
   let leadM = -priceM(0);
   const leadsM = gainsM(motion, noisesMs).map((gainM, index) => {

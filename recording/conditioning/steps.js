@@ -4,6 +4,7 @@ import {
   haversineM,
   wrapLongitude,
 } from '../../utils/geo.js';
+import { lengthOf } from './series.js';
 
 // Beyond this change of longitude (far apart, or by a pole) the ground is not flat enough.
 const FLAT_DEGREES = 0.5;
@@ -15,7 +16,7 @@ export function offsetBetween(from, to) {
   const eastM = lonDeg * narrowing * METRES_PER_DEGREE;
   const northM = (to.lat - from.lat) * METRES_PER_DEGREE;
   if (lonDeg < FLAT_DEGREES && lonDeg > -FLAT_DEGREES) return { eastM, northM };
-  const scale = haversineM(from, to) / Math.hypot(eastM, northM);
+  const scale = haversineM(from, to) / lengthOf(eastM, northM);
   return { eastM: eastM * scale, northM: northM * scale };
 }
 
@@ -36,5 +37,6 @@ export function stepsOf(fixes) {
     eastMs[index] = eastM / intervalS;
     northMs[index] = northM / intervalS;
   }
-  return { intervalsS, eastMs, northMs };
+  const speedsMs = eastMs.map((valueMs, index) => lengthOf(valueMs, northMs[index]));
+  return { intervalsS, eastMs, northMs, speedsMs };
 }

@@ -1,5 +1,5 @@
 import { judgeHeightNoise } from './heightNoise.js';
-import { coldSurpriseM, knotAverager } from './heightReadings.js';
+import { coldSurprisesM, knotAverager } from './heightReadings.js';
 import { blocksOf, interpolate } from './series.js';
 import { fitTrend, likelyScale, lingeringErrors, lingeringSlopes, misfitsOf } from './trendFit.js';
 
@@ -16,12 +16,18 @@ const GRADES = Array.from({ length: 13 }, (_, step) => 0.0025 * 2 ** (step / 1.5
 const ANY_LAND = { usual: 0.03, within: 4.5 };
 // The land is judged for every half hour of travel, which tends to be like the rest of the outing.
 const STRETCH_KNOTS = 225;
-const STRETCH_WITHIN = 2;
+const STRETCH_WITHIN = 3;
 // The likeliest profile is flatter than the land, since it leaves out each hill it is unsure of.
-// Allowing steeper grades puts about as much climb back as that takes out.
-const RELIEF = 2.5;
+// Allowing steeper grades puts that climb back, but only as far as the data show hills at all.
+const RELIEF = { unproven: 0.6, proven: 3, halfProofMisfit: 10 };
 
-function typicalGrades(knots, heightsM, alongM, memoryS) {
+function reliefFor(misfits) {
+  const proof = misfits[0] - Math.min(...misfits);
+  const certainty = proof / (proof + RELIEF.halfProofMisfit);
+  return RELIEF.unproven * (RELIEF.proven / RELIEF.unproven) ** certainty;
+}
+
+function allowedGrades(knots, heightsM, alongM, memoryS) {
   const stretches = blocksOf(knots.length, STRETCH_KNOTS);
   const misfits = stretches.map(({ from, to }) =>
     misfitsOf(
@@ -33,10 +39,14 @@ function typicalGrades(knots, heightsM, alongM, memoryS) {
   );
   const totals = GRADES.map((_, step) => misfits.reduce((sum, each) => sum + each[step], 0));
   const usual = likelyScale(GRADES, totals, ANY_LAND);
-  if (stretches.length === 1) return knots.map(() => usual);
-  return stretches.flatMap(({ from, to }, index) =>
-    Array(to - from).fill(likelyScale(GRADES, misfits[index], { usual, within: STRETCH_WITHIN })),
-  );
+  const relief = reliefFor(totals);
+  return stretches.flatMap(({ from, to }, index) => {
+    const grade =
+      stretches.length > 1
+        ? likelyScale(GRADES, misfits[index], { usual, within: STRETCH_WITHIN })
+        : usual;
+    return Array(to - from).fill(relief * grade);
+  });
 }
 
 /**
@@ -59,13 +69,14 @@ export function* traceTerrain(readings, motion) {
   const isMoving = meansOf(({ index }) => motion.isMoving[index]).map((share) => share >= 0.5);
   const { errorM, memoryS } = judgeHeightNoise(readings, { timesS, heightsM, isMoving }, motion);
   yield;
+  const surprisesM = coldSurprisesM(timesS, heightsM, readings[0].timeS);
   const knots = meansOf(({ index }) => motion.doubt[index]).map((doubt, at) => ({
     timeS: timesS[at],
     spreadM: doubt * errorM,
-    surpriseM: coldSurpriseM(heightsM, at, timesS[at] - timesS[0]),
+    surpriseM: surprisesM[at],
   }));
-  const grades = typicalGrades(knots, heightsM, alongM, memoryS);
+  const grades = allowedGrades(knots, heightsM, alongM, memoryS);
   const slopes = lingeringSlopes(alongM, GRADE_MEMORY_M, (at) => grades[at]);
-  const trendM = fitTrend(heightsM, lingeringErrors(knots, memoryS), slopes, RELIEF);
+  const trendM = fitTrend(heightsM, lingeringErrors(knots, memoryS), slopes);
   return interpolate(alongM, trendM, progressM);
 }

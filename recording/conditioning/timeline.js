@@ -1,27 +1,23 @@
-import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
+import { SECOND_MS } from '../../utils/time.js';
+import { LATE_WINDOW_MS, collides, placeAmong } from './lateFixes.js';
 import { clamp } from './series.js';
 
-// A batch that comes up to this late is put in its place. Anything older is a clock fault.
-const LATE_WINDOW_MS = 2 * MINUTE_MS;
 // A clock that was left behind is taken up again only if it carries on this closely.
 const REJOIN_MS = 10 * SECOND_MS;
 // A step forward was a fault, not a gap, if a few of the next samples are on the old clock.
 const LOOK_AHEAD_SAMPLES = 300;
 const WITNESSES = 3;
 
-/** Where a time belongs among rising times. Late fixes belong near the end. */
-function placeAmong(timesMs, timeMs) {
-  let place = timesMs.length;
-  while (place > 0 && timesMs[place - 1] > timeMs) place--;
-  return place;
-}
-
-/** A late fix fills a hole. One that lands among other fixes comes from a clock set back. */
-function fillsHole(timesMs, timeMs, intervalMs) {
-  const place = placeAmong(timesMs, timeMs);
-  if (place === 0 || place === timesMs.length) return true;
-  const [beforeMs, afterMs] = [timesMs[place - 1], timesMs[place]];
-  return timeMs > beforeMs && afterMs - beforeMs > 1.5 * intervalMs;
+/** Whether the fixes from `index` on, shifted so, run into those already placed before passing them. */
+function overruns({ entries, intervalMs }, index, shiftMs, placedMs) {
+  const end = Math.min(entries.length, index + LOOK_AHEAD_SAMPLES);
+  for (let ahead = index; ahead < end; ahead++) {
+    if (!entries[ahead].isFix) continue;
+    const timeMs = entries[ahead].timeMs + shiftMs;
+    if (!(timeMs < placedMs[placedMs.length - 1])) return false;
+    if (collides(placedMs, timeMs, intervalMs)) return true;
+  }
+  return false;
 }
 
 function returnsToOldClock(entries, index, oldNowMs) {
@@ -35,10 +31,8 @@ function returnsToOldClock(entries, index, oldNowMs) {
 function placeStop({ startMs, endMs }, { firstMs, nowMs, shiftMs }) {
   if (endMs === null) return { startMs: Math.min(startMs, firstMs), endMs };
   // Start and Stop are on the phone's clock, which need not be the receiver's.
-  const [stopMs] = [endMs + shiftMs, endMs].sort((a, b) => {
-    const isNear = (timeMs) => Math.abs(timeMs - nowMs) <= LATE_WINDOW_MS;
-    return isNear(b) - isNear(a);
-  });
+  const isNear = (timeMs) => Math.abs(timeMs - nowMs) <= LATE_WINDOW_MS;
+  const stopMs = isNear(endMs) && !isNear(endMs + shiftMs) ? endMs : endMs + shiftMs;
   const receiverAheadMs = nowMs - stopMs > LATE_WINDOW_MS ? nowMs - stopMs : 0;
   return { startMs: Math.min(startMs + receiverAheadMs, firstMs), endMs: Math.max(stopMs, nowMs) };
 }
@@ -63,7 +57,7 @@ export function placeInTime(segment) {
       const timeMs = stampMs + candidateMs;
       const aheadMs = candidateMs === clock.shiftMs ? LATE_WINDOW_MS : REJOIN_MS;
       if (timeMs < latestMs - LATE_WINDOW_MS || timeMs > nowMs + aheadMs) return Infinity;
-      if (isFix && !fillsHole(fixTimesMs, timeMs, intervalMs)) return Infinity;
+      if (isFix && overruns(segment, index, candidateMs, fixTimesMs)) return Infinity;
       return Math.abs(timeMs - clamp(timeMs, latestMs + intervalMs, nowMs + intervalMs));
     };
     const ownMs = stampMs + clock.shiftMs;
@@ -83,11 +77,12 @@ export function placeInTime(segment) {
     const timeMs = stampMs + shiftMs;
     if (timeMs < nowMs) isInOrder = false;
     else nowMs = timeMs;
-    if (isFix) fixTimesMs.splice(placeAmong(fixTimesMs, timeMs), 0, timeMs);
+    if (isFix && timeMs === nowMs) fixTimesMs.push(timeMs);
+    else if (isFix) fixTimesMs.splice(placeAmong(fixTimesMs, timeMs), 0, timeMs);
     return { sample, arrival, timeMs };
   });
   if (!isInOrder) placed.sort((a, b) => a.timeMs - b.timeMs);
 
   const firstMs = placed[0]?.timeMs ?? segment.startMs;
-  return { ...placeStop(segment, { firstMs, nowMs, shiftMs }), entries: placed };
+  return { ...placeStop(segment, { firstMs, nowMs, shiftMs }), intervalMs, entries: placed };
 }

@@ -1,4 +1,4 @@
-import { UNKNOWN, clamp, createAverager, createSmoother } from './series.js';
+import { UNKNOWN, clamp, createAverager, createSmoother, lengthOf } from './series.js';
 
 // A course may bend by this many radians in a second, and the slowest pace change by this much.
 const TURN_RAD = 0.2;
@@ -7,10 +7,12 @@ const PACE_CHANGE_MS = 0.02;
 const ROUGH_MEMORY_S = 2;
 const SEEN_CHANGE_WEIGHT = 2;
 // A receiver's speed bias changes only with the kind of travel.
-const BIAS_MEMORY_S = 600;
+const BIAS_MEMORY_S = 300;
 // A larger shortfall in one step is the position's fault.
 const SHORTFALL_PER_NOISE = 2;
 const LARGEST_BIAS_SHARE = 0.2;
+// A speed with no heading gives no path, but positions that outrun it by this much are sliding.
+const OUTRUN = { factor: 1.2, perNoise: 2 };
 
 /** Smooths hard where travel is slow and steady, and hardly at all through fast turns. */
 function smoothVelocity({ measured, steps: { intervalsS }, isMoving, isBridge }) {
@@ -63,7 +65,8 @@ function speedBiasMs(smoothed, speedsMs, { measured, steps, positionNoiseMs, dou
       smoothed.variance[index] / (2 * speedMs),
       LARGEST_BIAS_SHARE * speedMs,
     );
-    const limitMs = SHORTFALL_PER_NOISE * positionNoiseMs[index] + LARGEST_BIAS_SHARE * speedMs;
+    const noiseMs = positionNoiseMs[index] / Math.sqrt(steps.intervalsS[index]);
+    const limitMs = SHORTFALL_PER_NOISE * noiseMs + LARGEST_BIAS_SHARE * speedMs;
     return (
       clamp(alongMs + askewMs - speedMs, -limitMs, limitMs) /
       Math.max(0.5, measured.dopplerShare[index])
@@ -72,26 +75,38 @@ function speedBiasMs(smoothed, speedsMs, { measured, steps, positionNoiseMs, dou
   return createAverager(steps.intervalsS, BIAS_MEMORY_S, weights)(shortfallsMs);
 }
 
+function correctedSpeedMs(speedMs, biasMs, { measured, reportedMs, dopplerNoiseMs, steps }, index) {
+  const share = measured.dopplerShare[index];
+  if (share) {
+    const limitMs = LARGEST_BIAS_SHARE * speedMs;
+    return speedMs + share * clamp(biasMs, -limitMs, limitMs);
+  }
+  const isReported =
+    reportedMs[index] && reportedMs[index - 1] && steps.intervalsS[index] <= ROUGH_MEMORY_S;
+  if (!isReported) return speedMs;
+  const fastestMs = Math.max(reportedMs[index], reportedMs[index - 1]);
+  return Math.min(speedMs, OUTRUN.factor * fastestMs + OUTRUN.perNoise * dopplerNoiseMs[index]);
+}
+
 /** The true velocity over each step, the bias of reported speeds, and the distance up to each fix. */
 export function* estimateVelocity(motion) {
-  const { measured, steps, isMoving } = motion;
+  const { steps, isMoving, isBridge } = motion;
   const smoothed = smoothVelocity(motion);
   yield;
   const { eastMs, northMs } = smoothed;
   const speedsMs = isMoving.map((moving, index) =>
-    moving ? Math.hypot(eastMs[index], northMs[index]) : 0,
+    moving ? lengthOf(eastMs[index], northMs[index]) : 0,
   );
   const biasMs = speedBiasMs(smoothed, speedsMs, motion);
   let sumM = 0;
   const alongM = speedsMs.map((speedMs, index) => {
-    const scale =
-      speedMs &&
-      1 +
-        measured.dopplerShare[index] *
-          clamp(biasMs[index] / speedMs, -LARGEST_BIAS_SHARE, LARGEST_BIAS_SHARE);
+    const trueMs = isBridge[index]
+      ? speedMs
+      : correctedSpeedMs(speedMs, biasMs[index], motion, index);
+    const scale = speedMs && trueMs / speedMs;
     eastMs[index] *= scale;
     northMs[index] *= scale;
-    return (sumM += index && scale * speedMs * steps.intervalsS[index]);
+    return (sumM += index && trueMs * steps.intervalsS[index]);
   });
   return { velocity: { eastMs, northMs }, biasMs, alongM };
 }

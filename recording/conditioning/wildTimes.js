@@ -1,12 +1,13 @@
 import { median } from 'simple-statistics';
 import { haversineM } from '../../utils/geo.js';
 import { SECOND_MS } from '../../utils/time.js';
+import { LATE_WINDOW_MS, collides, placeAmong } from './lateFixes.js';
 import { hasPosition } from './readings.js';
 
-// The last moment that a Date can hold.
-const LAST_DATE_MS = 8.64e15;
-// One fix this far out of line with both neighbours has a wrong time, or is not worth placing.
-const OUT_OF_LINE_MS = 5 * SECOND_MS;
+// Thousands of years from now, and still far from the last moment that a Date can hold.
+const FARTHEST_TIME_MS = 1e14;
+// A first sample this far ahead of the next two has a wrong time.
+const AHEAD_MS = 5 * SECOND_MS;
 // A first or last sample is alone when this many usual intervals part it from the rest.
 const ALONE_INTERVALS = 20;
 // A lone last fix this far on has crossed a real gap.
@@ -16,12 +17,14 @@ const BEAT_SAMPLES = 200;
 // A receiver that has just woken replays its cache for no longer than this many fixes.
 const MOST_CACHED_FIXES = 60;
 
+const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
+
 /** Each sample once: overlapping batches deliver the same fix again. */
 function distinctEntries(samples) {
   const fixAt = new Map();
   const entries = [];
   samples.forEach((sample, arrival) => {
-    if (!Number.isFinite(sample?.timeMs) || Math.abs(sample.timeMs) > LAST_DATE_MS / 2) return;
+    if (!isTime(sample.timeMs)) return;
     const timeMs = Math.round(sample.timeMs);
     const isFix = hasPosition(sample);
     if (isFix) {
@@ -42,14 +45,24 @@ function usualIntervalMs(fixes) {
   return intervalsMs.length > 2 ? median(intervalsMs) : SECOND_MS;
 }
 
-function outOfLine(fixes) {
-  return fixes.filter(({ timeMs }, index) => {
-    const beforeMs = fixes[index - 1]?.timeMs;
-    const afterMs = fixes[index + 1]?.timeMs;
-    return (
-      beforeMs < afterMs &&
-      (timeMs > afterMs + OUT_OF_LINE_MS || timeMs < beforeMs - OUT_OF_LINE_MS)
-    );
+/** Single fixes out of order with both neighbours, unless they are only late or early. */
+function outOfLine(fixes, intervalMs) {
+  const suspects = new Set(
+    fixes.filter(({ timeMs }, index) => {
+      const beforeMs = fixes[index - 1]?.timeMs;
+      const afterMs = fixes[index + 1]?.timeMs;
+      return beforeMs < afterMs && (timeMs > afterMs || timeMs < beforeMs);
+    }),
+  );
+  if (!suspects.size) return [];
+  const othersMs = Float64Array.from(
+    fixes.filter((fix) => !suspects.has(fix)),
+    ({ timeMs }) => timeMs,
+  ).sort();
+  return [...suspects].filter(({ timeMs }) => {
+    const place = placeAmong(othersMs, timeMs);
+    const isInside = othersMs[place] - othersMs[place - 1] <= LATE_WINDOW_MS;
+    return !isInside || collides(othersMs, timeMs, intervalMs);
   });
 }
 
@@ -61,7 +74,7 @@ function cachedBeforeStart(fixes, startMs) {
 
 function isWildFirst([first, ...next], intervalMs) {
   const isApart = ({ timeMs }) =>
-    first.timeMs - timeMs > OUT_OF_LINE_MS || timeMs - first.timeMs > ALONE_INTERVALS * intervalMs;
+    first.timeMs - timeMs > AHEAD_MS || timeMs - first.timeMs > ALONE_INTERVALS * intervalMs;
   return next.length === 2 && next.every(isApart);
 }
 
@@ -79,10 +92,8 @@ function isWildLast([earlier, before, last], intervalMs) {
  */
 export function dropWildTimes(segment) {
   let entries = distinctEntries(segment.samples);
-  let startMs = Math.round(
-    Number.isFinite(segment.startMs) ? segment.startMs : (entries[0]?.timeMs ?? 0),
-  );
-  let endMs = Number.isFinite(segment.endMs) ? Math.round(segment.endMs) : null;
+  let startMs = Math.round(isTime(segment.startMs) ? segment.startMs : (entries[0]?.timeMs ?? 0));
+  let endMs = isTime(segment.endMs) ? Math.round(segment.endMs) : null;
   const intervalMs = Math.round(usualIntervalMs(entries.filter(({ isFix }) => isFix)));
 
   if (entries[0]?.timeMs === startMs && isWildFirst(entries.slice(0, 3), intervalMs)) {
@@ -94,7 +105,7 @@ export function dropWildTimes(segment) {
     endMs = entries.at(-1).timeMs + intervalMs;
   }
   const fixes = entries.filter(({ isFix }) => isFix);
-  const dropped = new Set([...cachedBeforeStart(fixes, startMs), ...outOfLine(fixes)]);
+  const dropped = new Set([...cachedBeforeStart(fixes, startMs), ...outOfLine(fixes, intervalMs)]);
   if (dropped.size) entries = entries.filter((entry) => !dropped.has(entry));
   return { startMs, endMs, intervalMs, entries };
 }

@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import { buildTrack } from '../recording/buildTrack.js';
+import { asSegment, outingAlong } from '../simulation/outingLegs.js';
+
+export const statsOf = async (samples) => (await buildTrack([asSegment(samples)]))?.stats;
+
+/** Each wanted value is exact, or `[value, tolerance]`. A failure shows every stat that is off. */
+export function expectStats(stats, wanted) {
+  const shown = Object.entries(wanted).map(([name, want]) => {
+    const isNear =
+      Array.isArray(want) && stats[name] !== null && Math.abs(stats[name] - want[0]) <= want[1];
+    return [name, isNear ? want : stats[name]];
+  });
+  expect(Object.fromEntries(shown)).toEqual(wanted);
+}
+
+/** Holds a property over inputs that are the same on every run. */
+export const forAll = (arbitraries, check, numRuns = 40) =>
+  fc.assert(fc.asyncProperty(...arbitraries, check), { seed: 3, numRuns });
+
+export const WALK = outingAlong([{ durationS: 500, speedMs: 1.6 }]);
+export const WALK_STATS = {
+  distanceM: [800, 7],
+  durationS: [500, 2],
+  maxSpeedMs: [1.6, 0.05],
+  ascentM: 0,
+  descentM: 0,
+  maxAltM: [800, 1],
+  minAltM: [800, 1],
+};
