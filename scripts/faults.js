@@ -3,22 +3,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createRandom } from '../simulation/random.js';
+import { ACTIVITIES, createAim } from './faults/aim.js';
 import { createLedger } from './faults/ledger.js';
 import { liveAndKill } from './faults/liveAndKill.js';
 import { survey } from './faults/survey.js';
 
 const USAGE = 'Usage: npm run -s faults -- [--kills N] [--seed TEXT]';
-const ACTIVITIES = ['recording', 'saving', 'rollingOver', 'resuming', 'deleting'];
 const MAX_UNACKNOWLEDGED_S = 2;
-// How long the app stays dead: a moment, or long enough for the task to begin a new segment.
-const DOWNTIMES_S = [1, 5, 30, 1200];
-// A kill falls at random in a window from the start of its activity. The window widens after a hit
-// and narrows after a miss, so that on any machine it settles a little beyond the activity's end.
-const WINDOW = { firstMs: 20, afterHit: 1.15, afterMiss: 0.7 };
 const MOST_FAULTS_SHOWN = 10;
-
-const eachActivity = (value) => Object.fromEntries(ACTIVITIES.map((name) => [name, value]));
 
 function readOptions() {
   try {
@@ -35,25 +27,20 @@ function readOptions() {
 
 /** Stops at the first kill that leaves a fault, since every later audit would repeat it. */
 async function killRepeatedly(path, { kills, seed }) {
-  const random = createRandom(`faults ${seed}`);
+  const aim = createAim(seed);
   const ledger = createLedger();
-  const windowsMs = eachActivity(WINDOW.firstMs);
-  const killsDuring = eachActivity(0);
+  const killsDuring = Object.fromEntries(ACTIVITIES.map((name) => [name, 0]));
   let faults = [];
   let done = 0;
 
   while (done < kills && faults.length === 0) {
-    const { nextFix, ...standing } = ledger.standing();
-    const pick = (list) => list[Math.floor(random.between(0, list.length))];
-    const target = pick(
-      ACTIVITIES.filter((name) => name !== 'deleting' || standing.savedKeys.length),
-    );
-    const firstFix = nextFix + pick(DOWNTIMES_S);
-    const plan = { ...standing, path, target, firstFix, seed: `${seed} ${done}` };
-    const { events, activity } = await liveAndKill(plan, random.between(0, windowsMs[target]));
+    const standing = ledger.standing();
+    const { delayMs, ...shot } = aim.next({ canDelete: standing.savedKeys.length > 0 });
+    const plan = { ...standing, ...shot, path, seed: `${seed} ${done}` };
+    const { events, activity } = await liveAndKill(plan, delayMs);
     faults = [...ledger.audit(events, await survey(path))];
     if (activity) {
-      windowsMs[target] *= activity === target ? WINDOW.afterHit : WINDOW.afterMiss;
+      aim.learn(shot, activity);
       killsDuring[activity] += 1;
       done += 1;
     } else {

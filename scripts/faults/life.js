@@ -17,7 +17,7 @@ import { numberedFixes, timeOfFix } from './numberedFixes.js';
 const ENOUGH_FIXES = 15;
 const ROLL_OVER_SAMPLES = 25;
 // A late batch makes a track long enough to be saved and read in several pages.
-const LATE_BATCH = { chance: 0.04, fixes: 1.5 * PAGE_ROWS };
+const LATE_BATCH = { chance: 0.04, fixes: 2.5 * PAGE_ROWS };
 const MOST_TRACKS = 5;
 
 const plan = JSON.parse(process.argv[2]);
@@ -26,13 +26,17 @@ const chance = (share) => random.next() < share;
 // Synchronous, so that a line is in the pipe before the step after it begins.
 const report = (event) => writeSync(1, `${JSON.stringify(event)}\n`);
 
-let nextFix = plan.firstFix;
+let writesLeft = null;
+let nextFix = plan.nextFix + plan.downtimeS;
 let fixesInTrack = plan.unfinishedFixes ?? 0;
 
 // On a phone every SQL call leaves the JavaScript thread, and other work runs in between.
-const connection = aroundCalls(openNodeConnection(plan.path), async (call) => {
+const connection = aroundCalls(openNodeConnection(plan.path), async (call, sql) => {
   await (chance(0.5) ? setTimeout(1) : setImmediate());
-  return call();
+  const result = await call();
+  const isWrite = /^(INSERT|UPDATE|DELETE)/.test(sql);
+  if (isWrite && writesLeft && --writesLeft === 0) process.kill(process.pid, 'SIGKILL');
+  return result;
 });
 const database = openDatabase(() => connection);
 const tracks = createTrackStore(database);
@@ -47,7 +51,7 @@ const recorder = createRecorder({
   },
   now: () => timeOfFix(nextFix),
   newId() {
-    if (phase() === 'recording') report({ begin: 'rollingOver' });
+    if (phase() === 'recording') begin('rollingOver');
     fixesInTrack = 0;
     return randomUUID();
   },
@@ -55,8 +59,13 @@ const recorder = createRecorder({
 });
 const phase = () => recorder.state.getState().phase;
 
-async function during(activity, job) {
+function begin(activity) {
   report({ begin: activity });
+  if (activity === plan.target) writesLeft ??= plan.afterWrites;
+}
+
+async function during(activity, job) {
+  begin(activity);
   await job();
   report({ end: activity });
 }

@@ -11,8 +11,9 @@ const HUNG_MS = MINUTE_MS;
 const sleep = (ms) => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);
 
 /**
- * Runs one life and kills it `delayMs` after it begins `plan.target`. Gives its reports, and the
- * activity that the kill really fell in, or null if the life ended in any other way.
+ * Runs one life, which is killed `delayMs` after it begins `plan.target`, or kills itself
+ * `plan.afterWrites` statements into it. Gives its reports, and the activity that the kill really
+ * fell in, or null if the life ended in any other way.
  */
 export async function liveAndKill(plan, delayMs) {
   const child = spawn(process.execPath, [LIFE, JSON.stringify(plan)], {
@@ -29,7 +30,7 @@ export async function liveAndKill(plan, delayMs) {
     events.push(event);
     running.delete(event.end);
     if (event.begin) running.add((latest = event.begin));
-    if (event.begin !== plan.target || child.killed) continue;
+    if (event.begin !== plan.target || plan.afterWrites || child.killed) continue;
     sleep(delayMs);
     child.kill('SIGKILL');
   }
