@@ -1,6 +1,6 @@
 // Every SQL call and every result row crosses into native code, so rows travel as pages of JSON.
 // A page of this size is handled in a few frames.
-export const PAGE_ROWS = 4000;
+export const PAGE_ROWS = 1000;
 
 /** Appending to, and paging through, a table of a track's numbered rows. */
 export function rowTable(table, columns) {

@@ -45,13 +45,17 @@ const MIGRATIONS = [
   ${WEATHER_TABLES}`,
 ];
 
+// Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.
+const MAX_LOG_BYTES = 8_000_000;
+
 export class NewerFormatError extends Error {}
 
 async function prepare(connection) {
   const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
   if (format > MIGRATIONS.length) throw new NewerFormatError(`Unknown storage format ${format}`);
   // FULL syncs every commit, so an acknowledged fix outlives a battery that cuts out in the cold.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.execAsync(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+    PRAGMA journal_size_limit = ${MAX_LOG_BYTES}`);
   const database = createDatabase(connection);
   for (let from = format; from < MIGRATIONS.length; from++) {
     await database.write((sql) =>
