@@ -1,0 +1,65 @@
+// format1/ holds what release 1.0.0 wrote, from simulated outings. Every later release must read it,
+// so it is never made again: a new format gets a folder of its own.
+import { copyFileSync, readFileSync } from 'node:fs';
+import { openTrackServices } from '../scripts/lib/nodeServices.js';
+import { scratchFolder } from '../scripts/lib/scratchFolder.js';
+import { createWeatherLog } from '../services/weatherLog.js';
+import expected from './format1/expected.json' with { type: 'json' };
+import { DEFAULT_SETTINGS, createSettingsStore } from './settingsStore.js';
+import { createWeatherStore } from './weatherStore.js';
+
+const POINT_FIELDS = ['segment', 'timeMs', 'lat', 'lon', 'altM', 'speedMs', 'accuracyM'];
+const now = () => expected.nowMs;
+const inScratch = scratchFolder();
+let services;
+
+beforeEach(() => {
+  copyFileSync('storage/format1/tracks.db', inScratch('tracks.db'));
+  services = openTrackServices({ path: inScratch('tracks.db'), now });
+});
+afterEach(() => services.connection.closeAsync());
+
+test('every saved track is there, with its name, stats and points', async () => {
+  const found = [];
+  for (const track of await services.library.list()) {
+    const points = [];
+    for await (const page of services.library.pagesOf(track)) points.push(...page);
+    found.push({ track, points: points.map((point) => POINT_FIELDS.map((name) => point[name])) });
+  }
+  expect(found).toMatchObject(expected.tracks);
+  expect(found.map(({ track, points }) => [track.name, 1 + points.at(-1)[0]])).toEqual([
+    ['007', 1],
+    ['=富士山 🗻 مرحبا', 2],
+    [`L'Aiguille "du" Midi; <a> & 100%`, 1],
+  ]);
+});
+
+test('the unfinished track is offered, and can be saved', async () => {
+  const { recorder, library } = services;
+  const { trackName, durationS } = expected.unfinished;
+  await recorder.open();
+  expect(recorder.state.getState()).toMatchObject({ phase: 'interrupted', trackName });
+  const { trackId } = await recorder.save();
+  expect(await library.find(trackId)).toMatchObject({ name: trackName, durationS });
+});
+
+test('the pressure history and the calibration are there', async () => {
+  const { database } = services;
+  const { calibration, rowCount, lastRow, curvePointCount } = expected.weather;
+  const log = createWeatherLog({ database, now, alertSettings: () => DEFAULT_SETTINGS });
+  await log.open();
+  expect(log.state.getState().calibration).toMatchObject(calibration);
+  const history = await log.history();
+  expect(history).toHaveLength(rowCount);
+  expect(history.at(-1)).toMatchObject(lastRow);
+  expect(await createWeatherStore(database).curve(0)).toHaveLength(curvePointCount);
+});
+
+test('every setting is there, and none is at its default', async () => {
+  const text = readFileSync('storage/format1/settings.json', 'utf8');
+  const settings = await createSettingsStore({ getItem: async () => text }, 'settings').load();
+  for (const [name, value] of Object.entries(JSON.parse(text))) {
+    expect([name, settings[name]]).toEqual([name, value]);
+    expect(value).not.toBe(DEFAULT_SETTINGS[name]);
+  }
+});
