@@ -75,7 +75,8 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
   async function save() {
     if (!estimate) return;
     lastSave = { timeMs: now(), minute: estimate.minute };
-    const keepFromMs = now() - KEPT_MS;
+    // Counted from the last closed minute, so that one reading with a wild time deletes nothing.
+    const keepFromMs = (barometer.settled ?? estimate).minute.startMs - KEPT_MS;
     const row = rowOf(barometer, estimate);
     // Stored state that could not be read is not written over.
     const saved =

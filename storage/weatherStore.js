@@ -1,4 +1,4 @@
-// Old rows go a few at a time, so that a moment with the clock set years ahead can't wipe the log.
+// Old rows go a few at a time, so that a few minutes with the clock years ahead can't wipe the log.
 const SPARE_DELETIONS = 30;
 
 const SAVE_ROWS = `

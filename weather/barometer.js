@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { reduceLevelHpa, toLevelHpa } from './atmosphere.js';
 import { solveCalibration } from './calibration.js';
 import { moveTimes, movesForClock } from './clockStep.js';
-import { advance, createEstimate, takeKnownHeight } from './estimate.js';
+import { advance, createEstimate } from './estimate.js';
 import { heightAt } from './height.js';
 import { summariseMinute } from './minute.js';
 import {
@@ -45,9 +45,7 @@ export const offsetHpaOf = ({ calibration }) => calibration?.offsetHpa ?? 0;
 export function currentEstimate({ readings, settled, open, firstWeatherHpa }) {
   if (!open) return null;
   const minute = summariseMinute(readings, open.startMs, settled?.minute);
-  const estimate = advance(settled ?? createEstimate(minute, firstWeatherHpa), minute);
-  if (open.known) takeKnownHeight(estimate, open.known);
-  return estimate;
+  return advance(settled ?? createEstimate(minute, firstWeatherHpa), minute, open.known);
 }
 
 /** The history row of an estimate's minute, with the sensor's own pressure. */
@@ -94,7 +92,7 @@ export function followClock(barometer, nowMs) {
     moveTimes([settled?.minute, settled?.minute.repeat], move);
     moveTimes([settled?.minute, open], move, 'startMs');
     moveTimes([settled], move, 'hereSinceMs');
-    moveTimes([episode], move, 'fallingMs');
+    for (const key of ['startMs', 'fallingMs']) moveTimes([episode], move, key);
     readings.fixes = [];
     barometer.lastGap = null;
   }

@@ -30,12 +30,13 @@ function typicalPressure(pressures, previousHpa) {
 }
 
 function placeOf(fixes) {
+  const speedsMs = fixes.map((fix) => fix.speedMs).filter((speedMs) => speedMs !== null);
   // Medians by fix, since longitudes either side of 180° can't be averaged.
   return {
     lat: middleBy(fixes, (fix) => fix.lat).lat,
     lon: middleBy(fixes, (fix) => fix.lon).lon,
     accuracyM: median(fixes.map((fix) => fix.accuracyM ?? USUAL_ACCURACY_M)),
-    speedMs: median(fixes.map((fix) => fix.speedMs)),
+    speedMs: speedsMs.length ? median(speedsMs) : null,
   };
 }
 

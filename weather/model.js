@@ -33,7 +33,7 @@ const RATE_MEMORY_H = 4;
 // Fast weather also changes pace faster. The cap keeps one bad estimate from feeding on itself.
 const MAX_STORMINESS = 10;
 // Ripples on the trend in calm air: 0.03 hPa in a minute.
-const RIPPLE_HPA2_PER_H = Number(globalThis.TUNE?.ripple ?? 0.05);
+const RIPPLE_HPA2_PER_H = 0.05;
 
 const WANDERERS = [
   // 12 K off the standard atmosphere.

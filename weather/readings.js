@@ -72,7 +72,7 @@ export function addFix(readings, { timeMs, lat, lon, altM, speedMs, accuracyM, a
     lat,
     lon,
     altM: Number.isFinite(altM) ? altM : null,
-    speedMs: positive(speedMs) ?? 0,
+    speedMs: Number.isFinite(speedMs) && speedMs >= 0 ? speedMs : null,
     accuracyM: positive(accuracyM),
     altAccuracyM: positive(altAccuracyM),
   });

@@ -92,6 +92,7 @@ export function recentChange({ filter, hereSinceMs }) {
     fromMs: from.timeMs,
     toMs,
     changeHpa: from.changeHpa,
+    errorHpa: Math.sqrt(from.variance),
     missingS: Math.ceil((from.timeMs - startMs) / SECOND_MS),
   };
 }

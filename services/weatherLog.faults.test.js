@@ -1,0 +1,135 @@
+import { max } from 'd3-array';
+import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { weatherDay } from '../simulation/weatherDay.js';
+import { createWeatherRig } from '../simulation/weatherRig.js';
+import { createDatabase } from '../storage/database.js';
+
+// What makes other barometers cry storm. The weather is level throughout.
+
+const lagging = (sample, { altM, altAgoM }) => ({ altM: sample.altM - altM + altAgoM(45) });
+const squeezed = ({ pressureHpa }, { legS }) => ({
+  pressureHpa: pressureHpa + (legS < 40 ? 8 : -8 * Math.exp((40 - legS) / 60)),
+});
+const stroll = (minutes, fix) => [
+  { minutes, climbM: -30, speedMs: 1.2, fix },
+  { minutes: 5, fix },
+  { minutes, climbM: 30, speedMs: -1.2, fix },
+];
+
+// The legs climb as the cabin's air does, while GPS follows the aircraft to 11,000 m.
+function flight(fix) {
+  const fault = ({ altM }) => ({ altM: altM && 400 + (altM - 400) * 5.9 });
+  return [
+    { minutes: 20, climbM: 1800, speedMs: 180, fix, fault },
+    { minutes: 200, climbM: 100, speedMs: 240, fix, fault },
+    { minutes: 25, climbM: -1900, speedMs: 160, weatherHpa: -8, fix, fault },
+  ];
+}
+
+const FAULTS = [
+  [
+    'driving up 800 m in 20 minutes with GPS lagging',
+    'good',
+    [
+      { minutes: 20, climbM: 800, speedMs: 15, fault: lagging },
+      { minutes: 2, fault: lagging },
+    ],
+  ],
+  ['the same drive with no GPS', 'none', [{ minutes: 20, climbM: 800, speedMs: 15, fix: 'none' }]],
+  ['a stroll 30 m down and up again', 'good', stroll(30, 'good')],
+  ['a brisk stroll with no GPS', 'none', stroll(10, 'none')],
+  ['a lift with no GPS', 'none', [{ minutes: 1, climbM: 60, fix: 'none' }]],
+  ['one flight of stairs', 'coarse', [{ minutes: 0.3, climbM: 3.5, fix: 'coarse' }]],
+  [
+    'GPS height repeating during a climb',
+    'good',
+    [{ minutes: 60, climbM: 400, speedMs: 1, fault: () => ({ altM: 402 }) }],
+  ],
+  [
+    'GPS height jumping 50 m indoors',
+    'good',
+    [{ minutes: 90, fault: ({ altM }) => ({ altM: altM + 50 }) }],
+  ],
+  [
+    'GPS position and height wandering indoors',
+    'good',
+    [
+      {
+        minutes: 90,
+        fault: ({ altM, lat }, { legS }) => ({
+          altM: altM + 25,
+          lat: lat + 4e-4 * Math.sin(legS / 50),
+          accuracyM: 12,
+        }),
+      },
+    ],
+  ],
+  ['a squeezed waterproof phone', 'good', [{ minutes: 10, everyS: 2, fault: squeezed }]],
+  [
+    'a gap of hours, then somewhere else',
+    'good',
+    [{ minutes: 150, closed: true, climbM: 500, speedMs: 10 }],
+  ],
+  [
+    'a gap of hours, then 35 m higher with no GPS',
+    'none',
+    [{ minutes: 120, closed: true, climbM: 35, speedMs: 10 }],
+  ],
+  ['a flight with GPS', 'good', flight('good')],
+  ['a flight with no GPS', 'none', flight('none')],
+];
+
+const PHONES = [
+  { seed: 1, warmerK: 12, everyS: 15 },
+  { seed: 2, warmerK: -12, everyS: 60 },
+];
+
+async function live(legs, fix, { everyS, ...options }) {
+  const rig = await createWeatherRig(createDatabase(openNodeConnection()));
+  const rest = { minutes: 195, fix, everyS: 60 };
+  const day = [rest, ...legs.map((leg) => ({ everyS, ...leg })), rest];
+  const states = await rig.play(weatherDay(day, options));
+  const bendHpa = max(states, ({ tendency }) => Math.abs(tendency?.changeHpa));
+  return { rig, states, bendHpa };
+}
+
+test.each(FAULTS)('%s raises no alert and bends no trend', async (_, fix, legs) => {
+  for (const phone of PHONES) {
+    const { rig, bendHpa } = await live(legs, fix, phone);
+    expect(rig.alerts).toEqual([]);
+    expect(bendHpa).toBeLessThanOrEqual(0.4);
+    expect(rig.shown().tendency).not.toBeNull();
+  }
+});
+
+test.each([
+  [0, 1],
+  [0, 60],
+  [900, 1],
+  [900, 60],
+  [NaN, 1],
+])('one sample of %d hPa among 1002s, %d s apart, is never seen', async (pressureHpa, everyS) => {
+  const legs = [{ minutes: 3, fault: (_, { legS }) => (legS === 120 ? { pressureHpa } : {}) }];
+  const home = { lat: 60, lon: 8, altM: 0 };
+  const { rig, states, bendHpa } = await live(legs, 'good', { everyS, home, seaLevelHpa: 1002 });
+  expect(rig.alerts).toEqual([]);
+  expect(bendHpa).toBeLessThanOrEqual(0.1);
+  const seen = [...states, ...(await rig.log.history())];
+  expect(max(seen, (row) => Math.abs(row.pressureHpa - 1002))).toBeLessThan(0.2);
+});
+
+test.each([
+  ['good', 100],
+  ['none', 100],
+])(
+  'a slow climb on the spot with a %s fix, %d m in an hour, raises no alert',
+  async (fix, climbM) => {
+    const { rig } = await live([{ minutes: 60, climbM, fix }], fix, PHONES[0]);
+    expect(rig.alerts).toEqual([]);
+  },
+);
+
+test('in a cabin there is no height, sea-level pressure or tendency', async () => {
+  const { states } = await live(flight('good'), 'good', PHONES[1]);
+  expect(states[300]).toMatchObject({ altitudeM: null, seaLevelHpa: null, tendency: null });
+});

@@ -1,0 +1,465 @@
+import { extent, max, pairs } from 'd3-array';
+import * as fc from 'fast-check';
+import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { weatherDay } from '../simulation/weatherDay.js';
+import { createWeatherRig } from '../simulation/weatherRig.js';
+import { createDatabase } from '../storage/database.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
+import { createWeatherLog } from './weatherLog.js';
+
+let connection;
+let rig;
+
+async function startAfresh() {
+  connection = openNodeConnection();
+  rig = await createWeatherRig(createDatabase(connection));
+}
+beforeEach(startAfresh);
+
+const day = (legs, options) =>
+  weatherDay(
+    legs.map((leg) => ({ everyS: 60, ...leg })),
+    options,
+  );
+const falling = (hours, per3hHpa, leg) => ({
+  minutes: hours * 60,
+  weatherHpa: (-per3hHpa * hours) / 3,
+  ...leg,
+});
+const expectNear = (value, wanted, tolerance) =>
+  expect(Math.abs(value - wanted)).toBeLessThanOrEqual(tolerance);
+const seaLevelCurve = async () =>
+  (await rig.log.chart(DAY_MS, 'seaLevel')).flat().map((point) => point.pressureHpa);
+const spread = (values) => extent(values).reduce((low, high) => high - low);
+const withoutFix = ({ timeMs, pressureHpa }) => ({ timeMs, lat: null, lon: null, pressureHpa });
+const withoutPressure = (sample) => ({ ...sample, pressureHpa: null });
+
+describe('figures', () => {
+  test('nothing is known before the first reading', async () => {
+    await rig.play(day([{ minutes: 2 }]).map(withoutPressure));
+    expect(rig.shown()).toMatchObject({
+      lastReadingMs: null,
+      pressureHpa: null,
+      tendency: null,
+      historyNeededS: 10800,
+      lastLoggedMs: null,
+    });
+    expect([await rig.log.chart(DAY_MS, 'seaLevel'), await rig.log.history()]).toEqual([[], []]);
+  });
+
+  test.each(['none', 'coarse'])('with %s for a fix there is no sea-level figure', async (fix) => {
+    await rig.play(day([{ minutes: 10, fix }]));
+    expect(rig.shown()).toMatchObject({ seaLevelHpa: null, altitudeM: null, heightSource: null });
+    expectNear(rig.shown().pressureHpa, 967.8, 0.2);
+  });
+
+  test('GPS keeps altitude and sea-level pressure right on a climb in warm air', async () => {
+    await rig.play(
+      day([{ minutes: 20 }, { minutes: 120, climbM: 900, speedMs: 1, everyS: 10 }], {
+        warmerK: 12,
+      }),
+    );
+    expect(rig.shown().heightSource).toBe('gps');
+    expectNear(rig.shown().altitudeM, 1300, 5);
+  });
+
+  test('the climb rate follows a lift and ignores a gust', async () => {
+    const gust = ({ pressureHpa }, { legS }) => ({
+      pressureHpa: pressureHpa + (legS === 30 ? 0.8 : 0),
+    });
+    const states = await rig.play(
+      day([
+        { minutes: 1, everyS: 1, fault: gust },
+        { minutes: 0.5, climbM: 45, everyS: 1 },
+      ]),
+    );
+    expect(max(states.slice(20, 60), (state) => Math.abs(state.climbRateMs))).toBeLessThan(0.1);
+    expectNear(rig.shown().climbRateMs, 1.5, 0.1);
+  });
+
+  test('figures, tendency and alert go when the readings stop, and the gap is named', async () => {
+    const samples = day([falling(4, 6), { minutes: 120, closed: true }, { minutes: 1 }]);
+    await rig.play(samples.slice(0, -1));
+    const fromMs = rig.nowMs;
+    rig.nowMs += 11 * MINUTE_MS;
+    rig.log.refresh();
+    expect(rig.shown()).toMatchObject({ lastReadingMs: fromMs, pressureHpa: null, tendency: null });
+    expect(rig.shown().alert).not.toBeNull();
+    rig.nowMs += HOUR_MS;
+    rig.log.refresh();
+    expect(rig.shown().alert).toBeNull();
+    await rig.play(samples.slice(-1));
+    expect(rig.shown().lastGap).toEqual({ fromMs, toMs: rig.nowMs });
+  });
+});
+
+describe('tendency', () => {
+  test('waits for three hours, and says how much more it needs', async () => {
+    const states = await rig.play(day([falling(3.1, 2)]));
+    expect(states[60]).toMatchObject({ tendency: null, historyNeededS: 7200 });
+    expect(states[179].tendency).toBeNull();
+    expect(states[180]).toMatchObject({ tendency: { words: 'Falling' }, historyNeededS: null });
+  });
+
+  test.each([
+    ['at rest', {}, 0.1],
+    ['with no GPS', { fix: 'none' }, 0.1],
+    ['under way', { speedMs: 3, everyS: 10 }, 0.6],
+  ])('is the change at sea level, from 3,000 m up and %s', async (_, leg, toleranceHpa) => {
+    await rig.play(day([falling(5, 3, leg)], { home: { lat: 60, lon: 8, altM: 3000 } }));
+    expectNear(rig.shown().tendency.changeHpa, -3, toleranceHpa);
+  });
+
+  test('comes from glances, each with its fix seconds after its first pressure', async () => {
+    const glance = [
+      { minutes: 40, weatherHpa: -0.6, closed: true },
+      { minutes: 0.1, everyS: 1, fix: 'none' },
+      { minutes: 0.25, everyS: 1 },
+    ];
+    const moved = { minutes: 1, closed: true, climbM: 15, speedMs: 10 };
+    for (const sample of day([
+      ...glance,
+      ...glance,
+      ...glance,
+      ...glance,
+      moved,
+      ...glance,
+      ...glance,
+    ])) {
+      if (sample.timeMs - rig.nowMs > MINUTE_MS) await rig.restart();
+      await rig.play([sample]);
+    }
+    expectNear(rig.shown().tendency.changeHpa, -2.7, 0.7);
+  });
+
+  test('is the same when fixes come in late batches', async () => {
+    const samples = day([{ minutes: 120 }, { minutes: 90, climbM: 600, speedMs: 1, everyS: 10 }]);
+    let waiting = [];
+    for (const sample of samples) {
+      await rig.play([withoutFix(sample)]);
+      waiting.push(withoutPressure(sample));
+      if (sample.timeMs % (2 * MINUTE_MS)) continue;
+      await rig.log.add(waiting.reverse());
+      waiting = [];
+    }
+    expectNear(rig.shown().tendency.changeHpa, 0, 0.4);
+    expectNear(rig.shown().altitudeM, 1000, 6);
+  });
+
+  test('keeps its identity while it reads the same', async () => {
+    const states = await rig.play(
+      day([{ minutes: 200, fault: () => ({ pressureHpa: 968, lat: null }) }]),
+    );
+    expect(states.at(-1).tendency).toBe(states[185].tendency);
+  });
+});
+
+describe('storm alert', () => {
+  test.each([
+    ['normal', 3.5, 0],
+    ['normal', 4.5, 1],
+    ['high', 2.5, 0],
+    ['high', 3.5, 1],
+    ['low', 5, 0],
+    ['low', 6, 1],
+  ])(
+    'at %s sensitivity, 12 hours of %d hPa in 3 give %d',
+    async (stormSensitivity, per3hHpa, count) => {
+      rig.settings.stormSensitivity = stormSensitivity;
+      await rig.play(day([falling(12, per3hHpa)], { tideScale: 1 }));
+      expect(rig.alerts).toHaveLength(count);
+    },
+  );
+
+  test('one unbroken fall on the move gives one alert, and a later storm another', async () => {
+    await rig.play(day([falling(18, 5, { speedMs: 2 }), { minutes: 360 }, falling(3, 6)]));
+    expect(rig.alerts).toHaveLength(2);
+  });
+
+  test('a sudden fall does not wait for three hours of history', async () => {
+    await rig.play(day([falling(1.5, 10, { fix: 'none' })]));
+    expect(rig.shown()).toMatchObject({ tendency: null, alert: rig.alerts[0] });
+    expectNear(rig.alerts[0].changeHpa, -4, 0.2);
+  });
+
+  test('a tropical tide of 5 hPa is shown, but is no storm', async () => {
+    const states = await rig.play(
+      day([{ minutes: 1440 }], { home: { lat: -3, lon: -60, altM: 60 }, tideScale: 2.1 }),
+    );
+    expect(max(states, ({ tendency }) => -tendency?.changeHpa)).toBeGreaterThanOrEqual(4.8);
+    expect(rig.alerts).toEqual([]);
+  });
+
+  test('switching it off hides it at once and raises no more', async () => {
+    const samples = day([falling(4, 6), { minutes: 480 }, falling(3, 6)]);
+    await rig.play(samples.slice(0, 240));
+    rig.settings.stormAlert = false;
+    rig.log.refresh();
+    expect(rig.shown().alert).toBeNull();
+    await rig.play(samples.slice(240));
+    expect(rig.alerts).toHaveLength(1);
+  });
+
+  test('once dismissed it stays so, also after a restart', async () => {
+    const samples = day([falling(8, 6)]);
+    await rig.play(samples.slice(0, 240));
+    await rig.log.dismissAlert();
+    await rig.restart();
+    await rig.play(samples.slice(240));
+    expect([rig.shown().alert, rig.alerts.length]).toEqual([null, 1]);
+  });
+
+  test('a failing notification stops nothing', async () => {
+    const onAlert = jest.fn().mockRejectedValue(new Error('refused'));
+    const samples = day([falling(4, 6)]);
+    const now = () => samples.at(-1).timeMs;
+    const log = createWeatherLog({
+      database: createDatabase(connection),
+      now,
+      alertSettings: () => rig.settings,
+      onAlert,
+    });
+    await log.add(samples);
+    expect(onAlert.mock.calls).toEqual([[log.state.getState().alert]]);
+  });
+});
+
+describe('calibration', () => {
+  const OFFSET = { sensorOffsetHpa: 1.5, seaLevelHpa: 1013.25 };
+
+  test('a known height holds against GPS while the weather changes', async () => {
+    const samples = day([falling(5, 3)]);
+    await rig.play(samples.slice(0, 2));
+    await rig.log.calibrate({ knownAltM: 420, knownSeaLevelHpa: null });
+    expect(rig.shown().altitudeM).toBeCloseTo(420, 3);
+    await rig.restart();
+    await rig.play(samples.slice(2));
+    expect(rig.shown().heightSource).toBe('knownHeight');
+    expectNear(rig.shown().altitudeM, 420, 1);
+  });
+
+  test('GPS takes over again after hours on the move', async () => {
+    const samples = day([{ minutes: 5 }, { minutes: 240, speedMs: 1.3 }]);
+    await rig.play(samples.slice(0, 5));
+    await rig.log.calibrate({ knownAltM: 450 });
+    await rig.play(samples.slice(5));
+    expect(rig.shown().heightSource).toBe('gps');
+  });
+
+  test('a known sea-level pressure gives a height without GPS', async () => {
+    await rig.play(day([{ minutes: 2, fix: 'none' }], { seaLevelHpa: 1013.25 }));
+    await rig.log.calibrate({ knownAltM: null, knownSeaLevelHpa: 1013.25 });
+    expect(rig.shown()).toMatchObject({
+      heightSource: 'knownPressure',
+      seaLevelHpa: expect.closeTo(1013.25, 3),
+    });
+    expectNear(rig.shown().altitudeM, 400, 1);
+  });
+
+  test("both give the sensor's offset, which lasts until the reset", async () => {
+    await rig.play(day([{ minutes: 2 }], OFFSET));
+    const sensorHpa = rig.shown().pressureHpa;
+    await rig.log.calibrate({ knownAltM: 400, knownSeaLevelHpa: 1013.25 });
+    expect(rig.shown().seaLevelHpa).toBeCloseTo(1013.25, 3);
+    await rig.log.calibrate({ knownAltM: 401, knownSeaLevelHpa: null });
+    expectNear(rig.shown().calibration.offsetHpa, -1.5, 0.1);
+    expectNear(rig.shown().pressureHpa, sensorHpa - 1.5, 0.1);
+    await rig.log.resetCalibration();
+    expect(rig.shown()).toMatchObject({
+      calibration: null,
+      pressureHpa: sensorHpa,
+      heightSource: 'gps',
+    });
+  });
+
+  test.each([
+    [{ knownAltM: null, knownSeaLevelHpa: null }, 'Enter your height'],
+    [{ knownAltM: 4000, knownSeaLevelHpa: null }, "height doesn't fit"],
+    [{ knownAltM: null, knownSeaLevelHpa: 865 }, "pressure doesn't fit"],
+    [{ knownAltM: 400, knownSeaLevelHpa: 1030 }, 'disagree'],
+  ])('%j is refused', async (known, message) => {
+    await rig.play(day([{ minutes: 2 }]));
+    await expect(rig.log.calibrate(known)).rejects.toThrow(message);
+    expect(rig.shown().calibration).toBeNull();
+  });
+
+  test('it needs a current reading', async () => {
+    await expect(rig.log.calibrate({ knownAltM: 400 })).rejects.toThrow('no pressure reading');
+    await rig.play(day([{ minutes: 2 }]));
+    rig.nowMs += 5 * MINUTE_MS;
+    await expect(rig.log.calibrate({ knownAltM: 400 })).rejects.toThrow('no pressure reading');
+  });
+
+  test('it never shows as weather', async () => {
+    const samples = day([falling(4, 1), falling(2, 1, { climbM: 300, speedMs: 1 })], OFFSET);
+    const plain = await rig.play(samples);
+    const plainCurve = await seaLevelCurve();
+
+    await startAfresh();
+    const states = await rig.play(samples.slice(0, 190));
+    await rig.log.calibrate({ knownAltM: 300, knownSeaLevelHpa: 1001 });
+    states.push(...(await rig.play(samples.slice(190, 220))));
+    await rig.log.resetCalibration();
+    await rig.log.calibrate({ knownAltM: 600 });
+    states.push(...(await rig.play(samples.slice(220))));
+    expect(states.map((state) => state.tendency)).toEqual(plain.map((state) => state.tendency));
+    expect(spread((await seaLevelCurve()).map((hpa, i) => hpa - plainCurve[i]))).toBeLessThan(1e-6);
+  });
+});
+
+describe('history', () => {
+  test('has a row a minute, with the sea-level pressure of each', async () => {
+    await rig.play(day([falling(0.2, 3, { everyS: 1 }), falling(4, 3)]));
+    const rows = await rig.log.history();
+    expect(rows).toHaveLength(252);
+    expect(pairs(rows).every(([a, b]) => b.timeMs - a.timeMs >= MINUTE_MS)).toBe(true);
+    expect(rows.at(-1).timeMs).toBe(rig.shown().lastLoggedMs);
+    rows.forEach((row, i) => expectNear(row.seaLevelHpa, 1015 - i / 60, 0.3));
+  });
+
+  test('the sea-level curve shows neither hills nor GPS settling, and the measured one does', async () => {
+    const settling = ({ altM }, { legS }) => ({ altM: altM + 60 * Math.exp(-legS / 60) });
+    const legs = [
+      { minutes: 60, fault: settling },
+      { minutes: 30, climbM: 800, speedMs: 10 },
+      { minutes: 30, closed: true },
+      { minutes: 240 },
+    ];
+    await rig.play(day(legs, { warmerK: -12 }));
+    const measured = await rig.log.chart(DAY_MS, 'measured');
+    expect(spread(await seaLevelCurve())).toBeLessThan(0.4);
+    expect((await seaLevelCurve()).at(-1)).toBeCloseTo(rig.shown().seaLevelHpa, 6);
+    expect(spread(measured.flat().map((point) => point.pressureHpa))).toBeGreaterThan(80);
+    expect([measured.length, (await rig.log.chart(DAY_MS, 'seaLevel')).length]).toEqual([2, 2]);
+  });
+
+  test('keeps 7 days, and an update touches no more with them than with 4 hours', async () => {
+    const [first] = day([{ minutes: 1 }]);
+    const minutes = (from, to) =>
+      Array.from({ length: to - from }, (_, i) => ({
+        ...first,
+        timeMs: first.timeMs + (from + i) * MINUTE_MS,
+      }));
+    async function costAfter(samples) {
+      rig.nowMs = samples.at(-2).timeMs;
+      await rig.log.add(samples.slice(0, -1));
+      const spies = ['runAsync', 'getAllAsync', 'getFirstAsync'].map((name) =>
+        jest.spyOn(connection, name),
+      );
+      await rig.play(samples.slice(-1));
+      const bytes = JSON.stringify(spies.map((spy) => spy.mock.calls)).length;
+      jest.restoreAllMocks();
+      return bytes;
+    }
+    const earlyBytes = await costAfter(minutes(0, 240));
+    expect(await costAfter(minutes(240, 7.1 * 1440))).toBeLessThan(earlyBytes * 1.1);
+    const { count } = await connection.getFirstAsync(
+      'SELECT count(*) AS count FROM weather_history',
+    );
+    expect(count).toBe(7 * 1440 + 2);
+  });
+});
+
+describe('survival', () => {
+  test('a watch that starts afresh for every batch ends as one that never stopped', async () => {
+    const samples = day([falling(1, 5), falling(5, 5, { fix: 'coarse' })]);
+    const batches = samples.map((sample) => [withoutFix(sample), withoutPressure(sample)]);
+    await rig.play(batches.flat());
+    const unbroken = [rig.shown(), rig.alerts, await rig.log.history()];
+
+    await startAfresh();
+    for (const batch of batches) {
+      rig.nowMs = batch[0].timeMs;
+      await rig.restart();
+      await rig.play(batch);
+    }
+    await rig.restart();
+    expect([rig.shown(), rig.alerts, await rig.log.history()]).toEqual(unbroken);
+    expect(rig.alerts).toHaveLength(1);
+  });
+
+  test.each([
+    ['cut short', (json) => json.slice(0, 500)],
+    ['of another version', (json) => json.replace('"version":1', '"version":0')],
+    ['missing a part', (json) => json.replace('"covariance"', '"lost"')],
+    ['holding text for a number', (json) => json.replace(/"means":\[[^,]+/, '"means":["x"')],
+  ])('stored state that is %s starts afresh and keeps the history', async (_, damage) => {
+    const samples = day([falling(6, 1)]);
+    await rig.play(samples.slice(0, 300));
+    const { json } = await connection.getFirstAsync('SELECT json FROM weather_state');
+    await connection.runAsync('UPDATE weather_state SET json = ?', [damage(json)]);
+    await rig.restart();
+    await rig.play(samples.slice(300));
+    expect(rig.shown()).toMatchObject({ tendency: null, heightSource: 'gps', writeFailed: false });
+    expect(await rig.log.history()).toHaveLength(360);
+  });
+
+  test('a failed write is shown, and made good later', async () => {
+    const samples = day([{ minutes: 30 }]);
+    await rig.play(samples.slice(0, 10));
+    await connection.execAsync('PRAGMA query_only = ON');
+    await rig.play(samples.slice(10, 20));
+    expect(rig.shown()).toMatchObject({ writeFailed: true, lastReadingMs: rig.nowMs });
+    await connection.execAsync('PRAGMA query_only = OFF');
+    await rig.play(samples.slice(20));
+    expect(rig.shown().writeFailed).toBe(false);
+    expect(await rig.log.history()).toHaveLength(30);
+  });
+
+  test.each([
+    ['set back two hours', (i) => (i >= 200 ? -2 * HOUR_MS : 0)],
+    ['a year ahead for one reading', (i) => (i === 200 ? 365 * DAY_MS : 0)],
+  ])('a clock %s keeps the tendency and the history', async (_, errorMs) => {
+    const samples = day([falling(4, 2)]);
+    await rig.play(samples.map((sample, i) => ({ ...sample, timeMs: sample.timeMs + errorMs(i) })));
+    expectNear(rig.shown().tendency.changeHpa, -2, 0.15);
+    expect((await rig.log.history()).length).toBeGreaterThanOrEqual(237);
+  });
+
+  test('any samples at all leave every figure a number or null, and the state restorable', async () => {
+    const number = (min, max) =>
+      fc.oneof(
+        { weight: 6, arbitrary: fc.double({ min, max }) },
+        fc.constantFrom(null, undefined, 0, Infinity, -1),
+      );
+    const step = fc.record({
+      stepMs: fc.constantFrom(
+        0,
+        500,
+        1000,
+        30_000,
+        60_000,
+        61_000,
+        -3000,
+        -HOUR_MS,
+        20 * MINUTE_MS,
+        9 * DAY_MS,
+      ),
+      lat: number(-90, 90),
+      lon: number(-180, 180),
+      altM: number(-600, 12000),
+      speedMs: number(0, 90),
+      accuracyM: number(0, 60),
+      altAccuracyM: number(0, 60),
+      pressureHpa: number(200, 1200),
+    });
+    const isSound = (value) =>
+      typeof value === 'object'
+        ? Object.values(value ?? {}).every(isSound)
+        : typeof value !== 'number' || Number.isFinite(value);
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 80 }), async (steps) => {
+        await startAfresh();
+        let timeMs = Date.UTC(2026, 0, 1);
+        const states = await rig.play(
+          steps.map((sample) => ({ ...sample, timeMs: (timeMs += sample.stepMs) })),
+        );
+        expect(isSound([states, await rig.log.history(), await seaLevelCurve()])).toBe(true);
+        expect(rig.shown().writeFailed).toBe(false);
+        await rig.restart();
+        expect(rig.shown().lastReadingMs).not.toBeNull();
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  });
+});

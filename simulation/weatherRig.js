@@ -1,0 +1,40 @@
+import { createWeatherLog } from '../services/weatherLog.js';
+import { WEATHER_TABLES } from '../storage/weatherTables.js';
+
+/** The app's weather log on an empty database, with a clock that follows the samples played. */
+export async function createWeatherRig(database) {
+  await database.write((sql) => sql.execAsync(WEATHER_TABLES));
+  const rig = {
+    nowMs: 0,
+    settings: { stormAlert: true, stormSensitivity: 'normal' },
+    alerts: [],
+    log: null,
+    shown: () => rig.log.state.getState(),
+
+    /** As after a kill: a new log that knows only what is stored. */
+    async restart() {
+      rig.log = createWeatherLog({
+        database,
+        now: () => rig.nowMs,
+        alertSettings: () => rig.settings,
+        onAlert: (alert) => rig.alerts.push(alert),
+      });
+      await rig.log.open();
+    },
+
+    /** Adds samples one at a time, and returns the state after each. */
+    async play(samples) {
+      const states = [];
+      for (const sample of samples) {
+        // A pressure is stamped by the clock, but a fix may be delivered late.
+        const isLateFix = sample.pressureHpa === null && sample.timeMs < rig.nowMs;
+        if (!isLateFix) rig.nowMs = sample.timeMs;
+        await rig.log.add([sample]);
+        states.push(rig.shown());
+      }
+      return states;
+    },
+  };
+  await rig.restart();
+  return rig;
+}
