@@ -1,3 +1,4 @@
+import { EMPTY_SAMPLE } from '../recording/sample.js';
 import { displace } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { SEA_LEVEL_K, standardPressureHpa, SEA_LEVEL_HPA } from '../weather/atmosphere.js';
@@ -6,15 +7,6 @@ import { createRandom } from './random.js';
 
 const ERROR_MEMORY_S = 80;
 const ERROR_STEP_S = 5;
-
-const NO_FIX = {
-  lat: null,
-  lon: null,
-  altM: null,
-  speedMs: null,
-  accuracyM: null,
-  altAccuracyM: null,
-};
 
 /**
  * What a phone reports through a day made of legs. A leg lasts `minutes`, and may have:
@@ -49,8 +41,8 @@ export function weatherDay(legs, options = {}) {
       standardPressureHpa((altM * SEA_LEVEL_K) / (SEA_LEVEL_K + warmerK)) / SEA_LEVEL_HPA;
     const place = displace(home, eastM + errorsM[0], errorsM[1]);
     const fixes = {
-      none: NO_FIX,
-      coarse: { ...NO_FIX, ...place, accuracyM: 100 },
+      none: {},
+      coarse: { ...place, accuracyM: 100 },
       good: {
         ...place,
         altM: altM + errorsM[2],
@@ -60,7 +52,7 @@ export function weatherDay(legs, options = {}) {
       },
     };
     const pressureHpa = (weatherHpa + tideHpa) * share + sensorOffsetHpa + random.normal(0.025);
-    return { timeMs, ...fixes[fix], headingDeg: null, pressureHpa };
+    return { ...EMPTY_SAMPLE, timeMs, ...fixes[fix], pressureHpa };
   }
 
   for (const leg of legs) {

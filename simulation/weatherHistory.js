@@ -4,15 +4,17 @@ import { tideChangeHpa } from '../weather/tide.js';
 import { createRandom } from './random.js';
 
 const SPAN_MS = 2 * DAY_MS;
-// In hours before the end.
+// Times are in hours before the end. The last fall is too slow to raise an alert.
 const NIGHT = { fromH: 38, toH: 31 };
 const FRONT = { atH: 17, widthH: 4.5, depthHpa: 11 };
-const LAST_FALL = { widthH: 2, hpaPerH: 0.8 };
+const LAST_FALL = { fromH: 6, widthH: 2, hpaPerH: 0.8 };
 
 function weatherHpa(agoH) {
   const front = -FRONT.depthHpa / Math.hypot(1, (agoH - FRONT.atH) / FRONT.widthH) ** 2;
   const lastFall =
-    LAST_FALL.hpaPerH * LAST_FALL.widthH * Math.log1p(Math.exp((6 - agoH) / LAST_FALL.widthH));
+    LAST_FALL.hpaPerH *
+    LAST_FALL.widthH *
+    Math.log1p(Math.exp((LAST_FALL.fromH - agoH) / LAST_FALL.widthH));
   return front - lastFall;
 }
 
