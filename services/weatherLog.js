@@ -25,6 +25,10 @@ const KEPT_MS = 7 * DAY_MS;
 // saved again this often, and as soon as it has a fix.
 const FIRST_MINUTE_SAVE_MS = 5 * SECOND_MS;
 
+// A filter step is most of a sample's cost, and neither weather nor GPS error moves this fast.
+// Pressure and altitude still follow every reading.
+const RECKON_EVERY_MS = 5 * SECOND_MS;
+
 const nothingUnsaved = () => ({ moves: [], rows: [], curve: [] });
 
 /** The barometer's estimate, alert and history, kept in the database. See docs/barometer.md. */
@@ -33,6 +37,7 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
   const turns = new Mutex();
   let barometer = createBarometer(0);
   let estimate = null;
+  let reckonedMs = null;
   let restoredMs = null;
   let unsaved = nothingUnsaved();
   let lastSave = null;
@@ -50,7 +55,7 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
   }
 
   function reckon() {
-    estimate = currentEstimate(barometer);
+    [estimate, reckonedMs] = [currentEstimate(barometer), now()];
     if (estimate) anchorCurve(barometer, estimate);
   }
 
@@ -64,12 +69,19 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
     refresh();
   }
 
+  const isFirstMinute = () => barometer.open.resumed || now() - restoredMs < MINUTE_MS;
+
+  const isReckoningDue = () =>
+    !estimate ||
+    estimate.minute.startMs !== barometer.open.startMs ||
+    isFirstMinute() ||
+    Math.abs(now() - reckonedMs) >= RECKON_EVERY_MS;
+
   function isSaveDue() {
     const { startMs, place } = estimate.minute;
     if (startMs !== lastSave?.minute.startMs) return true;
-    const isFirstMinute = barometer.open.resumed || now() - restoredMs < MINUTE_MS;
     const hasNewFix = place !== null && lastSave.minute.place === null;
-    return isFirstMinute && (hasNewFix || now() - lastSave.timeMs >= FIRST_MINUTE_SAVE_MS);
+    return isFirstMinute() && (hasNewFix || now() - lastSave.timeMs >= FIRST_MINUTE_SAVE_MS);
   }
 
   async function save() {
@@ -115,7 +127,6 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
       unsaved.rows.push(closed.row);
       unsaved.curve.push(...closed.curve);
     }
-    reckon();
   }
 
   async function add(samples) {
@@ -124,7 +135,9 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
       await restore().catch(() => {});
       const nowMs = now();
       takeIn(samples, nowMs);
-      const raised = watchForStorm(barometer, estimate, alertSettings(), nowMs);
+      const isDue = isReckoningDue();
+      if (isDue) reckon();
+      const raised = isDue && watchForStorm(barometer, estimate, alertSettings(), nowMs);
       refresh();
       if (raised || (estimate && isSaveDue())) await save();
       return raised;
