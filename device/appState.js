@@ -8,6 +8,17 @@ export function onChange(listener) {
   return () => subscription.remove();
 }
 
+export const whenOnScreen = () =>
+  new Promise((resolve) => {
+    const stopListening = onChange(check);
+    function check() {
+      if (!isOnScreen()) return;
+      stopListening();
+      resolve();
+    }
+    check();
+  });
+
 /** A page cannot open the browser's settings. */
 export const canOpenSettings = Platform.OS !== 'web';
 

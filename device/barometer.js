@@ -6,10 +6,10 @@ import { toReading, unavailable } from './sensorReading.js';
 // Android drops events that come sooner than this, which leaves about one a second of its five.
 const MIN_INTERVAL_MS = 900;
 
-/**
- * After this much silence the subscription is renewed. Android unregisters the sensor on every
- * lock, and registers it again only for a new first listener. iOS is slow to give its first value.
- */
+/** Android unregisters the sensor on every lock; only a new first listener brings it back. */
+export const stopsOffScreen = Platform.OS === 'android';
+
+/** After this much silence the subscription is renewed. iOS is slow to give its first value. */
 export const silenceLimitMs = (Platform.OS === 'android' ? 3 : 10) * SECOND_MS;
 
 // The barometer's own permission call always says granted; the pedometer's tells the truth.

@@ -35,7 +35,9 @@ export function createServices(device) {
   return {
     settings,
     readings,
-    recorder,
+    // iOS mounts the screens also when it launches the app in the background for the task, where
+    // a recording has to go on and not wait for an answer.
+    recorder: { ...recorder, open: () => device.appState.whenOnScreen().then(recorder.open) },
     library,
     places,
     weather,

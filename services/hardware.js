@@ -74,9 +74,13 @@ export function createHardware({ device, settings, readings, recorder, weather }
     readings.tick();
     recorder.tick();
     if (isOnScreen()) await location.refreshAccess();
-    // The user may be back from allowing Motion.
-    if (isOnScreen() && readings.state.getState().pressure?.isRefused) barometer.renew();
     await apply({ mayBeStalled: isOnScreen() });
+    // Back on screen, the user may have allowed or refused Motion. Off it, the task renews a
+    // silent barometer, but under a roof the task gets no fix and never runs.
+    const mayBeSilent = isOnScreen()
+      ? !readings.state.getState().pressure?.available
+      : device.barometer.stopsOffScreen;
+    if (mayBeSilent) await barometer.renew();
   }
 
   settings.state.subscribe(() => hasScreens && apply());
@@ -103,7 +107,8 @@ export function createHardware({ device, settings, readings, recorder, weather }
     /** Uses no timer on the way to the journal, since Android may have frozen them. */
     async onTaskFixes(fixes) {
       if (fixes.length) location.noteTaskFix(fixes.at(-1));
-      await onFixes(fixes);
+      // The weather watch's fixes are coarse, and on screen there are better ones.
+      if (taskMode() !== 'watch' || !isOnScreen()) await onFixes(fixes);
       await Promise.all([apply(), barometer.revive()]);
       const needsPressure = !isFresh(readings.state.getState().pressure, now());
       if (taskMode() === 'watch' && needsPressure) await barometer.nextReading();
