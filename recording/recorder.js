@@ -52,14 +52,15 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
     state.setState({ ...figures, ...change });
   }
 
-  /** The timer adds up forward steps, so a clock that is set back does not rewind it. */
+  /**
+   * Brings the timer and the live figures up to date, for a screen that shows them. The timer adds
+   * up forward steps, so a clock that is set back does not rewind it.
+   */
   function tick() {
     if (!isIn('recording')) return;
     const [fromMs, toMs] = [timedUntilMs, now()];
     timedUntilMs = toMs;
-    state.setState(({ elapsedS }) => ({
-      elapsedS: elapsedS + Math.max(0, toMs - fromMs) / SECOND_MS,
-    }));
+    publish({ elapsedS: state.getState().elapsedS + Math.max(0, toMs - fromMs) / SECOND_MS });
   }
 
   function record(change) {
@@ -195,7 +196,6 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
         unwritten.push(sample);
         live?.add(sample);
       }
-      publish();
       await flush();
     },
   };
