@@ -22,13 +22,15 @@ const ESM_PACKAGES = [
 const APP_FOLDERS = ['app', 'components', 'hooks', 'device', 'testing'];
 
 const shared = {
+  // Jest's sandbox makes each use of a global slow, which arithmetic feels most.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array'],
   transform: { ...expoTransform, '\\.mjs$': expoTransform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
 module.exports = {
   // With an empty cache, the first launch of the app has to compile React Native.
-  testTimeout: 180000,
+  testTimeout: 120000,
   projects: [
     {
       ...shared,

@@ -4,6 +4,8 @@ import { standingAt, VALLEY } from './routes.js';
 // Long enough for a sheet or a toast to slide in or out, and for a fix to arrive.
 const MOMENT_S = 1;
 
+export const PLATFORMS = ['ios', 'android'];
+
 let openPhone = null;
 let complaints = [];
 
@@ -61,7 +63,7 @@ function createUser(phone) {
       await fire(user.button(name), 'press');
     },
     choose: (name) => fire(topmost('radio', name), 'press'),
-    flip: (name) => fire(topmost('switch', name), 'valueChange'),
+    flip: (name) => fire(user.labelled(name), 'valueChange'),
     // Gestures are recognised natively, so this is the recogniser's report.
     swipeLeft: (row) => fire(row, 'swipeableWillOpen'),
     type: (label, text) => fire(user.labelled(label), 'changeText', text),
@@ -71,6 +73,13 @@ function createUser(phone) {
       await phone.wait(MOMENT_S);
       await user.tap(menuEntry);
       await phone.wait(MOMENT_S);
+    },
+
+    /** From the Dashboard to Settings and back. */
+    async flipSetting(name) {
+      await user.open('Settings');
+      await user.flip(name);
+      await user.goBack();
     },
 
     /** The system's back gesture. */
@@ -90,6 +99,13 @@ function createUser(phone) {
       phone.follow(route);
     },
 
+    /** Locks the screen for a while, and comes back. */
+    async pocket(durationS, options) {
+      await phone.lock();
+      await phone.wait(durationS, options);
+      await phone.unlock();
+    },
+
     async stopAndSave() {
       await user.tap('Stop');
       await user.tap('Stop and save');
@@ -105,6 +121,12 @@ function createUser(phone) {
   };
   return user;
 }
+
+/** The times of the fixes that have reached the database, in the order written. */
+export const storedFixTimes = (phone) =>
+  phone.database
+    .query('SELECT timeMs FROM journal WHERE lat IS NOT NULL ORDER BY trackKey, position')
+    .map(({ timeMs }) => timeMs);
 
 /** A phone with the app freshly installed and not yet opened. See `createPhone` for options. */
 export function installApp({ route = standingAt(VALLEY), ...options } = {}) {

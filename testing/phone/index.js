@@ -5,10 +5,11 @@ import { SECOND_MS } from '../../utils/time.js';
 import { createAsyncStorage } from './asyncStorage.js';
 import { createBattery } from './battery.js';
 import { createClipboard } from './clipboard.js';
-import { drainPromises, installClock } from './clock.js';
+import { installClock } from './clock.js';
 import { createConstants } from './constants.js';
 import { createFileSystem } from './fileSystem.js';
 import { createFonts } from './fonts.js';
+import { createFrames } from './frames.js';
 import { createKeepAwake } from './keepAwake.js';
 import { createLocation } from './location.js';
 import { createMailComposer } from './mailComposer.js';
@@ -25,12 +26,13 @@ import { createTaskManager } from './taskManager.js';
 const START_MS = Date.UTC(2026, 6, 4, 9);
 // Android ends a runtime that has neither a screen nor a service this long after its last task.
 const HEADLESS_IDLE_MS = 2 * SECOND_MS;
-// A long wait redraws this often, and a short one after every step.
-const STEPS_PER_REDRAW = 30;
+// A wait redraws this often, and before its last step.
+const STEPS_PER_REDRAW = 60;
 
 /**
  * A simulated iPhone or Android phone with the app installed. Only native modules are replaced;
- * each stand-in's file lists the options that it takes. `replace` swaps modules of the app itself.
+ * each stand-in's file lists the options that it takes. `replace` swaps further modules: it
+ * maps a resolved path to a factory, as for `jest.mock`.
  */
 export function createPhone({ platform = 'ios', replace = {}, ...options } = {}) {
   const system = createSystem(platform);
@@ -62,6 +64,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     clipboard: createClipboard,
     constants: createConstants,
     splash: createFonts,
+    frames: createFrames,
     maps: createMaps,
     reactNative: createReactNative,
   })) {
@@ -89,10 +92,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
   async function act(action) {
     const settle = async () => {
       await action();
-      await drainPromises();
-      clock.runOverdueTimers();
-      clock.advance(0);
-      await drainPromises();
+      await clock.settle();
     };
     await (hasScreen() ? runtime.act(settle) : settle());
   }
@@ -102,8 +102,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     const next = route.next();
     sample = next.done ? { ...sample, speedMs: 0 } : next.value;
     system.emit('second', { ...sample, timeMs: Date.now() });
-    await drainPromises();
-    clock.runOverdueTimers();
+    await clock.settle();
   }
 
   const phone = {
@@ -119,11 +118,11 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
       route = samples[Symbol.iterator]();
     },
 
-    /** Lets time pass. Hours go by sooner with a `stepS`, and one sample in that many seconds. */
+    /** Lets time pass. Hours go by sooner with a `stepS`: one sample and one tick in that time. */
     async wait(durationS, { stepS = 1 } = {}) {
       let stepsLeft = Math.ceil(durationS / stepS);
       while (stepsLeft > 0) {
-        const steps = stepsLeft > STEPS_PER_REDRAW ? Math.min(STEPS_PER_REDRAW, stepsLeft - 2) : 1;
+        const steps = Math.min(STEPS_PER_REDRAW, stepsLeft - 1) || 1;
         stepsLeft -= steps;
         await act(async () => {
           for (let done = 0; done < steps; done++) await step(stepS);
@@ -137,9 +136,12 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
       while (system.openPrompts > 0) await phone.wait(1);
     },
 
-    /** Opens the app. A runtime that is already alive for the task gets the screen. */
-    async launch() {
-      await act(() => system.setAppState('active'));
+    /**
+     * Opens the app. A runtime that is already alive for the task gets the screen. iOS mounts the
+     * screens also when it launches the app `inBackground`, for a location event.
+     */
+    async launch({ inBackground = false } = {}) {
+      if (!inBackground) await phone.unlock();
       wake();
       runtime.showScreen();
       await act(() => {});
@@ -176,6 +178,11 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     },
     unlock: () => act(() => system.setAppState('active')),
 
+    isUsingHardware: () =>
+      parts.location.isGpsOn() ||
+      parts.sensors.areOn() ||
+      Date.now() - parts.battery.lastReadMs <= SECOND_MS,
+
     setDiskFull(isFull) {
       system.isDiskFull = isFull;
       system.emit('disk');
@@ -184,7 +191,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     dispose() {
       phone.kill();
       parts.database.unlock();
-      jest.useRealTimers();
+      clock.uninstall();
       rmSync(folder, { recursive: true });
     },
   };

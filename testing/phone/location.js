@@ -20,11 +20,11 @@ export function createLocation({
   permission = 'precise',
   locationAnswer = 'precise',
   isLocationOn = true,
-  lastKnownFix = null,
 }) {
   const { isAndroid } = system;
   const watches = new Set();
   const tasks = new Map();
+  let lastKnownFix = null;
   let lastMovedMs = Date.now();
 
   const isGranted = () => !['undetermined', 'denied'].includes(permission);
@@ -147,6 +147,7 @@ export function createLocation({
     runningTask: () => [...tasks.values()][0]?.options ?? null,
     keepsAppAwake: () => canLocate() && [...tasks.values()].some((task) => !isPaused(task)),
     isGpsOn: () => tasks.size > 0 || (watches.size > 0 && system.isInFront()),
+    cacheFix: (sample) => void (lastKnownFix = sample),
     haltTasks: () => tasks.clear(),
     setPermission(newPermission) {
       permission = newPermission;

@@ -12,7 +12,7 @@ const BUILD = '../../node_modules/expo-sqlite/build';
 export function createSqlite({ system, folder }) {
   const connections = new Set();
   let rival = null;
-  let resumed = Promise.resolve();
+  let stall = null;
 
   // SQLite raises a limit below the file's size to that size.
   const limitPages = (connection) =>
@@ -25,8 +25,8 @@ export function createSqlite({ system, folder }) {
   });
 
   function nativeModule(runtime) {
-    async function call(job) {
-      await resumed;
+    async function call(job, sql = '') {
+      await (stall?.pattern.test(sql) && stall.ended);
       if (!runtime.isAlive) return new Promise(() => {});
       try {
         return job();
@@ -54,7 +54,7 @@ export function createSqlite({ system, folder }) {
           if (!this.connection.inTransaction) this.connection.pragma('synchronous = OFF');
         });
       prepareAsync = (statement, sql) =>
-        call(() => void (statement.prepared = this.connection.prepare(sql)));
+        call(() => void (statement.prepared = this.connection.prepare(sql)), sql);
       closeAsync = () => call(() => connections.delete(this.connection.close()));
     }
 
@@ -92,6 +92,15 @@ export function createSqlite({ system, folder }) {
     /** The app's one database file. */
     path: () => join(folder, readdirSync(folder).sort()[0]),
 
+    /** Runs one statement on that file from outside the app, and gives any rows. */
+    query(sql) {
+      const connection = new Sqlite(sqlite.path());
+      const statement = connection.prepare(sql);
+      const rows = statement.reader ? statement.all() : statement.run();
+      connection.close();
+      return rows;
+    },
+
     /** Another connection holds the write lock until `unlock`. */
     lock() {
       rival = new Sqlite(sqlite.path());
@@ -102,10 +111,10 @@ export function createSqlite({ system, folder }) {
       rival = null;
     },
 
-    /** Calls hang, as on a slow disk, until the returned function is called. */
-    stall() {
+    /** Statements that match hang, as on a slow disk, until the returned function is called. */
+    stallAt(pattern) {
       let resume;
-      resumed = new Promise((resolve) => (resume = resolve));
+      stall = { pattern, ended: new Promise((resolve) => (resume = resolve)) };
       return resume;
     },
 

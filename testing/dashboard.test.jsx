@@ -1,0 +1,132 @@
+import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
+import { PLATFORMS, openApp } from './user.js';
+
+describe.each(PLATFORMS)('on %s', (platform) => {
+  test('the height is above sea level before, during and after a recording', async () => {
+    const { phone, user } = await openApp({ platform });
+    const heightsOver = async (durationS) => {
+      const heights = new Set();
+      for (let second = 0; second < durationS; second++) {
+        await phone.wait(1);
+        heights.add(user.read('Altitude'));
+      }
+      return [...heights];
+    };
+    expect(await heightsOver(2)).toEqual(['1620 m, ±4 m, live']);
+    await user.start(walkFrom(VALLEY));
+    expect(await heightsOver(8)).toEqual(['1620 m, ±4 m, live']);
+    await user.pocket(20);
+    await user.stopAndSave();
+    expect([user.read('Min altitude'), user.read('Max altitude')]).toEqual(['1620 m', '1620 m']);
+    await user.goBack();
+    expect(await heightsOver(2)).toEqual(['1620 m, ±4 m, live']);
+  });
+
+  test('a fix with no height or speed shows no height, and no negative speed', async () => {
+    const route = standingAt({ ...VALLEY, altM: null, speedMs: null, pressureHpa: 830 });
+    const { phone, user } = await openApp({ platform, route });
+    phone.follow([...route, ...route]);
+    await phone.wait(1);
+    expect(user.read('Altitude')).toBe('– m, live');
+    // Android's 0 cannot be told from standing still.
+    expect(user.read('Speed')).toBe(platform === 'ios' ? '– km/h, live' : '0.0 km/h, live');
+  });
+
+  test('every tile is live again after the screen was locked', async () => {
+    const { phone, user } = await openApp({ platform });
+    await user.pocket(60);
+    await phone.wait(2);
+    for (const tile of ['Altitude', 'Speed', 'Pressure', 'Battery']) {
+      expect(user.read(tile)).toMatch(/, live$/);
+    }
+  });
+});
+
+test('a recording shows its time, distance and the state of the signal', async () => {
+  const { phone, user } = await openApp();
+  await user.start(walkFrom(VALLEY));
+  await phone.wait(60);
+  expect(user.read('Time')).toBe('1:00');
+  expect(user.readNumber('Distance')).toBeCloseTo(0.09, 1.7);
+  expect(user.read('Speed')).toBe('5.4 km/h, live');
+  expect(user.labelled('Altitude so far')).toBeVisible();
+
+  phone.follow(withoutFix(VALLEY));
+  phone.location.reportPassingError();
+  await phone.wait(9);
+  expect(user.text('GPS signal lost')).toBeNull();
+  await phone.wait(2);
+  expect(user.text('GPS signal lost')).toBeVisible();
+
+  phone.follow(standingAt({ ...VALLEY, accuracyM: 40 }));
+  await phone.wait(1);
+  expect(user.text('GPS signal too weak to record')).toBeVisible();
+
+  phone.follow(standingAt(VALLEY));
+  await phone.wait(1);
+  expect(user.text(/^GPS signal/)).toBeNull();
+});
+
+test('Stop warns that a weak signal has left nothing to save, and can be taken back', async () => {
+  const { phone, user } = await openApp({ route: standingAt({ ...VALLEY, accuracyM: 40 }) });
+  await user.start(walkFrom(VALLEY, { accuracyM: 40 }));
+  await phone.wait(15);
+  await user.tap('Stop');
+  expect(user.text(/too weak to record, so this track would be discarded/)).toBeVisible();
+  await user.tap('Keep recording');
+  await phone.wait(1);
+  expect(user.read('Time')).toBe('0:16');
+});
+
+test('light stays live while it does not change, and switches to foot-candles', async () => {
+  const { phone, user } = await openApp({ platform: 'android' });
+  await phone.wait(10);
+  expect(user.read('Light')).toBe('500 lux, live');
+
+  phone.sensors.illuminanceLux = 1076.39;
+  await phone.wait(2);
+  await user.tap(/^Light/);
+  expect(user.read('Light')).toBe('100.0 fc, live');
+});
+
+test('an iPhone has no light sensor, and its battery may be charging or unknown', async () => {
+  const { phone, user } = await openApp();
+  expect(user.read('Light')).toBe('Not available on this device');
+
+  Object.assign(phone.battery, { level: 0.29, state: 'CHARGING' });
+  await phone.wait(1);
+  expect(user.read('Battery')).toBe('29 %, Charging, live');
+
+  Object.assign(phone.battery, { level: -1, state: 'UNKNOWN' });
+  await phone.wait(1);
+  expect(user.readNumber('Battery')).toBeNaN();
+});
+
+test('a new reading renders its own tile, and neither the others nor the Dashboard', async () => {
+  const rendered = new Set();
+  const watching = (path, name) => ({
+    [path]: () => {
+      const actual = jest.requireActual(path);
+      const Watched = (props) => rendered.add(props.title ?? name) && actual[name](props);
+      return { ...actual, [name]: Watched };
+    },
+  });
+  const { phone } = await openApp({
+    replace: {
+      ...watching(require.resolve('../app/DashboardScreen.jsx'), 'DashboardScreen'),
+      ...watching(require.resolve('../components/dashboard/Tile.jsx'), 'Tile'),
+    },
+  });
+  expect(rendered).toContain('DashboardScreen');
+
+  async function renderedBy(route) {
+    phone.follow(route);
+    rendered.clear();
+    await phone.wait(2);
+    // The battery is read every second, whatever else happens.
+    rendered.delete('Battery');
+    return [...rendered].sort();
+  }
+  expect(await renderedBy(withoutFix(VALLEY))).toEqual(['Pressure']);
+  expect(await renderedBy(walkFrom(VALLEY, { pressureHpa: null }))).toEqual(['Altitude', 'Speed']);
+});

@@ -1,0 +1,159 @@
+import { displace } from '../utils/geo.js';
+import { SECOND_MS } from '../utils/time.js';
+import { VALLEY, walkFrom } from './routes.js';
+import { PLATFORMS, openApp, storedFixTimes } from './user.js';
+
+/** Walks 150 m in 100 s with a recording running. */
+async function walkWhileRecording(options) {
+  const { phone, user } = await openApp(options);
+  await user.start(walkFrom(VALLEY));
+  await phone.wait(100);
+  return { phone, user };
+}
+
+/** The same, and then the app is dead for ten minutes, in which the walk goes on for 90 m. */
+async function relaunchAfterKill(options) {
+  const { phone, user } = await walkWhileRecording(options);
+  phone.kill();
+  await phone.wait(600, { stepS: 10 });
+  await phone.launch();
+  await phone.wait(2);
+  return { phone, user };
+}
+
+describe.each(PLATFORMS)('after a kill on %s', (platform) => {
+  test('Save keeps what was recorded, and ends at its last fix', async () => {
+    const { phone, user } = await relaunchAfterKill({ platform });
+    expect(user.text(/It kept 0\.1[45] km in 1:(39|40)/)).toBeVisible();
+    expect(phone.location.runningTask()).toBeNull();
+
+    await user.tap('Save');
+    await phone.wait(1);
+    expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.15 km', '1:40']);
+  });
+
+  test('Resume carries on, also under lock, and leaves the gap out', async () => {
+    const { phone, user } = await relaunchAfterKill({ platform });
+    await user.tap('Resume');
+    await user.pocket(100);
+    await user.stopAndSave();
+
+    expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+    expect(user.screen().getAllByTestId('polyline')).toHaveLength(2);
+  });
+
+  test('a task that survives records with no screen, and the recording just goes on', async () => {
+    const permission = platform === 'ios' ? 'always' : 'precise';
+    const { phone, user } = await walkWhileRecording({ platform, permission });
+    phone.kill({ taskSurvives: true });
+    await phone.wait(60);
+    expect(phone.runtime().screen).toBeNull();
+    expect(Date.now() - storedFixTimes(phone).at(-1)).toBeLessThan(SECOND_MS);
+
+    await phone.launch();
+    await phone.wait(40);
+    expect(user.text('Unfinished track')).toBeNull();
+    expect(user.readSeconds('Time')).toBeCloseTo(200, -0.7);
+    await user.stopAndSave();
+    expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+  });
+});
+
+test('dismissing the offer loses nothing, even over another kill', async () => {
+  const { phone, user } = await relaunchAfterKill({ platform: 'android' });
+  await user.tap('Decide later');
+  await phone.wait(20);
+  expect(user.text('Unfinished track')).toBeVisible();
+  expect(user.button('Resume')).toBeEnabled();
+
+  await phone.restart();
+  await user.tap('Save');
+  await phone.wait(1);
+  expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.15 km', '1:40']);
+});
+
+test('Android may start a new runtime for every batch', async () => {
+  const { phone, user } = await walkWhileRecording({ platform: 'android' });
+  const held = [];
+  phone.location.formBatches = (fixes) => (held.push(...fixes) < 10 ? [] : [held.splice(0)]);
+  phone.kill({ taskSurvives: true });
+  await phone.wait(23);
+  expect(phone.runtime()).toBeNull();
+
+  await phone.wait(7);
+  await phone.launch();
+  await user.stopAndSave();
+  expect(user.read('Duration')).toBe('2:10');
+  expect(new Set(storedFixTimes(phone)).size).toBeGreaterThanOrEqual(130);
+});
+
+test('an iPhone that the system relaunches in the background goes on recording', async () => {
+  const { phone, user } = await walkWhileRecording({ permission: 'always' });
+  phone.kill();
+  await phone.wait(20);
+  await phone.launch({ inBackground: true });
+  await phone.wait(80);
+  await phone.unlock();
+  expect(user.text('Unfinished track')).toBeNull();
+
+  await user.stopAndSave();
+  expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+});
+
+test('a task that wakes much later leaves out the gap, and its cached first fix', async () => {
+  const { phone, user } = await walkWhileRecording({ permission: 'always' });
+  phone.kill();
+  phone.follow(walkFrom(displace(VALLEY, 0, 600)));
+  await phone.wait(1200, { stepS: 1200 });
+  await phone.launch({ inBackground: true });
+  await phone.wait(101);
+  await phone.unlock();
+  await user.stopAndSave();
+  expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+});
+
+test('a swipe from Recents stops neither fixes nor pressure', async () => {
+  const { phone, user } = await walkWhileRecording({ platform: 'android' });
+  await phone.swipeFromRecents();
+  await phone.wait(100);
+  const [{ lastMs }] = phone.database.query(
+    'SELECT max(timeMs) AS lastMs FROM journal WHERE pressureHpa IS NOT NULL',
+  );
+  expect(Date.now() - lastMs).toBeLessThan(3 * SECOND_MS);
+
+  await phone.launch();
+  expect(user.read('Time')).toBe('3:20');
+  await user.stopAndSave();
+  expect(user.read('Distance')).toBe('0.30 km');
+});
+
+test('a kill in the middle of a save leaves the track to be saved again, once', async () => {
+  const { phone, user } = await walkWhileRecording({ platform: 'android' });
+  await user.tap('Stop');
+  const resume = phone.database.stallAt(/SET status = 'saved'/);
+  await user.tap('Stop and save');
+  await phone.wait(1);
+  expect(user.button('Saving…')).toBeDisabled();
+  phone.kill();
+  resume();
+
+  await phone.launch();
+  await user.tap('Save');
+  await phone.wait(1);
+  expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.15 km', '1:40']);
+  const [{ pointCount }] = phone.database.query('SELECT pointCount FROM tracks');
+  expect(phone.database.query('SELECT * FROM points')).toHaveLength(pointCount);
+});
+
+test.each([
+  ['with no screen', { taskSurvives: true }, () => {}],
+  ['at the next launch', {}, (phone) => phone.launch()],
+])('a leftover task that nothing needs is stopped %s', async (_, kill, next) => {
+  const { phone, user } = await openApp({ platform: 'android' });
+  await user.start(walkFrom(VALLEY));
+  phone.kill(kill);
+  phone.database.query('DELETE FROM tracks');
+  await next(phone);
+  await phone.wait(2);
+  expect(phone.taskManager.registrations.size).toBe(0);
+});

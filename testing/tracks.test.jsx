@@ -1,0 +1,118 @@
+import { VALLEY, walkFrom } from './routes.js';
+import { openApp } from './user.js';
+
+async function openNewTrack(options) {
+  const { phone, user } = await openApp(options);
+  await user.record(walkFrom(VALLEY), 40);
+  return { phone, user };
+}
+
+test('a track has its place, markers and chart, and lists newest first', async () => {
+  const { phone, user } = await openNewTrack();
+  expect(user.text(/^Zermatt/)).toBeVisible();
+  const markers = user.screen().getAllByTestId('marker');
+  expect(markers.map(({ props }) => props.title)).toEqual(['Start', 'End']);
+  expect(user.labelled('Altitude over time')).toBeVisible();
+
+  await user.goBack();
+  await user.record(walkFrom(VALLEY), 20);
+  await user.goBack();
+  await user.open('Tracks');
+  const [newer, older] = user.screen().getAllByTestId('track-row');
+  expect(newer).toHaveTextContent(/Zermatt.*0:20.*0\.03 km/);
+  expect(older).toHaveTextContent(/Zermatt.*0:40.*0\.06 km/);
+
+  await user.tap(/0:40/);
+  await phone.wait(1);
+  expect(user.read('Duration')).toBe('0:40');
+});
+
+test('a name has 1 to 60 characters, and shows in the list, also after a restart', async () => {
+  const { phone, user } = await openNewTrack();
+  await user.tap('Rename');
+  await phone.wait(1);
+  for (const [name, error] of [
+    ['   ', 'Enter a name.'],
+    ['x'.repeat(61), /at most 60 characters/],
+  ]) {
+    await user.type('Name', name);
+    expect(user.text(error)).toBeOnTheScreen();
+    expect(user.button('Save name')).toBeDisabled();
+  }
+
+  const name = `Zürich 🏔 '); DROP TABLE tracks; --`;
+  await user.type('Name', ` ${name} `);
+  await user.tap('Save name');
+  expect(user.screen().getByRole('heading', { name })).toBeVisible();
+
+  await phone.restart();
+  await user.open('Tracks');
+  expect(user.text(name)).toBeVisible();
+});
+
+test('a rename or a delete that fails says so, and loses nothing', async () => {
+  const { phone, user } = await openNewTrack();
+  phone.database.lock();
+  await user.tap('Rename');
+  await phone.wait(1);
+  await user.type('Name', 'Ridge');
+  await user.tap('Save name');
+  expect(user.text('The name was not changed')).toBeOnTheScreen();
+  expect(user.labelled('Name')).toHaveDisplayValue('Ridge');
+
+  await user.tap('Close');
+  await user.tap('Delete track');
+  await user.tap('Delete');
+  expect(user.text('The track was not deleted')).toBeOnTheScreen();
+  expect(user.read('Duration')).toBe('0:40');
+});
+
+test('deleting asks first, and takes the points and the journal with it', async () => {
+  const { phone, user } = await openNewTrack();
+  await user.goBack();
+  await user.open('Tracks');
+  await user.tap(/^Delete /);
+  await user.tap('Cancel');
+  await user.tap(/0:40/);
+  await user.tap('Delete track');
+  await user.tap('Delete');
+
+  expect(user.text('No tracks yet. Tap Start when GPS is ready.')).toBeVisible();
+  for (const table of ['tracks', 'points', 'segments', 'journal']) {
+    expect(phone.database.query(`SELECT * FROM ${table}`)).toEqual([]);
+  }
+});
+
+test('a place lookup that hangs delays nothing, and is tried again at the next open', async () => {
+  const lookup = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue('Täsch');
+  const { phone, user } = await openNewTrack({
+    replace: { [require.resolve('../places/placeNamer.js')]: () => ({ placeNamer: { lookup } }) },
+  });
+  expect(user.read('Duration')).toBe('0:40');
+  await phone.wait(6);
+  expect(user.text('Unknown place')).toBeVisible();
+
+  await user.goBack();
+  await user.open('Tracks');
+  await user.tap(/0:40/);
+  await phone.wait(1);
+  expect(user.text('Täsch')).toBeVisible();
+});
+
+test('units chosen in Settings apply to tiles and tracks, and a tile changes Settings', async () => {
+  const { user } = await openNewTrack();
+  await user.goBack();
+  await user.tap(/^Altitude/);
+  await user.open('Settings');
+  expect(user.screen().getByRole('radio', { name: 'ft' })).toBeChecked();
+  await user.choose('mph');
+  await user.goBack();
+  expect(user.read('Speed')).toBe('3.4 mph, live');
+
+  await user.open('Tracks');
+  await user.tap(/0:40/);
+  expect([user.read('Distance'), user.read('Max altitude')]).toEqual(['0.04 mi', '5315 ft']);
+});
