@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mountainOuting } from '../simulation/outing.js';
 import { altered, asSegment, outingAlong } from '../simulation/outingLegs.js';
 import { WALK, forAll } from '../testing/trackChecks.js';

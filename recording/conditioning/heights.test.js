@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { altered, outingAlong } from '../../simulation/outingLegs.js';
 import { WALK, WALK_STATS, expectStats, forAll, statsOf } from '../../testing/trackChecks.js';
 import { standardAltitudeM, standardPressureHpa } from '../../weather/atmosphere.js';

@@ -4,7 +4,7 @@ import { SILENCE_S } from './readings.js';
 import { blocksOf, lengthOf } from './series.js';
 
 // Headings are checked against the positions every two minutes, given enough travel to tell.
-const HEADING_CHECK = { fixes: 120, leastMs: 0.7, agreement: 1.6 };
+const HEADING_CHECK = { fixes: 120, leastMs: 0.7, share: 0.25, perNoise: 4 };
 // A step that leaves the Doppler velocity this far behind has jumped for good.
 const LASTING_JUMP_M = 30;
 // Doppler errs by a share of the speed too, so at speed the positions are the better guide.
@@ -13,7 +13,7 @@ const DOPPLER_SCALE_ERROR = 0.05;
 const UNSEEN_TURN_PER_S = 0.08;
 
 /** A stuck heading, or a compass's, says nothing of the path. */
-function headingsAreFalse(doppler, steps, { from, to }) {
+function headingsAreFalse(doppler, { steps, positionNoiseMs }, { from, to }) {
   let agreed = 0;
   let claimed = 0;
   for (let index = from; index < to; index++) {
@@ -23,11 +23,12 @@ function headingsAreFalse(doppler, steps, { from, to }) {
     claimed += eastMs * eastMs + northMs * northMs;
   }
   const hasTravelled = claimed > (to - from) * HEADING_CHECK.leastMs ** 2;
-  const { agreement } = HEADING_CHECK;
-  return hasTravelled && (agreed < claimed / agreement || agreed > claimed * agreement);
+  const chance = HEADING_CHECK.perNoise * positionNoiseMs[from] * Math.sqrt(claimed);
+  return hasTravelled && Math.abs(agreed - claimed) > HEADING_CHECK.share * claimed + chance;
 }
 
-function dopplerVelocities({ fixes, steps, reportedMs }) {
+function dopplerVelocities(motion) {
+  const { fixes, reportedMs } = motion;
   const doppler = reportedMs.map((speedMs, index) => {
     const { headingDeg } = fixes[index];
     if (speedMs === null || (speedMs > 0 && headingDeg === null)) return null;
@@ -35,7 +36,7 @@ function dopplerVelocities({ fixes, steps, reportedMs }) {
     return { eastMs: speedMs * Math.sin(heading), northMs: speedMs * Math.cos(heading) };
   });
   for (const block of blocksOf(fixes.length, HEADING_CHECK.fixes)) {
-    if (headingsAreFalse(doppler, steps, block)) doppler.fill(null, block.from, block.to);
+    if (headingsAreFalse(doppler, motion, block)) doppler.fill(null, block.from, block.to);
   }
   return doppler;
 }

@@ -11,7 +11,9 @@ const DRIFT_PER_NOISE = 0.45;
 // Amid faster travel a crawl is a stop too, as at a red light.
 const CRAWL = { shareOfPace: 0.3, fastestMs: 0.5, paceMemoryS: 60 };
 // What setting off or stopping costs, in seconds of noise: a rare run of noise gains no more.
-const SWITCH_PRICE_S = 7;
+const SWITCH_PRICE_S = 10;
+// A few steps must still make a track, so a very short one pays only for setting off.
+const SHORTEST_FULL_PRICE_FIXES = 30;
 // Positions alone also hop by some metres at once, which Doppler never shows.
 const HOP_M = 5;
 // A reported speed below this is noise.
@@ -65,7 +67,9 @@ export function findMoving(motion) {
     if (index > 0) leadM = clamp(leadM, -priceM(index), priceM(index)) + gainM;
     return leadM;
   });
-  const isMoving = leadsM.map(() => leadM > 0);
+  // The end is no free place to stop, or noise would pass more easily there.
+  const endPriceM = leadsM.length > SHORTEST_FULL_PRICE_FIXES ? priceM(leadsM.length - 1) : 0;
+  const isMoving = leadsM.map(() => leadM > endPriceM);
   for (let index = leadsM.length - 2; index >= 0; index--) {
     const isSettled = index > 0 && Math.abs(leadsM[index]) > priceM(index + 1);
     isMoving[index] = isSettled ? leadsM[index] > 0 : isMoving[index + 1];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { altered, asSegment, outingAlong } from '../../simulation/outingLegs.js';
 import { WALK, WALK_STATS, expectStats, forAll, statsOf } from '../../testing/trackChecks.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/time.js';
