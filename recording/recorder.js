@@ -1,13 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { formatDateTime } from '../utils/format.js';
-import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { createLiveTrack } from './liveTrack.js';
 import { recallFromJournal, saveFromJournal } from './recorderJournal.js';
 
 // 100 hours even if every fix and every pressure takes a row of its own. Saving holds the whole
 // journal in memory, so at this size the track is saved and recording goes on in a new one.
 export const MAX_SAMPLES = 720_000;
+// A fix costs far more to save than a pressure, so half that size is enough once this has passed.
+const LONGEST_TRACK_MS = 100 * HOUR_MS;
 // A task that wrote this recently with no screen open is still running.
 const TASK_ALIVE_MS = 2 * MINUTE_MS;
 // A task that wakes after a longer silence was not running in between, so that time is left out.
@@ -27,9 +29,17 @@ const NO_TRACK = {
 /**
  * The recorder. Its `phase` is 'closed' until the journal has been looked at, then 'idle',
  * 'recording', 'saving', or 'interrupted' for a track that waits for Resume or Save.
+ * `onSavedAside` is called when a track other than the current one has been saved.
  * Commands take turns, and one that no longer fits the phase when its turn comes does nothing.
  */
-export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_SAMPLES }) {
+export function createRecorder({
+  journal,
+  tracks,
+  now,
+  newId,
+  onSavedAside,
+  maxSamples = MAX_SAMPLES,
+}) {
   const stores = { journal, tracks };
   const state = createStore(() => ({ phase: 'closed', writeError: null, ...NO_TRACK }));
   const turns = new Mutex();
@@ -42,6 +52,13 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
   let stoppedMs = null;
   let timedUntilMs = 0;
   let isAttended = false;
+  let wokenMs = null;
+
+  // Out of turn, so that fixes keep being written. If it fails, the next launch saves it.
+  const saveAside = (key) => void saveFromJournal(key, stores).then(onSavedAside, () => {});
+
+  const isFull = ({ sampleCount, startMs }) =>
+    sampleCount >= (now() - startMs < LONGEST_TRACK_MS ? maxSamples : maxSamples / 2);
 
   function publish(change) {
     const figures = live && {
@@ -77,8 +94,8 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
     record({ elapsedS: 0 });
   }
 
-  async function beginSegment() {
-    await journal.beginSegment(track.key, { segment: track.segment + 1, startMs: now() });
+  async function beginSegment(startMs) {
+    await journal.beginSegment(track.key, { segment: track.segment + 1, startMs });
     track.segment += 1;
     live?.startSegment();
   }
@@ -102,11 +119,10 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
   const flush = command(['recording', 'interrupted'], async () => {
     try {
       await writeWaiting();
-      if (track.sampleCount < maxSamples || !isIn('recording')) return;
+      if (!isFull(track) || !isIn('recording')) return;
       const fullKey = track.key;
       await beginTrack();
-      // Out of turn, so that fixes keep being written. If it fails, the next launch saves it.
-      saveFromJournal(fullKey, stores).catch(() => {});
+      saveAside(fullKey);
     } catch (writeError) {
       state.setState({ writeError });
     }
@@ -114,8 +130,9 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
 
   /** Picks up the track that an earlier process left, and gives its last segment. */
   async function adopt(unfinished) {
-    const last = (await journal.segments(unfinished.key)).at(-1);
-    track = { ...unfinished, segment: last.segment };
+    const segments = await journal.segments(unfinished.key);
+    const last = segments.at(-1);
+    track = { ...unfinished, startMs: segments[0].startMs, segment: last.segment };
     return last;
   }
 
@@ -125,18 +142,22 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
   }
 
   async function wake() {
+    // If storage refuses, later tries must still take in the fixes held since the first.
+    wokenMs ??= now();
     const unfinished = (await journal.unfinished()).at(-1);
     const last = unfinished && (await adopt(unfinished));
     if (!last || last.isClosed) return rest({ phase: last ? 'interrupted' : 'idle' });
     const heardMs = Math.max(last.startMs, (await journal.lastSampleMs(track.key)) ?? 0);
-    if (now() - heardMs > TASK_RESTARTED_MS) await beginSegment();
+    if (wokenMs - heardMs > TASK_RESTARTED_MS) await beginSegment(wokenMs);
     record();
   }
 
   async function open() {
+    if (isIn('closed') && wokenMs !== null) await wake();
+    if (isIn('recording')) await writeWaiting().catch((writeError) => publish({ writeError }));
     const unfinished = await journal.unfinished();
     const newest = unfinished.pop();
-    for (const { key } of unfinished) saveFromJournal(key, stores).catch(() => {});
+    for (const { key } of unfinished) saveAside(key);
     if (!newest) {
       isAttended = true;
       return rest({ phase: 'idle' });
@@ -182,7 +203,7 @@ export function createRecorder({ journal, tracks, now, newId, maxSamples = MAX_S
     start: command(['idle'], beginTrack),
     resume: command(['interrupted'], async () => {
       await closeSegment();
-      await beginSegment();
+      await beginSegment(now());
       record();
     }),
     /** Gives `{ trackId }`, with null for a track too short to keep. A failure loses nothing. */

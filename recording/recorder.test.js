@@ -340,6 +340,17 @@ describe('the longest recording', () => {
     await phone.expectEveryFixStoredOnce();
   });
 
+  test('ends after 100 hours if it holds half as many rows, also over a kill', async () => {
+    const phone = await recordingPhone(25, { maxSamples: 40 });
+    phone.wait(100 * 3600);
+    await phone.launch().wake();
+    await phone.ride(1);
+
+    expect(await savedTracks(phone, 1)).toMatchObject([{ id: 'track 1' }]);
+    expect(phone.state().phase).toBe('recording');
+    await phone.expectEveryFixStoredOnce();
+  });
+
   test('is saved by the next launch if its own save was cut short', async () => {
     const phone = await recordingPhone(39, { maxSamples: 40 });
     const cutShort = new Promise((resolve) => {

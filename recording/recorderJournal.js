@@ -3,13 +3,20 @@ import { SECOND_MS } from '../utils/time.js';
 import { buildTrack } from './buildTrack.js';
 import { createLiveTrack } from './liveTrack.js';
 
-/** Turns a journal into a saved track. One too short to keep is removed, and gives false. */
-export async function saveFromJournal(trackKey, { journal, tracks }) {
+async function readSegments(trackKey, journal) {
   const segments = (await journal.segments(trackKey)).map((row) => ({ ...row, samples: [] }));
   for await (const page of journal.pages(trackKey)) {
     for (const sample of page) segments[sample.segment].samples.push(sample);
   }
-  const built = await buildTrack(segments, { breathe });
+  return segments;
+}
+
+/** Turns a journal into a saved track. One too short to keep is removed, and gives false. */
+export async function saveFromJournal(trackKey, { journal, tracks }) {
+  // No name holds the samples, so they can be freed before the points are written.
+  const built = await readSegments(trackKey, journal).then((segments) =>
+    buildTrack(segments, { breathe }),
+  );
   await (built ? tracks.save(trackKey, built) : tracks.remove(trackKey));
   return built !== null;
 }

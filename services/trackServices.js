@@ -9,10 +9,11 @@ export function createTrackServices({ database, now, newId, placeNamer }) {
   const tracks = createTrackStore(database);
   const journal = createJournalStore(database);
   const places = createPlaceCaller(placeNamer);
+  const library = createTrackLibrary({ tracks, places });
 
   return {
     places,
-    recorder: createRecorder({ journal, tracks, now, newId }),
-    library: createTrackLibrary({ tracks, places }),
+    recorder: createRecorder({ journal, tracks, now, newId, onSavedAside: library.announceChange }),
+    library,
   };
 }
