@@ -15,7 +15,7 @@ export function createServices(device) {
   const { connect, newId } = device.storage;
   const database = openDatabase(connect);
   const settings = createSettings(device.storage);
-  const readings = createReadings(now);
+  const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
   const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
   const weather = createWeatherLog({
     database,

@@ -1,6 +1,5 @@
 import { createBarometerFeed } from './barometerFeed.js';
 import { createLocationControl } from './locationControl.js';
-import { isFresh } from './readings.js';
 import { createSampleFeed } from './sampleFeed.js';
 import { createSwitchable } from './switchable.js';
 
@@ -66,7 +65,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     weather.refresh();
     if (recorder.state.getState().writeError) recorder.flush();
     // Quick settings can switch location without the app ever leaving the screen.
-    if (!isFresh(readings.state.getState().fix, now())) await location.refreshAccess();
+    if (!readings.hasFresh('fix')) await location.refreshAccess();
     await Promise.all([apply(), barometer.revive()]);
   }
 
@@ -110,8 +109,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
       // The weather watch's fixes are coarse, and on screen there are better ones.
       if (taskMode() !== 'watch' || !isOnScreen()) await onFixes(fixes);
       await Promise.all([apply(), barometer.revive()]);
-      const needsPressure = !isFresh(readings.state.getState().pressure, now());
-      if (taskMode() === 'watch' && needsPressure) await barometer.nextReading();
+      if (taskMode() === 'watch' && !readings.hasFresh('pressure')) await barometer.nextReading();
     },
   };
 }

@@ -8,9 +8,13 @@ const FRESH_MS = 5 * SECOND_MS;
 export const isFresh = (reading, nowMs) =>
   Boolean(reading) && Math.abs(nowMs - Date.parse(reading.at)) <= FRESH_MS;
 
-/** The newest fix and the newest reading of each kind, and the time to judge them by. */
-export function createReadings(now) {
+/**
+ * The newest fix and the newest reading of each kind, and the time to judge them by. Off screen
+ * they wait for the next `tick`, so that nothing is drawn in a pocket.
+ */
+export function createReadings({ now, isOnScreen }) {
   const lastSeenMs = {};
+  const newest = {};
   const state = createStore(() => ({
     nowMs: now(),
     signal: 'none',
@@ -22,22 +26,27 @@ export function createReadings(now) {
     battery: null,
   }));
 
-  function update(change) {
+  function tick() {
     const nowMs = now();
-    state.setState({ ...change, nowMs, signal: signalAt(lastSeenMs, nowMs) });
+    state.setState({ ...newest, nowMs, signal: signalAt(lastSeenMs, nowMs) });
+  }
+
+  function update(name, reading) {
+    newest[name] = reading;
+    if (isOnScreen()) tick();
   }
 
   return {
     state,
-    tick: () => update(),
-    addReading: (reading) => update({ [reading.kind]: reading }),
+    tick,
+    hasFresh: (name) => isFresh(newest[name], now()),
+    addReading: (reading) => update(reading.kind, reading),
 
     addFix(fix) {
-      const shown = state.getState().fix;
-      const isLate = isFresh(shown, now()) && fix.at < shown.at;
+      const isLate = isFresh(newest.fix, now()) && fix.at < newest.fix.at;
       if (isLate) return;
       lastSeenMs[qualityOf(fix)] = Date.parse(fix.at);
-      update({ fix });
+      update('fix', fix);
     },
   };
 }
