@@ -10,9 +10,9 @@ const STEADY_WITHIN_MS = SECOND_MS;
 /**
  * Turns raw locations into GpsFixes on the app's clock. It drops the cached fixes that a source
  * may open with, and allows for a phone whose clock is set differently from GPS time, where every
- * fix would otherwise look stale.
+ * fix would otherwise look stale. `onOffset` is told each new offset between the two.
  */
-export function createFixStream({ os, now }) {
+export function createFixStream({ os, now, onOffset }) {
   const openedMs = { watch: null, task: null };
   let offsetMs = 0;
   let steady = { count: 0 };
@@ -24,6 +24,7 @@ export function createFixStream({ os, now }) {
     steady = { lagMs, timestamp, count: continues ? steady.count + 1 : 1 };
     if (steady.count >= STEADY_FIXES && Math.abs(lagMs - offsetMs) > PROMPT_MS) {
       offsetMs = Math.abs(lagMs) > PROMPT_MS ? lagMs : 0;
+      onOffset?.(offsetMs);
     }
   }
 
@@ -35,6 +36,10 @@ export function createFixStream({ os, now }) {
   }
 
   return {
+    restoreOffset(learntMs) {
+      offsetMs = learntMs;
+    },
+
     open(source) {
       openedMs[source] = now();
     },

@@ -4,10 +4,23 @@ import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { now } from './clock';
+import { storageName } from './edition';
 import { createFixStream } from './fixStream.js';
+import { keyValues } from './storage.js';
 
 const TASK = 'location';
-const stream = createFixStream({ os: Platform.OS, now });
+// A runtime started for the task alone has no watch to learn the clock's offset from.
+const OFFSET_KEY = `${storageName}/clockOffsetMs`;
+
+const stream = createFixStream({
+  os: Platform.OS,
+  now,
+  onOffset: (offsetMs) => keyValues.setItem(OFFSET_KEY, String(offsetMs)).catch(() => {}),
+});
+const offsetRestored = keyValues.getItem(OFFSET_KEY).then(
+  (text) => stream.restoreOffset(Number(text) || 0),
+  () => {},
+);
 
 const ONCE_A_SECOND = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -59,6 +72,7 @@ export async function requestAlways() {
 
 /** Fixes while the app is on screen. Resolves to a function that stops them. */
 export async function watch(onFixes, onEnded) {
+  await offsetRestored;
   stream.open('watch');
   const subscription = await Location.watchPositionAsync(
     { ...ONCE_A_SECOND, mayShowUserSettingsDialog: false },
@@ -70,7 +84,10 @@ export async function watch(onFixes, onEnded) {
 
 /** `onFixes` gets an empty batch when iOS reports an error in place of locations. */
 export function defineTask(onFixes) {
-  TaskManager.defineTask(TASK, ({ data }) => onFixes(stream.read(data?.locations ?? [], 'task')));
+  TaskManager.defineTask(TASK, async ({ data }) => {
+    await offsetRestored;
+    await onFixes(stream.read(data?.locations ?? [], 'task'));
+  });
 }
 
 export const hasTask = async () => !isRunningInExpoGo() && (await TaskManager.isAvailableAsync());
