@@ -102,7 +102,7 @@ test('an iPhone has no light sensor, and its battery may be charging or unknown'
   expect(user.readNumber('Battery')).toBeNaN();
 });
 
-test('a new reading renders its own tile, and neither the others nor the Dashboard', async () => {
+test('a new reading renders its own tile alone, and under lock nothing', async () => {
   const rendered = new Set();
   const watching = (path, name) => ({
     [path]: () => {
@@ -111,7 +111,7 @@ test('a new reading renders its own tile, and neither the others nor the Dashboa
       return { ...actual, [name]: Watched };
     },
   });
-  const { phone } = await openApp({
+  const { phone, user } = await openApp({
     replace: {
       ...watching(require.resolve('../app/DashboardScreen.jsx'), 'DashboardScreen'),
       ...watching(require.resolve('../components/dashboard/Tile.jsx'), 'Tile'),
@@ -129,4 +129,8 @@ test('a new reading renders its own tile, and neither the others nor the Dashboa
   }
   expect(await renderedBy(withoutFix(VALLEY))).toEqual(['Pressure']);
   expect(await renderedBy(walkFrom(VALLEY, { pressureHpa: null }))).toEqual(['Altitude', 'Speed']);
+
+  await user.tap('Start');
+  await phone.lock();
+  expect(await renderedBy(walkFrom(VALLEY))).toEqual([]);
 });

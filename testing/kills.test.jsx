@@ -1,6 +1,6 @@
 import { displace } from '../utils/geo.js';
-import { SECOND_MS } from '../utils/time.js';
-import { VALLEY, walkFrom } from './routes.js';
+import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { VALLEY, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp, storedFixTimes } from './user.js';
 
 /** Walks 150 m in 100 s with a recording running. */
@@ -33,7 +33,7 @@ describe.each(PLATFORMS)('after a kill on %s', (platform) => {
   });
 
   test('Resume carries on, also under lock, and leaves the gap out', async () => {
-    const { phone, user } = await relaunchAfterKill({ platform });
+    const { user } = await relaunchAfterKill({ platform });
     await user.tap('Resume');
     await user.pocket(100);
     await user.stopAndSave();
@@ -110,6 +110,41 @@ test('a task that wakes much later leaves out the gap, and its cached first fix'
   await phone.unlock();
   await user.stopAndSave();
   expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+});
+
+test('fixes held while storage refused a woken task are kept when the app opens', async () => {
+  const { phone, user } = await walkWhileRecording({ platform: 'android' });
+  phone.database.lock();
+  phone.kill({ taskSurvives: true });
+  phone.follow(withoutFix(VALLEY));
+  await phone.wait(1200, { stepS: 1200 });
+  phone.follow(walkFrom(displace(VALLEY, 0, 600)));
+  await phone.wait(101);
+  phone.database.unlock();
+
+  await phone.launch();
+  expect(user.readSeconds('Time')).toBeCloseTo(200, -0.7);
+  await user.stopAndSave();
+  expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.30 km', '3:20']);
+});
+
+test.each([5, -5])('a phone clock %d minutes off GPS time bends no track', async (minutes) => {
+  const { phone, user } = await openApp({ platform: 'android', clockFastMs: minutes * MINUTE_MS });
+  await phone.wait(3);
+  await user.start(walkFrom(VALLEY, { climbMs: 0.2 }));
+  await user.pocket(60);
+  phone.kill({ taskSurvives: true });
+  await phone.wait(80);
+  await phone.launch();
+  await phone.wait(60);
+  expect(user.text(/^GPS signal/)).toBeNull();
+  expect(user.readSeconds('Time')).toBeCloseTo(200, -0.7);
+
+  await user.stopAndSave();
+  expect(user.read('Distance')).toBe('0.30 km');
+  expect(user.readSeconds('Duration')).toBeCloseTo(200, -1);
+  expect(user.readNumber('Total ascent')).toBeCloseTo(40, -0.7);
+  expect(user.text(/without GPS/)).toBeNull();
 });
 
 test('a swipe from Recents stops neither fixes nor pressure', async () => {

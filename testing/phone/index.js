@@ -26,8 +26,6 @@ import { createTaskManager } from './taskManager.js';
 const START_MS = Date.UTC(2026, 6, 4, 9);
 // Android ends a runtime that has neither a screen nor a service this long after its last task.
 const HEADLESS_IDLE_MS = 2 * SECOND_MS;
-// A wait redraws this often, and before its last step.
-const STEPS_PER_REDRAW = 60;
 
 /**
  * A simulated iPhone or Android phone with the app installed. Only native modules are replaced;
@@ -94,15 +92,22 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
       await action();
       await clock.settle();
     };
-    await (hasScreen() ? runtime.act(settle) : settle());
+    // React notes a stack for every element, which would take much of the tests' time.
+    // Set STACKS=1 to see where the app threw.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = process.env.STACKS ? stackTraceLimit : 0;
+    try {
+      await (hasScreen() ? runtime.act(settle) : settle());
+    } finally {
+      Error.stackTraceLimit = stackTraceLimit;
+    }
   }
 
-  async function step(stepS) {
+  function step(stepS) {
     clock.advance(stepS * SECOND_MS);
     const next = route.next();
     sample = next.done ? { ...sample, speedMs: 0 } : next.value;
     system.emit('second', { ...sample, timeMs: Date.now() });
-    await clock.settle();
   }
 
   const phone = {
@@ -120,13 +125,8 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
 
     /** Lets time pass. Hours go by sooner with a `stepS`: one sample and one tick in that time. */
     async wait(durationS, { stepS = 1 } = {}) {
-      let stepsLeft = Math.ceil(durationS / stepS);
-      while (stepsLeft > 0) {
-        const steps = Math.min(STEPS_PER_REDRAW, stepsLeft - 1) || 1;
-        stepsLeft -= steps;
-        await act(async () => {
-          for (let done = 0; done < steps; done++) await step(stepS);
-        });
+      for (let waitedS = 0; waitedS < durationS; waitedS += stepS) {
+        await act(() => step(stepS));
         const isIdle = Date.now() - parts.taskManager.lastEventMs >= HEADLESS_IDLE_MS;
         if (runtime?.isHeadless && isIdle && !parts.taskManager.isExecuting()) endRuntime();
       }

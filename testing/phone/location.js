@@ -10,7 +10,8 @@ const IOS_DENIED = { code: 1, message: 'The operation couldn’t be completed. (
 
 /**
  * expo-location. A permission is 'undetermined', 'denied', 'approximate', 'precise' or 'always'.
- * Every watch and task begins with the last fix that the phone had, however old.
+ * Every watch and task begins with the last fix that the phone had, however old. Fixes bear GPS
+ * time, which the phone's clock is `clockFastMs` ahead of.
  */
 export function createLocation({
   system,
@@ -20,6 +21,7 @@ export function createLocation({
   permission = 'precise',
   locationAnswer = 'precise',
   isLocationOn = true,
+  clockFastMs = 0,
 }) {
   const { isAndroid } = system;
   const watches = new Set();
@@ -77,8 +79,6 @@ export function createLocation({
       // Started with location off, Android shows its notification and never asks for fixes.
       isDeaf: isAndroid && !isLocationOn,
       isNew: true,
-      deferred: [],
-      reportedMs: -Infinity,
     });
   }
 
@@ -106,11 +106,9 @@ export function createLocation({
 
   function feedTask(name, task, fix) {
     if (task.isDeaf || isPaused(task)) return;
-    task.deferred.push(...fixesFor(task, fix));
-    const deferMs = system.isInFront() ? 0 : (task.options.deferredUpdatesInterval ?? 0);
-    if (task.deferred.length === 0 || Date.now() - task.reportedMs < deferMs) return;
-    task.reportedMs = Date.now();
-    for (const locations of location.formBatches(task.deferred.splice(0))) {
+    const fixes = fixesFor(task, fix);
+    if (fixes.length === 0) return;
+    for (const locations of location.formBatches(fixes)) {
       execute(name, { data: { locations } });
     }
   }
@@ -118,7 +116,8 @@ export function createLocation({
   system.on('second', (sample) => {
     if (!canLocate()) return;
     const accuracyM = permission === 'approximate' ? APPROXIMATE_ACCURACY_M : sample.accuracyM;
-    const fix = sample.lat == null ? null : { ...sample, accuracyM };
+    const timeMs = sample.timeMs - clockFastMs;
+    const fix = sample.lat == null ? null : { ...sample, accuracyM, timeMs };
     if (fix?.speedMs > STILL_BELOW_MS) lastMovedMs = Date.now();
     if (system.isInFront()) {
       for (const watch of [...watches]) fixesFor(watch, fix).forEach(watch.onLocation);

@@ -22,6 +22,10 @@ export function createReactNative({ system, sharing }) {
         subscribe(type === 'change' ? appStateListeners : new Set(), listener);
       Object.assign(Linking, { openSettings, sendIntent: openSettings });
       Share.share = sharing.shareText;
+      // Each use of these is otherwise a `require`, which is slow under Jest.
+      for (const name of ['View', 'Text', 'Pressable', 'Platform', 'StyleSheet']) {
+        Object.defineProperty(ReactNative, name, { value: ReactNative[name] });
+      }
       // No view is native here, and the bottom sheet warns about one without a handle.
       Object.defineProperty(ReactNative, 'findNodeHandle', { value: () => 1 });
     },
