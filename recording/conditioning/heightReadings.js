@@ -1,4 +1,4 @@
-import { expectedRates, withoutStrays } from './jumps.js';
+import { carriesOn, expectedRate, withoutStrays } from './jumps.js';
 import { runsOf } from './series.js';
 
 // Honest heights land within this of where the last few point, even in a city.
@@ -8,23 +8,23 @@ const SWERVE_MS = 2;
 // A receiver's first heights can be 100 m out, and settle within a minute or two.
 const COLD_START = { settlesInS: 30, warmAfterS: 90, surprisePerChange: 4 };
 
-/** For each of `{ timeS, altM }`, the rate of climb that its neighbours suggest. */
-export const expectedClimbsMs = (readings) =>
-  expectedRates(
-    readings.map(({ timeS, altM }, index) => {
-      const before = readings[index - 1];
-      return before ? (altM - before.altM) / (timeS - before.timeS) : 0;
-    }),
+/** The rate of climb up to each of `{ timeS, altM }`. */
+export const climbsMsOf = (readings) =>
+  readings.map(
+    (reading, index) =>
+      index &&
+      (reading.altM - readings[index - 1].altM) / (reading.timeS - readings[index - 1].timeS),
   );
 
 /** The GPS heights, without those that jump away from the rest. `index` is that of the fix. */
 export function readGpsHeights({ fixes, timeline }) {
   const readings = [];
   fixes.forEach(({ timeS, altM }, index) => altM !== null && readings.push({ index, timeS, altM }));
-  const climbsMs = expectedClimbsMs(readings);
+  const climbsMs = climbsMsOf(readings);
   return withoutStrays(readings, timeline, (from, to) => {
     const elapsedS = readings[to].timeS - readings[from].timeS;
-    const climbMs = climbsMs[to] ?? 0;
+    if (to === from + 1 && carriesOn(climbsMs, to, elapsedS, SCATTER_M)) return 0;
+    const climbMs = expectedRate(climbsMs, to) ?? 0;
     const missM = Math.abs(readings[to].altM - readings[from].altM - climbMs * elapsedS);
     return missM > SCATTER_M + (SWERVE_MS + Math.abs(climbMs)) * elapsedS ? missM : 0;
   });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../utils/time.js';
 import { SILENCE_S } from './readings.js';
-import { runsOf } from './series.js';
+import { clamp, runsOf } from './series.js';
 
 // A second of readings is given up rather than accept this many metres of unexplained jump.
 const JUMP_PER_SECOND_M = 1;
@@ -10,28 +10,19 @@ const LONGEST_STRAY_S = 120;
 const MOST_SKIPPED_RUNS = 16;
 
 /**
- * For each rate of change, what its four nearest neighbours suggest: their median, which one jump
- * out and one jump back leave untouched. Rate 0 is not used, since nothing leads up to it.
+ * What the four nearest neighbours suggest for a rate of change: their median, which one jump out
+ * and one jump back leave untouched. Rate 0 is not used, since nothing leads up to it.
  */
-export function expectedRates(rates) {
-  const count = rates.length;
-  if (count < 6) return rates.map(() => null);
-  return rates.map((_, index) => {
-    const own = index || 1;
-    const first = own < 3 ? 1 : own > count - 3 ? count - 5 : own - 2;
-    let sum = 0;
-    let low = Infinity;
-    let high = -Infinity;
-    for (let near = first; near < first + 5; near++) {
-      if (near === own) continue;
-      const rate = rates[near];
-      sum += rate;
-      if (rate < low) low = rate;
-      if (rate > high) high = rate;
-    }
-    return (sum - low - high) / 2;
-  });
+export function expectedRate(rates, index) {
+  if (rates.length < 6) return null;
+  const first = clamp(index - 2, 1, rates.length - 5);
+  const near = rates.slice(first, first + 5).filter((_, offset) => first + offset !== index);
+  return (near[0] + near[1] + near[2] + near[3] - Math.min(...near) - Math.max(...near)) / 2;
 }
+
+/** Whether a step carries on from the one before, within `toleranceM`. Nearly all do. */
+export const carriesOn = (rates, index, intervalS, toleranceM) =>
+  index > 1 && Math.abs(rates[index] - rates[index - 1]) * intervalS < toleranceM;
 
 /**
  * The readings that make the longest story with the fewest jumps, wherever the strays fall.

@@ -1,5 +1,6 @@
 import { standardAltitudeM } from '../../weather/atmosphere.js';
-import { expectedClimbsMs } from './heightReadings.js';
+import { climbsMsOf } from './heightReadings.js';
+import { expectedRate } from './jumps.js';
 import { SILENCE_S } from './readings.js';
 import { interpolate, runningMedian, runsOf } from './series.js';
 
@@ -14,18 +15,23 @@ const FROZEN = { leastS: 20, riseM: 8 };
 
 /** Takes out the steps that the land does not show. A barometer catching up with it is no step. */
 function withoutSteps(readings) {
-  const climbsMs = expectedClimbsMs(readings);
+  const climbsMs = climbsMsOf(readings);
   let lastChange = readings[0];
   let steppedM = 0;
+
+  function stepM(index, riseM) {
+    const intervalS = readings[index].timeS - readings[index - 1].timeS;
+    const expectedM = (expectedRate(climbsMs, index) ?? climbsMs[index]) * intervalS;
+    const explainedM = Math.abs(expectedM) + Math.abs(readings[index].landM - lastChange.landM);
+    const isStep =
+      intervalS <= STEP.withinS && Math.abs(riseM - expectedM) > STEP.leastM + 2 * explainedM;
+    return isStep ? riseM - expectedM : 0;
+  }
+
   return readings.map((reading, index) => {
-    const before = readings[index - 1] ?? reading;
-    const intervalS = reading.timeS - before.timeS;
-    const expectedM = climbsMs[index] * intervalS;
-    const missM = reading.altM - before.altM - expectedM;
-    const explainedM = Math.abs(expectedM) + Math.abs(reading.landM - lastChange.landM);
-    if (intervalS <= STEP.withinS && Math.abs(missM) > STEP.leastM + 2 * explainedM)
-      steppedM += missM;
-    if (reading.altM !== before.altM) lastChange = reading;
+    const riseM = index && reading.altM - readings[index - 1].altM;
+    if (Math.abs(riseM) > STEP.leastM) steppedM += stepM(index, riseM);
+    if (riseM !== 0) lastChange = reading;
     return reading.altM - steppedM;
   });
 }

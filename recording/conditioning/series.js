@@ -82,50 +82,56 @@ export const createAverager = (intervalsS, memoryS, weights) =>
     intervalsS.map((intervalS) => intervalS / (memoryS * memoryS)),
   );
 
+function insertSorted(sorted, value) {
+  let place = sorted.length;
+  for (; place > 0 && sorted[place - 1] > value; place--) sorted[place] = sorted[place - 1];
+  sorted[place] = value;
+}
+
+const isWithin = (timesS, index, reach, earliestS, latestS) =>
+  !(timesS[index - reach] < earliestS || timesS[index + reach] > latestS);
+
 /**
  * The median of the values within `reachS(index)` of each. The window is always centred, so a
  * steady rise or fall passes unchanged; at the two ends it keeps its size and leans inwards.
  */
 export function runningMedian(timesS, values, reachS) {
   const count = values.length;
+  const medians = [];
   const sorted = [];
   let from = 0;
   let to = 0;
-  const insert = (value) => {
-    let place = sorted.length;
-    for (; place > 0 && sorted[place - 1] > value; place--) sorted[place] = sorted[place - 1];
-    sorted[place] = value;
-  };
-  const remove = (value) => sorted.splice(sorted.indexOf(value), 1);
-
-  return values.map((_, index) => {
+  let reach = 0;
+  for (let index = 0; index < count; index++) {
     const limitS = reachS(index);
-    const timeS = timesS[index];
-    let reach = 0;
-    while (
-      2 * reach + 3 <= count &&
-      !(timeS - timesS[index - reach - 1] > limitS || timesS[index + reach + 1] - timeS > limitS)
-    ) {
+    const earliestS = timesS[index] - limitS;
+    const latestS = timesS[index] + limitS;
+    // The reach changes little from one value to the next, so the search starts from the last.
+    while (2 * reach + 3 <= count && isWithin(timesS, index, reach + 1, earliestS, latestS))
       reach++;
-    }
+    while (reach > 0 && !isWithin(timesS, index, reach, earliestS, latestS)) reach--;
+
     const first = clamp(index - reach, 0, count - 2 * reach - 1);
     const end = first + 2 * reach + 1;
-    while (to < end) insert(values[to++]);
-    while (from > first) insert(values[--from]);
-    while (to > end) remove(values[--to]);
-    while (from < first) remove(values[from++]);
-    return sorted[reach];
-  });
+    while (to < end) insertSorted(sorted, values[to++]);
+    while (from > first) insertSorted(sorted, values[--from]);
+    while (to > end) sorted.splice(sorted.indexOf(values[--to]), 1);
+    while (from < first) sorted.splice(sorted.indexOf(values[from++]), 1);
+    medians.push(sorted[reach]);
+  }
+  return medians;
 }
 
 /** The line through the points (`xs` rising), read at each of `ats` (rising); level past its ends. */
 export function interpolate(xs, ys, ats) {
-  let next = 0;
-  return ats.map((at) => {
-    while (next < xs.length && xs[next] <= at) next++;
-    if (next === 0) return ys[0];
-    if (next === xs.length) return ys[next - 1];
-    const share = (at - xs[next - 1]) / (xs[next] - xs[next - 1]);
-    return ys[next - 1] + share * (ys[next] - ys[next - 1]);
-  });
+  const values = [];
+  let place = 0;
+  for (let next = 0; next < xs.length; next++) {
+    const x = xs[next];
+    const y = ys[next];
+    const slope = next && (y - ys[next - 1]) / (x - xs[next - 1]);
+    for (; ats[place] < x; place++) values.push(y + slope * (ats[place] - x));
+  }
+  for (; place < ats.length; place++) values.push(ys[ys.length - 1]);
+  return values;
 }

@@ -1,5 +1,5 @@
 import { quantile } from 'simple-statistics';
-import { expectedRates, withoutStrays } from './jumps.js';
+import { carriesOn, expectedRate, withoutStrays } from './jumps.js';
 import { SILENCE_S } from './readings.js';
 import { blocksOf, lengthOf } from './series.js';
 import { offsetBetween, stepsOf } from './steps.js';
@@ -27,24 +27,28 @@ function briskSpeedsMs({ speedsMs }) {
 /** Leaves out fixes that jump away from the path, first and last included. */
 export function dropStrayFixes(fixes, timeline) {
   const steps = stepsOf(fixes);
-  const eastMs = expectedRates(steps.eastMs);
-  const northMs = expectedRates(steps.northMs);
-
   const briskMs = briskSpeedsMs(steps);
 
   return withoutStrays(fixes, timeline, (from, to) => {
     const elapsedS = fixes[to].timeS - fixes[from].timeS;
     const isNext = to === from + 1;
-    const { eastM, northM } = isNext
-      ? { eastM: steps.eastMs[to] * elapsedS, northM: steps.northMs[to] * elapsedS }
-      : offsetBetween(fixes[from], fixes[to]);
+    const isSteady =
+      isNext &&
+      steps.speedsMs[to] < FASTEST_TRAVEL_MS &&
+      carriesOn(steps.eastMs, to, elapsedS, SCATTER_M) &&
+      carriesOn(steps.northMs, to, elapsedS, SCATTER_M);
+    if (isSteady) return 0;
+
+    const { eastM, northM } = offsetBetween(fixes[from], fixes[to]);
     const movedM = lengthOf(eastM, northM);
     if (movedM > FASTEST_TRAVEL_MS * elapsedS) return movedM;
+    const eastMs = expectedRate(steps.eastMs, to);
+    const northMs = expectedRate(steps.northMs, to);
     // During a silence the traveller may have boarded anything.
-    if (eastMs[to] === null || steps.intervalsS[to] > SILENCE_S) return 0;
+    if (eastMs === null || steps.intervalsS[to] > SILENCE_S) return 0;
 
     const swerveMs = Math.min(ACCELERATION_MS2 * elapsedS, SETTING_OFF_MS + 2 * briskMs[to]);
-    const missM = lengthOf(eastM - eastMs[to] * elapsedS, northM - northMs[to] * elapsedS);
+    const missM = lengthOf(eastM - eastMs * elapsedS, northM - northMs * elapsedS);
     const unexplainedM = isNext ? missM : Math.min(missM, movedM);
     return unexplainedM > SCATTER_M + swerveMs * elapsedS ? unexplainedM : 0;
   });

@@ -1,7 +1,7 @@
 import { UNKNOWN, clamp, createAverager, createSmoother, lengthOf } from './series.js';
 
 // A course may bend by this many radians in a second, and the slowest pace change by this much.
-const TURN_RAD = 0.2;
+const TURN_RAD = 0.15;
 const PACE_CHANGE_MS = 0.02;
 // A first, light smoothing shows where the velocity really changes. It understates the change.
 const ROUGH_MEMORY_S = 2;

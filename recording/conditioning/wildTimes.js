@@ -19,22 +19,31 @@ const MOST_CACHED_FIXES = 60;
 
 const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
 
-/** Each sample once: overlapping batches deliver the same fix again. */
-function distinctEntries(samples) {
-  const fixAt = new Map();
+function entriesOf(samples) {
   const entries = [];
   samples.forEach((sample, arrival) => {
     if (!isTime(sample.timeMs)) return;
-    const timeMs = Math.round(sample.timeMs);
-    const isFix = hasPosition(sample);
-    if (isFix) {
-      const twin = fixAt.get(timeMs);
-      if (twin?.lat === sample.lat && twin.lon === sample.lon) return;
-      fixAt.set(timeMs, sample);
-    }
-    entries.push({ sample, arrival, timeMs, isFix });
+    entries.push({
+      sample,
+      arrival,
+      timeMs: Math.round(sample.timeMs),
+      isFix: hasPosition(sample),
+    });
   });
   return entries;
+}
+
+/** Overlapping batches deliver the same fix again. */
+function withoutRepeats(entries) {
+  const fixAt = new Map();
+  return entries.filter(({ sample, timeMs, isFix }) => {
+    if (!isFix) return true;
+    // Small keys are much quicker to look up.
+    const key = timeMs - entries[0].timeMs;
+    const twin = fixAt.get(key);
+    fixAt.set(key, sample);
+    return twin?.lat !== sample.lat || twin.lon !== sample.lon;
+  });
 }
 
 function usualIntervalMs(fixes) {
@@ -91,7 +100,7 @@ function isWildLast([earlier, before, last], intervalMs) {
  * read off the same wild clock moves to where that sample should have been.
  */
 export function dropWildTimes(segment) {
-  let entries = distinctEntries(segment.samples);
+  let entries = withoutRepeats(entriesOf(segment.samples));
   let startMs = Math.round(isTime(segment.startMs) ? segment.startMs : (entries[0]?.timeMs ?? 0));
   let endMs = isTime(segment.endMs) ? Math.round(segment.endMs) : null;
   const intervalMs = Math.round(usualIntervalMs(entries.filter(({ isFix }) => isFix)));
