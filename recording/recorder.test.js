@@ -26,6 +26,7 @@ function createPhone({ path, maxSamples } = {}) {
   const phone = {
     sql,
     beforeSql: () => {},
+    onSavedAside: jest.fn(),
     state: () => phone.recorder.state.getState(),
     wait: (seconds) => (second += seconds),
 
@@ -41,6 +42,7 @@ function createPhone({ path, maxSamples } = {}) {
         tracks: phone.tracks,
         now: () => timeOfFix(second),
         newId: () => `track ${++idCount}`,
+        onSavedAside: phone.onSavedAside,
         maxSamples,
       });
       return phone.recorder;
@@ -312,16 +314,21 @@ describe('a locked database', () => {
     expect(state().phase).toBe('recording');
   });
 
-  test('keeps the fixes that a task brings before the journal can be read', async () => {
-    const phone = await recordingPhone(10);
-    phone.beforeSql = failOn(/./);
-    await expect(phone.launch().wake()).rejects.toBeDefined();
-    await phone.ride(5);
-    phone.beforeSql = () => {};
-    await phone.recorder.wake();
-    await phone.ride(1);
-    await phone.expectEveryFixStoredOnce();
-  });
+  test.each(['wake', 'open'])(
+    'keeps a task’s fixes until %s can read the journal',
+    async (next) => {
+      const phone = await recordingPhone(10);
+      phone.wait(3600);
+      phone.beforeSql = failOn(/./);
+      await expect(phone.launch().wake()).rejects.toBeDefined();
+      await phone.ride(5);
+      phone.beforeSql = () => {};
+      await phone.recorder[next]();
+      await phone.ride(1);
+      await phone.expectEveryFixStoredOnce();
+      expect((await phone.save()).durationS).toBe(16);
+    },
+  );
 });
 
 describe('the longest recording', () => {
@@ -337,6 +344,7 @@ describe('the longest recording', () => {
 
     const tracks = await savedTracks(phone, 3);
     expect(tracks.map(({ durationS }) => durationS)).toEqual([20, 40, 40]);
+    expect(phone.onSavedAside).toHaveBeenCalledTimes(2);
     await phone.expectEveryFixStoredOnce();
   });
 
