@@ -14,6 +14,8 @@ const AHEAD_FIXES = 120;
 const REFRESH_SHARE = 0.06;
 // Or after this long, when fixes are few and far between.
 const REFRESH_MS = 30 * SECOND_MS;
+// Or once the traveller has set off or sped up.
+const OUTPACED = { byM: 8, fixes: 3 };
 // Until then the distance follows the fixes, but no faster than this many times the known pace.
 const PACE_SLACK = 1.2;
 
@@ -23,14 +25,11 @@ const LEAP = { paceMs: 3, perReportedSpeed: 2, waitFixes: 8 };
 
 function isLeap([earlier, before, fix]) {
   const secondsBetween = (from, to) => (to.timeMs - from.timeMs) / SECOND_MS;
-  if (
-    !fix ||
-    secondsBetween(before, fix) <= SILENCE_S ||
-    secondsBetween(earlier, before) > SILENCE_S
-  )
-    return false;
+  if (!fix) return false;
+  const endsSilence =
+    secondsBetween(before, fix) > SILENCE_S && secondsBetween(earlier, before) <= SILENCE_S;
   const paceMs = LEAP.paceMs + LEAP.perReportedSpeed * (before.speedMs ?? 0);
-  return haversineM(before, fix) > paceMs * secondsBetween(before, fix);
+  return endsSilence && haversineM(before, fix) > paceMs * secondsBetween(before, fix);
 }
 
 function finish(work) {
@@ -55,6 +54,19 @@ function measure(samples, { from, to = Infinity, previous }) {
   return { ...part, paceMs: Math.hypot(velocity.eastMs.at(-1) ?? 0, velocity.northMs.at(-1) ?? 0) };
 }
 
+/** The distance since `part` was measured, or null when it is time to measure again. */
+function distanceSinceM(part, fix, fixCount) {
+  const sinceMs = Math.abs(fix.timeMs - part.fix.timeMs);
+  const newFixes = fixCount - part.fixCount;
+  const straightM = haversineM(part.fix, fix);
+  const reachM = (PACE_SLACK * part.paceMs * sinceMs) / SECOND_MS;
+  const isStale =
+    newFixes >= REFRESH_SHARE * part.fixCount ||
+    sinceMs >= REFRESH_MS ||
+    (straightM > reachM + OUTPACED.byM && newFixes >= OUTPACED.fixes);
+  return isStale ? null : Math.min(reachM, straightM);
+}
+
 /** The running figures of a recording, at a constant cost in time and memory for each sample. */
 export function createLiveTrack() {
   const sparkline = createSparkline();
@@ -76,14 +88,11 @@ export function createLiveTrack() {
   /** The figures for the fixes not yet settled. They are only worked out when asked for. */
   function openPart() {
     if (!recent.length) return { distanceM: 0, pointCount: 0 };
-    const latest = recent.at(-1);
-    const sinceMs = Math.abs(latest.timeMs - open?.fix.timeMs);
-    if (!(sinceMs < REFRESH_MS && recent.length < open.fixCount * (1 + REFRESH_SHARE))) {
-      open = { ...measure(recent, start), fix: latest, fixCount: recent.length };
-      return open;
-    }
-    const reachM = (PACE_SLACK * open.paceMs * sinceMs) / SECOND_MS;
-    return { ...open, distanceM: open.distanceM + Math.min(reachM, haversineM(open.fix, latest)) };
+    const fix = recent.at(-1);
+    const sinceM = open && distanceSinceM(open, fix, recent.length);
+    if (sinceM !== null) return { ...open, distanceM: open.distanceM + sinceM };
+    open = { ...measure(recent, start), fix, fixCount: recent.length };
+    return open;
   }
 
   return {
@@ -106,8 +115,8 @@ export function createLiveTrack() {
 
     /** Never goes backwards. */
     distanceM() {
-      if (!waitFixes || !shownM)
-        shownM = Math.max(shownM, settled.distanceM + openPart().distanceM);
+      if (waitFixes && shownM) return shownM;
+      shownM = Math.max(shownM, settled.distanceM + openPart().distanceM);
       return shownM;
     },
     pointCount: () => settled.pointCount + openPart().pointCount,

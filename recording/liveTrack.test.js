@@ -55,6 +55,7 @@ test.each([
   ['a gap', [WALK.filter((_, second) => second < 100 || second > 400)]],
   ['a fix every 10 s', [WALK.filter((_, second) => second % 10 === 0)]],
   ['a sudden stop', [outingAlong([{ durationS: 200, speedMs: 4 }, { durationS: 40 }])]],
+  ['a late setting off', [outingAlong([{ durationS: 452 }, { durationS: 22, speedMs: 4 }])]],
   ['two segments', [WALK.slice(0, 100), WALK.slice(300)]],
 ])('it does so with %s', (_, recordings) => expectToMatchSaved(recordings));
 

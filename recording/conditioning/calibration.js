@@ -78,10 +78,8 @@ export function calibrate(pressuresM, readings, { fixes, doubt }) {
   const fixTimesS = fixes.map(({ timeS }) => timeS);
   let first = 0;
   for (const { from, to } of stretches) {
-    const [fromS, toS] = [
-      from ? knots[from].timeS : -Infinity,
-      to < knots.length ? knots[to - 1].timeS : Infinity,
-    ];
+    const fromS = from > 0 ? timesS[from] : -Infinity;
+    const toS = to < knots.length ? timesS[to - 1] : Infinity;
     while (fixTimesS[first] < fromS) first++;
     let end = first;
     while (fixTimesS[end] <= toS) end++;

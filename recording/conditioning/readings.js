@@ -19,7 +19,11 @@ const within = (value, { low, high }) =>
 
 /** A receiver with no position reports 0°, 0°. */
 export const hasPosition = ({ lat, lon }) =>
-  Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && (lat !== 0 || lon !== 0);
+  lat !== null &&
+  lon !== null &&
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 360 &&
+  (lat !== 0 || lon !== 0);
 
 export const isUsableFix = (sample) =>
   hasPosition(sample) && !(sample.accuracyM > POINT_ACCURACY_M || sample.accuracyM < 0);
