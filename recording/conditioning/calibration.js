@@ -1,10 +1,12 @@
+import { HOUR_MS, SECOND_MS } from '../../utils/time.js';
 import { compareSensors } from './agreement.js';
 import { LEAST_HEIGHT_ERROR_M } from './heightNoise.js';
 import { coldSurprisesM, knotAverager } from './heightReadings.js';
 import { interpolate, spreadOf } from './series.js';
 import { fitTrend, likelyScale, lingeringErrors, lingeringSlopes, misfitsOf } from './trendFit.js';
 
-const HOUR_S = 3600;
+const HOUR_S = HOUR_MS / SECOND_MS;
+// GPS errors last longer than this, so finer knots would tell no more.
 const KNOT_S = 30;
 // GPS and the barometer are compared over minutes, where the slowest GPS errors are what count.
 const ERROR_MEMORY_S = 120;

@@ -73,9 +73,9 @@ export function measureVelocity(motion) {
     dopplerShare[index] = share;
     eastMs[index] += share * eastGapMs;
     northMs[index] += share * northGapMs;
-    // Errors that linger gain less from averaging than their size suggests.
+    // The mean of two readings halves the variance at best, and errors that linger gain far less.
     const dopplerVariance =
-      dopplerNoiseMs[index] ** 2 * Math.max(0.5, DOPPLER_MEMORY_S / intervalS);
+      dopplerNoiseMs[index] ** 2 * Math.max(1 / 2, DOPPLER_MEMORY_S / intervalS);
     return share * dopplerVariance + (1 - share) * positionVariance;
   });
   return { measured: { eastMs, northMs, variance, dopplerShare }, isBridge };

@@ -75,10 +75,11 @@ export function createSmoother(noise, change) {
 /** A smoother that averages over about `memoryS` either side, trusting each value by its weight. */
 export const createAverager = (intervalsS, memoryS, weights) =>
   createSmoother(
-    intervalsS.map((intervalS, index) => {
-      const weight = weights ? weights[index] : 1;
-      return weight > 0 ? 1 / (weight * Math.min(intervalS, memoryS)) : UNKNOWN;
-    }),
+    intervalsS.map((intervalS, index) =>
+      weights[index] > 0
+        ? 1 / (weights[index] * (intervalS < memoryS ? intervalS : memoryS))
+        : UNKNOWN,
+    ),
     intervalsS.map((intervalS) => intervalS / (memoryS * memoryS)),
   );
 

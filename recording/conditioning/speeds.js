@@ -4,12 +4,15 @@ import { UNKNOWN, clamp, createSmoother, lengthOf, runningMedian } from './serie
 // A speed counts once it is held for 10 m either side: a blip at a walk lasts as long as a real
 // sprint does. Speeds worked out from positions are rougher, and must be held the longest.
 const HELD = { distanceM: 10, shortestS: 1.5, longestS: 4.5 };
+// A false burst of speed is over within this many fixes.
+const BLIP_FIXES = 4;
 // For holding a speed, a fix is never farther than this from its neighbour.
 const LONGEST_INTERVAL_S = 4;
 // A fix without a speed borrows one this recent.
 const BORROW_S = 3;
 // Held speeds change by about this share in a second, and the rest is noise.
 const PACE_CHANGE_SHARE = 0.05;
+// Even from rest the pace may change, or the smoothing could never let go of 0.
 const LEAST_PACE_MS = 0.1;
 // A bias measured over minutes is trusted only this far for one moment's speed.
 const LARGEST_BIAS = { share: 0.05, speedMs: 0.1 };
@@ -45,8 +48,8 @@ export function* conditionSpeeds(motion) {
     // The pace just outside any blip, which must not vouch for itself.
     const paceMs = Math.min(
       rawMs[index],
-      rawMs[index - 4] ?? Infinity,
-      rawMs[index + 4] ?? Infinity,
+      rawMs[index - BLIP_FIXES] ?? Infinity,
+      rawMs[index + BLIP_FIXES] ?? Infinity,
     );
     return clamp(HELD.distanceM / paceMs, HELD.shortestS, HELD.longestS);
   });

@@ -3,6 +3,7 @@ import { clamp, createAverager, lengthOf } from './series.js';
 
 // Long enough for noise to cancel, and short enough to follow a zigzag path.
 const COURSE_MEMORY_S = 8;
+// Sparse fixes need longer, or each would set its own course.
 const COURSE_MEMORY_FIXES = 2;
 // Slower than the slowest scramble, and faster than a phone drifts under open sky.
 export const SLOWEST_TRAVEL_MS = 0.15;

@@ -5,6 +5,7 @@ import { fitTrend, likelyScale, lingeringErrors, lingeringSlopes, misfitsOf } fr
 
 // Heights are averaged over this long, which outlasts the receiver's own smoothing.
 const KNOT_S = 8;
+// And over this far, so that a rest is one knot and not many in the same place.
 const KNOT_M = 3;
 // Standing counts as very slow travel, so that a long climb up a wall still shows.
 const STANDING_MS = 0.01;

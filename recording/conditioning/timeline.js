@@ -38,7 +38,7 @@ function placeStop({ startMs, endMs }, { firstMs, nowMs, shiftMs }) {
 }
 
 /**
- * Puts the entries on one clock that never steps back, and in its order. Fixes and bare pressures
+ * Moves the entries onto one clock that never steps back, and sorts them. Fixes and bare pressures
  * may be stamped by different clocks, so each stream has its own shift.
  */
 export function placeInTime(segment) {
@@ -70,19 +70,19 @@ export function placeInTime(segment) {
     return isGap ? clock.shiftMs : Math.max(nowMs, latestMs + intervalMs) - stampMs;
   }
 
-  const placed = entries.map(({ sample, arrival, isFix, timeMs: stampMs }, index) => {
+  entries.forEach((entry, index) => {
+    const { isFix } = entry;
     const clock = isFix ? fixClock : phoneClock;
     shiftMs = chooseShiftMs(index, clock, isFix ? phoneClock : fixClock);
     if (shiftMs !== clock.shiftMs) Object.assign(clock, { shiftMs, formerShiftMs: clock.shiftMs });
-    const timeMs = stampMs + shiftMs;
+    const timeMs = (entry.timeMs += shiftMs);
     if (timeMs < nowMs) isInOrder = false;
     else nowMs = timeMs;
     if (isFix && timeMs === nowMs) fixTimesMs.push(timeMs);
     else if (isFix) fixTimesMs.splice(placeAmong(fixTimesMs, timeMs), 0, timeMs);
-    return { sample, arrival, timeMs };
   });
-  if (!isInOrder) placed.sort((a, b) => a.timeMs - b.timeMs);
+  if (!isInOrder) entries.sort((a, b) => a.timeMs - b.timeMs);
 
-  const firstMs = placed[0]?.timeMs ?? segment.startMs;
-  return { ...placeStop(segment, { firstMs, nowMs, shiftMs }), intervalMs, entries: placed };
+  const firstMs = entries[0]?.timeMs ?? segment.startMs;
+  return { ...placeStop(segment, { firstMs, nowMs, shiftMs }), intervalMs, entries };
 }

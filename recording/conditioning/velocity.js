@@ -10,7 +10,10 @@ const SEEN_CHANGE_WEIGHT = 2;
 const BIAS_MEMORY_S = 300;
 // A larger shortfall in one step is the position's fault.
 const SHORTFALL_PER_NOISE = 2;
+// No receiver's speeds are further off than this.
 const LARGEST_BIAS_SHARE = 0.2;
+// A step shows only its Doppler share of the bias. Scaling up a smaller one would scale up noise.
+const LEAST_DOPPLER_SHARE = 0.5;
 // A speed with no heading gives no path, but positions that outrun it by this much are sliding.
 const OUTRUN = { factor: 1.2, perNoise: 2 };
 
@@ -69,7 +72,7 @@ function speedBiasMs(smoothed, speedsMs, { measured, steps, positionNoiseMs, dou
     const limitMs = SHORTFALL_PER_NOISE * noiseMs + LARGEST_BIAS_SHARE * speedMs;
     return (
       clamp(alongMs + askewMs - speedMs, -limitMs, limitMs) /
-      Math.max(0.5, measured.dopplerShare[index])
+      Math.max(LEAST_DOPPLER_SHARE, measured.dopplerShare[index])
     );
   });
   return createAverager(steps.intervalsS, BIAS_MEMORY_S, weights)(shortfallsMs);

@@ -33,16 +33,21 @@ function entriesOf(samples) {
   return entries;
 }
 
-/** Overlapping batches deliver the same fix again. */
+/** Overlapping batches deliver the same fix again. Only one that is not the newest can be such. */
 function withoutRepeats(entries) {
-  const fixAt = new Map();
+  const newest = { timesMs: [], samples: [] };
+  const olderAt = new Map();
   return entries.filter(({ sample, timeMs, isFix }) => {
     if (!isFix) return true;
-    // Small keys are much quicker to look up.
-    const key = timeMs - entries[0].timeMs;
-    const twin = fixAt.get(key);
-    fixAt.set(key, sample);
-    return twin?.lat !== sample.lat || twin.lon !== sample.lon;
+    if (!(timeMs <= newest.timesMs[newest.timesMs.length - 1])) {
+      newest.timesMs.push(timeMs);
+      newest.samples.push(sample);
+      return true;
+    }
+    const place = placeAmong(newest.timesMs, timeMs) - 1;
+    const twins = [newest.timesMs[place] === timeMs && newest.samples[place], olderAt.get(timeMs)];
+    olderAt.set(timeMs, sample);
+    return !twins.some((twin) => twin?.lat === sample.lat && twin.lon === sample.lon);
   });
 }
 
