@@ -8,8 +8,10 @@ import { Mutex } from 'async-mutex';
 export function createDatabase(connection) {
   const turns = new Mutex();
 
-  async function transact(job) {
-    await connection.execAsync('BEGIN IMMEDIATE');
+  async function transact(job, { isSynced = true } = {}) {
+    await connection.execAsync(
+      `PRAGMA synchronous = ${isSynced ? 'FULL' : 'NORMAL'}; BEGIN IMMEDIATE`,
+    );
     try {
       const result = await job(connection);
       await connection.execAsync('COMMIT');
@@ -23,7 +25,10 @@ export function createDatabase(connection) {
 
   return {
     read: (job) => turns.runExclusive(() => job(connection)),
-    /** All of the job's statements take effect, or none. */
-    write: (job) => turns.runExclusive(() => transact(job)),
+    /**
+     * All of the job's statements take effect, or none. Any write outlives a kill. A synced one,
+     * the default, waits for the disk, so that it and all before it outlive a power cut too.
+     */
+    write: (job, options) => turns.runExclusive(() => transact(job, options)),
   };
 }

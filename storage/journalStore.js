@@ -1,5 +1,9 @@
 import { rowTable } from './rowTable.js';
 
+// Waiting for the disk costs several times the rest of a fix, and battery. At this rate, a battery
+// that cuts out takes at most the last 10 s of the track with it.
+const SAMPLES_PER_SYNC = 10;
+
 const journal = rowTable('journal', [
   'segment',
   'timeMs',
@@ -28,6 +32,7 @@ const closeSegments = (sql, trackKey, endMs) =>
 
 /** What is written while a track is being recorded: all that is needed to rebuild it. */
 export function createJournalStore(database) {
+  let unsyncedCount = 0;
   return {
     /** Returns the new track's key. */
     begin: ({ id, name, startMs }) =>
@@ -50,15 +55,19 @@ export function createJournalStore(database) {
     closeSegment: (trackKey, endMs) => database.write((sql) => closeSegments(sql, trackKey, endMs)),
 
     /** `unattendedMs` notes that the location task wrote this with no screen open. */
-    append: (trackKey, samples, unattendedMs) =>
-      database.write(async (sql) => {
+    async append(trackKey, samples, unattendedMs) {
+      const isSynced = unsyncedCount + samples.length >= SAMPLES_PER_SYNC;
+      async function write(sql) {
         await journal.append(sql, trackKey, samples);
         if (unattendedMs === null) return;
         await sql.runAsync(
           'UPDATE segments SET unattendedMs = ? WHERE trackKey = ? AND NOT isClosed',
           [unattendedMs, trackKey],
         );
-      }),
+      }
+      await database.write(write, { isSynced });
+      unsyncedCount = isSynced ? 0 : unsyncedCount + samples.length;
+    },
 
     /** The tracks that were never saved, oldest first. */
     unfinished: () =>

@@ -53,9 +53,9 @@ export class NewerFormatError extends Error {}
 async function prepare(connection) {
   const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
   if (format > MIGRATIONS.length) throw new NewerFormatError(`Unknown storage format ${format}`);
-  // FULL syncs every commit, so an acknowledged fix outlives a battery that cuts out in the cold.
-  await connection.execAsync(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-    PRAGMA journal_size_limit = ${MAX_LOG_BYTES}`);
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_LOG_BYTES}`,
+  );
   const database = createDatabase(connection);
   for (let from = format; from < MIGRATIONS.length; from++) {
     await database.write((sql) =>
@@ -85,6 +85,6 @@ export function openDatabase(connect) {
   }
   return {
     read: async (job) => (await opened()).read(job),
-    write: async (job) => (await opened()).write(job),
+    write: async (job, options) => (await opened()).write(job, options),
   };
 }

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
-import { explainStorageFailure } from './failure.js';
+import { explainFailure } from './failure.js';
 import { createJournalStore } from './journalStore.js';
 import { openDatabase } from './schema.js';
 
@@ -16,15 +16,37 @@ async function writeTrackFile(path, afterwards = '') {
   await connection.closeAsync();
 }
 
-test('a new file gets the current format, and syncs every commit', async () => {
+test('a new file gets the current format', async () => {
   const connection = openNodeConnection(inScratch('tracks.db'));
   await journalOn(connection).unfinished();
-  const FULL = 2;
   expect(
-    await connection.getFirstAsync(
-      'SELECT * FROM pragma_user_version, pragma_journal_mode, pragma_synchronous',
-    ),
-  ).toEqual({ user_version: 1, journal_mode: 'wal', synchronous: FULL });
+    await connection.getFirstAsync('SELECT * FROM pragma_user_version, pragma_journal_mode'),
+  ).toEqual({ user_version: 1, journal_mode: 'wal' });
+  await connection.closeAsync();
+});
+
+test('Start, Stop, a large batch and every tenth fix wait for the disk', async () => {
+  const FULL = 2;
+  const connection = openNodeConnection(inScratch('tracks.db'));
+  const journal = journalOn(connection);
+  const wasSynced = async () =>
+    (await connection.getFirstAsync('PRAGMA synchronous')).synchronous === FULL;
+  const trackKey = await journal.begin(TRACK);
+  const append = (count) =>
+    journal.append(trackKey, Array(count).fill({ segment: 0, timeMs: 0 }), null);
+  expect(await wasSynced()).toBe(true);
+
+  const syncedFixes = [];
+  for (let fix = 1; fix <= 25; fix++) {
+    await append(1);
+    if (await wasSynced()) syncedFixes.push(fix);
+  }
+  expect(syncedFixes).toEqual([10, 20]);
+  await append(30);
+  expect(await wasSynced()).toBe(true);
+  await append(1);
+  await journal.closeSegment(trackKey, 0);
+  expect(await wasSynced()).toBe(true);
   await connection.closeAsync();
 });
 
@@ -56,7 +78,7 @@ test.each([
   const connection = openNodeConnection(path);
   const journal = journalOn(connection);
   for (const job of [journal.unfinished, () => journal.begin({ ...TRACK, id: 'b' })]) {
-    expect(await job().catch(explainStorageFailure)).toMatch(explanation);
+    expect(await job().catch(explainFailure)).toMatch(explanation);
   }
   await connection.closeAsync();
   expect(readFileSync(path).equals(before)).toBe(true);
@@ -71,7 +93,7 @@ test('a migration that fails leaves no tables, and the next job tries again', as
       return call();
     }),
   );
-  expect(await journal.begin(TRACK).catch(explainStorageFailure)).toMatch(/Storage is full/);
+  expect(await journal.begin(TRACK).catch(explainFailure)).toMatch(/Storage is full/);
   expect(await connection.getAllAsync('SELECT name FROM sqlite_schema')).toEqual([]);
 
   hasRoom = true;
@@ -82,7 +104,7 @@ test('a migration that fails leaves no tables, and the next job tries again', as
 test('jobs share one connection, and one that could not be made is tried again', async () => {
   const connect = jest.fn(openNodeConnection).mockRejectedValueOnce(new Error('cannot open'));
   const journal = createJournalStore(openDatabase(connect));
-  expect(await journal.unfinished().catch(explainStorageFailure)).toMatch(/cannot open/);
+  expect(await journal.unfinished().catch(explainFailure)).toMatch(/cannot open/);
   await Promise.all([journal.begin(TRACK), journal.unfinished()]);
   expect(connect).toHaveBeenCalledTimes(2);
 });
