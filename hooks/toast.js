@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { explainStorageFailure } from '../storage/failure.js';
+import { explainFailure } from '../storage/failure.js';
 
 // A failure takes longer to read, and says what to do next.
 const FAILURE_MS = 8000;
@@ -10,5 +10,4 @@ export const toastFailure = (text1, text2) =>
   Toast.show({ type: 'error', text1, text2, visibilityTime: FAILURE_MS });
 
 /** A rejection handler that says what failed in storage, and why. */
-export const storageFailure = (title) => (error) =>
-  toastFailure(title, explainStorageFailure(error));
+export const storageFailure = (title) => (error) => toastFailure(title, explainFailure(error));

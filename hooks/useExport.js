@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { services } from '../services/index.js';
+import { explainFailure } from '../storage/failure.js';
 import { toast, toastFailure } from './toast.js';
 
 /** Runs one of the services' exports. `running` names the one under way, if any. */
@@ -13,7 +14,7 @@ export function useExport(onExported) {
       toast('Exported');
       onExported?.();
     } catch (error) {
-      toastFailure('The export failed', error.message);
+      toastFailure('The export failed', explainFailure(error));
     } finally {
       setRunning(null);
     }

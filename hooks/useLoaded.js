@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { explainStorageFailure } from '../storage/failure.js';
+import { explainFailure } from '../storage/failure.js';
 
 /**
  * Reads from storage whenever `load` or `revision` changes. `data` is undefined at first, and
@@ -13,7 +13,7 @@ export function useLoaded(load, revision) {
     let isCurrent = true;
     load().then(
       (data) => isCurrent && setResult({ data }),
-      (error) => isCurrent && setResult({ problem: explainStorageFailure(error) }),
+      (error) => isCurrent && setResult({ problem: explainFailure(error) }),
     );
     return () => {
       isCurrent = false;

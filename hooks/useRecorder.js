@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { services } from '../services/index.js';
 import { isFresh } from '../services/readings.js';
-import { explainStorageFailure } from '../storage/failure.js';
+import { explainFailure } from '../storage/failure.js';
 import { storageFailure, toast, toastFailure } from './toast.js';
 
 const { recorder, readings, library, location, permissions } = services;
@@ -21,7 +21,7 @@ export function usePhase() {
 }
 
 export const useWriteProblem = () =>
-  useRecorder(({ writeError }) => writeError && explainStorageFailure(writeError));
+  useRecorder(({ writeError }) => writeError && explainFailure(writeError));
 
 export const openRecorder = recorder.open;
 
@@ -50,7 +50,7 @@ export function useSaveTrack() {
       library.announceChange();
       navigation.navigate('TrackDetail', { trackId: result.trackId });
     } catch (error) {
-      toastFailure('Not saved yet. Your track is kept.', explainStorageFailure(error));
+      toastFailure('Not saved yet. Your track is kept.', explainFailure(error));
     }
   };
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { numberedFixes, timeOfFix } from '../scripts/faults/numberedFixes.js';
 import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
-import { explainStorageFailure } from '../storage/failure.js';
+import { explainFailure } from '../storage/failure.js';
 import { createJournalStore } from '../storage/journalStore.js';
 import { openDatabase } from '../storage/schema.js';
 import { createTrackStore } from '../storage/trackStore.js';
@@ -255,7 +255,7 @@ describe('a full disk', () => {
     await phone.fillDisk();
     for (let batch = 0; batch < 30; batch++) await phone.ride(50);
     expect(phone.state().phase).toBe('recording');
-    expect(explainStorageFailure(phone.state().writeError)).toMatch(/Storage is full/);
+    expect(explainFailure(phone.state().writeError)).toMatch(/Storage is full/);
 
     await phone.freeDisk();
     await phone.recorder.flush();
@@ -293,7 +293,7 @@ describe('a locked database', () => {
     const phone = await recordingPhone(10, { path });
     const unlock = await lock(path);
     await phone.ride(5);
-    expect(explainStorageFailure(phone.state().writeError)).toMatch(/busy/);
+    expect(explainFailure(phone.state().writeError)).toMatch(/busy/);
 
     await unlock();
     await phone.ride(1);

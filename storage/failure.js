@@ -1,7 +1,7 @@
 import { NewerFormatError } from './schema.js';
 
-/** Why storage refused, and what the user can do about it. */
-export function explainStorageFailure(error) {
+/** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
+export function explainFailure(error) {
   if (error instanceof NewerFormatError) {
     return 'Your tracks were saved by a newer version of this app. Update the app to open them.';
   }
@@ -10,5 +10,7 @@ export function explainStorageFailure(error) {
   if (/locked|busy/i.test(message)) return 'Storage is busy. Wait a moment.';
   if (/not a database|malformed/i.test(message))
     return 'The file that holds your tracks is damaged.';
-  return `Storage reported: ${message}`;
+  if (/VFS state|Access Handle/i.test(message))
+    return 'The app is open in another tab. Close it, and reload this one.';
+  return message;
 }

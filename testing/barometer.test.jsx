@@ -4,7 +4,7 @@ import { PLATFORMS, openApp, storedFixTimes } from './user.js';
 const HOUR_S = 3600;
 const BY_MINUTES = { stepS: 60 };
 const storm = () => weatherAt(VALLEY, { hpaPer3Hours: -7, ...BY_MINUTES });
-const BANNER = /^Pressure fell \d\.\d hPa in 3 hours/;
+const BANNER = /^Pressure fell \d\.\d hPa within 3 hours/;
 const SEA_LEVEL = 'At sea level (QNH)';
 
 const loggedMinutes = (phone) => phone.database.query('SELECT * FROM weather_history').length;
