@@ -14,6 +14,8 @@ const LONGEST_TRACK_MS = 100 * HOUR_MS;
 const TASK_ALIVE_MS = 2 * MINUTE_MS;
 // A task that wakes after a longer silence was not running in between, so that time is left out.
 const TASK_RESTARTED_MS = 10 * MINUTE_MS;
+// After this long the outing is probably over, and what follows may be the drive home. The user decides.
+const ABANDONED_MS = 3 * HOUR_MS;
 // Bounds the cost of each retry, however many samples a full disk has left waiting.
 const WRITE_BATCH = 600;
 
@@ -29,7 +31,7 @@ const NO_TRACK = {
 /**
  * The recorder. Its `phase` is 'closed' until the journal has been looked at, then 'idle',
  * 'recording', 'saving', or 'interrupted' for a track that waits for Resume or Save.
- * `onSavedAside` is called when a track other than the current one has been saved.
+ * `onSavedAside` gets the id when a track other than the current one has been saved.
  * Commands take turns, and one that no longer fits the phase when its turn comes does nothing.
  */
 export function createRecorder({
@@ -55,7 +57,11 @@ export function createRecorder({
   let wokenMs = null;
 
   // Out of turn, so that fixes keep being written. If it fails, the next launch saves it.
-  const saveAside = (key) => void saveFromJournal(key, stores).then(onSavedAside, () => {});
+  const saveAside = ({ key, id }) =>
+    void saveFromJournal(key, stores).then(
+      () => onSavedAside(id),
+      () => {},
+    );
 
   const isFull = ({ sampleCount, startMs }) =>
     sampleCount >= (now() - startMs < LONGEST_TRACK_MS ? maxSamples : maxSamples / 2);
@@ -120,9 +126,9 @@ export function createRecorder({
     try {
       await writeWaiting();
       if (!isFull(track) || !isIn('recording')) return;
-      const fullKey = track.key;
+      const full = track;
       await beginTrack();
-      saveAside(fullKey);
+      saveAside(full);
     } catch (writeError) {
       state.setState({ writeError });
     }
@@ -148,6 +154,7 @@ export function createRecorder({
     const last = unfinished && (await adopt(unfinished));
     if (!last || last.isClosed) return rest({ phase: last ? 'interrupted' : 'idle' });
     const heardMs = Math.max(last.startMs, (await journal.lastSampleMs(track.key)) ?? 0);
+    if (wokenMs - heardMs > ABANDONED_MS) return rest({ phase: 'interrupted' });
     if (wokenMs - heardMs > TASK_RESTARTED_MS) await beginSegment(wokenMs);
     record();
   }
@@ -157,16 +164,21 @@ export function createRecorder({
     if (isIn('recording')) await writeWaiting().catch((writeError) => publish({ writeError }));
     const unfinished = await journal.unfinished();
     const newest = unfinished.pop();
-    for (const { key } of unfinished) saveAside(key);
+    unfinished.forEach(saveAside);
     if (!newest) {
       isAttended = true;
       return rest({ phase: 'idle' });
     }
     const last = await adopt(newest);
     const isTaskAlive = !last.isClosed && Math.abs(now() - last.unattendedMs) < TASK_ALIVE_MS;
-    const { live: recalled, elapsedS } = await recallFromJournal(track.key, stores);
+    const isRunning = isIn('recording') || isTaskAlive;
+    const { live: recalled, elapsedS } = await recallFromJournal(
+      track.key,
+      stores,
+      isRunning ? now() : null,
+    );
     [live, isAttended] = [recalled, true];
-    if (isIn('recording') || isTaskAlive) {
+    if (isRunning) {
       for (const sample of unwritten) live.add(sample);
       return record({ elapsedS });
     }

@@ -7,6 +7,7 @@ import { createJournalStore } from '../storage/journalStore.js';
 import { openDatabase } from '../storage/schema.js';
 import { createTrackStore } from '../storage/trackStore.js';
 import { MAX_SAMPLES, createRecorder } from './recorder.js';
+import { EMPTY_SAMPLE } from './sample.js';
 
 const inScratch = scratchFolder();
 const connections = [];
@@ -228,6 +229,25 @@ describe('after a kill', () => {
     await phone.expectEveryFixStoredOnce();
   });
 
+  test('a task that wakes hours later leaves the track for the user to decide on', async () => {
+    const phone = await recordingPhone(100);
+    phone.wait(4 * 3600);
+    await phone.launch().wake();
+    await phone.recorder.add(numberedFixes(4 * 3600 + 100, 60));
+    await phone.launch().open();
+    expect(phone.state().phase).toBe('interrupted');
+    expect((await phone.save()).durationS).toBe(100);
+  });
+
+  test('the time offered is the time saved, also when only pressures came at the end', async () => {
+    const phone = await recordingPhone(100);
+    phone.wait(1200);
+    await phone.recorder.add([{ ...EMPTY_SAMPLE, timeMs: timeOfFix(1300), pressureHpa: 900 }]);
+    await phone.launch().open();
+    expect(phone.state().elapsedS).toBe(100);
+    expect((await phone.save()).durationS).toBe(100);
+  });
+
   test('the task adds nothing to a track that waits for Resume or Save', async () => {
     const phone = await recordingPhone(30);
     await phone.launch().open();
@@ -350,7 +370,10 @@ describe('the longest recording', () => {
 
   test('ends after 100 hours if it holds half as many rows, also over a kill', async () => {
     const phone = await recordingPhone(25, { maxSamples: 40 });
-    phone.wait(100 * 3600);
+    phone.wait(100 * 3600 - 60);
+    await phone.ride(1);
+    expect(await phone.rows('tracks')).toHaveLength(1);
+    phone.wait(60);
     await phone.launch().wake();
     await phone.ride(1);
 

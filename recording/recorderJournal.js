@@ -1,6 +1,8 @@
+import { sum } from 'd3-array';
 import { breathe } from '../utils/breathe.js';
 import { SECOND_MS } from '../utils/time.js';
 import { buildTrack } from './buildTrack.js';
+import { isUsableFix } from './conditioning/readings.js';
 import { createLiveTrack } from './liveTrack.js';
 
 async function readSegments(trackKey, journal) {
@@ -21,20 +23,26 @@ export async function saveFromJournal(trackKey, { journal, tracks }) {
   return built !== null;
 }
 
-/** The live estimate, and the time recorded, as they stood at the journal's last sample. */
-export async function recallFromJournal(trackKey, { journal }) {
+/**
+ * The live estimate and the time recorded. As in the saved track, a segment that a kill cut off
+ * ends at its last fix. One that is still running counts up to `runningUntilMs`.
+ */
+export async function recallFromJournal(trackKey, { journal }, runningUntilMs) {
+  const segments = await journal.segments(trackKey);
   const live = createLiveTrack();
-  const spans = [];
+  const lastFixesMs = [];
+  let segment = null;
   for await (const page of journal.pages(trackKey)) {
     for (const sample of page) {
-      if (sample.segment !== spans.at(-1)?.segment) {
-        live.startSegment();
-        spans.push({ segment: sample.segment, fromMs: sample.timeMs });
-      }
+      if (sample.segment !== segment) live.startSegment();
+      ({ segment } = sample);
       live.add(sample);
-      spans.at(-1).toMs = sample.timeMs;
+      if (isUsableFix(sample)) lastFixesMs[segment] = sample.timeMs;
     }
   }
-  const elapsedMs = spans.reduce((sum, { fromMs, toMs }) => sum + Math.max(0, toMs - fromMs), 0);
+  segments.at(-1).endMs ??= runningUntilMs;
+  const elapsedMs = sum(segments, ({ startMs, endMs }, index) =>
+    Math.max(0, (endMs ?? lastFixesMs[index] ?? startMs) - startMs),
+  );
   return { live, elapsedS: elapsedMs / SECOND_MS };
 }

@@ -11,9 +11,14 @@ export function createTrackServices({ database, now, newId, placeNamer }) {
   const places = createPlaceCaller(placeNamer);
   const library = createTrackLibrary({ tracks, places });
 
+  function onSavedAside(id) {
+    library.announceChange();
+    library.namePlace(id);
+  }
+
   return {
     places,
-    recorder: createRecorder({ journal, tracks, now, newId, onSavedAside: library.announceChange }),
+    recorder: createRecorder({ journal, tracks, now, newId, onSavedAside }),
     library,
   };
 }
