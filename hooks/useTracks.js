@@ -17,6 +17,6 @@ export function useTrack(id) {
   return useLoaded(find, useRevision());
 }
 
-export function useTrackOverview({ key }) {
-  return useLoaded(useCallback(() => library.overview({ key }), [key]));
+export function useTrackOverview({ key, startedAt }) {
+  return useLoaded(useCallback(() => library.overview({ key, startedAt }), [key, startedAt]));
 }

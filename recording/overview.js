@@ -68,8 +68,8 @@ function extremesOf(line, blockCount) {
 }
 
 /** Height over the recorded time in each segment, peaks kept, in at most 600 points in all. */
-export function altitudeProfile(points) {
-  let earlierS = 0;
+export function altitudeProfile(points, startedAtMs = points[0]?.timeMs) {
+  let earlierS = (points[0]?.timeMs - startedAtMs) / SECOND_MS;
   const profiles = bySegment(points).map((line) => {
     const elapsedS = ({ timeMs }) => earlierS + (timeMs - line[0].timeMs) / SECOND_MS;
     const profile = line

@@ -25,6 +25,12 @@ test.each([7.75, 179.999])('a long track at %d° keeps its ends and its corners'
   expect(lengthM(line) / lengthM(points)).toBeGreaterThan(0.9);
 });
 
+test('the profile counts from Start, however late the first point came', () => {
+  const points = pointsOf(2, () => 0);
+  const [line] = altitudeProfile(points, points[0].timeMs - 300_000);
+  expect(line.map(({ elapsedS }) => elapsedS)).toEqual([300, 301, 302]);
+});
+
 test('the profile leaves out the time between segments, and points with no height', () => {
   const points = pointsOf(5, (index) => (index < 3 ? 0 : 1));
   points[1].altM = null;

@@ -21,7 +21,7 @@ export function createTrackLibrary({ tracks, places }) {
       const points = pages.flat();
       const lines = mapLines(points);
       await breathe();
-      return { lines, profile: altitudeProfile(points) };
+      return { lines, profile: altitudeProfile(points, Date.parse(track.startedAt)) };
     },
 
     rename: (track, name) => tracks.rename(track.key, name).then(announceChange),
