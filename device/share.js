@@ -8,6 +8,16 @@ export async function shareText(message) {
   return action !== Share.dismissedAction;
 }
 
+// Through a handle, because on iOS an appending `write` meets a full disk with an uncaught exception.
+async function writeChunks(file, chunks) {
+  const handle = file.open();
+  try {
+    for await (const chunk of chunks) handle.writeBytes(new TextEncoder().encode(chunk));
+  } finally {
+    handle.close();
+  }
+}
+
 /** The file stays in the cache, because the app that receives it may read it later. */
 export async function shareFile({ fileName, mimeType, chunks }) {
   const folder = new Directory(Paths.cache, 'exports');
@@ -15,7 +25,7 @@ export async function shareFile({ fileName, mimeType, chunks }) {
   const file = new File(folder, fileName);
   file.create({ overwrite: true });
   try {
-    for await (const chunk of chunks) await file.write(chunk, { append: true });
+    await writeChunks(file, chunks);
   } catch (error) {
     // Half an export must not be what keeps a recording's disk full.
     file.delete();

@@ -1,5 +1,5 @@
 // An exporter returns a document, `{ fileName, mimeType, chunks }`. `chunks` yields its text piece
-// by piece, once, so that no export is ever held in memory whole.
+// by piece, once, so that no track is ever held in memory whole.
 export { allTracksCsv, pressureHistoryCsv, trackCsv } from './csv.js';
 export { trackGpx } from './gpx.js';
 export { snapshotText } from './snapshot.js';

@@ -34,8 +34,10 @@ export function createFileSystem({ system }) {
       if (files.has(this.uri) && !overwrite) throw nativeError('ERR_UNABLE_TO_CREATE', 'Exists');
       store(this, '');
     }
-    write(text, { append = false } = {}) {
-      store(this, append ? (files.get(this.uri) ?? '') + text : text);
+    open() {
+      if (!files.has(this.uri)) throw nativeError('ERR_UNABLE_TO_READ', 'No such file');
+      const writeBytes = (bytes) => store(this, files.get(this.uri) + Buffer.from(bytes));
+      return { writeBytes, close() {} };
     }
     delete() {
       if (!files.delete(this.uri)) throw nativeError('ERR_UNABLE_TO_DELETE', 'No such file');
