@@ -4,10 +4,9 @@ import { line } from 'd3-shape';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../theme.js';
+import { MIN_RANGE_M } from '../tracks/AltitudeChart.jsx';
 
 const [WIDTH, HEIGHT, MARGIN] = [300, 32, 2];
-// Keeps GPS noise on level ground from looking like hills.
-const MIN_RANGE_M = 20;
 
 export function Sparkline({ altitudes }) {
   const [lowM = 0, highM = 0] = extent(altitudes);

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp.js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../utils/geo.js';
 
 // A view is a centre, `latitude` and `longitude`, and a scale, `metresPerPx`.
@@ -5,7 +6,6 @@ const SCALE_LIMITS = { min: 0.05, max: 50_000 };
 // Keeps a degree of longitude from shrinking to nothing at the poles.
 const MIN_NARROWING = 0.01;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const metresPerLon = (latitude) =>
   METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(latitude * RADIANS_PER_DEGREE));
 

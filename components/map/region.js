@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { getBounds } from 'geolib';
 import { wrapLongitude } from '../../utils/geo.js';
 
 // About 300 m: the closest that a map opens.
@@ -17,8 +17,12 @@ export const regionAt = (place, spanDeg) => ({
 /** The region that shows all of `points`, also across the 180th meridian. */
 export function regionAround(points) {
   const [{ lon: firstLon }] = points;
-  const [south, north] = extent(points, ({ lat }) => lat);
-  const [west, east] = extent(points, ({ lon }) => wrapLongitude(lon - firstLon));
+  const {
+    minLat: south,
+    maxLat: north,
+    minLng: west,
+    maxLng: east,
+  } = getBounds(points.map(({ lat, lon }) => ({ lat, lon: wrapLongitude(lon - firstLon) })));
   const span = (sizeDeg, maxDeg) =>
     Math.min(maxDeg, Math.max(MIN_SPAN_DEG, sizeDeg * MARGIN_FACTOR));
   return {

@@ -6,7 +6,8 @@ import { unitOf } from '../../utils/units.js';
 import { LineChart } from '../LineChart.jsx';
 import { Typography } from '../Typography.jsx';
 
-const MIN_RANGE_M = 20;
+// Keeps GPS noise on level ground from looking like hills.
+export const MIN_RANGE_M = 20;
 
 function elapsedAxis(totalMs) {
   const inHours = totalMs >= HOUR_MS;

@@ -1,6 +1,7 @@
+import { clamp } from '../../utils/clamp.js';
 import { SECOND_MS } from '../../utils/time.js';
 import { SILENCE_S } from './readings.js';
-import { clamp, runsOf } from './series.js';
+import { runsOf } from './series.js';
 
 // A second of readings is given up rather than accept this many metres of unexplained jump.
 const JUMP_PER_SECOND_M = 1;

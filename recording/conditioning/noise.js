@@ -1,6 +1,7 @@
 import { median } from 'simple-statistics';
+import { clamp } from '../../utils/clamp.js';
 import { RADIANS_PER_DEGREE } from '../../utils/geo.js';
-import { blocksOf, clamp, spreadOf } from './series.js';
+import { blocksOf, spreadOf } from './series.js';
 
 // Reception changes with the scenery, so it is judged afresh every few minutes.
 const BLOCK_FIXES = 240;

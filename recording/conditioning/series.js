@@ -1,11 +1,10 @@
 import { median } from 'simple-statistics';
+import { clamp } from '../../utils/clamp.js';
 
 // The median size of a normally distributed error, in standard deviations.
 const MEDIAN_PER_SPREAD = 0.6745;
 // A variance so large that it stands for "unknown", and still safe to add and divide.
 export const UNKNOWN = 1e12;
-
-export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
 // Math.hypot guards against overflow, and is several times slower without a JIT.
 export const lengthOf = (east, north) => Math.sqrt(east * east + north * north);

@@ -1,5 +1,6 @@
+import { clamp } from '../../utils/clamp.js';
 import { MAX_SPEED_MS } from '../limits.js';
-import { UNKNOWN, clamp, createSmoother, lengthOf, runningMedian } from './series.js';
+import { UNKNOWN, createSmoother, lengthOf, runningMedian } from './series.js';
 
 // A speed counts once it is held for 10 m either side: a blip at a walk lasts as long as a real
 // sprint does. Speeds worked out from positions are rougher, and must be held the longest.

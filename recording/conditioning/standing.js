@@ -1,5 +1,6 @@
+import { clamp } from '../../utils/clamp.js';
 import { SECOND_MS } from '../../utils/time.js';
-import { clamp, createAverager, lengthOf } from './series.js';
+import { createAverager, lengthOf } from './series.js';
 
 // Long enough for noise to cancel, and short enough to follow a zigzag path.
 const COURSE_MEMORY_S = 8;

@@ -1,6 +1,6 @@
+import { clamp } from '../../utils/clamp.js';
 import { SECOND_MS } from '../../utils/time.js';
 import { LATE_WINDOW_MS, collides, placeAmong } from './lateFixes.js';
-import { clamp } from './series.js';
 
 // A clock that was left behind is taken up again only if it carries on this closely.
 const REJOIN_MS = 10 * SECOND_MS;

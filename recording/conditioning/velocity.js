@@ -1,4 +1,5 @@
-import { UNKNOWN, clamp, createAverager, createSmoother, lengthOf } from './series.js';
+import { clamp } from '../../utils/clamp.js';
+import { UNKNOWN, createAverager, createSmoother, lengthOf } from './series.js';
 
 // A course may bend by this many radians in a second, and the slowest pace change by this much.
 const TURN_RAD = 0.15;
