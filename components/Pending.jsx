@@ -12,7 +12,11 @@ export function Pending({ what, problem, retry }) {
           <PillButton label="Try again" icon="refresh-cw" onPress={retry} />
         </Notice>
       ) : (
-        <ActivityIndicator size="large" color={colors.brand} aria-label={`Opening ${what}`} />
+        <ActivityIndicator
+          size="large"
+          color={colors.brand}
+          accessibilityLabel={`Opening ${what}`}
+        />
       )}
     </View>
   );

@@ -19,7 +19,8 @@ export function SettingSwitch({ name, label, hint }) {
         </Typography>
       </View>
       <Switch
-        aria-label={label}
+        // Switch, unlike View, does not translate `aria-label` for the phone.
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={toggle}
         trackColor={{ true: colors.brand, false: colors.outline }}

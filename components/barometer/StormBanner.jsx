@@ -10,7 +10,11 @@ export function StormBanner() {
   if (!alert) return null;
   const { title, body } = stormWarning(alert, settings);
   return (
-    <View role="alert" className="flex-row items-center gap-3 bg-danger py-2 pl-4 pr-1">
+    <View
+      role="alert"
+      aria-live="assertive"
+      className="flex-row items-center gap-3 bg-danger py-2 pl-4 pr-1"
+    >
       <Icon name="cloud-lightning" color="on-dark" />
       <View className="flex-1">
         <Typography variant="label" tone="onDark">

@@ -13,7 +13,8 @@ export function NativeMap({ label, region, lines = [], position, onRegionChange 
   return (
     <MapView
       ref={map}
-      aria-label={label}
+      accessibilityLabel={label}
+      userInterfaceStyle="light"
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       onMapReady={moveToRegion}
