@@ -59,7 +59,7 @@ export function createRecorder({
   // Out of turn, so that fixes keep being written. If it fails, the next launch saves it.
   const saveAside = ({ key, id }) =>
     void saveFromJournal(key, stores).then(
-      () => onSavedAside(id),
+      () => onSavedAside?.(id),
       () => {},
     );
 
