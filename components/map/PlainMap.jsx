@@ -12,6 +12,8 @@ import { dragView, fitView, project, zoomView } from './plainView.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
+// Keeps a fitted track out from under the zoom buttons.
+const BUTTON_ROOM_PX = 80;
 
 function Dot({ at: [cx, cy], color, label, labelOffset }) {
   return (
@@ -45,7 +47,10 @@ export function PlainMap({ label, region, lines = [], position, onRegionChange }
   const [moved, setMoved] = useState(null);
   const lastTouch = useRef(null);
   const unit = unitOf('distance', useSettings());
-  const view = moved?.region === region ? moved.view : fitView(region, size);
+  const view =
+    moved?.region === region
+      ? moved.view
+      : fitView(region, { ...size, width: size.width - BUTTON_ROOM_PX });
   const toScreen = (place) => project(place, view, size);
   const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
 
