@@ -5,7 +5,7 @@ import { standardPressureHpa } from '../weather/atmosphere.js';
 export const VALLEY = { lat: 46.02, lon: 7.75, altM: 1620 };
 export const FAR_FROM_TOWNS = { lat: 72.5, lon: -38.5, altM: 3200 };
 
-export const WALK_MS = 1.5;
+const WALK_MS = 1.5;
 
 const sampleAt = (place) => ({
   speedMs: 0,
