@@ -1,4 +1,5 @@
 import simplify from 'simplify-js';
+import { extremeIndexes } from '../utils/extremes.js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { blocksOf, runsOf } from './conditioning/series.js';
@@ -56,12 +57,8 @@ export function mapLines(points) {
 /** The two ends, and the lowest and highest point of each of `blockCount` blocks. */
 function extremesOf(line, blockCount) {
   const kept = new Set([0, line.length - 1]);
-  for (const { from, to } of blocksOf(line.length, line.length / blockCount)) {
-    let [low, high] = [from, from];
-    for (let index = from; index < to; index++) {
-      if (line[index].altM < line[low].altM) low = index;
-      if (line[index].altM > line[high].altM) high = index;
-    }
+  for (const block of blocksOf(line.length, line.length / blockCount)) {
+    const [low, high] = extremeIndexes(line, 'altM', block);
     kept.add(low).add(high);
   }
   return [...kept].sort((a, b) => a - b).map((index) => line[index]);

@@ -1,3 +1,4 @@
+import { clamp } from '../utils/clamp.js';
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 
@@ -17,7 +18,7 @@ function summarise(values) {
     sum += value;
   }
   // Rounding in a long sum can push the mean of equal values just past them.
-  return { min, max, mean: Math.min(max, Math.max(min, sum / values.length)) };
+  return { min, max, mean: clamp(sum / values.length, min, max) };
 }
 
 /** Centred, and narrower towards the ends, so that a climb keeps its first and last metres. */

@@ -1,3 +1,4 @@
+import { extremeIndexes } from '../utils/extremes.js';
 import { GAP_MS } from './readings.js';
 
 // Two for each pixel column of a phone's chart.
@@ -8,11 +9,7 @@ function flagExtremes(points, count, flags) {
   for (let slice = 0; slice < count; slice++) {
     const from = Math.floor((slice * points.length) / count);
     const to = Math.floor(((slice + 1) * points.length) / count);
-    let [low, high] = [from, from];
-    for (let i = from + 1; i < to; i++) {
-      if (points[i].pressureHpa < points[low].pressureHpa) low = i;
-      if (points[i].pressureHpa > points[high].pressureHpa) high = i;
-    }
+    const [low, high] = extremeIndexes(points, 'pressureHpa', { from, to });
     flags[low] = flags[high] = 1;
   }
 }

@@ -1,14 +1,12 @@
 import { bisector } from 'd3-array';
 import { median } from 'simple-statistics';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { standardAltitudeM } from './atmosphere.js';
+import { isPossiblePressure, standardAltitudeM } from './atmosphere.js';
 
 // The last few minutes of samples, screened and in time order.
 
 /** A longer silence than this is a gap in the log. */
 export const GAP_MS = 10 * MINUTE_MS;
-// Everest's summit has 314 hPa, and the Dead Sea's shore up to about 1,085.
-const PRESSURE_RANGE_HPA = [250, 1150];
 // A jump beyond a gust plus a fast lift is held back until the next reading bears it out.
 const GUST_M = 10;
 const FAST_CLIMB_MS = 10;
@@ -25,11 +23,6 @@ export const NEIGHBOUR_MS = 2.5 * MINUTE_MS;
 export const byTime = bisector((item) => item.timeMs);
 
 export const createReadings = () => ({ pressures: [], fixes: [], suspect: null });
-
-const isPressure = (pressureHpa) =>
-  Number.isFinite(pressureHpa) &&
-  pressureHpa >= PRESSURE_RANGE_HPA[0] &&
-  pressureHpa <= PRESSURE_RANGE_HPA[1];
 
 const isFix = ({ lat, lon }) =>
   Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
@@ -50,7 +43,8 @@ const riseM = (from, to) => standardAltitudeM(to.pressureHpa) - standardAltitude
 
 /** Whether a reading is new and believable. A wild one is remembered as a suspect. */
 export function screenPressure(readings, reading) {
-  if (!isPressure(reading.pressureHpa) || isCrowded(readings.pressures, reading)) return false;
+  if (!isPossiblePressure(reading.pressureHpa) || isCrowded(readings.pressures, reading))
+    return false;
   const [last, { suspect }] = [readings.pressures.at(-1), readings];
   readings.suspect = null;
   if (!last) return true;

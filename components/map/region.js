@@ -1,4 +1,5 @@
 import { getBounds } from 'geolib';
+import { clamp } from '../../utils/clamp.js';
 import { wrapLongitude } from '../../utils/geo.js';
 
 // About 300 m: the closest that a map opens.
@@ -23,8 +24,7 @@ export function regionAround(points) {
     minLng: west,
     maxLng: east,
   } = getBounds(points.map(({ lat, lon }) => ({ lat, lon: wrapLongitude(lon - firstLon) })));
-  const span = (sizeDeg, maxDeg) =>
-    Math.min(maxDeg, Math.max(MIN_SPAN_DEG, sizeDeg * MARGIN_FACTOR));
+  const span = (sizeDeg, maxDeg) => clamp(sizeDeg * MARGIN_FACTOR, MIN_SPAN_DEG, maxDeg);
   return {
     latitude: (south + north) / 2,
     longitude: wrapLongitude(firstLon + (west + east) / 2),

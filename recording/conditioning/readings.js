@@ -1,5 +1,6 @@
 import { wrapLongitude } from '../../utils/geo.js';
 import { SECOND_MS } from '../../utils/time.js';
+import { isPossiblePressure } from '../../weather/atmosphere.js';
 import { MAX_SPEED_MS, POINT_ACCURACY_M } from '../limits.js';
 
 // After this long without a reading, nothing is known of what happened in between.
@@ -8,8 +9,6 @@ export const SILENCE_S = 30;
 const SHORTEST_INTERVAL_MS = 500;
 // From below the Dead Sea, with room for error, to above any balloon that carries a phone.
 const ALTITUDES_M = { low: -1000, high: 50000 };
-// What phone barometers can measure.
-const PRESSURES_HPA = { low: 250, high: 1150 };
 const SPEEDS_MS = { low: 0, high: MAX_SPEED_MS };
 // Android reports an unknown heading as exactly 0, and a true one is almost never that.
 const HEADINGS_DEG = { low: Number.MIN_VALUE, high: 360 };
@@ -59,6 +58,6 @@ export const readAltitudeM = ({ altM, altAccuracyM }) =>
 export const readPressures = (timeline) =>
   sampled(
     timeline,
-    ({ pressureHpa }) => within(pressureHpa, PRESSURES_HPA) !== null,
+    ({ pressureHpa }) => isPossiblePressure(pressureHpa),
     ({ sample }, timeS) => ({ timeS, pressureHpa: sample.pressureHpa }),
   );
