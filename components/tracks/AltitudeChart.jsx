@@ -26,11 +26,9 @@ function elapsedAxis(totalMs) {
 
 export function AltitudeChart({ profile }) {
   const unit = unitOf('altitude', useSettings());
-  const runs = profile
-    .filter((run) => run.length)
-    .map((run) =>
-      run.map(({ elapsedS, altM }) => ({ x: elapsedS * SECOND_MS, y: unit.fromCanonical(altM) })),
-    );
+  const runs = profile.map((run) =>
+    run.map(({ elapsedS, altM }) => ({ x: elapsedS * SECOND_MS, y: unit.fromCanonical(altM) })),
+  );
   if (runs.length === 0)
     return <Typography variant="note">The phone gave no altitude for this track.</Typography>;
   return (
