@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { dismissAlert, stormWarning, useSettings, useWeather } from '../../hooks/index.js';
-import { Icon } from '../Icon.jsx';
 import { IconButton } from '../IconButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { Message } from '../Message.jsx';
 
 export function StormBanner() {
   const alert = useWeather('alert');
@@ -15,15 +14,7 @@ export function StormBanner() {
       aria-live="assertive"
       className="flex-row items-center gap-3 bg-danger py-2 pl-4 pr-1"
     >
-      <Icon name="cloud-lightning" color="on-dark" />
-      <View className="flex-1">
-        <Typography variant="label" tone="onDark">
-          {title}
-        </Typography>
-        <Typography variant="note" tone="onDark">
-          {body}
-        </Typography>
-      </View>
+      <Message isOnDark icon="cloud-lightning" title={title} text={body} className="flex-1" />
       <IconButton label="Dismiss storm alert" icon="x" color="on-dark" onPress={dismissAlert} />
     </View>
   );
