@@ -12,6 +12,7 @@ const LAYERS = [
   'storage',
   'recording',
   'weather',
+  'sensing',
   'places',
   'export',
   'utils',

@@ -1,5 +1,5 @@
 import { haversineM } from '../utils/geo.js';
-import { standardAltitudeM } from '../weather/atmosphere.js';
+import { standardAltitudeM } from '../sensing/atmosphere.js';
 import { mountainOuting } from './outing.js';
 
 test('a seed always gives the same outing, and another seed a different one', () => {

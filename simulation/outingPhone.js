@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE, displace } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
-import { standardPressureHpa } from '../weather/atmosphere.js';
+import { standardPressureHpa } from '../sensing/atmosphere.js';
 import { createRandom } from './random.js';
 
 const DEFAULT_START_MS = Date.UTC(2026, 6, 4, 7);

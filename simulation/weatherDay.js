@@ -1,7 +1,7 @@
 import { EMPTY_SAMPLE } from '../recording/sample.js';
 import { displace } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
-import { SEA_LEVEL_K, standardPressureHpa, SEA_LEVEL_HPA } from '../weather/atmosphere.js';
+import { SEA_LEVEL_K, standardPressureHpa, SEA_LEVEL_HPA } from '../sensing/atmosphere.js';
 import { tideChangeHpa } from '../weather/tide.js';
 import { createRandom } from './random.js';
 

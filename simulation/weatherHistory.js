@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
-import { fromLevelHpa, toLevelHpa } from '../weather/atmosphere.js';
+import { fromLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
 import { tideChangeHpa } from '../weather/tide.js';
 import { createRandom } from './random.js';
 

@@ -1,5 +1,5 @@
 import { displace } from '../utils/geo.js';
-import { standardPressureHpa } from '../weather/atmosphere.js';
+import { standardPressureHpa } from '../sensing/atmosphere.js';
 
 // In Zermatt the ellipsoid lies some 52 m below sea level, so a wrong datum shows.
 export const VALLEY = { lat: 46.02, lon: 7.75, altM: 1620 };

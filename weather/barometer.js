@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { reduceLevelHpa, toLevelHpa } from './atmosphere.js';
+import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
 import { solveCalibration } from './calibration.js';
 import { moveTimes, movesForClock } from './clockStep.js';
 import { advance, createEstimate } from './estimate.js';

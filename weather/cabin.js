@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../utils/time.js';
-import { LEVEL_HPA_PER_M } from './atmosphere.js';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 
 // Tells when the phone may be in a pressurised cabin, whose air says nothing of the weather.
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../utils/time.js';
-import { LEVEL_HPA_PER_M } from './atmosphere.js';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { ON_THE_GROUND, followCabin } from './cabin.js';
 import { NEW_GPS, gpsSay, takeGpsHeight } from './gpsHeight.js';
 import { addMark, assign, copyFilter, meanOf, observe, varianceOf } from './kalman.js';

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../utils/time.js';
-import { LEVEL_HPA_PER_M } from './atmosphere.js';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { disturb, meanOf, observe, varianceOf } from './kalman.js';
 import {
   GPS_DATUM,

@@ -1,4 +1,4 @@
-import { LEVEL_HPA_PER_M, fromLevelHpa, standardAltitudeM, toLevelHpa } from './atmosphere.js';
+import { LEVEL_HPA_PER_M, fromLevelHpa, standardAltitudeM, toLevelHpa } from '../sensing/atmosphere.js';
 import { meanOf, varianceOf } from './kalman.js';
 import { GPS_DATUM, KNOWN_DATUM, reducedLevel } from './model.js';
 

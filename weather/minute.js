@@ -1,6 +1,6 @@
 import { mean, median } from 'simple-statistics';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { reduceLevelHpa, toLevelHpa } from './atmosphere.js';
+import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
 import { byTime, climbRateMs, since } from './readings.js';
 
 // A fix that states no accuracy is taken for a fair one.

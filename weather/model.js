@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
-import { LEVEL_HPA_PER_M } from './atmosphere.js';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { assign, createFilter, disturb } from './kalman.js';
 
 // The filter's states, and how they change unobserved. Pressures are levels (see toLevelHpa):

@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '../utils/time.js';
-import { seaLevelPressureHpa } from './atmosphere.js';
+import { seaLevelPressureHpa } from '../sensing/atmosphere.js';
 import { currentChange, isCurrent, lastReadingMs, offsetHpaOf } from './barometer.js';
 import { heightAt } from './height.js';
 import { WEATHER } from './model.js';

@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
 import { median } from 'simple-statistics';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { isPossiblePressure, standardAltitudeM } from './atmosphere.js';
+import { isPossiblePressure, standardAltitudeM } from '../sensing/atmosphere.js';
 
 // The last few minutes of samples, screened and in time order.
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { altered, outingAlong } from '../../simulation/outingLegs.js';
 import { WALK, WALK_STATS, expectStats, forAll, statsOf } from '../../testing/trackChecks.js';
-import { standardAltitudeM, standardPressureHpa } from '../../weather/atmosphere.js';
+import { standardAltitudeM, standardPressureHpa } from '../../sensing/atmosphere.js';
 
 const walking = (durationS, riseM = 0) => ({ durationS, speedMs: 1.2, riseM });
 const HILL = [walking(200), walking(1000, 150), walking(200), walking(500, -80), walking(200)];

@@ -1,4 +1,4 @@
-import { standardAltitudeM } from '../../weather/atmosphere.js';
+import { standardAltitudeM } from '../../sensing/atmosphere.js';
 import { climbsMsOf } from './heightReadings.js';
 import { expectedRate } from './jumps.js';
 import { SILENCE_S } from './readings.js';

@@ -1,6 +1,6 @@
 import { wrapLongitude } from '../../utils/geo.js';
 import { SECOND_MS } from '../../utils/time.js';
-import { isPossiblePressure } from '../../weather/atmosphere.js';
+import { isPossiblePressure } from '../../sensing/atmosphere.js';
 import { MAX_SPEED_MS, POINT_ACCURACY_M } from '../limits.js';
 
 // After this long without a reading, nothing is known of what happened in between.
