@@ -5,9 +5,8 @@ import { createHardware } from './hardware.js';
 import { createPermissions } from './permissions.js';
 import { createReadings } from './readings.js';
 import { createSettings } from './settings.js';
-import { stormWarning } from './stormWarning.js';
 import { createTrackServices } from './trackServices.js';
-import { createWeatherLog } from './weatherLog.js';
+import { createWeatherServices } from './weatherServices.js';
 
 /** Everything below the screens, wired to a device. */
 export function createServices(device) {
@@ -17,15 +16,7 @@ export function createServices(device) {
   const settings = createSettings(device.storage);
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
   const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
-  const weather = createWeatherLog({
-    database,
-    now,
-    alertSettings: settings.state.getState,
-    async onAlert(alert) {
-      if (device.appState.isOnScreen()) return;
-      await device.notifications.show(stormWarning(alert, settings.state.getState()));
-    },
-  });
+  const weather = createWeatherServices({ database, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });
   const { location } = hardware;
 
