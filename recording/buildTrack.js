@@ -60,13 +60,13 @@ function* assemble(segments) {
 
 /**
  * The saved track, `{ points, stats }`, from each segment's `{ startMs, endMs, samples }`; null if
- * it is too short. `breathe` is awaited between steps, to let the interface draw.
+ * it is too short. `yieldToUi` is awaited between steps, to let the interface draw.
  */
-export async function buildTrack(segments, { breathe } = {}) {
+export async function buildTrack(segments, { yieldToUi } = {}) {
   const work = assemble(segments);
   for (;;) {
     const { done, value } = work.next();
     if (done) return value;
-    await breathe?.();
+    await yieldToUi?.();
   }
 }

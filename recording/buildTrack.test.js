@@ -130,9 +130,9 @@ test.each([HOUR_MS, -HOUR_MS])('nothing counts between segments %d ms apart', as
 });
 
 test('the interface gets a turn between steps', async () => {
-  const breathe = jest.fn();
-  await buildTrack([asSegment(WALK)], { breathe });
-  expect(breathe.mock.calls.length).toBeGreaterThan(10);
+  const yieldToUi = jest.fn();
+  await buildTrack([asSegment(WALK)], { yieldToUi });
+  expect(yieldToUi.mock.calls.length).toBeGreaterThan(10);
 });
 
 test('any samples at all give a sound track or none', () =>

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { breathe } from '../utils/breathe.js';
+import { yieldToUi } from '../utils/yieldToUi.js';
 import { SECOND_MS } from '../utils/time.js';
 import { buildTrack } from './buildTrack.js';
 import { isUsableFix } from './conditioning/readings.js';
@@ -17,7 +17,7 @@ async function readSegments(trackKey, journal) {
 export async function saveFromJournal(trackKey, { journal, tracks }) {
   // No name holds the samples, so they can be freed before the points are written.
   const built = await readSegments(trackKey, journal).then((segments) =>
-    buildTrack(segments, { breathe }),
+    buildTrack(segments, { yieldToUi }),
   );
   await (built ? tracks.save(trackKey, built) : tracks.remove(trackKey));
   return built !== null;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { altitudeProfile, mapLines } from '../recording/overview.js';
-import { breathe } from '../utils/breathe.js';
+import { yieldToUi } from '../utils/yieldToUi.js';
 
 /** Saved tracks, as the screens use them. `state.revision` goes up whenever one changes. */
 export function createTrackLibrary({ tracks, places }) {
@@ -20,7 +20,7 @@ export function createTrackLibrary({ tracks, places }) {
       for await (const page of tracks.pagesOf(track)) pages.push(page);
       const points = pages.flat();
       const lines = mapLines(points);
-      await breathe();
+      await yieldToUi();
       return { lines, profile: altitudeProfile(points, Date.parse(track.startedAt)) };
     },
 
