@@ -22,9 +22,9 @@ export const MEASURES = {
     setting: 'speedUnit',
     units: { kmh: scaled('km', 1 / 1000, 2), mph: scaled('mi', 1 / 1609.344, 2) },
   },
-  climbRate: {
+  verticalRate: {
     setting: 'altitudeUnit',
-    units: { m: scaled('m/min', 60, 0), ft: scaled('ft/min', 60 * 3.28084, 0) },
+    units: { m: scaled('m/h', 3600, 0), ft: scaled('ft/h', 3600 * 3.28084, 0) },
   },
   pressure: {
     setting: 'pressureUnit',

@@ -23,7 +23,7 @@ function AltimeterFigures() {
         inColumns
         figures={{
           'Barometric altitude': formatMeasure('altitude', altitudeM, settings),
-          'Climb rate': formatChange('climbRate', climbRateMs, settings),
+          'Climb rate': formatChange('verticalRate', climbRateMs, settings),
         }}
       />
       <Typography variant="note">{notes.filter(Boolean).join(' ')}</Typography>
