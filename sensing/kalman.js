@@ -1,0 +1,148 @@
+// A linear Kalman filter and smoother on plain data, so that it can be stored as JSON.
+// `terms` is a weighted sum of states, as [index, weight] pairs. Every step changes one state or
+// takes one observation, so no matrix is ever inverted. The loops are plain for Hermes's sake.
+
+/** Independent states with these standard deviations. */
+export const createFilter = (deviations, means = deviations.map(() => 0)) => ({
+  means,
+  covariance: deviations.map((deviation, row) =>
+    deviations.map((_, column) => (row === column ? deviation ** 2 : 0)),
+  ),
+  pastStates: [],
+  history: null,
+});
+
+/** A copy to go on with, or to store. It keeps no history. */
+export const copyFilter = ({ means, covariance, pastStates }) => ({
+  means: means.slice(),
+  covariance: covariance.map((row) => row.slice()),
+  pastStates: pastStates.map((past) => ({ ...past, covariances: past.covariances.slice() })),
+  history: null,
+});
+
+/** A copy that keeps the history of its steps, for `smooth`. */
+export const createSmoother = (filter) => ({ ...copyFilter(filter), history: [] });
+
+function sumOf(values, terms) {
+  let sum = 0;
+  for (let i = 0; i < terms.length; i++) sum += values[terms[i][0]] * terms[i][1];
+  return sum;
+}
+
+/** The covariance of each state with the terms. */
+function covariancesWith({ covariance }, terms) {
+  const sums = covariance[terms[0][0]].slice();
+  const size = sums.length;
+  const firstWeight = terms[0][1];
+  if (firstWeight !== 1) for (let i = 0; i < size; i++) sums[i] *= firstWeight;
+  for (let term = 1; term < terms.length; term++) {
+    const row = covariance[terms[term][0]];
+    const weight = terms[term][1];
+    for (let i = 0; i < size; i++) sums[i] += weight * row[i];
+  }
+  return sums;
+}
+
+export const meanOf = (filter, terms) => sumOf(filter.means, terms);
+
+export const varianceOf = (filter, terms) => sumOf(covariancesWith(filter, terms), terms);
+
+/** Prediction: replaces one state by `terms`, plus noise of this variance, plus a constant. */
+export function assign(filter, index, terms, variance = 0, plus = 0) {
+  const { means, covariance, pastStates } = filter;
+  const row = covariancesWith(filter, terms);
+  row[index] = sumOf(row, terms) + variance;
+  means[index] = sumOf(means, terms) + plus;
+  covariance[index] = row;
+  for (let i = 0; i < row.length; i++) covariance[i][index] = row[i];
+  for (let i = 0; i < pastStates.length; i++)
+    pastStates[i].covariances[index] = sumOf(pastStates[i].covariances, terms);
+  filter.history?.push({ index, terms });
+}
+
+/** Prediction: adds one random amount of this variance to the states in `terms`, by their weights. */
+export function disturb({ covariance }, terms, variance) {
+  for (let i = 0; i < terms.length; i++)
+    for (let j = 0; j < terms.length; j++)
+      covariance[terms[i][0]][terms[j][0]] += variance * (terms[i][1] * terms[j][1]);
+}
+
+/** How far an observation is from what the filter expects, and the variance of that. */
+export const innovationOf = (filter, terms, value, noiseVariance) => ({
+  innovation: value - meanOf(filter, terms),
+  variance: varianceOf(filter, terms) + noiseVariance,
+});
+
+/**
+ * Takes an observation of `terms`, and returns its `innovation` and that one's `variance`.
+ * `smooth` later sets its `residual`: the value less the smoothed terms.
+ */
+export function observe(filter, terms, value, noiseVariance) {
+  const { means, covariance, pastStates } = filter;
+  const covariances = covariancesWith(filter, terms);
+  const size = covariances.length;
+  const variance = sumOf(covariances, terms) + noiseVariance;
+  const innovation = value - sumOf(means, terms);
+  for (let i = 0; i < size; i++) {
+    const gain = covariances[i] / variance;
+    const row = covariance[i];
+    means[i] += gain * innovation;
+    for (let j = 0; j <= i; j++) covariance[j][i] = row[j] -= gain * covariances[j];
+  }
+  for (let at = 0; at < pastStates.length; at++) {
+    const past = pastStates[at];
+    const shared = sumOf(past.covariances, terms);
+    const gain = shared / variance;
+    past.mean += gain * innovation;
+    past.variance -= gain * shared;
+    for (let i = 0; i < size; i++) past.covariances[i] -= gain * covariances[i];
+  }
+  const step = { innovation, variance, residual: null, noiseVariance, terms, covariances };
+  filter.history?.push(step);
+  return step;
+}
+
+/** −2 ln of an innovation's likelihood, but for a constant. Summed, it compares rival models. */
+export const devianceOf = ({ innovation, variance }) =>
+  (innovation * innovation) / variance + Math.log(variance);
+
+/** The present `mean` of `terms`, which `smooth` later corrects by all that was observed since. */
+export function estimate(smoother, terms) {
+  const step = { mean: meanOf(smoother, terms), covariances: covariancesWith(smoother, terms) };
+  smoother.history.push(step);
+  return step;
+}
+
+/** Goes back through the history, once, at its end (the Bryson–Frazier smoother). */
+export function smooth({ means, history }) {
+  const adjoint = means.map(() => 0);
+  for (let at = history.length - 1; at >= 0; at--) {
+    const step = history[at];
+    const { terms, covariances } = step;
+    let amount = 0;
+    if (covariances) {
+      for (let i = 0; i < adjoint.length; i++) amount += covariances[i] * adjoint[i];
+      if (!terms) {
+        step.mean += amount;
+        continue;
+      }
+      amount = (step.innovation - amount) / step.variance;
+      step.residual = amount * step.noiseVariance;
+    } else {
+      amount = adjoint[step.index];
+      adjoint[step.index] = 0;
+    }
+    for (let i = 0; i < terms.length; i++) adjoint[terms[i][0]] += amount * terms[i][1];
+  }
+}
+
+/** Keeps a state's present value in `pastStates`, where later observations go on improving it. */
+export function keepPastState(filter, index, timeMs) {
+  const covariances = filter.covariance[index].slice();
+  const [mean, variance] = [filter.means[index], covariances[index]];
+  filter.pastStates.push({ timeMs, mean, variance, covariances });
+}
+
+/** The variance of a state's change since one of its past values. */
+export const changeVariance = (filter, index, past) =>
+  Math.max(0, filter.covariance[index][index] + past.variance - 2 * past.covariances[index]);
