@@ -1,119 +1,147 @@
-import { extent, least } from 'd3-array';
+import { least, pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
-import { useState } from 'react';
+import { area } from 'd3-shape';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Typography } from './Typography.jsx';
+import { labelWidthPx, spacedLabels, valueDomain } from './chartAxes.js';
 import { colors, fonts } from './theme.js';
 
-const HEIGHT = 180;
-const MARGIN = { top: 10, right: 8, bottom: 24, left: 48 };
+const [TOP, BOTTOM, HEIGHT] = [18, 136, 160];
+const RIGHT_MARGIN = 16;
 const Y_TICKS = 4;
-// Room for one label on the time axis.
-const X_TICK_WIDTH = 64;
-const TICK_TEXT = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 14 };
+// The usual room for a label on the time axis.
+const X_TICK_PX = 56;
+// A run shorter than this would be a speck, so it is drawn as a dot.
+const DOT_PX = 7;
+const TEXT = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 14 };
+const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
-/** A domain at least `minRange` tall, so that noise on a level line stays small. */
-function heightDomain(points, minRange) {
-  const [low, high] = extent(points, (point) => point.y);
-  const padding = Math.max(0, minRange - (high - low)) / 2;
-  return [low - padding, high + padding];
+/** The scales, and the lines as SVG paths. */
+function layOut(runs, [fromX, toX], minYRange, width) {
+  const values = runs.flat().map((point) => point.y);
+  const y = scaleLinear(valueDomain(values, minYRange), [BOTTOM, TOP]);
+  const yLabel = y.tickFormat(Y_TICKS, 'f');
+  const left = labelWidthPx(y.ticks(Y_TICKS).map(yLabel)) + 8;
+  const x = scaleLinear([fromX, toX], [left, width - RIGHT_MARGIN]);
+  const toArea = area(
+    (point) => Math.round(10 * x(point.x)) / 10,
+    BOTTOM,
+    (point) => Math.round(10 * y(point.y)) / 10,
+  );
+  const toPath = toArea.lineY1();
+  const specks = runs.filter((run) => x(run.at(-1).x) - x(run[0].x) < DOT_PX);
+  return {
+    x,
+    y,
+    yLabel,
+    shade: runs.map(toArea).join(''),
+    solid: runs.map(toPath).join(''),
+    dots: specks.map((run) => `${toPath([run[0]]).slice(0, -1)}h0.1`).join(''),
+    dashes: pairs(runs, (before, after) => toPath([before.at(-1), after[0]])).join(''),
+  };
 }
 
 /**
- * Unbroken `runs` of `{ x, y }`, with gaps between them. `xAxis` has a title, a domain, a label
- * function and `ticks(count)`. `describe` words the point under the finger.
+ * Unbroken `runs` of `{ x, y }`, with dashes across the gaps. `xAxis` has a `domain`,
+ * `ticks(count)` and `label(x)`, and `events` are `{ x, label }`. A touch picks the nearest point,
+ * which `describe` words and `onPick` hears of. `overlay(x)` may lay views over the chart.
  */
-export function LineChart({ label, runs, xAxis, yTitle, minYRange, color, describe }) {
+export function LineChart({
+  label,
+  runs,
+  xAxis,
+  yTitle,
+  minYRange,
+  color,
+  events = [],
+  describe,
+  onPick,
+  overlay,
+}) {
   const [width, setWidth] = useState(280);
-  const [touchX, setTouchX] = useState(null);
-  const points = runs.flat();
-  const [right, bottom] = [width - MARGIN.right, HEIGHT - MARGIN.bottom];
-  const x = scaleLinear(xAxis.domain, [MARGIN.left, right]);
-  const y = scaleLinear(heightDomain(points, minYRange), [bottom, MARGIN.top]).nice(Y_TICKS);
-  const yLabel = y.tickFormat(Y_TICKS, 'f');
-  const toPath = line(
-    (point) => x(point.x),
-    (point) => y(point.y),
-  ).digits(1);
-  const touched = touchX !== null && least(points, (point) => Math.abs(x(point.x) - touchX));
-  const follow = ({ nativeEvent }) => setTouchX(nativeEvent.locationX);
+  const [pickedX, setPickedX] = useState(null);
+  const [fromX, toX] = xAxis.domain;
+  const { x, y, yLabel, shade, solid, dots, dashes } = useMemo(
+    () => layOut(runs, [fromX, toX], minYRange, width),
+    [runs, fromX, toX, minYRange, width],
+  );
+  const [left, right] = x.range();
+  const nearest = (atX) => least(runs.flat(), (point) => Math.abs(point.x - atX));
+  const picked = pickedX !== null && pickedX >= fromX && pickedX <= toX && nearest(pickedX);
+  const xLabels = spacedLabels(
+    xAxis.ticks((right - left) / X_TICK_PX).map((at) => ({ px: x(at), text: xAxis.label(at) })),
+    width,
+  );
+  const upright = (atX) => `M${x(atX)},${TOP}V${BOTTOM}`;
+  const ink = { ...STROKE, stroke: colors[color] };
+
+  function pick({ nativeEvent }) {
+    const point = nearest(x.invert(nativeEvent.locationX));
+    setPickedX(point.x);
+    onPick?.(point);
+  }
 
   return (
     <View>
-      <Typography variant="note" tone={touched ? 'ink' : 'muted'}>
-        {touched ? describe(touched) : yTitle}
+      <Typography variant="note" tone={picked ? 'ink' : 'muted'}>
+        {picked ? describe(picked) : yTitle}
       </Typography>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
-        }
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={follow}
-        onResponderMove={follow}
-        onResponderRelease={() => setTouchX(null)}
-        onResponderTerminate={() => setTouchX(null)}
-        className="select-none"
-      >
-        <View className="pointer-events-none">
-          <Svg width="100%" height={HEIGHT}>
-            {y.ticks(Y_TICKS).map((tick) => (
-              <G key={tick}>
-                <Line x1={MARGIN.left} x2={right} y1={y(tick)} y2={y(tick)} stroke={colors.line} />
-                <Text {...TICK_TEXT} x={MARGIN.left - 6} y={y(tick) + 5} textAnchor="end">
+      <View>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
+          onStartShouldSetResponder={() => Boolean(describe)}
+          onResponderGrant={pick}
+          onResponderMove={pick}
+          className="select-none"
+        >
+          <View className="pointer-events-none">
+            <Svg width="100%" height={HEIGHT}>
+              <Path
+                d={[
+                  ...[BOTTOM, ...y.ticks(Y_TICKS).map(y)].map((px) => `M${left},${px}H${right}`),
+                  ...xLabels.map(({ px }) => `M${px},${BOTTOM}v5`),
+                ].join('')}
+                stroke={colors.line}
+              />
+              {y.ticks(Y_TICKS).map((tick) => (
+                <Text key={tick} {...TEXT} x={left - 6} y={y(tick) + 5} textAnchor="end">
                   {yLabel(tick)}
                 </Text>
-              </G>
-            ))}
-            {xAxis.ticks((right - MARGIN.left) / X_TICK_WIDTH).map((tick) => (
-              <G key={tick}>
-                <Line
-                  x1={x(tick)}
-                  x2={x(tick)}
-                  y1={bottom}
-                  y2={bottom + 4}
-                  stroke={colors.outline}
-                />
-                <Text
-                  {...TICK_TEXT}
-                  x={Math.min(x(tick), width - 20)}
-                  y={HEIGHT - 4}
-                  textAnchor="middle"
-                >
-                  {xAxis.label(tick)}
+              ))}
+              {xLabels.map(({ px, text }) => (
+                <Text key={px} {...TEXT} x={px} y={HEIGHT - 4} textAnchor="middle">
+                  {text}
                 </Text>
-              </G>
-            ))}
-            <Path
-              d={runs.map(toPath).join('')}
-              fill="none"
-              stroke={colors[color]}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-              strokeLinecap="round"
-            />
-            {touched && (
-              <G>
-                <Line
-                  x1={x(touched.x)}
-                  x2={x(touched.x)}
-                  y1={MARGIN.top}
-                  y2={bottom}
-                  stroke={colors.outline}
-                />
-                <Circle cx={x(touched.x)} cy={y(touched.y)} r={5} fill={colors.heading} />
-              </G>
-            )}
-          </Svg>
+              ))}
+              <Path d={events.map((event) => upright(event.x)).join('')} stroke={colors.danger} />
+              {events.map((event) => (
+                <Text
+                  key={event.x}
+                  {...TEXT}
+                  fill={colors.danger}
+                  x={x(event.x)}
+                  y={TOP - 5}
+                  textAnchor={x(event.x) > width / 2 ? 'end' : 'start'}
+                >
+                  {event.label}
+                </Text>
+              ))}
+              <Path d={shade} fill={colors[color]} opacity={0.1} />
+              <Path d={dashes} {...ink} strokeWidth={1.5} strokeDasharray="3 5" />
+              <Path d={solid} {...ink} strokeWidth={2.5} />
+              <Path d={dots} {...ink} strokeWidth={DOT_PX} />
+              {picked && <Path d={upright(picked.x)} stroke={colors.outline} />}
+              {picked && <Circle cx={x(picked.x)} cy={y(picked.y)} r={5} fill={colors.heading} />}
+            </Svg>
+          </View>
         </View>
+        {overlay?.(x)}
       </View>
-      <Typography variant="note" className="text-center">
-        {xAxis.title}
-      </Typography>
     </View>
   );
 }

@@ -17,7 +17,11 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
           onPress={() => onChange(option)}
           className={`min-h-12 min-w-12 grow items-center justify-center rounded-3xl px-2 active:opacity-60 ${option === value ? 'bg-brand' : ''}`}
         >
-          <Typography variant="label" tone={option === value ? 'onDark' : 'heading'}>
+          <Typography
+            variant="label"
+            tone={option === value ? 'onDark' : 'heading'}
+            className="text-center"
+          >
             {text}
           </Typography>
         </Pressable>

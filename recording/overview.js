@@ -1,22 +1,18 @@
+import { groups, range } from 'd3-array';
 import simplify from 'simplify-js';
-import { extremeIndexes } from '../utils/extremes.js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../utils/geo.js';
+import { thinRun } from '../utils/thinRun.js';
 import { SECOND_MS } from '../utils/time.js';
-import { blocksOf, runsOf } from './conditioning/series.js';
 
 // More points than these add nothing on a phone's screen, and make it slow.
 const MOST_MAP_POINTS = 2000;
-const MOST_PROFILE_POINTS = 600;
 // About the error of a point. The tolerance grows from here until the lines are short enough.
 const FINEST_TOLERANCE_M = 1.5;
 const TOLERANCE_GROWTH = 1.6;
 // Douglas–Peucker can take quadratic time, so it is given pieces of a bounded length.
 const PIECE_POINTS = 256;
 
-const bySegment = (points) =>
-  runsOf(points.length, (index) => points[index].segment !== points[index - 1].segment).map(
-    ({ from, to }) => points.slice(from, to),
-  );
+const bySegment = (points) => groups(points, ({ segment }) => segment).map(([, line]) => line);
 
 const countOf = (lines) => lines.reduce((sum, line) => sum + line.length, 0);
 
@@ -38,8 +34,10 @@ function flatten(line) {
 }
 
 const simplifyInPieces = (line, toleranceM) =>
-  blocksOf(line.length, PIECE_POINTS).flatMap(({ from, to }) =>
-    simplify(line.slice(Math.max(0, from - 1), to), toleranceM, true).slice(from ? 1 : 0),
+  range(0, line.length, PIECE_POINTS).flatMap((from) =>
+    simplify(line.slice(Math.max(0, from - 1), from + PIECE_POINTS), toleranceM, true).slice(
+      from ? 1 : 0,
+    ),
   );
 
 /** The path of each segment, with its shape kept in at most 2,000 points in all. */
@@ -54,17 +52,7 @@ export function mapLines(points) {
   return lines.map((line) => line.map(({ point }) => point));
 }
 
-/** The two ends, and the lowest and highest point of each of `blockCount` blocks. */
-function extremesOf(line, blockCount) {
-  const kept = new Set([0, line.length - 1]);
-  for (const block of blocksOf(line.length, line.length / blockCount)) {
-    const [low, high] = extremeIndexes(line, 'altM', block);
-    kept.add(low).add(high);
-  }
-  return [...kept].sort((a, b) => a - b).map((index) => line[index]);
-}
-
-/** Height over the recorded time in each segment, peaks kept, in at most 600 points in all. */
+/** Height over the recorded time in each segment, peaks kept. */
 export function altitudeProfile(points, startedAtMs = points[0]?.timeMs) {
   let earlierS = (points[0]?.timeMs - startedAtMs) / SECOND_MS;
   const profiles = bySegment(points).map((line) => {
@@ -75,13 +63,13 @@ export function altitudeProfile(points, startedAtMs = points[0]?.timeMs) {
     earlierS = elapsedS(line.at(-1));
     return profile;
   });
-  const lines = longest(
-    profiles.filter((line) => line.length),
-    MOST_PROFILE_POINTS / 4,
-  );
-  const count = countOf(lines);
-  if (count <= MOST_PROFILE_POINTS) return lines;
-  // Each line takes four points for its ends and its first block. The rest go by length.
-  const spareBlocks = MOST_PROFILE_POINTS / 2 - 2 * lines.length;
-  return lines.map((line) => extremesOf(line, 1 + Math.floor((spareBlocks * line.length) / count)));
+  return profiles
+    .filter((line) => line.length)
+    .map((line) =>
+      thinRun(
+        line.map((point) => ({ x: point.elapsedS, y: point.altM })),
+        earlierS,
+      ),
+    )
+    .map((line) => line.map(({ x, y }) => ({ elapsedS: x, altM: y })));
 }
