@@ -1,5 +1,6 @@
 import { Platform, Switch, View } from 'react-native';
-import { switchSetting, useSettings } from '../hooks/index.js';
+import { switchSetting } from '../commands/index.js';
+import { useSettings } from '../hooks/index.js';
 import { Typography } from './Typography.jsx';
 import { colors } from './theme.js';
 

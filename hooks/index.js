@@ -1,7 +1,6 @@
-import { appConfig, clipboard, edition } from '../device/index.js';
+import { appConfig, clipboard } from '../device/index.js';
 
 export const { hasMap, version } = appConfig;
-export const { isDemo } = edition;
 export const { copy } = clipboard;
 
 export * from './toast.js';

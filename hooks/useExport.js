@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { services } from '../services/index.js';
 import { explainFailure } from '../storage/failure.js';
-import { toast, toastFailure } from './toast.js';
+import { toast, toastFailure } from '../commands/index.js';
 
 /** Runs one of the services' exports. `running` names the one under way, if any. */
 export function useExport(onExported) {

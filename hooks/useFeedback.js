@@ -1,5 +1,5 @@
 import { mail } from '../device/index.js';
-import { toastFailure } from './toast.js';
+import { toastFailure } from '../commands/index.js';
 import { useDraft } from './useDraft.js';
 
 export const FEEDBACK_LENGTH = { min: 10, max: 1000 };

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { openSettings } from '../commands/index.js';
 import { services } from '../services/index.js';
 import { isFresh } from '../services/readings.js';
 
@@ -18,3 +19,12 @@ export const useIsMissing = (kind) =>
 export const useSignal = () => useStore(state, ({ signal }) => signal);
 
 export const useIsMotionRefused = () => useStore(state, ({ pressure }) => pressure?.isRefused);
+
+const MOTION_PROBLEM = {
+  message: 'Motion & Fitness permission needed',
+  action: 'Open Settings',
+  fix: openSettings,
+};
+
+/** On iOS the barometer is behind a permission. Undefined unless that was refused. */
+export const useMotionProblem = () => (useIsMotionRefused() ? MOTION_PROBLEM : undefined);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
-import { MOTION_PROBLEM, useIsFresh, useReading, useWeather } from '../../hooks/index.js';
+import { useIsFresh, useMotionProblem, useReading, useWeather } from '../../hooks/index.js';
 import { Icon } from '../Icon.jsx';
 import { Typography } from '../Typography.jsx';
 import { TrendArrow } from '../barometer/TrendArrow.jsx';
@@ -28,7 +28,8 @@ function BarometerLink() {
 export function PressureTile() {
   const reading = useReading('pressure');
   const isFresh = useIsFresh('pressure');
-  if (reading?.isRefused) return <BlockedTile title="Pressure" {...MOTION_PROBLEM} />;
+  const problem = useMotionProblem();
+  if (problem) return <BlockedTile title="Pressure" {...problem} />;
   if (reading?.available === false) return null;
   return (
     <Tile

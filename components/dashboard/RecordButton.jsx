@@ -1,12 +1,6 @@
 import { useState } from 'react';
-import {
-  resumeRecording,
-  startRecording,
-  usePhase,
-  useRecorder,
-  useSaveTrack,
-  useSignal,
-} from '../../hooks/index.js';
+import { resumeRecording, startRecording } from '../../commands/index.js';
+import { usePhase, useRecorder, useSaveTrack, useSignal } from '../../hooks/index.js';
 import { ConfirmDialog } from '../ConfirmDialog.jsx';
 import { PillButton } from '../PillButton.jsx';
 

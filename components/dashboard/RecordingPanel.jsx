@@ -1,4 +1,5 @@
-import { openRecorder, useLoaded, useRecorder } from '../../hooks/index.js';
+import { openRecorder } from '../../commands/index.js';
+import { useLoaded, useRecorder } from '../../hooks/index.js';
 import { Pending } from '../Pending.jsx';
 import { LiveTrackCard } from './LiveTrackCard.jsx';
 import { RecordingNotices } from './RecordingNotices.jsx';

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
-import { changeSettings, useSettings } from '../../hooks/index.js';
+import { changeSettings } from '../../commands/index.js';
+import { useSettings } from '../../hooks/index.js';
 import { formatNumber } from '../../utils/format.js';
 import { MEASURES, otherUnit, unitOf } from '../../utils/units.js';
 import { Icon } from '../Icon.jsx';

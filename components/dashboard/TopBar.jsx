@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isDemo } from '../../hooks/index.js';
+import { isDemo } from '../../device/edition';
 import { IconButton } from '../IconButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { ExportSheet } from '../tracks/ExportSheet.jsx';

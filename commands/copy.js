@@ -1,0 +1,3 @@
+import { clipboard } from '../device/index.js';
+
+export const { copy } = clipboard;

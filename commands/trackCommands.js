@@ -1,0 +1,3 @@
+import { services } from '../services/index.js';
+
+export const { rename: renameTrack, remove: deleteTrack } = services.library;
