@@ -1,91 +1,153 @@
 import { clamp } from '../utils/clamp.js';
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
+import { addPlace, createClimbs, endProfile } from './climbs.js';
 
-// The spec's rules.
+// The spec's formulas, over a stream of points and of barometer heights that have no position.
+// The state is plain JSON of a fixed size. Nothing counts between segments.
+
 const SMOOTHING_POINTS = 5;
 const SMALLEST_CLIMB_M = 3;
 const WARM_UP_MS = 10 * SECOND_MS;
+// A smaller hill is part of the climb or the run that it lies on.
+const SMALLEST_SLOPE_M = 30;
+// Slower than the slowest scramble, and than the slowest way up a wall.
+const SLOWEST = { travelMps: 0.15, climbMps: 0.02 };
 
-function summarise(values) {
-  if (!values.length) return { min: null, max: null, mean: null };
-  let min = Infinity;
-  let max = -Infinity;
-  let sum = 0;
-  for (const value of values) {
-    if (value < min) min = value;
-    if (value > max) max = value;
-    sum += value;
+const REACH = (SMOOTHING_POINTS - 1) / 2;
+
+export const createTrackStats = (startedAtMs) => ({
+  startedAtMs,
+  first: null,
+  previous: null,
+  segment: null,
+  pointCount: 0,
+  distanceM: 0,
+  movingS: 0,
+  maxSpeedMs: null,
+  minSpeedMs: null,
+  maxAltM: null,
+  minAltM: null,
+  altSumM: 0,
+  altCount: 0,
+  verticalSincePointM: 0,
+  window: [],
+  climbs: createClimbs(SMALLEST_CLIMB_M),
+  slopes: createClimbs(SMALLEST_SLOPE_M),
+});
+
+/** The moving average is centred, and narrower at the ends, so a climb keeps its first metres. */
+function passOn({ window, climbs, slopes }, index) {
+  if (index < 0) return;
+  const reach = Math.min(index, window.length - 1 - index);
+  let sumM = 0;
+  for (let near = index - reach; near <= index + reach; near++) sumM += window[near].altM;
+  const place = { ...window[index], altM: sumM / (2 * reach + 1) };
+  addPlace(climbs, place);
+  addPlace(slopes, place);
+}
+
+function enterSegment(state, segment) {
+  if (segment === state.segment) return;
+  for (let back = REACH; back > 0; back--) passOn(state, state.window.length - back);
+  endProfile(state.climbs);
+  endProfile(state.slopes);
+  // With no point to come, time spent changing height was moving time that covered no distance.
+  placeHeights(state, 0, 1);
+  Object.assign(state, { segment, previous: null, window: [], verticalSincePointM: 0 });
+}
+
+function addToProfile(state, altM, unplacedS) {
+  const { window, distanceM, movingS } = state;
+  state.maxAltM = Math.max(state.maxAltM ?? altM, altM);
+  state.minAltM = Math.min(state.minAltM ?? altM, altM);
+  window.push({ altM, distanceM, movingS, unplacedS });
+  if (window.length > SMOOTHING_POINTS) window.shift();
+  passOn(state, window.length - 1 - REACH);
+}
+
+const verticalToM = ({ window }, altM) =>
+  altM === null || !window.length ? 0 : Math.abs(altM - window.at(-1).altM);
+
+/** Shares out the step that ends a gap among the heights within it, by their time. */
+function placeHeights({ window, slopes: { low, high, up, down } }, speedMps, movingShare) {
+  for (const place of [...window, low, high, up, down]) {
+    if (!place?.unplacedS) continue;
+    place.distanceM += place.unplacedS * speedMps;
+    place.movingS += place.unplacedS * movingShare;
+    place.unplacedS = 0;
   }
-  // Rounding in a long sum can push the mean of equal values just past them.
-  return { min, max, mean: clamp(sum / values.length, min, max) };
 }
 
-/** Centred, and narrower towards the ends, so that a climb keeps its first and last metres. */
-function movingAverage(values) {
-  return values.map((_, index) => {
-    const reach = Math.min((SMOOTHING_POINTS - 1) / 2, index, values.length - 1 - index);
-    let sum = 0;
-    for (let near = index - reach; near <= index + reach; near++) sum += values[near];
-    return sum / (2 * reach + 1);
-  });
+function takeStep(state, point) {
+  const { previous } = state;
+  const stepM = haversineM(previous, point);
+  const stepS = (point.timeMs - previous.timeMs) / SECOND_MS;
+  const verticalM = state.verticalSincePointM + verticalToM(state, point.altM);
+  const isMoving = stepM >= SLOWEST.travelMps * stepS || verticalM >= SLOWEST.climbMps * stepS;
+  const endsRest = previous.speedMs === 0 && point.speedMs > 0 && !state.verticalSincePointM;
+  const movingS = endsRest ? Math.min(stepS, stepM / point.speedMs) : isMoving ? stepS : 0;
+  if (state.window.at(-1)?.unplacedS) placeHeights(state, stepM / stepS, movingS / stepS);
+  state.distanceM += stepM;
+  state.movingS += movingS;
 }
 
-/** The sum of whole climbs between turning points more than 3 m apart. */
-function sumClimbsM(heightsM) {
-  let totalM = 0;
-  let footM = Infinity;
-  let topM = null;
-  for (const heightM of heightsM) {
-    if (topM === null) {
-      if (heightM < footM) footM = heightM;
-      else if (heightM - footM > SMALLEST_CLIMB_M) topM = heightM;
-    } else if (heightM > topM) {
-      topM = heightM;
-    } else if (topM - heightM > SMALLEST_CLIMB_M) {
-      totalM += topM - footM;
-      footM = heightM;
-      topM = null;
-    }
+export function addPoint(state, point) {
+  const { timeMs, lat, lon, altM, speedMs } = point;
+  enterSegment(state, point.segment);
+  if (state.previous) takeStep(state, point);
+  state.previous = { timeMs, lat, lon, speedMs };
+  state.first ??= state.previous;
+  state.verticalSincePointM = 0;
+  state.pointCount++;
+  if (speedMs !== null) {
+    state.maxSpeedMs = Math.max(state.maxSpeedMs ?? speedMs, speedMs);
+    if (timeMs - state.startedAtMs >= WARM_UP_MS)
+      state.minSpeedMs = Math.min(state.minSpeedMs ?? speedMs, speedMs);
   }
-  return topM === null ? totalM : totalM + topM - footM;
+  if (altM === null) return;
+  state.altSumM += altM;
+  state.altCount++;
+  addToProfile(state, altM, 0);
 }
 
-/** The spec's formulas over the stored points. Nothing counts between segments. */
-export function trackStats(points, { startedAtMs, durationS }) {
-  const speedsMs = [];
-  const warmSpeedsMs = [];
-  const heightsBySegment = [];
-  let distanceM = 0;
-  points.forEach((point, index) => {
-    const previous = points[index - 1];
-    if (previous?.segment === point.segment) distanceM += haversineM(previous, point);
-    else heightsBySegment.push([]);
-    if (point.altM !== null) heightsBySegment[heightsBySegment.length - 1].push(point.altM);
-    if (point.speedMs === null) return;
-    speedsMs.push(point.speedMs);
-    if (point.timeMs - startedAtMs >= WARM_UP_MS) warmSpeedsMs.push(point.speedMs);
-  });
+/** A height with no position, in time order with the points. It is left out of the average. */
+export function addHeight(state, { segment, timeMs, altM }) {
+  enterSegment(state, segment);
+  state.verticalSincePointM += verticalToM(state, altM);
+  addToProfile(state, altM, (timeMs - (state.previous?.timeMs ?? timeMs)) / SECOND_MS);
+}
 
-  const altitude = summarise(heightsBySegment.flat());
-  const profiles = heightsBySegment.map(movingAverage);
-  const totalM = (sign) =>
-    altitude.mean === null
-      ? null
-      : profiles.reduce((sum, profile) => sum + sumClimbsM(profile.map((altM) => sign * altM)), 0);
-
+/** The figures so far. The state is left as it was. */
+export function trackStatsOf(running, durationS) {
+  const state = JSON.parse(JSON.stringify(running));
+  enterSegment(state, null);
+  const { distanceM, minAltM, maxAltM, altCount, climbs, slopes, first } = state;
+  const ifHeights = (value) => (maxAltM === null ? null : value);
+  const slopeFigures = ({ count, distanceM, movingS, verticalM }) =>
+    ifHeights({ count, distanceM, movingS, verticalM });
   return {
     distanceM,
-    maxSpeedMs: summarise(speedsMs).max,
-    minSpeedMs: summarise(warmSpeedsMs).min,
+    maxSpeedMs: state.maxSpeedMs,
+    minSpeedMs: state.minSpeedMs,
     avgSpeedMs: durationS > 0 ? distanceM / durationS : null,
-    maxAltM: altitude.max,
-    minAltM: altitude.min,
-    avgAltM: altitude.mean,
-    ascentM: totalM(1),
-    descentM: totalM(-1),
-    startLat: points[0].lat,
-    startLon: points[0].lon,
-    pointCount: points.length,
+    maxAltM,
+    minAltM,
+    // Rounding in a long sum can push the mean of equal values just past them.
+    avgAltM: altCount ? clamp(state.altSumM / altCount, minAltM, maxAltM) : null,
+    ascentM: ifHeights(climbs.up.verticalM),
+    descentM: ifHeights(climbs.down.verticalM),
+    uphill: slopeFigures(slopes.up),
+    downhill: slopeFigures(slopes.down),
+    startLat: first?.lat ?? null,
+    startLon: first?.lon ?? null,
+    pointCount: state.pointCount,
   };
+}
+
+/** The figures of points that are all at hand. */
+export function trackStats(points, { startedAtMs, durationS }) {
+  const state = createTrackStats(startedAtMs);
+  for (const point of points) addPoint(state, point);
+  return trackStatsOf(state, durationS);
 }

@@ -1,18 +1,24 @@
+import * as fc from 'fast-check';
 import { displace } from '../utils/geo.js';
-import { trackStats } from './trackStats.js';
+import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
 
-const statsOver = (values) =>
-  trackStats(
-    values.map((value, index) => ({
-      timeMs: 5000 * index,
-      ...displace({ lat: 10, lon: 20 }, 0, 10 * index),
-      altM: null,
-      speedMs: null,
-      segment: 0,
-      ...value,
-    })),
-    { startedAtMs: 0, durationS: 20 },
-  );
+/** A row every 5 s and 10 m, unless it says otherwise. */
+const rowsOf = (values) =>
+  values.map(({ northM, ...value }, index) => ({
+    timeMs: 5000 * index,
+    ...displace({ lat: 10, lon: 20 }, 0, northM ?? 10 * index),
+    altM: null,
+    speedMs: null,
+    segment: 0,
+    ...value,
+  }));
+const add = (state, row) => (row.hasNoFix ? addHeight : addPoint)(state, row);
+
+function statsOver(values) {
+  const state = createTrackStats(0);
+  for (const row of rowsOf(values)) add(state, row);
+  return trackStatsOf(state, 20);
+}
 const plateaus = (heightsM) => heightsM.flatMap((altM) => Array(5).fill({ altM }));
 
 test.each([
@@ -35,4 +41,70 @@ test('the minimum speed ignores the first 10 s, and unknown values are skipped',
   expect(stats).toMatchObject({ maxSpeedMs: 9, minSpeedMs: 3, avgAltM: null, ascentM: null });
   expect(stats.distanceM).toBeCloseTo(40);
   expect(stats.avgSpeedMs).toBeCloseTo(2);
+});
+
+test('nothing counts between segments', () => {
+  const stats = statsOver([0, 10, 500, 520].map((altM) => ({ altM, segment: altM < 500 ? 0 : 1 })));
+  expect(stats.ascentM).toBe(30);
+  expect(stats.distanceM).toBeCloseTo(20);
+});
+
+describe('uphill and downhill', () => {
+  const near = (figures) =>
+    Object.fromEntries(Object.entries(figures).map(([key, value]) => [key, expect.closeTo(value)]));
+  // Up for 40 steps and down for 20. The moving average moves the top one step back.
+  const HILL = Array.from({ length: 61 }, (_, at) => ({ altM: Math.min(2 * at, 240 - 4 * at) }));
+  const UP = near({ count: 1, distanceM: 390, movingS: 195, verticalM: 76.8 });
+  const DOWN = near({ count: 1, distanceM: 210, movingS: 105, verticalM: 76.8 });
+
+  test.each([
+    [[0, 30, 0], 0, 0],
+    [[0, 31, 0], 1, 1],
+    [[0, 100, 75, 200, 0, 200], 2, 1],
+  ])('heights of %j are %d climbs and %d runs', (heightsM, up, down) => {
+    const { uphill, downhill } = statsOver(plateaus(heightsM));
+    expect([uphill.count, downhill.count]).toEqual([up, down]);
+  });
+
+  test('each has its own distance, time and height', () => {
+    expect(statsOver(HILL)).toMatchObject({ uphill: UP, downhill: DOWN });
+  });
+
+  test('a summit with no fixes counts, and shares the line that bridges it', () => {
+    const stats = statsOver(HILL.map((row, at) => ({ ...row, hasNoFix: at > 10 && at < 55 })));
+    expect(stats).toMatchObject({ maxAltM: 80, pointCount: 17, uphill: UP, downhill: DOWN });
+  });
+
+  test.each([
+    ['marked by a speed of 0', 0, 30, 195],
+    ['not marked', 2, 600, 190],
+  ])('a rest %s is not moving time', (_, speedMs, restS, movingS) => {
+    const rows = HILL.map((row, at) => ({
+      ...row,
+      timeMs: 5000 * at + (at > 20 ? 1000 * restS : 0),
+      speedMs: at === 20 ? speedMs : 2,
+    }));
+    expect(statsOver(rows).uphill.movingS).toBeCloseTo(movingS);
+  });
+
+  test('the way up a tower is moving time', () => {
+    const { uphill } = statsOver(HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })));
+    expect(uphill).toMatchObject({ distanceM: 0, movingS: 195 });
+  });
+});
+
+test('reading the figures, or storing the state as JSON, changes nothing', () => {
+  const row = fc.record({ altM: fc.nat(100), speedMs: fc.nat(3), hasNoFix: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(row, { maxLength: 30 }), (values) => {
+      let state = createTrackStats(0);
+      for (const next of rowsOf(values)) {
+        add(state, next);
+        trackStatsOf(state, 20);
+        state = JSON.parse(JSON.stringify(state));
+      }
+      expect(trackStatsOf(state, 20)).toEqual(statsOver(values));
+    }),
+    { seed: 1, numRuns: 40 },
+  );
 });
