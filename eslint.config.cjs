@@ -7,6 +7,7 @@ const LAYERS = [
   'app',
   'components',
   'hooks',
+  'commands',
   'services',
   'device',
   'storage',
@@ -61,7 +62,11 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbid(['app', 'components', 'hooks'], HARDWARE, 'Only device/ touches the hardware.'),
+  forbid(
+    ['app', 'components', 'commands', 'hooks'],
+    HARDWARE,
+    'Only device/ touches the hardware.',
+  ),
   forbid(
     ['services', 'simulation', ...from('storage')],
     [...REACT, ...NATIVE],

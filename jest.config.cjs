@@ -3,9 +3,6 @@ const { transform: expoTransform } = require('jest-expo/jest-preset');
 const ESM_PACKAGES = [
   'd3-.*',
   'internmap',
-  'kdbush',
-  'geokdbush',
-  'tinyqueue',
   'fast-xml-builder',
   'path-expression-matcher',
   'xml-naming',

@@ -1,24 +1,31 @@
-import { around } from 'geokdbush';
-import loadPlaceList from './loadPlaceList.cjs';
-import { unpackPlaces } from './packedPlaces.js';
-import { indexPlaces } from './placeIndex.js';
+import { least, range } from 'd3-array';
+import { METRES_PER_DEGREE, haversineM } from '../utils/geo.js';
+import { bandAt, bandReader, fromSteps } from '../utils/latitudeBands.js';
+import { yieldToUi } from '../utils/yieldToUi.js';
+import placeList from './placeList.json' with { type: 'json' };
 
 // Further away, a name would mislead more than "Unknown place" does.
-const MAX_DISTANCE_KM = 50;
+const MAX_DISTANCE_M = 50_000;
+const REACH_DEG = MAX_DISTANCE_M / METRES_PER_DEGREE;
 
-let gazetteer;
+/** The `{ name, lat, lon }` entries in a band of latitude. */
+export const placesIn = bandReader(placeList.bands, ([names, ...steps]) => {
+  const [lats, lons] = steps.map((each) => fromSteps(each, placeList.stepDeg));
+  return names.map((name, index) => ({ name, lat: lats[index], lon: lons[index] }));
+});
 
-function loadGazetteer() {
-  const places = unpackPlaces(loadPlaceList());
-  return { names: places.names, index: indexPlaces(places) };
-}
-
-/** Offline place names. The list is loaded and indexed by the first lookup, not at launch. */
+/** Offline place names. */
 export const placeNamer = {
   async lookup(lat, lon) {
     if (!Number.isFinite(lat) || !Number.isFinite(lon)) return null;
-    gazetteer ??= loadGazetteer();
-    const [nearest] = around(gazetteer.index, lon, lat, 1, MAX_DISTANCE_KM);
-    return gazetteer.names[nearest] ?? null;
+    const distanceM = (place) => haversineM({ lat, lon }, place);
+    const [south, north] = [lat - REACH_DEG, lat + REACH_DEG].map(bandAt);
+    const candidates = [];
+    for (const band of range(Math.max(0, Math.floor(south)), Math.min(north, bandAt(90)))) {
+      candidates.push(least(placesIn(band), distanceM));
+      await yieldToUi();
+    }
+    const nearest = least(candidates.filter(Boolean), distanceM);
+    return nearest && distanceM(nearest) <= MAX_DISTANCE_M ? nearest.name : null;
   },
 };
