@@ -61,7 +61,7 @@ function samplesOf(rows, { delimiter, names, fields }) {
   const sampleFields = fields.filter((field) => field in EMPTY_ROW);
   const readTime = timeReader(textsOf('timeMs'));
   const readNumber = numberReader(
-    sampleFields.filter((field) => field !== 'timeMs').map(textsOf),
+    sampleFields.filter((field) => field !== 'timeMs').flatMap(textsOf),
     delimiter === ',' ? '.' : undefined,
   );
 
