@@ -9,6 +9,26 @@ import { openTrackServices } from './lib/nodeServices.js';
 import { readRecording } from './lib/readRecording.js';
 import { recordSamples } from './lib/recordSamples.js';
 
+const PRINTED = [
+  'distanceM',
+  'durationS',
+  'movingS',
+  'maxSpeedMs',
+  'minSpeedMs',
+  'avgSpeedMs',
+  'maxAltM',
+  'minAltM',
+  'avgAltM',
+  'ascentM',
+  'descentM',
+  'startLat',
+  'startLon',
+  'placeName',
+  'pointCount',
+  'uphill',
+  'downhill',
+];
+
 const exportedNames = new Set();
 
 /** Named after the recording, and never over a recording or another file's export. */
@@ -32,7 +52,7 @@ async function replay(file, folder) {
     const track = await recordSamples(samples, services, clock);
     if (!track) return { discarded: 'Track too short' };
     if (folder) await exportTrack(track, services.library, { folder, file });
-    const { key, id, name, status, startedAt, endedAt, gapS, ...stats } = track;
+    const stats = Object.fromEntries(PRINTED.map((name) => [name, track[name]]));
     return { ...stats, placeName: await placeNamer.lookup(track.startLat, track.startLon) };
   } finally {
     await services.connection.closeAsync();

@@ -1,21 +1,16 @@
-import { rowTable } from './rowTable.js';
+import { journalRows } from './rowTable.js';
 
 // Waiting for the disk costs several times the rest of a fix, and battery. At this rate, a battery
 // that cuts out takes at most the last 10 s of the track with it.
 const SAMPLES_PER_SYNC = 10;
 
-const journal = rowTable('journal', [
-  'segment',
-  'timeMs',
-  'lat',
-  'lon',
-  'altM',
-  'speedMs',
-  'accuracyM',
-  'altAccuracyM',
-  'headingDeg',
-  'pressureHpa',
-]);
+const countOf = async (sql, trackKey) =>
+  (
+    await sql.getFirstAsync(
+      'SELECT coalesce(max(position) + 1, 0) AS rows FROM journal WHERE trackKey = ?',
+      [trackKey],
+    )
+  ).rows;
 
 const insertSegment = (sql, trackKey, { segment, startMs }) =>
   sql.runAsync('INSERT INTO segments (trackKey, segment, startMs) VALUES (?, ?, ?)', [
@@ -58,7 +53,7 @@ export function createJournalStore(database) {
     async append(trackKey, samples, unattendedMs) {
       const isSynced = unsyncedCount + samples.length >= SAMPLES_PER_SYNC;
       async function write(sql) {
-        await journal.append(sql, trackKey, samples);
+        await journalRows.write(sql, trackKey, await countOf(sql, trackKey), samples);
         if (unattendedMs === null) return;
         await sql.runAsync(
           'UPDATE segments SET unattendedMs = ? WHERE trackKey = ? AND NOT isClosed',
@@ -75,7 +70,7 @@ export function createJournalStore(database) {
         const tracks = await sql.getAllAsync(
           "SELECT key, id, name FROM tracks WHERE status = 'recording' ORDER BY key",
         );
-        for (const track of tracks) track.sampleCount = await journal.count(sql, track.key);
+        for (const track of tracks) track.sampleCount = await countOf(sql, track.key);
         return tracks;
       }),
 
@@ -94,6 +89,6 @@ export function createJournalStore(database) {
       return newest?.timeMs ?? null;
     },
 
-    pages: (trackKey) => journal.pages(database, trackKey),
+    pages: (trackKey) => journalRows.pages(database, trackKey),
   };
 }

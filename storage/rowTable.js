@@ -2,35 +2,53 @@
 // A page of this size is handled in a few frames.
 export const PAGE_ROWS = 1000;
 
-/** Appending to, and paging through, a table of a track's numbered rows. */
-export function rowTable(table, columns) {
-  const count = `SELECT coalesce(max(position) + 1, 0) FROM ${table} WHERE trackKey = ?`;
-  const insert = `INSERT INTO ${table} (trackKey, position, ${columns})
-    SELECT ?, (${count}) + key, ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
-  const select = `SELECT json_group_array(json_object(${columns.map((name) => `'${name}', ${name}`)})
-    ORDER BY position) AS page FROM ${table} WHERE trackKey = ? AND position BETWEEN ? AND ?`;
+/** A table of a track's numbered rows. A damaged file may have left holes in the numbers. */
+function rowTable(table, columns) {
+  const insert = `REPLACE INTO ${table} (trackKey, position, ${columns})
+    SELECT ?, ? + key, ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
+  const select = `SELECT max(position) + 1 AS next,
+      json_group_array(json_object(${columns.map((name) => `'${name}', ${name}`)})) AS json
+    FROM (SELECT * FROM ${table} WHERE trackKey = ? AND position >= ? ORDER BY position LIMIT ?)`;
+
+  /** Up to `count` rows from position `first` on, and the `next` position: null if there were none. */
+  async function page(database, trackKey, first, count) {
+    const { json, next } = await database.read((sql) =>
+      sql.getFirstAsync(select, [trackKey, first, count]),
+    );
+    return { rows: JSON.parse(json), next };
+  }
 
   return {
-    count: async (sql, trackKey) =>
-      (await sql.getFirstAsync(`SELECT (${count}) AS rows`, [trackKey])).rows,
+    page,
 
-    async append(sql, trackKey, rows) {
-      for (let first = 0; first < rows.length; first += PAGE_ROWS) {
-        const page = rows.slice(first, first + PAGE_ROWS);
-        const values = JSON.stringify(page.map((row) => columns.map((name) => row[name])));
-        await sql.runAsync(insert, [trackKey, trackKey, values]);
+    async *pages(database, trackKey) {
+      for (let first = 0; ;) {
+        const { rows, next } = await page(database, trackKey, first, PAGE_ROWS);
+        if (rows.length) yield rows;
+        if (rows.length < PAGE_ROWS) return;
+        first = next;
       }
     },
 
-    async *pages(database, trackKey) {
-      for (let first = 0; ; first += PAGE_ROWS) {
-        const { page } = await database.read((sql) =>
-          sql.getFirstAsync(select, [trackKey, first, first + PAGE_ROWS - 1]),
-        );
-        const rows = JSON.parse(page);
-        if (rows.length) yield rows;
-        if (rows.length < PAGE_ROWS) return;
+    /** Writing the same rows twice does no harm, so a write in doubt can be repeated. */
+    async write(sql, trackKey, first, rows) {
+      for (let done = 0; done < rows.length; done += PAGE_ROWS) {
+        const values = rows
+          .slice(done, done + PAGE_ROWS)
+          .map((row) => columns.map((name) => row[name]));
+        await sql.runAsync(insert, [trackKey, first + done, JSON.stringify(values)]);
       }
     },
   };
 }
+
+const PLACE = ['segment', 'timeMs', 'lat', 'lon', 'altM', 'speedMs', 'accuracyM'];
+
+export const journalRows = rowTable('journal', [
+  ...PLACE,
+  'altAccuracyM',
+  'headingDeg',
+  'pressureHpa',
+]);
+export const pointRows = rowTable('points', PLACE);
+export const heightRows = rowTable('heights', ['segment', 'timeMs', 'altM']);

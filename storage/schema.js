@@ -43,6 +43,32 @@ const MIGRATIONS = [
     PRIMARY KEY (trackKey, position)
   ) WITHOUT ROWID;
   ${WEATHER_TABLES}`,
+
+  `ALTER TABLE tracks ADD COLUMN gapM REAL;
+  ALTER TABLE tracks ADD COLUMN heightSource TEXT;
+  ALTER TABLE tracks ADD COLUMN hasDiscardedSpeeds INTEGER;
+  ALTER TABLE tracks ADD COLUMN uphill TEXT;
+  ALTER TABLE tracks ADD COLUMN downhill TEXT;
+  ALTER TABLE tracks ADD COLUMN segmentStarts TEXT;
+  ALTER TABLE tracks ADD COLUMN trim TEXT;
+  ALTER TABLE tracks ADD COLUMN whole TEXT;
+  CREATE TABLE heights (
+    trackKey INTEGER NOT NULL,
+    position INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
+    timeMs INTEGER NOT NULL,
+    altM REAL NOT NULL,
+    PRIMARY KEY (trackKey, position)
+  ) WITHOUT ROWID;
+  CREATE TABLE checkpoints (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE overviews (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE damage (json TEXT NOT NULL);
+  -- An unfinished track's segment now ends at the last moment that it is known to have run.
+  UPDATE segments SET endMs = max(startMs, coalesce((
+      SELECT timeMs FROM journal
+      WHERE trackKey = segments.trackKey AND segment = segments.segment
+      ORDER BY position DESC LIMIT 1), 0))
+    WHERE endMs IS NULL AND trackKey IN (SELECT key FROM tracks WHERE status = 'recording')`,
 ];
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.

@@ -1,77 +1,64 @@
-import { rowTable } from './rowTable.js';
+import { heightRows, pointRows } from './rowTable.js';
+import { builtKeyOf, columnsOfStats, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
-const points = rowTable('points', [
-  'segment',
-  'timeMs',
-  'lat',
-  'lon',
-  'altM',
-  'speedMs',
-  'accuracyM',
-]);
-
-const STATS = [
-  'distanceM',
-  'durationS',
-  'movingS',
-  'gapS',
-  'maxSpeedMs',
-  'minSpeedMs',
-  'avgSpeedMs',
-  'maxAltM',
-  'minAltM',
-  'avgAltM',
-  'ascentM',
-  'descentM',
-  'startLat',
-  'startLon',
-  'pointCount',
-];
-
-/** Saved tracks and their points. */
+/** Saved tracks, with their points and heights. */
 export function createTrackStore(database) {
   const setColumn = (column) => (trackKey, value) =>
-    database.write((sql) =>
-      sql.runAsync(`UPDATE tracks SET ${column} = ? WHERE key = ?`, [value, trackKey]),
-    );
+    database.write((sql) => updateTrack(sql, trackKey, { [column]: value }));
+
+  async function select(condition, values) {
+    const query = `SELECT * FROM tracks WHERE status = 'saved' ${condition}`;
+    return (await database.read((sql) => sql.getAllAsync(query, values))).map(toTrack);
+  }
 
   return {
-    /** Does nothing to a track that is already saved, or gone, so two saves may overlap. */
-    save: (trackKey, { points: rows, stats }) =>
+    save: (trackKey, { points, stats }) =>
       database.write(async (sql) => {
-        const { changes } = await sql.runAsync(
-          `UPDATE tracks SET status = 'saved', startedAt = ?, endedAt = ?,
-            ${STATS.map((name) => `${name} = ?`)} WHERE key = ? AND status = 'recording'`,
-          [
-            new Date(stats.startedAtMs).toISOString(),
-            new Date(stats.endedAtMs).toISOString(),
-            ...STATS.map((name) => stats[name]),
-            trackKey,
-          ],
-        );
-        if (changes) await points.append(sql, trackKey, rows);
+        const row = await sql.getFirstAsync('SELECT status FROM tracks WHERE key = ?', [trackKey]);
+        if (row?.status !== 'recording') return;
+        await sql.runAsync("UPDATE tracks SET status = 'saved' WHERE key = ?", [trackKey]);
+        await updateTrack(sql, trackKey, columnsOfStats(stats));
+        await pointRows.write(sql, trackKey, 0, points);
       }),
 
     /** Newest first. */
-    list: () =>
-      database.read((sql) =>
-        sql.getAllAsync("SELECT * FROM tracks WHERE status = 'saved' ORDER BY key DESC"),
-      ),
+    list: () => select('ORDER BY key DESC', []),
+    find: async (id) => (await select('AND id = ?', [id]))[0] ?? null,
 
-    find: (id) =>
-      database.read((sql) =>
-        sql.getFirstAsync("SELECT * FROM tracks WHERE id = ? AND status = 'saved'", [id]),
-      ),
-
-    pagesOf: (track) => points.pages(database, track.key),
+    pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
+    heightPagesOf: (track) => heightRows.pages(database, builtKeyOf(track)),
     rename: setColumn('name'),
     setPlaceName: setColumn('placeName'),
 
+    /** What `keepOverview` was given, or null. */
+    async overviewOf(track) {
+      const row = await database.read((sql) =>
+        sql.getFirstAsync('SELECT json FROM overviews WHERE trackKey = ? AND json_valid(json)', [
+          builtKeyOf(track),
+        ]),
+      );
+      return row && JSON.parse(row.json);
+    },
+
+    /** Does nothing if the track has been deleted, or trimmed again, since it was read. */
+    keepOverview(track, overview) {
+      const insert = `REPLACE INTO overviews
+        SELECT ?, ? FROM tracks WHERE key = ? AND ? IN ('null', trim)`;
+      const values = [
+        builtKeyOf(track),
+        JSON.stringify(overview),
+        track.key,
+        JSON.stringify(track.trim),
+      ];
+      return database.write((sql) => sql.runAsync(insert, values), { isSynced: false });
+    },
+
     remove: (trackKey) =>
       database.write(async (sql) => {
-        for (const table of ['points', 'journal', 'segments']) {
-          await sql.runAsync(`DELETE FROM ${table} WHERE trackKey = ?`, [trackKey]);
-        }
+        await deleteBuilt(sql, trackKey);
+        await deleteBuilt(sql, -trackKey);
+        await sql.runAsync('DELETE FROM journal WHERE trackKey = ?', [trackKey]);
+        await sql.runAsync('DELETE FROM segments WHERE trackKey = ?', [trackKey]);
         await sql.runAsync('DELETE FROM tracks WHERE key = ?', [trackKey]);
       }),
   };

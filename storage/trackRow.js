@@ -1,0 +1,63 @@
+const STATS = [
+  'distanceM',
+  'durationS',
+  'movingS',
+  'gapS',
+  'gapM',
+  'maxSpeedMs',
+  'minSpeedMs',
+  'avgSpeedMs',
+  'hasDiscardedSpeeds',
+  'maxAltM',
+  'minAltM',
+  'avgAltM',
+  'ascentM',
+  'descentM',
+  'heightSource',
+  'uphill',
+  'downhill',
+  'startLat',
+  'startLon',
+  'segmentStarts',
+  'pointCount',
+];
+const JSON_COLUMNS = ['uphill', 'downhill', 'segmentStarts', 'trim', 'whole'];
+
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
+/** The columns that an estimator's stats fill. */
+export const columnsOfStats = (stats) => ({
+  ...pick(stats, STATS),
+  startedAt: new Date(stats.startedAtMs).toISOString(),
+  endedAt: new Date(stats.endedAtMs).toISOString(),
+});
+
+/** The columns that a trim changes, as they are for the untrimmed track. */
+export const wholeColumnsOf = (track) =>
+  pick(track.whole ?? track, [...STATS, 'startedAt', 'endedAt', 'placeName']);
+
+/** A row of `tracks` as the app knows it. A trimmed track's `whole` is the untrimmed one. */
+export function toTrack(row) {
+  const track = { ...row, hasDiscardedSpeeds: Boolean(row.hasDiscardedSpeeds) };
+  for (const name of JSON_COLUMNS) track[name] = JSON.parse(row[name]);
+  track.whole &&= { ...track, ...track.whole, trim: null, whole: null };
+  return track;
+}
+
+export function updateTrack(sql, trackKey, columns) {
+  const values = Object.entries(columns).map(([name, value = null]) => {
+    if (value !== null && JSON_COLUMNS.includes(name)) return JSON.stringify(value);
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
+  const names = Object.keys(columns).map((name) => `${name} = ?`);
+  return sql.runAsync(`UPDATE tracks SET ${names} WHERE key = ?`, [...values, trackKey]);
+}
+
+/** The `trackKey` of a track's points, heights and overview. A trim keeps the whole track's too. */
+export const builtKeyOf = ({ key, trim }) => (trim ? -key : key);
+
+export async function deleteBuilt(sql, builtKey) {
+  for (const table of ['points', 'heights', 'overviews', 'checkpoints']) {
+    await sql.runAsync(`DELETE FROM ${table} WHERE trackKey = ?`, [builtKey]);
+  }
+}
