@@ -6,8 +6,6 @@ import { useLoaded } from './useLoaded.js';
 const { library } = services;
 const useRevision = () => useStore(library.state, ({ revision }) => revision);
 
-export const { rename: renameTrack, remove: deleteTrack } = library;
-
 export const useTracks = () => useLoaded(library.list, useRevision());
 
 /** One track, null if it is gone. Opening it also retries a missing place name. */

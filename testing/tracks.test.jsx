@@ -40,6 +40,11 @@ test('a name has 1 to 60 characters, and shows in the list, also after a restart
     expect(user.button('Save name')).toBeDisabled();
   }
 
+  await user.tap('Close');
+  await user.tap('Rename');
+  await phone.wait(1);
+  expect(user.labelled('Name')).toHaveDisplayValue(/^4 Jul 2026/);
+
   const name = `Zürich 🏔 '); DROP TABLE tracks; --`;
   await user.type('Name', ` ${name} `);
   await user.tap('Save name');

@@ -1,4 +1,4 @@
-import { deleteTrack, storageFailure } from '../../hooks/index.js';
+import { deleteTrack, storageFailure } from '../../commands/index.js';
 import { ConfirmDialog } from '../ConfirmDialog.jsx';
 
 export function DeleteTrackDialog({ track, onDeleted, onDismiss }) {

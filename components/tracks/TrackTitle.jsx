@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { renameTrack, storageFailure, useDraft } from '../../hooks/index.js';
+import { renameTrack, storageFailure } from '../../commands/index.js';
 import { MAX_NAME_LENGTH, parseTrackName } from '../../recording/trackName.js';
 import { UNKNOWN_PLACE, formatDateTime } from '../../utils/format.js';
 import { IconButton } from '../IconButton.jsx';
@@ -11,7 +11,7 @@ import { TextField } from '../TextField.jsx';
 import { Typography } from '../Typography.jsx';
 
 function RenameForm({ track, onRenamed }) {
-  const [text, setText] = useDraft(`name of ${track.id}`, track.name);
+  const [text, setText] = useState(track.name);
   const { name, error } = parseTrackName(text);
   const save = () =>
     name && renameTrack(track, name).then(onRenamed, storageFailure('The name was not changed'));
