@@ -7,6 +7,7 @@ import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Typography } from './Typography.jsx';
 import { labelWidthPx, spacedLabels, valueDomain } from './chartAxes.js';
 import { colors, fonts } from './theme.js';
+import { useSize } from './useSize.js';
 
 const [TOP, BOTTOM, HEIGHT] = [18, 136, 160];
 const RIGHT_MARGIN = 16;
@@ -60,7 +61,7 @@ export function LineChart({
   onPick,
   overlay,
 }) {
-  const [width, setWidth] = useState(280);
+  const [{ width }, onLayout] = useSize();
   const [pickedX, setPickedX] = useState(null);
   const [fromX, toX] = xAxis.domain;
   const { x, y, yLabel, shade, solid, dots, dashes } = useMemo(
@@ -93,7 +94,7 @@ export function LineChart({
           accessible
           role="img"
           aria-label={label}
-          onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
+          onLayout={onLayout}
           onStartShouldSetResponder={() => Boolean(describe)}
           onResponderGrant={pick}
           onResponderMove={pick}

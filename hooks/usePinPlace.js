@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { services } from '../services/index.js';
+import { haversineM } from '../utils/geo.js';
+
+// The last name stands this close by, so that it does not flicker under a pin that follows the user.
+const SAME_PLACE_M = 500;
 
 /** The name of the place under the pin: undefined while it is looked up, null if there is none. */
 export function usePinPlace({ lat, lon }) {
-  const [answer, setAnswer] = useState({});
+  const [answer, setAnswer] = useState(null);
 
   useEffect(() => {
     let isCurrent = true;
@@ -13,5 +17,5 @@ export function usePinPlace({ lat, lon }) {
     };
   }, [lat, lon]);
 
-  return answer.lat === lat && answer.lon === lon ? answer.name : undefined;
+  return answer && haversineM(answer, { lat, lon }) < SAME_PLACE_M ? answer.name : undefined;
 }

@@ -1,5 +1,7 @@
-import { VALLEY, walkFrom } from './routes.js';
-import { openApp } from './user.js';
+import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
+import { PLATFORMS, openApp, takeComplaints } from './user.js';
+
+const RIDGE = { lat: 46.04, lon: 7.77, altM: 2200 };
 
 test('the pin wraps its longitude, copies, and returns to My location', async () => {
   const { phone, user } = await openApp({ platform: 'android' });
@@ -44,3 +46,66 @@ test('an Android build with no Maps key draws plain views, and the pin still mov
   expect(user.labelled('Path of the track')).toBeVisible();
   expect(user.screen().queryByTestId('native-map')).toBeNull();
 });
+
+test.each(PLATFORMS)(
+  'on %s the pin waits for a position, says how good it is, and follows it until moved',
+  async (platform) => {
+    const { phone, user } = await openApp({ platform, route: withoutFix(VALLEY) });
+    await user.open('Map');
+    await phone.wait(2);
+    expect(user.text('Waiting for GPS…')).toBeOnTheScreen();
+    expect(user.text(/0\.000000/)).toBeNull();
+    expect(user.button('Copy')).toBeDisabled();
+
+    phone.follow(standingAt({ ...VALLEY, accuracyM: 2500 }));
+    await phone.wait(2);
+    expect(user.text('Your position, within 2.50 km')).toBeOnTheScreen();
+
+    phone.follow(withoutFix(VALLEY));
+    await phone.wait(3600, { stepS: 600 });
+    expect(user.text('Your position 1 hour ago, within 2.50 km')).toBeOnTheScreen();
+
+    phone.follow(standingAt(RIDGE));
+    await phone.wait(2);
+    expect(user.text('46.040000, 7.770000')).toBeOnTheScreen();
+    expect(user.text('Your position, within 5 m')).toBeOnTheScreen();
+    expect(phone.maps.view()).toMatchObject({ lat: 46.04, lon: 7.77 });
+
+    await phone.act(() => phone.maps.dragTo({ lat: 46.05, lon: 7.78 }));
+    phone.follow(walkFrom(RIDGE));
+    await phone.wait(5);
+    expect(user.text('46.050000, 7.780000')).toBeOnTheScreen();
+    expect(user.text(/^Your position/)).toBeNull();
+    expect(phone.maps.view()).toMatchObject({ lat: 46.05, lon: 7.78 });
+  },
+);
+
+test('a path that was dragged away is fitted again by a button', async () => {
+  const { phone, user } = await openApp({ platform: 'android' });
+  await user.record(walkFrom(VALLEY), 20);
+  await phone.wait(1);
+  const fitted = phone.maps.view();
+  expect(fitted.lat).toBeCloseTo(VALLEY.lat);
+  // The closest that a map opens is some 330 m, here over 240 dp.
+  expect(fitted.metresPerDp).toBeCloseTo(1.4, 1);
+
+  await phone.act(() => phone.maps.dragTo(RIDGE));
+  await user.tap('Show the whole path');
+  expect(phone.maps.view()).toEqual(fitted);
+});
+
+test.each(['hangs', 'fails'])(
+  'a map that %s keeps neither the coordinates nor a track from the user',
+  async (mapFault) => {
+    const { phone, user } = await openApp({ mapFault });
+    await user.open('Map');
+    await user.tap('Copy');
+    expect(phone.clipboard.text).toBe('46.020000, 7.750000');
+
+    await user.goBack();
+    await user.record(walkFrom(VALLEY), 20);
+    expect(user.read('Duration')).toBe('0:20');
+    expect(user.labelled('Path of the track')).toBeVisible();
+    expect(takeComplaints().length > 0).toBe(mapFault === 'fails');
+  },
+);

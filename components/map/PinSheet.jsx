@@ -1,19 +1,43 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { copy, toast, toastFailure, usePinPlace } from '../../hooks/index.js';
-import { UNKNOWN_PLACE, formatCoordinates } from '../../utils/format.js';
+import { copy, toast, toastFailure } from '../../commands/index.js';
+import { useIsFresh, usePinPlace, useReading, useSettings } from '../../hooks/index.js';
+import { UNKNOWN_PLACE, formatCoordinates, formatMeasure } from '../../utils/format.js';
 import { PillButton } from '../PillButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { SHEET_LOOK } from '../sheetLook.jsx';
 
-export function PinSheet({ pin, onMyLocation, onHeight }) {
+function PlaceName({ pin }) {
+  const name = usePinPlace(pin);
+  return (
+    <Typography numberOfLines={1}>
+      {name === undefined ? 'Finding the place…' : (name ?? UNKNOWN_PLACE)}
+    </Typography>
+  );
+}
+
+function PositionQuality({ fix: { at, accuracyM } }) {
+  const nowMs = useReading('nowMs');
+  const age = useIsFresh('fix') ? '' : ` ${formatDistanceStrict(at, nowMs, { addSuffix: true })}`;
+  const radius = formatMeasure(
+    accuracyM < 1000 ? 'altitude' : 'distance',
+    accuracyM,
+    useSettings(),
+  );
+  return (
+    <Typography variant="note">
+      {`Your position${age}${accuracyM === null ? '' : `, within ${radius}`}`}
+    </Typography>
+  );
+}
+
+export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
   const { bottom } = useSafeAreaInsets();
-  const placeName = usePinPlace(pin);
-  const coordinates = formatCoordinates(pin);
 
   async function copyCoordinates() {
-    if (await copy(coordinates).catch(() => false)) toast('Coordinates copied');
+    if (await copy(formatCoordinates(pin)).catch(() => false)) toast('Coordinates copied');
     else toastFailure('The coordinates could not be copied');
   }
 
@@ -32,18 +56,22 @@ export function PinSheet({ pin, onMyLocation, onHeight }) {
           <View className="w-full max-w-xl gap-3 self-center p-4">
             <View>
               <Typography variant="title" selectable>
-                {coordinates}
+                {pin ? formatCoordinates(pin) : emptyText}
               </Typography>
-              <Typography tone="muted" numberOfLines={1}>
-                {placeName === undefined ? 'Finding the place…' : (placeName ?? UNKNOWN_PLACE)}
-              </Typography>
+              {pin && <PlaceName pin={pin} />}
+              {pin &&
+                (pin === position ? (
+                  <PositionQuality fix={position} />
+                ) : (
+                  <Typography variant="note">Under the pin</Typography>
+                ))}
             </View>
             <View className="flex-row flex-wrap gap-3">
               <PillButton
                 label="My location"
                 icon="crosshair"
                 className="grow"
-                disabled={!onMyLocation}
+                disabled={!position}
                 onPress={onMyLocation}
               />
               <PillButton
@@ -51,6 +79,7 @@ export function PinSheet({ pin, onMyLocation, onHeight }) {
                 icon="copy"
                 look="soft"
                 className="grow"
+                disabled={!pin}
                 onPress={copyCoordinates}
               />
             </View>

@@ -1,6 +1,6 @@
 import { range, tickStep } from 'd3-array';
 import { line } from 'd3-shape';
-import { useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { useSettings } from '../../hooks/index.js';
@@ -8,7 +8,8 @@ import { unitOf } from '../../utils/units.js';
 import { IconButton } from '../IconButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { colors, fonts } from '../theme.js';
-import { dragView, fitView, project, zoomView } from './plainView.js';
+import { useSize } from '../useSize.js';
+import { dragView, fitView, project, zoomView } from './mapView.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
@@ -35,6 +36,19 @@ function Dot({ at: [cx, cy], color, label, labelOffset }) {
   );
 }
 
+const Lines = memo(function Lines({ lines = [], view, size, color }) {
+  const toPath = (points) => line().digits(1)(points.map((place) => project(place, view, size)));
+  return (
+    <Path
+      d={lines.map(toPath).join('')}
+      fill="none"
+      stroke={colors[color]}
+      strokeWidth={3}
+      strokeLinejoin="round"
+    />
+  );
+});
+
 function gridPath([originX, originY], stepPx, { width, height }) {
   const upright = range(originX % stepPx, width, stepPx).map((x) => `M${x},0V${height}`);
   const level = range(originY % stepPx, height, stepPx).map((y) => `M0,${y}H${width}`);
@@ -42,21 +56,22 @@ function gridPath([originX, originY], stepPx, { width, height }) {
 }
 
 /** A grid with the track and the user's dot on it, for where there is no map. */
-export function PlainMap({ label, region, lines = [], position, onRegionChange }) {
-  const [size, setSize] = useState({ width: 320, height: 240 });
+export function PlainMap({ label, region, lines, fadedLines, spot, position, onMove }) {
+  const [size, onLayout] = useSize();
   const [moved, setMoved] = useState(null);
   const lastTouch = useRef(null);
   const unit = unitOf('distance', useSettings());
-  const view =
-    moved?.region === region
-      ? moved.view
-      : fitView(region, { ...size, width: size.width - BUTTON_ROOM_PX });
+  const fitted = useMemo(
+    () => fitView(region, { ...size, width: size.width - BUTTON_ROOM_PX }),
+    [region, size],
+  );
+  const view = moved?.region === region ? moved.view : fitted;
   const toScreen = (place) => project(place, view, size);
   const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
 
   function moveTo(next) {
     setMoved({ region, view: next });
-    onRegionChange?.({ latitude: next.latitude, longitude: next.longitude });
+    onMove?.({ lat: next.latitude, lon: next.longitude });
   }
 
   function grab({ nativeEvent: { pageX, pageY } }) {
@@ -77,7 +92,7 @@ export function PlainMap({ label, region, lines = [], position, onRegionChange }
         role="img"
         aria-label={label}
         className="flex-1 touch-none select-none"
-        onLayout={({ nativeEvent: { layout } }) => layout.width && layout.height && setSize(layout)}
+        onLayout={onLayout}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={grab}
@@ -92,19 +107,15 @@ export function PlainMap({ label, region, lines = [], position, onRegionChange }
             )}
             stroke={colors['on-dark-muted']}
           />
-          {lines.length > 0 && (
+          <Lines lines={fadedLines} view={view} size={size} color="outline" />
+          <Lines lines={lines} view={view} size={size} color="track" />
+          {lines?.length > 0 && (
             <G>
-              <Path
-                d={lines.map((points) => line().digits(1)(points.map(toScreen))).join('')}
-                fill="none"
-                stroke={colors.track}
-                strokeWidth={3}
-                strokeLinejoin="round"
-              />
               <Dot at={toScreen(lines[0][0])} color="brand" label="Start" labelOffset={24} />
               <Dot at={toScreen(lines.at(-1).at(-1))} color="ink" label="End" labelOffset={-14} />
             </G>
           )}
+          {spot && <Dot at={toScreen(spot)} color="position" />}
           {position && <Dot at={toScreen(position)} color="position" />}
         </Svg>
       </View>
@@ -115,7 +126,7 @@ export function PlainMap({ label, region, lines = [], position, onRegionChange }
       >
         Grid {gridStep} {unit.symbol}
       </Typography>
-      <View className="absolute right-2 top-2 gap-2">
+      <View className="absolute bottom-2 right-2 gap-2">
         <IconButton
           label="Zoom in"
           icon="plus"

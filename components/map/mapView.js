@@ -5,6 +5,9 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../util
 const SCALE_LIMITS = { min: 0.05, max: 50_000 };
 // Keeps a degree of longitude from shrinking to nothing at the poles.
 const MIN_NARROWING = 0.01;
+// The world's width on Google Maps at zoom 0, and the angle that Apple's camera sees from top to bottom.
+const GOOGLE_WORLD_PX = 256;
+const APPLE_FIELD_OF_VIEW = 30 * RADIANS_PER_DEGREE;
 
 const metresPerLon = (latitude) =>
   METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(latitude * RADIANS_PER_DEGREE));
@@ -37,3 +40,12 @@ export const project = ({ lat, lon }, view, size) => [
     (wrapLongitude(lon - view.longitude) * metresPerLon(view.latitude)) / view.metresPerPx,
   size.height / 2 - ((lat - view.latitude) * METRES_PER_DEGREE) / view.metresPerPx,
 ];
+
+/** A view as a native map's camera. Google Maps reads its `zoom`, and Apple Maps its `altitude`. */
+export const toCamera = ({ latitude, longitude, metresPerPx }, size) => ({
+  center: { latitude, longitude },
+  heading: 0,
+  pitch: 0,
+  zoom: Math.log2((360 * metresPerLon(latitude)) / (GOOGLE_WORLD_PX * metresPerPx)),
+  altitude: (size.height * metresPerPx) / 2 / Math.tan(APPLE_FIELD_OF_VIEW / 2),
+});

@@ -1,0 +1,19 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { hasMap } from '../../device/appConfig.js';
+import { NativeMap } from './NativeMap.jsx';
+import { PlainMap } from './PlainMap.jsx';
+
+/**
+ * Fills its parent, and moves to `region` whenever that is a new object. It draws a track's `lines`
+ * over its `fadedLines`, a `spot` on them and the user's `position`. `onMove` hears of its centre
+ * when the user moves it.
+ */
+export function MapSurface(props) {
+  const plain = <PlainMap {...props} />;
+  if (!hasMap) return plain;
+  return (
+    <ErrorBoundary fallback={plain}>
+      <NativeMap {...props} />
+    </ErrorBoundary>
+  );
+}
