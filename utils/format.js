@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { unitOf } from './units.js';
 
 export const UNKNOWN = '–';
@@ -29,13 +30,19 @@ export function formatDuration(durationS) {
 
 export const formatDateTime = (time) => format(time, 'd MMM yyyy, HH:mm');
 
+/** A time within the last week: "07:30" today, or "Tue 07:30". */
+export const formatRecentTime = (timeMs, nowMs) =>
+  format(timeMs, isSameDay(timeMs, nowMs) ? 'HH:mm' : 'EEE HH:mm');
+
 export const formatCoordinates = ({ lat, lon }) =>
   `${formatDecimal(lat, 6)}, ${formatDecimal(lon, 6)}`;
 
 export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+const signed = (text) => (parseFloat(text) > 0 ? `+${text}` : text.replace('-', '−'));
+
 /** A change, with its sign either way: "+1.2 hPa", "−0.4 hPa". */
-export function formatChange(measure, value, settings) {
-  const text = formatMeasure(measure, value, settings);
-  return parseFloat(text) > 0 ? `+${text}` : text.replace('-', '−');
-}
+export const formatChange = (measure, value, settings) =>
+  signed(formatMeasure(measure, value, settings));
+
+export const formatSignedNumber = (value, unit) => signed(formatNumber(value, unit));

@@ -35,6 +35,11 @@ export const MEASURES = {
     setting: 'pressureUnit',
     units: { hPa: scaled('hPa', 1, 1), psi: scaled('psi', 0.0145038, 3) },
   },
+  // The ends of a wide range are rough.
+  pressureRange: {
+    setting: 'pressureUnit',
+    units: { hPa: scaled('hPa', 1, 0), psi: scaled('psi', 0.0145038, 2) },
+  },
   temperature: {
     setting: 'tempUnit',
     units: {
