@@ -9,6 +9,7 @@ import { MapScreen } from './MapScreen.jsx';
 import { SettingsScreen } from './SettingsScreen.jsx';
 import { TrackDetailScreen } from './TrackDetailScreen.jsx';
 import { TracksScreen } from './TracksScreen.jsx';
+import { TrimScreen } from './TrimScreen.jsx';
 import { WelcomeScreen } from './WelcomeScreen.jsx';
 
 const Stack = createNativeStackNavigator();
@@ -59,6 +60,7 @@ export function Navigator() {
           component={TrackDetailScreen}
           options={{ title: 'Track' }}
         />
+        <Stack.Screen name="Trim" component={TrimScreen} />
         <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="Barometer" component={BarometerScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,51 +1,79 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  AltitudeChart,
+  Card,
   DeleteTrackDialog,
   EmptyState,
   ExportSheet,
-  FigureRow,
   GapNotice,
   Page,
   Pending,
   PillButton,
+  SlopesCard,
+  TrackChart,
   TrackMap,
   TrackStats,
+  TrackSummary,
   TrackTitle,
 } from '../components/index.js';
 import { useSettings, useTrack, useTrackOverview } from '../hooks/index.js';
-import { formatDuration, formatMeasure } from '../utils/format.js';
+import { placeAt } from '../recording/overviewPart.js';
+import { formatMeasure } from '../utils/format.js';
 
-function TrackDetail({ track, onDeleted }) {
+function TrackDetail({ track, navigation }) {
   const settings = useSettings();
   const { data: overview, ...loading } = useTrackOverview(track);
+  const [spot, setSpot] = useState(null);
   const [overlay, setOverlay] = useState(null);
   const close = () => setOverlay(null);
 
   const top = (
     <>
       <TrackTitle track={track} />
-      <View className="border-y border-line px-4 py-2">
-        <FigureRow
-          figures={{
-            Distance: formatMeasure('distance', track.distanceM, settings),
-            Duration: formatDuration(track.durationS),
-            Ascent: formatMeasure('altitude', track.ascentM, settings),
-          }}
-        />
-      </View>
-      <View className="h-[260px]">
-        {overview ? <TrackMap lines={overview.lines} /> : <Pending what="the path" {...loading} />}
+      <TrackSummary
+        track={track}
+        more={{ Descent: formatMeasure('altitude', track.descentM, settings) }}
+      />
+      <View className="h-[240px]">
+        {overview ? (
+          <TrackMap lines={overview.lines} spot={spot} />
+        ) : (
+          <Pending what="the path" {...loading} />
+        )}
       </View>
     </>
   );
 
   return (
     <Page top={top}>
-      <GapNotice gapS={track.gapS} />
-      <TrackStats track={track} chart={overview && <AltitudeChart profile={overview.profile} />} />
-      <PillButton label="Export" icon="share" onPress={() => setOverlay('export')} />
+      {overview && (
+        <Card>
+          <TrackChart
+            overview={overview}
+            durationS={track.durationS}
+            opensOn="altitude"
+            onPick={({ x }) => setSpot(placeAt(overview, x))}
+          />
+        </Card>
+      )}
+      <GapNotice track={track} />
+      <SlopesCard uphill={overview?.uphill} downhill={overview?.downhill} />
+      <TrackStats track={track} />
+      <View className="flex-row flex-wrap gap-3">
+        <PillButton
+          label="Export"
+          icon="share"
+          className="grow"
+          onPress={() => setOverlay('export')}
+        />
+        <PillButton
+          label="Trim"
+          icon="scissors"
+          look="soft"
+          className="grow"
+          onPress={() => navigation.navigate('Trim', { trackId: track.id })}
+        />
+      </View>
       <PillButton
         label="Delete track"
         icon="trash-2"
@@ -54,7 +82,7 @@ function TrackDetail({ track, onDeleted }) {
       />
       {overlay === 'export' && <ExportSheet trackId={track.id} onClose={close} />}
       {overlay === 'delete' && (
-        <DeleteTrackDialog track={track} onDeleted={onDeleted} onDismiss={close} />
+        <DeleteTrackDialog track={track} onDeleted={() => navigation.goBack()} onDismiss={close} />
       )}
     </Page>
   );
@@ -64,5 +92,6 @@ export function TrackDetailScreen({ route, navigation }) {
   const { data: track, ...loading } = useTrack(route.params.trackId);
   if (track === undefined) return <Pending what="the track" {...loading} />;
   if (track === null) return <EmptyState icon="trash-2" text="This track has been deleted." />;
-  return <TrackDetail track={track} onDeleted={() => navigation.goBack()} />;
+  // A new trim is a new path, so nothing drawn from the old one is kept.
+  return <TrackDetail key={JSON.stringify(track.trim)} track={track} navigation={navigation} />;
 }

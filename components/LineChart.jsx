@@ -11,6 +11,8 @@ import { useSize } from './useSize.js';
 
 const [TOP, BOTTOM, HEIGHT] = [18, 136, 160];
 const RIGHT_MARGIN = 16;
+// Keeps a handle at the chart's start clear of iOS's back swipe.
+const MIN_LEFT_MARGIN = 32;
 const Y_TICKS = 4;
 // The usual room for a label on the time axis.
 const X_TICK_PX = 56;
@@ -24,7 +26,7 @@ function layOut(runs, [fromX, toX], minYRange, width) {
   const values = runs.flat().map((point) => point.y);
   const y = scaleLinear(valueDomain(values, minYRange), [BOTTOM, TOP]);
   const yLabel = y.tickFormat(Y_TICKS, 'f');
-  const left = labelWidthPx(y.ticks(Y_TICKS).map(yLabel)) + 8;
+  const left = Math.max(MIN_LEFT_MARGIN, labelWidthPx(y.ticks(Y_TICKS).map(yLabel)) + 8);
   const x = scaleLinear([fromX, toX], [left, width - RIGHT_MARGIN]);
   const toArea = area(
     (point) => Math.round(10 * x(point.x)) / 10,

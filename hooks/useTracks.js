@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { services } from '../services/index.js';
 import { useLoaded } from './useLoaded.js';
@@ -15,6 +15,8 @@ export function useTrack(id) {
   return useLoaded(find, useRevision());
 }
 
-export function useTrackOverview({ key, startedAt }) {
-  return useLoaded(useCallback(() => library.overview({ key, startedAt }), [key, startedAt]));
+/** The overview of the track as it was first given: a new name does not load it again. */
+export function useTrackOverview(track) {
+  const [load] = useState(() => () => library.overview(track));
+  return useLoaded(load);
 }

@@ -1,75 +1,105 @@
-import { groups, range } from 'd3-array';
-import simplify from 'simplify-js';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../utils/geo.js';
+import { groups, sort, union } from 'd3-array';
+import { haversineM } from '../utils/geo.js';
 import { thinRun } from '../utils/thinRun.js';
 import { SECOND_MS } from '../utils/time.js';
+import { createPathThinner } from './thinPath.js';
+import { addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
 
-// More points than these add nothing on a phone's screen, and make it slow.
-const MOST_MAP_POINTS = 2000;
-// About the error of a point. The tolerance grows from here until the lines are short enough.
-const FINEST_TOLERANCE_M = 1.5;
-const TOLERANCE_GROWTH = 1.6;
-// Douglas–Peucker can take quadratic time, so it is given pieces of a bounded length.
-const PIECE_POINTS = 256;
+// A longer step is a rest or a lost signal, of which only the mean speed is known.
+const LONG_STEP_S = 10;
 
-const bySegment = (points) => groups(points, ({ segment }) => segment).map(([, line]) => line);
-
-const countOf = (lines) => lines.reduce((sum, line) => sum + line.length, 0);
-
-/** Every line keeps its two ends, so there is room for only so many. The longest stay. */
-function longest(lines, most) {
-  if (lines.length <= most) return lines;
-  const kept = new Set([...lines].sort((a, b) => b.length - a.length).slice(0, most));
-  return lines.filter((line) => kept.has(line));
-}
-
-/** Metres on a flat sheet, with longitude carried on past ±180°. */
-function flatten(line) {
-  const metresPerLon = METRES_PER_DEGREE * Math.cos(line[0].lat * RADIANS_PER_DEGREE);
-  let lon = line[0].lon;
-  return line.map((point) => {
-    lon += wrapLongitude(point.lon - lon);
-    return { x: lon * metresPerLon, y: point.lat * METRES_PER_DEGREE, point };
-  });
-}
-
-const simplifyInPieces = (line, toleranceM) =>
-  range(0, line.length, PIECE_POINTS).flatMap((from) =>
-    simplify(line.slice(Math.max(0, from - 1), from + PIECE_POINTS), toleranceM, true).slice(
-      from ? 1 : 0,
-    ),
-  );
-
-/** The path of each segment, with its shape kept in at most 2,000 points in all. */
-export function mapLines(points) {
-  if (points.length <= MOST_MAP_POINTS) return bySegment(points);
-  let lines = longest(bySegment(points), MOST_MAP_POINTS / 2).map(flatten);
-  let toleranceM = FINEST_TOLERANCE_M;
-  for (let count = countOf(lines); count > MOST_MAP_POINTS; count = countOf(lines)) {
-    lines = lines.map((line) => simplifyInPieces(line, toleranceM));
-    toleranceM *= Math.max(TOLERANCE_GROWTH, countOf(lines) / MOST_MAP_POINTS);
+/** Gives a row's recorded time in seconds, which leaves out the pauses between segments. */
+function createRecordedClock({ startedAt, endedAt, durationS, segmentStarts }) {
+  const zeroMs = [];
+  for (const { segment, timeMs, recordedS } of segmentStarts ?? []) {
+    zeroMs[segment] = timeMs - (recordedS - segmentStarts[0].recordedS) * SECOND_MS;
   }
-  return lines.map((line) => line.map(({ point }) => point));
+  let lastS = null;
+  // Format 1 knows only the pauses' total. Each is taken to last from one point to the next.
+  const estimateZeroMs = (timeMs) =>
+    lastS === null
+      ? Date.parse(startedAt)
+      : Math.min(timeMs - lastS * SECOND_MS, Date.parse(endedAt) - durationS * SECOND_MS);
+  return ({ segment, timeMs }) => {
+    zeroMs[segment] ??= estimateZeroMs(timeMs);
+    lastS = (timeMs - zeroMs[segment]) / SECOND_MS;
+    return lastS;
+  };
 }
 
-/** Height over the recorded time in each segment, peaks kept. */
-export function altitudeProfile(points, startedAtMs = points[0]?.timeMs) {
-  let earlierS = (points[0]?.timeMs - startedAtMs) / SECOND_MS;
-  const profiles = bySegment(points).map((line) => {
-    const elapsedS = ({ timeMs }) => earlierS + (timeMs - line[0].timeMs) / SECOND_MS;
-    const profile = line
-      .filter(({ altM }) => altM !== null)
-      .map((point) => ({ elapsedS: elapsedS(point), altM: point.altM }));
-    earlierS = elapsedS(line.at(-1));
-    return profile;
-  });
-  return profiles
-    .filter((line) => line.length)
-    .map((line) =>
-      thinRun(
-        line.map((point) => ({ x: point.elapsedS, y: point.altM })),
-        earlierS,
-      ),
-    )
-    .map((line) => line.map(({ x, y }) => ({ elapsedS: x, altM: y })));
+/** The points of one segment as runs over time. `previous` is the place that they go on from. */
+function toRuns(points, previous, recordedS) {
+  const runs = { distance: [], altitude: [], speed: [] };
+  for (const point of points) {
+    const { segment, lat, lon, altM, speedMs } = point;
+    const x = recordedS(point);
+    const continues = previous?.segment === segment;
+    const stepM = continues ? haversineM(previous, point) : 0;
+    if (continues && x - previous.x > LONG_STEP_S) {
+      const meanMps = stepM / (x - previous.x);
+      runs.speed.push({ x: previous.x + 1, y: meanMps }, { x: x - 1, y: meanMps });
+    }
+    if (speedMs !== null) runs.speed.push({ x, y: speedMs });
+    if (altM !== null) runs.altitude.push({ x, y: altM });
+    previous = { x, y: (previous?.y ?? 0) + stepM, lat, lon, segment };
+    runs.distance.push(previous);
+  }
+  return runs;
+}
+
+const bySegment = (rows) => groups(rows, ({ segment }) => segment);
+const inTimeOrder = (points) => sort(points, ({ x }) => x);
+
+/**
+ * What a track's map and charts draw, a line to a segment, thinned as its pages of points and
+ * heights arrive. `altitude` and `speed` are `{ x, y }` over recorded seconds, and `lines` are
+ * `{ timeS, distanceM, lat, lon }`. `uphill` and `downhill` are the track's.
+ */
+export async function buildOverview(track, pointPages, heightPages) {
+  const recordedS = createRecordedClock(track);
+  const path = createPathThinner();
+  const kept = { distance: [], altitude: [], speed: [] };
+  const thin = (run) => thinRun(run, track.durationS);
+  const keep = (name, segment, run) => (kept[name][segment] ??= []).push(thin(run));
+  // Format 1 did not store its slopes.
+  const stats = track.uphill ? null : createTrackStats(Date.parse(track.startedAt));
+
+  let previous = null;
+  for await (const page of pointPages) {
+    if (stats) for (const point of page) addPoint(stats, point);
+    for (const [segment, points] of bySegment(page)) {
+      const runs = toRuns(points, previous, recordedS);
+      for (const name in runs) keep(name, segment, runs[name]);
+      path.add(segment, runs.distance);
+      previous = runs.distance.at(-1);
+    }
+  }
+  for await (const page of heightPages) {
+    for (const [segment, heights] of bySegment(page)) {
+      keep(
+        'altitude',
+        segment,
+        heights.map((height) => ({ x: recordedS(height), y: height.altM })),
+      );
+    }
+  }
+
+  const join = (pieces) => thin(inTimeOrder(pieces.flat()));
+  const runsOf = (name) => kept[name].map(join).filter((run) => run.length);
+  const { uphill, downhill } = stats ? trackStatsOf(stats, track.durationS) : track;
+  return {
+    // The shape alone would not tell where the user was at a given time on a straight road.
+    lines: Array.from(path.lines, ([segment, shape]) =>
+      inTimeOrder(union(shape, join(kept.distance[segment]))).map(({ x, y, lat, lon }) => ({
+        timeS: x,
+        distanceM: y,
+        lat,
+        lon,
+      })),
+    ),
+    altitude: runsOf('altitude'),
+    speed: runsOf('speed'),
+    uphill,
+    downhill,
+  };
 }

@@ -1,11 +1,18 @@
 import { createStore } from 'zustand/vanilla';
-import { altitudeProfile, mapLines } from '../recording/overview.js';
-import { yieldToUi } from '../utils/yieldToUi.js';
+import { buildOverview } from '../recording/overview.js';
 
 /** Saved tracks, as the screens use them. `state.revision` goes up whenever one changes. */
 export function createTrackLibrary({ tracks, places }) {
   const state = createStore(() => ({ revision: 0 }));
   const announceChange = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
+
+  /** Looks up a missing place name. A failure leaves it for the next time the track is opened. */
+  async function namePlace(id) {
+    const track = await tracks.find(id).catch(() => null);
+    if (!track || track.placeName !== null) return;
+    const name = await places.nameTrack(track.startLat, track.startLon);
+    if (name) await tracks.setPlaceName(track.key, name).then(announceChange, () => {});
+  }
 
   return {
     state,
@@ -13,26 +20,26 @@ export function createTrackLibrary({ tracks, places }) {
     list: tracks.list,
     find: tracks.find,
     pagesOf: tracks.pagesOf,
+    namePlace,
 
-    /** The thinned lines for a track's map and chart. */
+    /** The thinned lines for a track's map and chart. They are worked out once, and then stored. */
     async overview(track) {
-      const pages = [];
-      for await (const page of tracks.pagesOf(track)) pages.push(page);
-      const points = pages.flat();
-      const lines = mapLines(points);
-      await yieldToUi();
-      return { lines, profile: altitudeProfile(points, Date.parse(track.startedAt)) };
+      const stored = await tracks.overviewOf(track);
+      if (stored) return stored;
+      const built = await buildOverview(track, tracks.pagesOf(track), tracks.heightPagesOf(track));
+      // On a full disk they are worked out again the next time.
+      tracks.keepOverview(track, built).catch(() => {});
+      return built;
+    },
+
+    async trim(track, part, onProgress) {
+      const isDone = await tracks.trim(track, part, onProgress);
+      announceChange();
+      namePlace(track.id);
+      return isDone;
     },
 
     rename: (track, name) => tracks.rename(track.key, name).then(announceChange),
     remove: (track) => tracks.remove(track.key).then(announceChange),
-
-    /** Looks up a missing place name. A failure leaves it for the next time the track is opened. */
-    async namePlace(id) {
-      const track = await tracks.find(id).catch(() => null);
-      if (!track || track.placeName !== null) return;
-      const name = await places.nameTrack(track.startLat, track.startLon);
-      if (name) await tracks.setPlaceName(track.key, name).then(announceChange, () => {});
-    },
   };
 }

@@ -13,6 +13,7 @@ test('a track has its place, markers and chart, and lists newest first', async (
   const markers = user.screen().getAllByTestId('marker');
   expect(markers.map(({ props }) => props.title)).toEqual(['Start', 'End']);
   expect(user.labelled('Altitude over time')).toBeVisible();
+  expect(user.text('Uphill')).toBeNull();
 
   await user.goBack();
   await user.record(walkFrom(VALLEY), 20);
@@ -25,6 +26,31 @@ test('a track has its place, markers and chart, and lists newest first', async (
   await user.tap(/0:40/);
   await phone.wait(1);
   expect(user.read('Duration')).toBe('0:40');
+});
+
+test('the chart shows altitude or speed, and its read-out stays and marks the path', async () => {
+  const { phone, user } = await openApp();
+  await user.record(walkFrom(VALLEY, { climbMs: 0.5 }), 80);
+  const touchMiddle = (chart) =>
+    user.fire(user.labelled(chart), 'responderGrant', { nativeEvent: { locationX: 170 } });
+  await touchMiddle('Altitude over time');
+  expect(user.text(/^16[34]\d m after 0:[34]\d$/)).toBeVisible();
+  const [start, end, spot] = user
+    .screen()
+    .getAllByTestId('marker')
+    .map(({ props }) => props.coordinate.longitude);
+  expect((spot - start) / (end - start)).toBeCloseTo(0.5, 1);
+
+  await user.choose('Speed');
+  await touchMiddle('Speed over time');
+  expect(user.text(/^5\.4 km\/h after/)).toBeVisible();
+
+  expect(user.read('Count up and down')).toBe('1, 0');
+  expect(user.read('Vertical rate up and down')).toMatch(/^\d+ m\/h, –$/);
+  expect(user.readNumber('Vertical rate up and down')).toBeCloseTo(1800, -2.7);
+  expect(user.readSeconds('Moving time') + user.readSeconds('Time stopped')).toBe(80);
+  expect(user.read('Ended')).toMatch(/^\d\d:\d1$/);
+  expect(phone.database.query('SELECT trackKey FROM overviews')).toHaveLength(1);
 });
 
 test('a name has 1 to 60 characters, and shows in the list, also after a restart', async () => {

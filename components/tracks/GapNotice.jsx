@@ -1,18 +1,22 @@
 import { Platform } from 'react-native';
-import { formatCount } from '../../utils/format.js';
+import { useSettings } from '../../hooks/index.js';
+import { formatCount, formatMeasure } from '../../utils/format.js';
 import { Notice } from '../Notice.jsx';
 
-const WEAK_SIGNAL = 'The signal was weak or missing, as it is under a roof.';
 const BATTERY_SAVER =
   "If you were in the open, a battery saver may be the cause: set this app's battery use to Unrestricted.";
 
-export function GapNotice({ gapS }) {
+export function GapNotice({ track: { gapS, gapM } }) {
+  const settings = useSettings();
   const minutes = Math.round(gapS / 60);
   if (!minutes) return null;
+  const effect = gapM
+    ? `${formatMeasure('distance', gapM, settings)} of the track is a straight line, so you may have gone further and faster than it shows.`
+    : 'If you moved in that time, you may have gone further and faster than the track shows.';
   return (
     <Notice
       title={`${formatCount(minutes, 'minute')} without GPS`}
-      text={Platform.OS === 'android' ? `${WEAK_SIGNAL} ${BATTERY_SAVER}` : WEAK_SIGNAL}
+      text={Platform.OS === 'android' ? `${effect} ${BATTERY_SAVER}` : effect}
     />
   );
 }

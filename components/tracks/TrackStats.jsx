@@ -1,39 +1,66 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useSettings } from '../../hooks/index.js';
-import { formatDuration, formatMeasure } from '../../utils/format.js';
+import { MAX_SPEED_MS } from '../../recording/limits.js';
+import { UNKNOWN, formatDuration, formatMeasure } from '../../utils/format.js';
+import { unitOf } from '../../utils/units.js';
 import { Card } from '../Card.jsx';
 import { FigureRow } from '../Figure.jsx';
+import { Typography } from '../Typography.jsx';
 
-export function TrackStats({ track, chart }) {
+const HEIGHT_SOURCES = { barometer: 'Barometer', gps: 'GPS alone', both: 'Barometer, GPS' };
+const HEIGHT_NOTES = {
+  gps: 'Ascent and descent by GPS alone are rough.',
+  both: 'Part of this track had GPS heights alone, which make ascent and descent rougher.',
+};
+
+const FigureCard = ({ title, figures, note }) => (
+  <Card title={title}>
+    <FigureRow inColumns figures={figures} />
+    {note && <Typography variant="note">{note}</Typography>}
+  </Card>
+);
+
+export function TrackStats({ track }) {
   const settings = useSettings();
-  const speed = (speedMs) => formatMeasure('speed', speedMs, settings);
+  const speed = (speedMps) => formatMeasure('speed', speedMps, settings);
   const height = (altM) => formatMeasure('altitude', altM, settings);
+  const { fromCanonical, symbol } = unitOf('speed', settings);
+  const clockFormat = isSameDay(track.startedAt, track.endedAt) ? 'HH:mm' : 'd MMM, HH:mm';
   return (
     <>
-      <Card title="Altitude">
-        {chart}
-        <FigureRow
-          inColumns
-          figures={{
-            'Total ascent': height(track.ascentM),
-            'Total descent': height(track.descentM),
-            'Max altitude': height(track.maxAltM),
-            'Min altitude': height(track.minAltM),
-            'Average altitude': height(track.avgAltM),
-          }}
-        />
-      </Card>
-      <Card title="Speed">
-        <FigureRow
-          inColumns
-          figures={{
-            'Max speed': speed(track.maxSpeedMs),
-            'Min speed': speed(track.minSpeedMs),
-            'Average speed': speed(track.avgSpeedMs),
-            'Moving average': speed(track.movingS ? track.distanceM / track.movingS : null),
-            'Moving time': formatDuration(track.movingS),
-          }}
-        />
-      </Card>
+      <FigureCard
+        title="Time"
+        figures={{
+          'Moving time': formatDuration(track.movingS),
+          // Rounded as shown, so that the two add up to the duration.
+          'Time stopped': formatDuration(Math.round(track.durationS) - Math.round(track.movingS)),
+          Started: format(track.startedAt, clockFormat),
+          Ended: format(track.endedAt, clockFormat),
+        }}
+        note={track.whole && `Trimmed from ${formatDuration(track.whole.durationS)}.`}
+      />
+      <FigureCard
+        title="Speed"
+        figures={{
+          'Moving speed': speed(track.distanceM / track.movingS),
+          'Average speed': speed(track.avgSpeedMs),
+          'Max speed': track.hasDiscardedSpeeds
+            ? `over ${Math.floor(fromCanonical(MAX_SPEED_MS))} ${symbol}`
+            : speed(track.maxSpeedMs),
+          'Min speed': speed(track.minSpeedMs),
+        }}
+      />
+      <FigureCard
+        title="Altitude"
+        figures={{
+          'Max altitude': height(track.maxAltM),
+          'Min altitude': height(track.minAltM),
+          'Average altitude': height(track.avgAltM),
+          'Heights from': HEIGHT_SOURCES[track.heightSource] ?? UNKNOWN,
+        }}
+        note={HEIGHT_NOTES[track.heightSource]}
+      />
     </>
   );
 }

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { useSettings } from '../../hooks/index.js';
+import { formatDuration, formatMeasure } from '../../utils/format.js';
+import { FigureRow } from '../Figure.jsx';
+
+/** The strip of figures over a track's map. `more` adds to them. */
+export function TrackSummary({ track, more }) {
+  const settings = useSettings();
+  return (
+    <View className="border-b border-line px-4 py-2">
+      <FigureRow
+        figures={{
+          Distance: formatMeasure('distance', track.distanceM, settings),
+          Duration: formatDuration(track.durationS),
+          Ascent: formatMeasure('altitude', track.ascentM, settings),
+          ...more,
+        }}
+      />
+    </View>
+  );
+}

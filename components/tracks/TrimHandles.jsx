@@ -1,0 +1,47 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon.jsx';
+
+const KNOB_PX = 48;
+
+function Handle({ name, px, top, onMove }) {
+  const grabOffsetPx = useRef(0);
+  function grab({ nativeEvent }) {
+    grabOffsetPx.current = px - nativeEvent.pageX;
+    // Keeps Android's scroll view from taking the drag over.
+    return true;
+  }
+  return (
+    <View
+      testID={`${name} handle`}
+      className="absolute touch-none select-none items-center justify-center"
+      style={{ left: px - KNOB_PX / 2, top, width: KNOB_PX, height: KNOB_PX }}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={grab}
+      onResponderMove={({ nativeEvent }) => onMove(nativeEvent.pageX + grabOffsetPx.current)}
+    >
+      <View className="h-11 w-8 items-center justify-center rounded-full bg-brand">
+        <Icon name="code" size={18} color="on-dark" />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Lies over a chart whose scale is `x`, and veils what is cut off. The handles stand at different
+ * heights, so that each can be reached when they meet.
+ */
+export function TrimHandles({ x, part, onStart, onEnd }) {
+  const [left, right] = x.range();
+  const [fromPx, toPx] = [x(part.fromS), x(part.toS)];
+  const veil = 'pointer-events-none absolute bottom-6 top-4 border-brand bg-card/75';
+  return (
+    <>
+      <View className={`${veil} border-r-2`} style={{ left: left - 1, width: fromPx - left + 2 }} />
+      <View className={`${veil} border-l-2`} style={{ left: toPx - 1, width: right - toPx + 2 }} />
+      <Handle name="Start" px={fromPx} top={26} onMove={(px) => onStart(x.invert(px))} />
+      <Handle name="End" px={toPx} top={78} onMove={(px) => onEnd(x.invert(px))} />
+    </>
+  );
+}
