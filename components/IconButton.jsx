@@ -1,15 +1,15 @@
-import { Pressable } from 'react-native';
 import { Icon } from './Icon.jsx';
+import { Tappable } from './Tappable.jsx';
 
-export function IconButton({ label, icon, color = 'heading', className = '', onPress }) {
+export function IconButton({ label, icon, color = 'heading', className = '', ...props }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      onPress={onPress}
       className={`h-12 w-12 items-center justify-center rounded-full active:opacity-50 ${className}`}
+      {...props}
     >
       <Icon name={icon} color={color} />
-    </Pressable>
+    </Tappable>
   );
 }

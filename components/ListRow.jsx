@@ -1,22 +1,35 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon.jsx';
+import { Tappable } from './Tappable.jsx';
 import { Typography } from './Typography.jsx';
 
-export function ListRow({ icon, label, note, onPress }) {
+/** A row that leads somewhere. `action` is a word in place of its arrow. */
+export function ListRow({ icon, label, note, action, isOnDark, onPress }) {
+  const fill = isOnDark ? 'bg-arc active:bg-brand' : 'bg-page active:bg-line';
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-3 rounded-lg bg-page px-3 py-2 active:bg-line"
+      className={`min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-2 ${fill}`}
     >
-      <Icon name={icon} />
+      {icon && <Icon name={icon} />}
       <View className="flex-1">
-        <Typography variant="label" numberOfLines={2}>
+        <Typography variant="label" tone={isOnDark ? 'onDark' : 'heading'} numberOfLines={2}>
           {label}
         </Typography>
-        {note && <Typography variant="note">{note}</Typography>}
+        {note && (
+          <Typography variant="note" tone={isOnDark ? 'onDarkMuted' : 'muted'}>
+            {note}
+          </Typography>
+        )}
       </View>
-      <Icon name="chevron-right" color="muted" />
-    </Pressable>
+      {action ? (
+        <Typography variant="note" tone="heading">
+          {action}
+        </Typography>
+      ) : (
+        <Icon name="chevron-right" color={isOnDark ? 'on-dark' : 'muted'} />
+      )}
+    </Tappable>
   );
 }

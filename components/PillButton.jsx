@@ -1,5 +1,6 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon.jsx';
+import { Tappable } from './Tappable.jsx';
 import { Typography } from './Typography.jsx';
 import { colors } from './theme.js';
 
@@ -24,7 +25,7 @@ export function PillButton({
   const isOff = Boolean(disabled || isBusy);
   const { fill, tone, color } = LOOKS[isOff ? 'disabled' : look];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
@@ -37,6 +38,6 @@ export function PillButton({
       <Typography variant="label" tone={tone} className="shrink text-center">
         {label}
       </Typography>
-    </Pressable>
+    </Tappable>
   );
 }

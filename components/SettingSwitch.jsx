@@ -1,6 +1,7 @@
 import { Platform, Switch, View } from 'react-native';
 import { switchSetting } from '../commands/index.js';
 import { useSettings } from '../hooks/index.js';
+import { Tappable } from './Tappable.jsx';
 import { Typography } from './Typography.jsx';
 import { colors } from './theme.js';
 
@@ -11,14 +12,10 @@ export function SettingSwitch({ name, label, hint }) {
   const toggle = () => switchSetting(name, !isOn);
   return (
     <View className="min-h-12 flex-row items-center gap-3">
-      <View className="flex-1">
-        <Typography onPress={toggle} accessibilityRole="text">
-          {label}
-        </Typography>
-        <Typography variant="note" onPress={toggle} accessibilityRole="text">
-          {hint}
-        </Typography>
-      </View>
+      <Tappable accessible={false} tabIndex={-1} onPress={toggle} className="flex-1">
+        <Typography>{label}</Typography>
+        <Typography variant="note">{hint}</Typography>
+      </Tappable>
       <Switch
         // Switch, unlike View, does not translate `aria-label` for the phone.
         accessibilityLabel={label}

@@ -1,14 +1,32 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton.jsx';
+import { Tappable } from './Tappable.jsx';
 import { Typography } from './Typography.jsx';
 import { SHEET_LOOK } from './sheetLook.jsx';
 
-const Backdrop = (props) => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
-);
+// The library's own tap would let a double tap open the sheet and close it again.
+function Backdrop(props) {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      pressBehavior="none"
+    >
+      <Tappable accessible={false} tabIndex={-1} onPress={close} className="flex-1" />
+    </BottomSheetBackdrop>
+  );
+}
 
 /** A bottom sheet over the whole app. Mount it to show it, and unmount it in `onClose`. */
 export function Sheet({ title, onClose, children }) {

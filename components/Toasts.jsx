@@ -3,11 +3,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Message } from './Message.jsx';
 
+// Clear of Start and Back above, and of the sheets' buttons and the keyboard below.
+const BELOW_HEADER_DP = 88;
+
 function ToastBody({ type, text1, text2, isVisible }) {
   if (!isVisible) return null;
   return (
     <View
       role="alert"
+      // Whatever it covers can still be tapped.
+      style={{ pointerEvents: 'none' }}
       className="mx-4 max-w-[92%] rounded-2xl border border-outline bg-ink px-4 py-3"
     >
       <Message
@@ -23,6 +28,6 @@ function ToastBody({ type, text1, text2, isVisible }) {
 const LAYOUTS = { info: ToastBody, error: ToastBody };
 
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + 24} />;
+  const { top } = useSafeAreaInsets();
+  return <Toast config={LAYOUTS} topOffset={top + BELOW_HEADER_DP} />;
 }

@@ -1,4 +1,5 @@
 // What the screens are made of.
+export { Arc } from './Arc.jsx';
 export { ArcBackdrop } from './ArcBackdrop.jsx';
 export { Card } from './Card.jsx';
 export { EmptyState } from './EmptyState.jsx';
@@ -10,6 +11,7 @@ export { PillButton } from './PillButton.jsx';
 export { ProblemNotice } from './ProblemNotice.jsx';
 export { Segmented } from './Segmented.jsx';
 export { SettingSwitch } from './SettingSwitch.jsx';
+export { Tappable } from './Tappable.jsx';
 export { TextField } from './TextField.jsx';
 export { Toasts } from './Toasts.jsx';
 export { Typography } from './Typography.jsx';

@@ -3,6 +3,7 @@ import { standingAt, VALLEY } from './routes.js';
 
 // Long enough for a sheet or a toast to slide in or out, and for a fix to arrive.
 const MOMENT_S = 1;
+const DOUBLE_TAP_MS = 300;
 
 export const PLATFORMS = ['ios', 'android'];
 
@@ -36,6 +37,12 @@ function createUser(phone) {
   };
   // A dialog or a sheet covers what is behind it, and comes later in the tree.
   const topmost = (role, name) => screen().getAllByRole(role, { name }).at(-1);
+  const { keyboard } = phone.reactNative;
+  // Unless told otherwise, a scroll view spends a tap on closing the keyboard.
+  const isTakenByKeyboard = ({ type, props, parent }) =>
+    keyboard.isOpen &&
+    ((type === 'RCTScrollView' && !props.keyboardShouldPersistTaps) ||
+      Boolean(parent && isTakenByKeyboard(parent)));
 
   const user = {
     screen,
@@ -60,7 +67,17 @@ function createUser(phone) {
 
     async tap(name) {
       expect(user.button(name)).toBeEnabled();
-      await fire(user.button(name), 'press');
+      if (isTakenByKeyboard(user.button(name))) keyboard.isOpen = keyboard.isStuck;
+      else await fire(user.button(name), 'press');
+    },
+
+    /** Two taps on one spot. `findNext` gives what is under the finger after the first. */
+    async doubleTap(name, findNext = () => user.button(name)) {
+      const tapAt = (timestamp) => ({ nativeEvent: { pageX: 180, pageY: 320, timestamp } });
+      await phone.wait(MOMENT_S);
+      const firstMs = Date.now();
+      await fire(user.button(name), 'press', tapAt(firstMs));
+      await fire(findNext(), 'press', tapAt(firstMs + DOUBLE_TAP_MS));
     },
     choose: (name) => fire(topmost('radio', name), 'press'),
     flip: (name) => fire(user.labelled(name), 'valueChange'),

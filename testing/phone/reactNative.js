@@ -1,6 +1,6 @@
 import { notify, subscribe } from './system.js';
 
-/** React Native's own native parts: Platform, AppState, Linking and Share. */
+/** React Native's own native parts: Platform, AppState, Linking, Share and Keyboard. */
 export function createReactNative({ system, sharing }) {
   const appStateListeners = new Set();
   system.on('appState', (appState) => notify(appStateListeners, appState));
@@ -8,11 +8,12 @@ export function createReactNative({ system, sharing }) {
 
   const reactNative = {
     timesSettingsOpened: 0,
+    keyboard: { isOpen: false, isStuck: false },
 
     /** Call on a fresh module registry, before anything reads `Platform`. */
     install() {
       const ReactNative = require('react-native');
-      const { AppState, Linking, Platform, Share } = ReactNative;
+      const { AppState, Keyboard, Linking, Platform, Share } = ReactNative;
       const openSettings = async () => void reactNative.timesSettingsOpened++;
       Platform.OS = system.platform;
       Platform.select = (choices) =>
@@ -21,6 +22,7 @@ export function createReactNative({ system, sharing }) {
       AppState.addEventListener = (type, listener) =>
         subscribe(type === 'change' ? appStateListeners : new Set(), listener);
       Object.assign(Linking, { openSettings, sendIntent: openSettings });
+      Keyboard.dismiss = () => (reactNative.keyboard.isOpen &&= reactNative.keyboard.isStuck);
       Share.share = sharing.shareText;
       // Each use of these is otherwise a `require`, which is slow under Jest.
       for (const name of ['View', 'Text', 'Pressable', 'Platform', 'StyleSheet']) {

@@ -1,0 +1,39 @@
+import { useRef } from 'react';
+import { Pressable } from 'react-native';
+
+// Wider than a bare finger's double tap, for gloves.
+const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_DP = 40;
+// An action that has not answered by now may never, as a share dialog can, so its button works again.
+const UNANSWERED_MS = 3000;
+
+// One for the whole app: the second tap lands on whatever the first opened or uncovered.
+let lastTap = {};
+
+function isSecondTap({ pageX, pageY, timestamp, timeStamp } = {}) {
+  const tap = { pageX, pageY, timeMs: timestamp ?? timeStamp };
+  const apartDp = Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY);
+  if (tap.timeMs - lastTap.timeMs < DOUBLE_TAP_MS && apartDp < DOUBLE_TAP_DP) return true;
+  lastTap = tap;
+  return false;
+}
+
+/**
+ * A Pressable on which a double tap is one tap, and which waits for the promise that `onPress`
+ * returns. A control that is meant to be tapped in quick succession `repeats`.
+ */
+export function Tappable({ onPress, repeats, ...props }) {
+  const busyUntilMs = useRef(-Infinity);
+
+  async function pressOnce(event) {
+    if (isSecondTap(event?.nativeEvent) || performance.now() < busyUntilMs.current) return;
+    busyUntilMs.current = performance.now() + UNANSWERED_MS;
+    try {
+      await onPress?.();
+    } finally {
+      busyUntilMs.current = -Infinity;
+    }
+  }
+
+  return <Pressable {...props} onPress={repeats ? () => onPress() : pressOnce} />;
+}
