@@ -1,13 +1,10 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { Card, Page, PillButton, TextField } from '../components/index.js';
-import { FEEDBACK_LENGTH, useFeedback } from '../hooks/index.js';
-
-const { min, max } = FEEDBACK_LENGTH;
+import { useFeedback } from '../hooks/index.js';
 
 export function FeedbackScreen() {
-  const { text, setText, length, isValid, send } = useFeedback();
-  const counter = `${length} / ${max}`;
+  const { field, isValid, send } = useFeedback();
   return (
     // An edge-to-edge Android window does not shrink for the keyboard. On iOS the page makes room.
     <KeyboardAvoidingView
@@ -20,10 +17,7 @@ export function FeedbackScreen() {
         <Card>
           <TextField
             label="What should the app do next?"
-            hint={length < min ? `${counter} (at least ${min} characters)` : counter}
-            error={length > max ? `${counter} (too long)` : null}
-            value={text}
-            onChangeText={setText}
+            {...field}
             multiline
             style={{ height: 132, verticalAlign: 'top' }}
           />

@@ -19,7 +19,7 @@ async function writeChunks(file, chunks) {
 }
 
 /** The file stays in the cache, because the app that receives it may read it later. */
-export async function shareFile({ fileName, mimeType, chunks }) {
+export async function shareFile({ fileName, mimeType, chunks }, onWritten) {
   const folder = new Directory(Paths.cache, 'exports');
   folder.create({ idempotent: true });
   const file = new File(folder, fileName);
@@ -31,5 +31,6 @@ export async function shareFile({ fileName, mimeType, chunks }) {
     file.delete();
     throw error;
   }
+  onWritten?.();
   await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }

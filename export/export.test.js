@@ -89,6 +89,8 @@ describe('a name stays text', () => {
     ['a\r\nb\0c\ud83cd', 'a b c d', 'a b c d', 'a b c d'],
     ['Zürich 🏔', 'Zürich 🏔', 'Zürich 🏔', 'Zürich 🏔'],
     ['21 Mar 2024, 14:05', '21 Mar 2024, 14:05', '21 Mar 2024, 14:05', '21 Mar 2024, 14-05'],
+    ['-5° powder day', '-5° powder day', "'-5° powder day", '−5° powder day'],
+    ['.5 mile, grade 6-', '.5 mile, grade 6-', '.5 mile, grade 6-', '0.5 mile, grade 6-'],
     ['con', 'con', 'con', 'con-'],
     ['..', '..', '..', 'Track'],
   ])('%j', async (name, inXml, inCsv, inFileName) => {
@@ -104,7 +106,7 @@ describe('a name stays text', () => {
     await fc.assert(
       fc.asyncProperty(anyName, async (name) => {
         const { fileName } = trackCsv(trackOf(name), pagesOf);
-        expect(fileName).toMatch(/^(?![. ])[^<>:"/\\|?*\p{Cc}\p{Cs}]+\.csv$/u);
+        expect(fileName).toMatch(/^(?![-. ])[^<>:"/\\|?*\p{Cc}\p{Cs}]+\.csv$/u);
         expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
         expect(await gpxOf(name)).toMatch(/<trk><name>([^<&\p{Cc}]|&[a-z]+;)*<\/name>/u);
         const rows = rowsOf(await csvOf(name));
@@ -120,24 +122,28 @@ describe('the snapshot', () => {
   const settings = { altitudeUnit: 'ft', speedUnit: 'mph', pressureUnit: 'psi', lightUnit: 'fc' };
   const timeMs = new Date(2024, 2, 21, 14, 5).getTime();
 
-  test("is in the user's units, without what is unknown", () => {
+  test("is in the user's units, and says what is unknown", () => {
     const fix = { ...POINT, altM: 100, accuracyM: null };
-    const readings = { pressure: 1013.25, temperature: null, humidity: null, light: 0, battery: 1 };
-    const text = snapshotText({ timeMs, fix, readings, placeName: 'Zermatt' }, settings);
+    const values = { pressure: 1013.25, temperature: null, light: 0, battery: 1 };
+    const text = snapshotText({ timeMs, fix, values, placeName: 'Zermatt' }, settings);
     expect(text.split('\n')).toEqual([
       'Measured 21 Mar 2024, 14:05',
       'Place: Zermatt',
       'Coordinates: 46.020712, 7.749100',
-      'Altitude: 328 ft',
+      'Horizontal accuracy: no reading',
+      'GPS altitude: 328 ft',
       'Speed: 0.0 mph',
       'Pressure: 14.70 psi',
+      'Temperature: no reading',
       'Light: 0.0 fc',
       'Battery: 100 %',
     ]);
   });
 
-  test('says so when nothing is known', () => {
-    const text = snapshotText({ timeMs, fix: null, readings: {}, placeName: null }, settings);
-    expect(text).toBe('Measured 21 Mar 2024, 14:05\nNo readings yet');
+  test('says so when there has been no position', () => {
+    const text = snapshotText({ timeMs, fix: null, values: {}, placeName: null }, settings);
+    expect(text).toBe(
+      'Measured 21 Mar 2024, 14:05\nNo GPS position: no coordinates, altitude or speed',
+    );
   });
 });

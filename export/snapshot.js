@@ -1,6 +1,6 @@
 import { formatCoordinates, formatDateTime, formatMeasure } from '../utils/format.js';
 
-const READING_LABELS = {
+const SENSORS = {
   pressure: 'Pressure',
   temperature: 'Temperature',
   humidity: 'Humidity',
@@ -8,19 +8,28 @@ const READING_LABELS = {
   battery: 'Battery',
 };
 
-/** What the phone measures now, in the user's units. Unknown values are left out. */
-export function snapshotText({ timeMs, fix, readings, placeName }, settings) {
+/**
+ * What the phone measures now, in the user's units. `values` has an entry for each sensor that the
+ * phone has, null if it is silent. `hadFix` tells a lost signal from one that never came.
+ */
+export function snapshotText({ timeMs, fix, hadFix, values, placeName }, settings) {
   const line = (label, measure, value) =>
-    Number.isFinite(value) && `${label}: ${formatMeasure(measure, value, settings)}`;
+    `${label}: ${Number.isFinite(value) ? formatMeasure(measure, value, settings) : 'no reading'}`;
 
-  const lines = [
-    placeName && `Place: ${placeName}`,
-    fix && `Coordinates: ${formatCoordinates(fix)}`,
-    line('Accuracy', 'altitude', fix?.accuracyM),
-    line('Altitude', 'altitude', fix?.altM),
-    line('Speed', 'speed', fix?.speedMs),
-    ...Object.entries(READING_LABELS).map(([kind, label]) => line(label, kind, readings[kind])),
-  ].filter(Boolean);
+  const gpsLines = fix
+    ? [
+        placeName && `Place: ${placeName}`,
+        `Coordinates: ${formatCoordinates(fix)}`,
+        line('Horizontal accuracy', 'altitude', fix.accuracyM),
+        line('GPS altitude', 'altitude', fix.altM),
+        line('Speed', 'speed', fix.speedMs),
+      ]
+    : [`${hadFix ? 'GPS signal lost' : 'No GPS position'}: no coordinates, altitude or speed`];
+  const sensorLines = Object.entries(SENSORS).map(
+    ([kind, label]) => kind in values && line(label, kind, values[kind]),
+  );
 
-  return `Measured ${formatDateTime(timeMs)}\n${lines.join('\n') || 'No readings yet'}`;
+  return [`Measured ${formatDateTime(timeMs)}`, ...gpsLines, ...sensorLines]
+    .filter(Boolean)
+    .join('\n');
 }

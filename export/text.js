@@ -16,10 +16,14 @@ const COORDINATE_DECIMALS = 7;
 export const printable = (text) => text.replace(UNPRINTABLE, ' ');
 
 export function fileNameOf(name, extension) {
-  const stem = [...printable(name).replace(UNSAFE_IN_FILE_NAME, '-')]
+  // A file that begins with a point is hidden, and one with a hyphen is taken for an option.
+  const stem = [...printable(name).replace(/^\s*\.(?=\d)/, '0.')]
     .slice(0, MAX_FILE_NAME_CHARACTERS)
     .join('')
-    .replace(/^[-.\s]+|[-.\s]+$/g, '')
+    .replace(UNSAFE_IN_FILE_NAME, '/')
+    .replace(/^[/.\s]+|[/.\s]+$/g, '')
+    .replace(/^-/, '−')
+    .replaceAll('/', '-')
     .replace(WINDOWS_DEVICE, '$1-');
   return `${stem || 'Track'}.${extension}`;
 }

@@ -1,22 +1,24 @@
 import { useState } from 'react';
+import { toast, toastFailure } from '../commands/index.js';
 import { services } from '../services/index.js';
 import { explainFailure } from '../storage/failure.js';
-import { toast, toastFailure } from '../commands/index.js';
 
-/** Runs one of the services' exports. `running` names the one under way, if any. */
+/** Runs one of the services' exports. `running` names the one being prepared, if any. */
 export function useExport(onExported) {
   const [running, setRunning] = useState(null);
+  // Nothing waits for the share dialog itself, which may never answer.
+  const onPrepared = () => setRunning(null);
 
   async function run(name, track) {
     setRunning(name);
     try {
-      if (!(await services.exports[name](track))) return;
-      toast('Exported');
+      if (!(await services.exports[name]({ track, onPrepared }))) return;
+      // The dialog does not tell whether anything was sent.
+      toast('Export prepared for sharing');
       onExported?.();
     } catch (error) {
+      onPrepared();
       toastFailure('The export failed', explainFailure(error));
-    } finally {
-      setRunning(null);
     }
   }
 

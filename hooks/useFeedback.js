@@ -1,25 +1,32 @@
+import { Keyboard } from 'react-native';
 import { mail } from '../device/index.js';
 import { toastFailure } from '../commands/index.js';
 import { useDraft } from './useDraft.js';
 
-export const FEEDBACK_LENGTH = { min: 10, max: 1000 };
+const [MIN_LENGTH, MAX_LENGTH] = [10, 1000];
 
 export function useFeedback() {
   const [text, setText] = useDraft('feedback');
   const body = text.trim();
   const { length } = [...body];
+  const counter = `${length} / ${MAX_LENGTH}`;
 
   // The text stays afterwards: Android reports every mail as sent, even an abandoned one.
-  const send = () =>
-    mail
+  function send() {
+    Keyboard.dismiss();
+    return mail
       .compose({ subject: 'Outdoor Tracker feedback', body })
       .catch(() => toastFailure('Feedback could not be sent', 'Your text is still here.'));
+  }
 
   return {
-    text,
-    setText,
-    length,
-    isValid: length >= FEEDBACK_LENGTH.min && length <= FEEDBACK_LENGTH.max,
+    field: {
+      value: text,
+      onChangeText: setText,
+      hint: length < MIN_LENGTH ? `${counter} (at least ${MIN_LENGTH} characters)` : counter,
+      error: length > MAX_LENGTH ? `${counter} (too long)` : null,
+    },
+    isValid: length >= MIN_LENGTH && length <= MAX_LENGTH,
     send,
   };
 }

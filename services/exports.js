@@ -9,27 +9,35 @@ import { isFresh } from './readings.js';
 
 const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
 
-/** Everything that the user can share. Each resolves to false if the user backed out. */
+/**
+ * Everything that the user can share. Each takes `{ track, onPrepared }`, calls the latter just
+ * before the share dialog opens, and resolves to false if the user is known to have backed out.
+ */
 export function createExports({ share, now, settings, readings, library, places, weather }) {
-  const shareFile = (document) => share.shareFile(document).then(() => true);
+  const file =
+    (toDocument) =>
+    async ({ track, onPrepared } = {}) => {
+      await share.shareFile(await toDocument(track), onPrepared);
+      return true;
+    };
 
   return {
-    async snapshot() {
+    async snapshot({ onPrepared }) {
       const timeMs = now();
       const latest = readings.state.getState();
       const current = (name) => (isFresh(latest[name], timeMs) ? latest[name] : null);
+      const kinds = SENSORS.filter((kind) => latest[kind]?.available || latest[kind]?.isRefused);
+      const values = Object.fromEntries(kinds.map((kind) => [kind, current(kind)?.value]));
+      if (values.pressure) values.pressure += weather.state.getState().calibration?.offsetHpa ?? 0;
       const fix = current('fix');
-      const snapshot = {
-        timeMs,
-        fix,
-        readings: Object.fromEntries(SENSORS.map((kind) => [kind, current(kind)?.value ?? null])),
-        placeName: fix && (await places.nameTrack(fix.lat, fix.lon)),
-      };
+      const placeName = fix && (await places.nameTrack(fix.lat, fix.lon));
+      const snapshot = { timeMs, fix, hadFix: Boolean(latest.fix), values, placeName };
+      onPrepared();
       return share.shareText(snapshotText(snapshot, settings.state.getState()));
     },
-    trackGpx: (track) => shareFile(trackGpx(track, library.pagesOf)),
-    trackCsv: (track) => shareFile(trackCsv(track, library.pagesOf)),
-    allTracks: async () => shareFile(allTracksCsv(await library.list(), library.pagesOf)),
-    pressureHistory: async () => shareFile(pressureHistoryCsv(await weather.history())),
+    trackGpx: file((track) => trackGpx(track, library.pagesOf)),
+    trackCsv: file((track) => trackCsv(track, library.pagesOf)),
+    allTracks: file(async () => allTracksCsv(await library.list(), library.pagesOf)),
+    pressureHistory: file(async () => pressureHistoryCsv(await weather.history())),
   };
 }

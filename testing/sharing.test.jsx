@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
-import { VALLEY, walkFrom } from './routes.js';
+import { VALLEY, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp } from './user.js';
 
+const PREPARED = 'Export prepared for sharing';
 const rowsOf = ({ text }) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 
 describe('export', () => {
@@ -15,30 +16,40 @@ describe('export', () => {
     expect(phone.sharing.shared[0].text.split('\n')).toEqual(
       expect.arrayContaining([
         expect.stringMatching(/^Place: Zermatt/),
-        'Altitude: 1620 m',
+        'Horizontal accuracy: 5 m',
+        'GPS altitude: 1620 m',
         'Speed: 5.4 km/h',
         'Light: 500 lux',
         'Battery: 80 %',
       ]),
     );
-    expect(user.text('Exported')).toBeOnTheScreen();
+    expect(user.text(PREPARED)).toBeOnTheScreen();
     expect(user.button('Stop')).toBeEnabled();
   });
 
-  test('a chosen track, and all tracks, come out as CSV', async () => {
+  test('the readings say when the GPS signal is lost', async () => {
     const { phone, user } = await openApp();
-    await user.record(walkFrom(VALLEY), 40);
-    await user.tap('Rename');
-    await phone.wait(1);
-    await user.type('Name', '../Zürich #1');
-    await user.tap('Save name');
-    await user.goBack();
-    await user.record(walkFrom(VALLEY), 20);
-    await user.goBack();
+    phone.follow(withoutFix(VALLEY));
+    await phone.wait(6);
+    await user.open('Export');
+    await user.tap('Share current readings');
+    expect(phone.sharing.shared[0].text).toMatch(/\nGPS signal lost: .*\nPressure: 833/);
+  });
+
+  test('one of two tracks of one name, and all tracks, come out as CSV', async () => {
+    const { phone, user } = await openApp();
+    for (const durationS of [60, 20]) {
+      await user.record(walkFrom(VALLEY), durationS);
+      await user.tap('Rename');
+      await phone.wait(1);
+      await user.type('Name', '../Zürich #1');
+      await user.tap('Save name');
+      await user.goBack();
+    }
 
     await user.open('Export');
-    await user.tap(/Choose another track/);
-    await user.tap(/Zürich/);
+    await user.tap(/Change/);
+    await user.tap(/4 Jul 2026, \d\d:\d\d · 0\.09 km/);
     await user.tap('CSV');
     await user.open('Export');
     await user.tap('All tracks as CSV');
@@ -72,13 +83,32 @@ describe('export', () => {
     expect(phone.sharing.shared[0].text.match(/<gpx /g)).toHaveLength(1);
   });
 
-  test('backing out of the share dialog is not called a success', async () => {
+  test('backing out is not called a success, where the dialog tells of it', async () => {
     const { phone, user } = await openApp();
     phone.sharing.userCancels = true;
     await user.open('Export');
     await user.tap('Share current readings');
     expect(phone.sharing.shared).toHaveLength(1);
-    expect(user.text('Exported')).toBeNull();
+    expect(user.text(PREPARED)).toBeNull();
+  });
+
+  test.each(PLATFORMS)('a dialog that never answers blocks nothing on %s', async (platform) => {
+    const { phone, user } = await openApp({ platform });
+    await user.record(walkFrom(VALLEY), 20);
+    await user.tap('Export');
+    await phone.wait(1);
+    phone.sharing.neverAnswers = true;
+    await user.tap('GPX');
+    await user.tap('GPX');
+    await user.tap('Share current readings');
+    expect(phone.sharing.shared).toHaveLength(2);
+    expect(user.text(PREPARED)).toBeNull();
+
+    phone.sharing.neverAnswers = false;
+    await phone.wait(3);
+    await user.tap('GPX');
+    // Android refuses a second file while it waits for the first.
+    expect(user.text(platform === 'ios' ? PREPARED : /Another share request/)).toBeOnTheScreen();
   });
 });
 
@@ -103,6 +133,43 @@ describe('feedback', () => {
     await user.type(FIELD, IDEA);
     await user.tap('Send');
     expect(phone.mail.drafts).toMatchObject([{ recipients: ['ideas@example.org'], body: IDEA }]);
+  });
+
+  test.each(PLATFORMS)(
+    'on %s, opens one draft, and outlives a cancel or hang',
+    async (platform) => {
+      const { phone, user } = await openApp({ platform });
+      await user.open('Feedback');
+      await user.type(FIELD, IDEA);
+      const opened = () => phone.mail.drafts.length + phone.sharing.shared.length;
+
+      phone.mail.userCancels = true;
+      await user.doubleTap('Send');
+      expect(opened()).toBe(1);
+      expect(user.labelled(FIELD)).toHaveDisplayValue(IDEA);
+
+      phone.mail.neverAnswers = true;
+      await user.tap('Send');
+      await phone.wait(2);
+      await user.tap('Send');
+      expect(opened()).toBe(2);
+      await phone.wait(1);
+      await user.tap('Send');
+      expect(opened()).toBe(3);
+    },
+  );
+
+  test('Send works at the first tap and closes the keyboard, or does without', async () => {
+    const { phone, user } = await openApp();
+    const { keyboard } = phone.reactNative;
+    await user.open('Feedback');
+    await user.type(FIELD, IDEA);
+    for (const isStuck of [false, true]) {
+      Object.assign(keyboard, { isOpen: true, isStuck });
+      await user.tap('Send');
+      expect(keyboard.isOpen).toBe(isStuck);
+    }
+    expect(phone.mail.drafts).toHaveLength(2);
   });
 
   test.each(PLATFORMS)(

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useExport, useTracks } from '../../hooks/index.js';
 import { Dialog } from '../Dialog.jsx';
-import { ListRow } from '../ListRow.jsx';
 import { Pending } from '../Pending.jsx';
 import { PillButton } from '../PillButton.jsx';
 import { Sheet } from '../Sheet.jsx';
 import { Typography } from '../Typography.jsx';
+import { TrackLink } from './TrackLink.jsx';
 
 function TrackPicker({ tracks, onPick, onDismiss }) {
   return (
@@ -15,10 +15,8 @@ function TrackPicker({ tracks, onPick, onDismiss }) {
         data={tracks}
         contentContainerClassName="gap-2"
         renderItem={({ item }) => (
-          <ListRow
-            icon="map-pin"
-            label={item.name}
-            note={item.placeName}
+          <TrackLink
+            track={item}
             onPress={() => {
               onPick(item.id);
               onDismiss();
@@ -58,12 +56,7 @@ function ExportChoices({ trackId, onExported }) {
       )}
       {track && (
         <>
-          <ListRow
-            icon="map-pin"
-            label={track.name}
-            note="Choose another track"
-            onPress={() => setIsPicking(true)}
-          />
+          <TrackLink track={track} action="Change" onPress={() => setIsPicking(true)} />
           <View className="flex-row flex-wrap gap-3">
             <PillButton label="GPX" icon="share" className="grow" {...exporting('trackGpx')} />
             <PillButton label="CSV" icon="share" className="grow" {...exporting('trackCsv')} />
