@@ -1,22 +1,27 @@
+import { View } from 'react-native';
 import {
-  AltitudeTile,
-  ArcBackdrop,
+  Arc,
+  GpsTiles,
   Page,
+  PressureTile,
+  RecentTracks,
   RecordingPanel,
-  SensorTiles,
-  SpeedTile,
+  SmallSensors,
 } from '../components/index.js';
 
 // Each part listens for its own readings, so this screen never renders twice.
 export function DashboardScreen() {
   return (
-    <ArcBackdrop>
+    <View className="flex-1 bg-backdrop">
       <Page>
-        <RecordingPanel />
-        <AltitudeTile />
-        <SpeedTile />
-        <SensorTiles />
+        <Arc>
+          <RecordingPanel />
+          <GpsTiles />
+          <PressureTile />
+          <SmallSensors />
+        </Arc>
+        <RecentTracks />
       </Page>
-    </ArcBackdrop>
+    </View>
   );
 }

@@ -12,6 +12,7 @@ export * from './useLoaded.js';
 export * from './usePermissions.js';
 export * from './usePinPlace.js';
 export * from './useReadings.js';
+export * from './useReadout.js';
 export * from './useRecorder.js';
 export * from './useSettings.js';
 export * from './useTracks.js';

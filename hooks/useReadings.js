@@ -5,20 +5,27 @@ import { isFresh } from '../services/readings.js';
 
 const { state } = services.readings;
 
-/** The newest 'fix', or SensorReading of a kind; null before the first. */
-export const useReading = (name) => useStore(state, (readings) => readings[name]);
+/**
+ * The newest 'fix', or SensorReading of a kind; null before the first. With `select`, only that
+ * part of it, so that a new reading renders nothing unless the part has changed.
+ */
+export const useReading = (name, select = (reading) => reading) =>
+  useStore(state, (readings) => select(readings[name]));
 
 export const useIsFresh = (name) =>
   useStore(state, (readings) => isFresh(readings[name], readings.nowMs));
 
 /** Whether the phone has no such sensor. One that the user refused is not missing. */
 export const useIsMissing = (kind) =>
-  useStore(state, ({ [kind]: reading }) => reading?.available === false && !reading.isRefused);
+  useReading(kind, (reading) => reading?.available === false && !reading.isRefused);
 
-/** 'good', 'weak' or 'none'. */
+/** 'good', 'weak' or 'none', for a recording. */
 export const useSignal = () => useStore(state, ({ signal }) => signal);
 
-export const useIsMotionRefused = () => useStore(state, ({ pressure }) => pressure?.isRefused);
+/** The same for Start, which forgets a good signal sooner. */
+export const useStartSignal = () => useStore(state, ({ startSignal }) => startSignal);
+
+export const useIsMotionRefused = () => useReading('pressure', (reading) => reading?.isRefused);
 
 const MOTION_PROBLEM = {
   message: 'Motion & Fitness permission needed',

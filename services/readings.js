@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { qualityOf, signalAt } from '../recording/signal.js';
+import { SIGNAL_LOST_MS, START_HOLD_MS, qualityOf, signalAt } from '../recording/signal.js';
+import { createSpeedometer } from '../recording/speedometer.js';
 import { SECOND_MS } from '../utils/time.js';
 
 const FRESH_MS = 5 * SECOND_MS;
@@ -15,9 +16,11 @@ export const isFresh = (reading, nowMs) =>
 export function createReadings({ now, isOnScreen }) {
   const lastSeenMs = {};
   const newest = {};
+  const speedOf = createSpeedometer();
   const state = createStore(() => ({
     nowMs: now(),
     signal: 'none',
+    startSignal: 'none',
     fix: null,
     pressure: null,
     temperature: null,
@@ -28,7 +31,11 @@ export function createReadings({ now, isOnScreen }) {
 
   function tick() {
     const nowMs = now();
-    state.setState({ ...newest, nowMs, signal: signalAt(lastSeenMs, nowMs) });
+    const signal = signalAt(lastSeenMs, nowMs, SIGNAL_LOST_MS);
+    const startSignal = isFresh(newest.fix, nowMs)
+      ? signalAt(lastSeenMs, Date.parse(newest.fix.at), START_HOLD_MS)
+      : 'none';
+    state.setState({ ...newest, nowMs, signal, startSignal });
   }
 
   function update(name, reading) {
@@ -46,7 +53,7 @@ export function createReadings({ now, isOnScreen }) {
       const isLate = isFresh(newest.fix, now()) && fix.at < newest.fix.at;
       if (isLate) return;
       lastSeenMs[qualityOf(fix)] = Date.parse(fix.at);
-      update('fix', fix);
+      update('fix', { ...fix, speedMs: speedOf(fix) });
     },
   };
 }

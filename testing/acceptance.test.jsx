@@ -36,7 +36,7 @@ test('3. A five-minute walk gives a path, its duration and all its stats', async
   expect(user.readNumber('Max altitude')).toBeCloseTo(1650, -0.6);
   expect(user.readNumber('Min altitude')).toBeCloseTo(1620, -0.6);
   expect(user.readNumber('Average altitude')).toBeCloseTo(1635, -0.6);
-  expect(user.readNumber('Total ascent')).toBeCloseTo(30, -0.7);
+  expect(user.readNumber('Ascent')).toBeCloseTo(30, -0.7);
 });
 
 test('4. A track with no movement is too short, and is not listed', async () => {
@@ -101,7 +101,7 @@ test("9. Exporting as GPX shares a .gpx file with the track's points", async () 
   expect(points.length).toBeGreaterThanOrEqual(19);
   expect(Number(points[0][1])).toBeCloseTo(VALLEY.lat, 4);
   expect(Number(points.at(-1)[2])).toBeCloseTo(7.75117, 4);
-  expect(user.text('Exported')).toBeOnTheScreen();
+  expect(user.text('Export prepared for sharing')).toBeOnTheScreen();
 });
 
 test('10. A swipe deletes one of two tracks, for good', async () => {
@@ -132,6 +132,7 @@ test('11. With location denied, altitude says so and temperature still updates',
     replace: { [require.resolve('../device/ambientSensors.js')]: thermometer },
   });
   expect(user.labelled('Altitude')).toHaveTextContent(/Location permission needed/);
+  expect(user.button('Location permission needed')).toBeDisabled();
   expect(user.read('Temperature')).toBe('18.0 °C, live');
 
   celsius = 19.5;

@@ -1,26 +1,33 @@
-import { useIsFresh, useLocationProblem, useReading, useSettings } from '../../hooks/index.js';
+import { View } from 'react-native';
+import { useLocationProblem, useReading, useRecorder, useSettings } from '../../hooks/index.js';
 import { formatMeasure } from '../../utils/format.js';
 import { BlockedTile } from './BlockedTile.jsx';
 import { Tile } from './Tile.jsx';
 
-function GpsTile(tile) {
-  const problem = useLocationProblem();
-  const isFresh = useIsFresh('fix');
-  return problem ? (
-    <BlockedTile title={tile.title} {...problem} />
-  ) : (
-    <Tile {...tile} isFresh={isFresh} />
-  );
-}
+const ALTITUDE = { title: 'Altitude', measure: 'altitude', field: 'altM', icon: 'mountain' };
+const SPEED = { title: 'Speed', measure: 'speed', field: 'speedMs', icon: 'navigation' };
 
-export function AltitudeTile() {
-  const { altM, altAccuracyM } = useReading('fix') ?? {};
+function AltitudeTile({ isSmall }) {
   const settings = useSettings();
-  const note = altAccuracyM ? `±${formatMeasure('altitude', altAccuracyM, settings)}` : null;
-  return <GpsTile title="Altitude" measure="altitude" icon="triangle" value={altM} note={note} />;
+  const note = useReading('fix', (fix) =>
+    fix?.altAccuracyM ? `GPS ±${formatMeasure('altitude', fix.altAccuracyM, settings)}` : 'GPS',
+  );
+  return <Tile kind="fix" {...ALTITUDE} note={note} isSmall={isSmall} />;
 }
 
-export function SpeedTile() {
-  const { speedMs } = useReading('fix') ?? {};
-  return <GpsTile title="Speed" measure="speed" icon="navigation" value={speedMs} />;
+/** Side by side while there is a track, which needs the room. */
+export function GpsTiles() {
+  const problem = useLocationProblem();
+  const isSmall = useRecorder(({ phase }) => phase !== 'idle' && phase !== 'closed');
+  if (problem) {
+    return [ALTITUDE, SPEED].map(({ title }) => (
+      <BlockedTile key={title} title={title} {...problem} />
+    ));
+  }
+  return (
+    <View className={isSmall ? 'flex-row gap-3' : 'gap-3'}>
+      <AltitudeTile isSmall={isSmall} />
+      <Tile kind="fix" {...SPEED} isSmall={isSmall} />
+    </View>
+  );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable } from 'react-native';
-import { useIsFresh, useMotionProblem, useReading, useWeather } from '../../hooks/index.js';
+import { useIsMissing, useMotionProblem, useWeather } from '../../hooks/index.js';
 import { Icon } from '../Icon.jsx';
+import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { TrendArrow } from '../barometer/TrendArrow.jsx';
 import { BlockedTile } from './BlockedTile.jsx';
@@ -11,7 +11,7 @@ function BarometerLink() {
   const navigation = useNavigation();
   const tendency = useWeather('tendency');
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={tendency ? `Open barometer. ${tendency.words}` : 'Open barometer'}
       onPress={() => navigation.navigate('Barometer')}
@@ -21,23 +21,15 @@ function BarometerLink() {
       <Typography variant="caption" tone="heading" maxFontSizeMultiplier={1.2}>
         Barometer ›
       </Typography>
-    </Pressable>
+    </Tappable>
   );
 }
 
 export function PressureTile() {
-  const reading = useReading('pressure');
-  const isFresh = useIsFresh('pressure');
   const problem = useMotionProblem();
+  const isMissing = useIsMissing('pressure');
+  const offsetHpa = useWeather('calibration')?.offsetHpa ?? 0;
   if (problem) return <BlockedTile title="Pressure" {...problem} />;
-  if (reading?.available === false) return null;
-  return (
-    <Tile
-      title="Pressure"
-      measure="pressure"
-      value={reading?.value}
-      isFresh={isFresh}
-      aside={<BarometerLink />}
-    />
-  );
+  if (isMissing) return null;
+  return <Tile title="Pressure" measure="pressure" offset={offsetHpa} aside={<BarometerLink />} />;
 }

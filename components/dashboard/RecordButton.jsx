@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { resumeRecording, startRecording } from '../../commands/index.js';
-import { usePhase, useRecorder, useSaveTrack, useSignal } from '../../hooks/index.js';
+import {
+  useLocationProblem,
+  useRecorder,
+  useSaveTrack,
+  useSignal,
+  useStartSignal,
+} from '../../hooks/index.js';
 import { ConfirmDialog } from '../ConfirmDialog.jsx';
 import { PillButton } from '../PillButton.jsx';
 
@@ -29,22 +35,42 @@ function StopDialog({ onDismiss }) {
   );
 }
 
+// The recorder ignores a repeated command, and Stop must not wait for Start's permission prompts.
+const starting = (label, command) => ({
+  label,
+  icon: 'play-circle',
+  look: 'light',
+  onPress: () => void command(),
+});
+
+function useStartButton() {
+  const problem = useLocationProblem();
+  const signal = useStartSignal();
+  if (problem) return { label: problem.message, disabled: true };
+  if (signal === 'none') return { label: 'Waiting for GPS…', icon: 'crosshair', disabled: true };
+  return starting('Start', startRecording);
+}
+
 /** Start, Stop and the states between them, always in the same place. */
 export function RecordButton() {
-  const phase = usePhase();
+  const phase = useRecorder((state) => state.phase);
+  const savingLabel = useRecorder(({ saveProgress }) =>
+    saveProgress ? `Saving… ${Math.floor(saveProgress * 100)}%` : 'Saving…',
+  );
   const [isConfirming, setIsConfirming] = useState(false);
+  const stop = {
+    label: 'Stop',
+    icon: 'stop-circle',
+    look: 'danger',
+    onPress: () => setIsConfirming(true),
+  };
   const button = {
     closed: { label: 'Start', icon: 'play-circle', disabled: true },
-    idle: { label: 'Waiting for GPS…', icon: 'crosshair', disabled: true },
-    ready: { label: 'Start', icon: 'play-circle', look: 'light', onPress: startRecording },
-    recording: {
-      label: 'Stop',
-      icon: 'stop-circle',
-      look: 'danger',
-      onPress: () => setIsConfirming(true),
-    },
-    saving: { label: 'Saving…', isBusy: true },
-    interrupted: { label: 'Resume', icon: 'play-circle', look: 'light', onPress: resumeRecording },
+    idle: useStartButton(),
+    recording: stop,
+    paused: stop,
+    saving: { label: savingLabel, isBusy: true },
+    interrupted: starting('Resume', resumeRecording),
   }[phase];
   return (
     <>

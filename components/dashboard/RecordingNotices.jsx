@@ -3,10 +3,19 @@ import {
   useLocationProblem,
   useSettings,
   useSignal,
+  useStartSignal,
   useWriteProblem,
 } from '../../hooks/index.js';
 import { Notice } from '../Notice.jsx';
 import { Typography } from '../Typography.jsx';
+
+const WEAK = { title: 'GPS signal too weak to record', text: 'Move out into the open.' };
+
+/** Start needs less of a signal than a track's points do. */
+export function StartNotice() {
+  const problem = useLocationProblem();
+  return useStartSignal() === 'weak' && !problem ? <Notice {...WEAK} /> : null;
+}
 
 function SignalNotice() {
   const problem = useLocationProblem();
@@ -21,9 +30,9 @@ function SignalNotice() {
   }
   if (signal === 'good') return null;
   return signal === 'weak' ? (
-    <Notice title="GPS signal too weak to record" text="Move into the open, away from buildings." />
+    <Notice {...WEAK} />
   ) : (
-    <Notice title="GPS signal lost" text="Your track goes on once the signal is back." />
+    <Notice title="GPS signal lost" text="Your track goes on when it is back." />
   );
 }
 
@@ -41,8 +50,8 @@ export function RecordingNotices() {
       )}
       <SignalNotice />
       {isForegroundOnly && (
-        <Typography variant="note" tone="onDark" className="text-center">
-          Recording stops when you leave the app or lock the screen.
+        <Typography variant="caption" tone="onDark" className="text-center">
+          Recording pauses if you leave or lock the screen.
         </Typography>
       )}
     </>

@@ -2,7 +2,7 @@ import { openRecorder } from '../../commands/index.js';
 import { useLoaded, useRecorder } from '../../hooks/index.js';
 import { Pending } from '../Pending.jsx';
 import { LiveTrackCard } from './LiveTrackCard.jsx';
-import { RecordingNotices } from './RecordingNotices.jsx';
+import { RecordingNotices, StartNotice } from './RecordingNotices.jsx';
 import { UnfinishedTrack } from './UnfinishedTrack.jsx';
 
 /** The track under way, or the one that waits to be resumed or saved. */
@@ -11,7 +11,8 @@ export function RecordingPanel() {
   const phase = useRecorder((state) => state.phase);
   if (opening.problem) return <Pending what="your tracks" {...opening} />;
   if (phase === 'interrupted') return <UnfinishedTrack />;
-  if (phase !== 'recording' && phase !== 'saving') return null;
+  if (phase === 'idle') return <StartNotice />;
+  if (phase === 'closed') return null;
   return (
     <>
       <LiveTrackCard />

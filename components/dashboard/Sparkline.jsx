@@ -3,26 +3,46 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useRecorder, useSettings } from '../../hooks/index.js';
+import { formatMeasure } from '../../utils/format.js';
+import { Typography } from '../Typography.jsx';
+import { valueDomain } from '../chartAxes.js';
 import { colors } from '../theme.js';
-import { MIN_RANGE_M } from '../tracks/AltitudeChart.jsx';
 
-const [WIDTH, HEIGHT, MARGIN] = [300, 32, 2];
+const [WIDTH, HEIGHT, MARGIN] = [240, 40, 2];
+// A level walk's metre or two must not be drawn as a mountain.
+const LEAST_RANGE_M = 20;
 
-export function Sparkline({ altitudes }) {
-  const [lowM = 0, highM = 0] = extent(altitudes);
-  const y = scaleLinear([lowM, Math.max(highM, lowM + MIN_RANGE_M)], [HEIGHT - MARGIN, MARGIN]);
+export function Sparkline() {
+  const altitudes = useRecorder((state) => state.altitudes);
+  const settings = useSettings();
+  const [lowest, highest] = extent(altitudes).map((altM) =>
+    formatMeasure('altitude', altM, settings),
+  );
+  const y = scaleLinear(valueDomain(altitudes, LEAST_RANGE_M), [HEIGHT - MARGIN, MARGIN]);
   const x = scaleLinear([0, altitudes.length - 1], [0, WIDTH]);
-  const path = line((_, index) => x(index), y)(altitudes);
+  const path = line((_, index) => x(index), y).digits(1)(altitudes);
   return (
-    <View accessible role="img" aria-label="Altitude so far">
-      <Svg
-        height={HEIGHT}
-        width="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        {path && <Path d={path} fill="none" stroke={colors.track} strokeWidth={2} />}
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={`Altitude so far: lowest ${lowest}, highest ${highest}`}
+      className="flex-row items-center gap-2"
+    >
+      <View className="items-end">
+        <Typography variant="caption">{highest}</Typography>
+        <Typography variant="caption">{lowest}</Typography>
+      </View>
+      <View className="flex-1 border-l border-brand-soft">
+        <Svg
+          height={HEIGHT}
+          width="100%"
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          {path && <Path d={path} fill="none" stroke={colors.track} strokeWidth={2} />}
+        </Svg>
+      </View>
     </View>
   );
 }

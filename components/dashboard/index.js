@@ -1,4 +1,6 @@
-export { AltitudeTile, SpeedTile } from './GpsTiles.jsx';
+export { GpsTiles } from './GpsTiles.jsx';
+export { PressureTile } from './PressureTile.jsx';
+export { RecentTracks } from './RecentTracks.jsx';
 export { RecordingPanel } from './RecordingPanel.jsx';
-export { SensorTiles } from './SensorTiles.jsx';
+export { SmallSensors } from './SmallSensors.jsx';
 export { TopBar } from './TopBar.jsx';

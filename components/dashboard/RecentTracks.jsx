@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useTracks } from '../../hooks/index.js';
+import { Tappable } from '../Tappable.jsx';
+import { Typography } from '../Typography.jsx';
+import { TrackLink } from '../tracks/TrackLink.jsx';
+
+const SHOWN = 3;
+
+export function RecentTracks() {
+  const { data: tracks } = useTracks();
+  const navigation = useNavigation();
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Typography variant="title" tone="onDark" role="heading">
+          Recent tracks
+        </Typography>
+        <Tappable
+          role="button"
+          aria-label="All tracks"
+          onPress={() => navigation.navigate('Tracks')}
+          className="min-h-12 justify-center pl-4 active:opacity-60"
+        >
+          <Typography variant="label" tone="onDarkMuted">
+            All tracks ›
+          </Typography>
+        </Tappable>
+      </View>
+      {tracks?.length === 0 && (
+        <Typography variant="note" tone="onDarkMuted">
+          The tracks you save will be listed here.
+        </Typography>
+      )}
+      {tracks?.slice(0, SHOWN).map((track) => (
+        <TrackLink
+          key={track.id}
+          isOnDark
+          track={track}
+          onPress={() => navigation.navigate('TrackDetail', { trackId: track.id })}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,1 +1,0 @@
-export const MIN_RANGE_M = 20;
