@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SECOND_MS } from '../../utils/time.js';
 import { createAsyncStorage } from './asyncStorage.js';
+import { createBackGesture } from './backGesture.js';
 import { createBattery } from './battery.js';
 import { createClipboard } from './clipboard.js';
 import { installClock } from './clock.js';
@@ -12,6 +13,7 @@ import { createFonts } from './fonts.js';
 import { createFrames } from './frames.js';
 import { createKeepAwake } from './keepAwake.js';
 import { createLocation } from './location.js';
+import { createLocationPermission } from './locationPermission.js';
 import { createMailComposer } from './mailComposer.js';
 import { createMaps } from './maps.js';
 import { createNotifications } from './notifications.js';
@@ -24,8 +26,6 @@ import { createSystem } from './system.js';
 import { createTaskManager } from './taskManager.js';
 
 const START_MS = Date.UTC(2026, 6, 4, 9);
-// Android ends a runtime that has neither a screen nor a service this long after its last task.
-const HEADLESS_IDLE_MS = 2 * SECOND_MS;
 
 /**
  * A simulated iPhone or Android phone with the app installed. Only native modules are replaced;
@@ -36,24 +36,27 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
   const system = createSystem(platform);
   const folder = mkdtempSync(join(tmpdir(), 'phone-'));
   let runtime = null;
+  let runtimeCount = 0;
   let route = [].values();
   let sample = {};
 
   const clock = installClock(START_MS, () => {
-    if (system.isInFront() || parts.taskManager.isExecuting()) return true;
+    if (system.isInFront() || parts.taskManager.keepsTimersRunning()) return true;
     return !system.isAndroid && parts.location.keepsAppAwake();
   });
 
   // Each stand-in is given the ones made before it.
   const parts = {};
   const context = { hasAndroidMapsKey: true, ...options, system, clock, folder, wake, hasScreen };
+  context.runtime = () => runtime;
   for (const [name, create] of Object.entries({
     taskManager: createTaskManager,
+    notifications: createNotifications,
+    locationPermission: createLocationPermission,
     location: createLocation,
     sensors: createSensors,
     battery: createBattery,
     keepAwake: createKeepAwake,
-    notifications: createNotifications,
     database: createSqlite,
     asyncStorage: createAsyncStorage,
     fileSystem: createFileSystem,
@@ -64,6 +67,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     splash: createFonts,
     frames: createFrames,
     maps: createMaps,
+    backGesture: createBackGesture,
     reactNative: createReactNative,
   })) {
     parts[name] = create({ ...context, ...parts });
@@ -73,10 +77,11 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     return Boolean(runtime?.screen);
   }
 
-  function wake() {
+  function wake({ isHeadless = true } = {}) {
     if (runtime) return;
     system.emit('start');
-    runtime = startRuntime({ parts, replace });
+    runtime = startRuntime({ parts, replace, isHeadless });
+    runtimeCount++;
   }
 
   function endRuntime() {
@@ -105,6 +110,10 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
 
   function step(stepS) {
     clock.advance(stepS * SECOND_MS);
+    if (parts.taskManager.isFoundIdle() && runtime?.isHeadless) {
+      if (hasScreen()) runtime.isHeadless = false;
+      else endRuntime();
+    }
     const next = route.next();
     sample = next.done ? { ...sample, speedMs: 0 } : next.value;
     system.emit('second', { ...sample, timeMs: Date.now() });
@@ -117,6 +126,8 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
     act,
     /** The app's current runtime: its `screen`, and the testing library that drew it. */
     runtime: () => runtime,
+    /** How often the bundle has been loaded. */
+    runtimeCount: () => runtimeCount,
 
     /** From now on the hardware senses these samples, one a step, and then rests at the last. */
     follow(samples) {
@@ -125,11 +136,7 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
 
     /** Lets time pass. Hours go by sooner with a `stepS`: one sample and one tick in that time. */
     async wait(durationS, { stepS = 1 } = {}) {
-      for (let waitedS = 0; waitedS < durationS; waitedS += stepS) {
-        await act(() => step(stepS));
-        const isIdle = Date.now() - parts.taskManager.lastEventMs >= HEADLESS_IDLE_MS;
-        if (runtime?.isHeadless && isIdle && !parts.taskManager.isExecuting()) endRuntime();
-      }
+      for (let waitedS = 0; waitedS < durationS; waitedS += stepS) await act(() => step(stepS));
     },
 
     async answerPrompts() {
@@ -138,25 +145,33 @@ export function createPhone({ platform = 'ios', replace = {}, ...options } = {})
 
     /**
      * Opens the app. A runtime that is already alive for the task gets the screen. iOS mounts the
-     * screens also when it launches the app `inBackground`, for a location event.
+     * screens also when it connects the scene `inBackground`.
      */
     async launch({ inBackground = false } = {}) {
       if (!inBackground) await phone.unlock();
-      wake();
+      wake({ isHeadless: false });
+      parts.taskManager.executeHeld();
       runtime.showScreen();
       await act(() => {});
       await act(() => {});
       await phone.answerPrompts();
     },
 
+    /** iOS only: a scene that comes back mounts a second root, and only then drops the first. */
+    async reconnectScene() {
+      const oldScreen = runtime.screen;
+      await phone.launch();
+      await act(() => oldScreen.unmount());
+    },
+
     /**
-     * Ends the process at once. With `taskSurvives` the system goes on delivering to the task, in
-     * a fresh runtime with no screen; otherwise nothing runs until the next launch.
+     * Ends the process at once. With `taskSurvives` the system goes on delivering to the task:
+     * Android in a fresh runtime with no screen, and iOS to a queue for the next launch.
      */
     kill({ taskSurvives = false } = {}) {
       endRuntime();
       system.setAppState('background');
-      if (!taskSurvives) parts.location.haltTasks();
+      parts.location.endProcess({ taskSurvives });
     },
 
     async restart() {

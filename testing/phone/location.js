@@ -1,56 +1,40 @@
 import { LocationAccuracy, LocationActivityType } from 'expo-location/build/Location.types';
 import { MINUTE_MS } from '../../utils/time.js';
 import { createLocationRequest } from './locationRequest.js';
-import { nativeError, permissionResponse } from './system.js';
+import { nativeError } from './system.js';
 
 const APPROXIMATE_ACCURACY_M = 3000;
 const IOS_PAUSES_AFTER_MS = 5 * MINUTE_MS;
-const STILL_BELOW_MS = 0.5;
+const STILL_BELOW_MPS = 0.5;
 const IOS_DENIED = { code: 1, message: 'The operation couldn’t be completed. (kCLErrorDomain 1)' };
 
 /**
- * expo-location. A permission is 'undetermined', 'denied', 'approximate', 'precise' or 'always'.
- * Every watch and task begins with the last fix that the phone had, however old. Fixes bear GPS
- * time, which the phone's clock is `clockFastMs` ahead of.
+ * expo-location. Every watch and task begins with the last fix that the phone had, however old.
+ * Fixes bear GPS time, which the phone's clock is `clockFastMs` ahead of.
  */
 export function createLocation({
   system,
   taskManager,
+  locationPermission,
+  notifications,
+  runtime,
   wake,
   isExpoGo,
-  permission = 'precise',
-  locationAnswer = 'precise',
   isLocationOn = true,
   clockFastMs = 0,
 }) {
   const { isAndroid } = system;
+  const { isGranted } = locationPermission;
   const watches = new Set();
   const tasks = new Map();
+  // Android's foreground service, without which nothing is delivered off screen.
+  let service = null;
   let lastKnownFix = null;
   let lastMovedMs = Date.now();
 
-  const isGranted = () => !['undetermined', 'denied'].includes(permission);
   const canLocate = () => isGranted() && isLocationOn;
-
-  function foregroundPermission() {
-    const response = permissionResponse(isGranted() ? 'granted' : permission);
-    const isApproximate = permission === 'approximate';
-    if (isAndroid) {
-      const accuracy = isApproximate ? 'coarse' : 'fine';
-      return { ...response, android: { accuracy: isGranted() ? accuracy : 'none' } };
-    }
-    const scope = permission === 'always' ? 'always' : 'whenInUse';
-    const accuracy = isApproximate ? 'reduced' : 'full';
-    return { ...response, ios: { scope: isGranted() ? scope : 'none', accuracy } };
-  }
-
-  function backgroundPermission() {
-    if (isAndroid) {
-      throw nativeError('ERR_NO_PERMISSION_IN_MANIFEST', 'ACCESS_BACKGROUND_LOCATION is missing');
-    }
-    if (permission === 'always') return permissionResponse('granted');
-    return permissionResponse(system.prompts.includes('always') ? 'denied' : 'undetermined');
-  }
+  const runningWatches = () =>
+    [...watches].filter(({ isHeadless }) => system.isInFront() || (isHeadless && service));
 
   /** On iOS any error ends a watch for good. Android never reports one. */
   function endIosWatches() {
@@ -68,18 +52,30 @@ export function createLocation({
   }
 
   function execute(name, body) {
+    if (!isAndroid && !runtime()) return taskManager.hold(name, body);
     wake();
     taskManager.execute(name, body);
   }
 
   function startTask(name, options) {
     tasks.set(name, {
+      deferred: [],
+      // Android learns this from the screen, so a task restored with none never defers.
+      isHostPaused: false,
+      ...tasks.get(name),
       options,
       request: createLocationRequest({ isAndroid, isTask: true, options }),
       // Started with location off, Android shows its notification and never asks for fixes.
       isDeaf: isAndroid && !isLocationOn,
       isNew: true,
     });
+  }
+
+  function restoreTasks() {
+    for (const [name, options] of taskManager.registrations) {
+      // Android fails to read a stored `timeInterval` back.
+      if (!tasks.has(name)) startTask(name, { ...options, timeInterval: undefined });
+    }
   }
 
   function refuseStart(options) {
@@ -104,24 +100,32 @@ export function createLocation({
     return samples.map(receiver.request.take).filter(Boolean);
   }
 
+  function reportDeferred(name, task) {
+    const fixes = task.deferred.splice(0);
+    if (fixes.length === 0) return;
+    task.reportedMs = fixes.at(-1).timestamp;
+    for (const locations of location.formBatches(fixes)) execute(name, { data: { locations } });
+  }
+
   function feedTask(name, task, fix) {
     if (task.isDeaf || isPaused(task)) return;
-    const fixes = fixesFor(task, fix);
-    if (fixes.length === 0) return;
-    for (const locations of location.formBatches(fixes)) {
-      execute(name, { data: { locations } });
-    }
+    const { deferred, options, isHostPaused, reportedMs } = task;
+    deferred.push(...fixesFor(task, fix));
+    const heldMs = deferred.at(-1)?.timestamp - (reportedMs ?? deferred[0]?.timestamp);
+    const mayDefer = isAndroid ? isHostPaused : !system.isInFront();
+    if (mayDefer && heldMs < (options.deferredUpdatesInterval ?? -Infinity)) return;
+    reportDeferred(name, task);
   }
 
   system.on('second', (sample) => {
     if (!canLocate()) return;
-    const accuracyM = permission === 'approximate' ? APPROXIMATE_ACCURACY_M : sample.accuracyM;
+    const accuracyM = locationPermission.isApproximate()
+      ? APPROXIMATE_ACCURACY_M
+      : sample.accuracyM;
     const timeMs = sample.timeMs - clockFastMs;
     const fix = sample.lat == null ? null : { ...sample, accuracyM, timeMs };
-    if (fix?.speedMs > STILL_BELOW_MS) lastMovedMs = Date.now();
-    if (system.isInFront()) {
-      for (const watch of [...watches]) fixesFor(watch, fix).forEach(watch.onLocation);
-    }
+    if (fix?.speedMs > STILL_BELOW_MPS) lastMovedMs = Date.now();
+    for (const watch of runningWatches()) fixesFor(watch, fix).forEach(watch.onLocation);
     for (const [name, task] of [...tasks]) {
       if (taskManager.registrations.has(name)) feedTask(name, task, fix);
       else tasks.delete(name);
@@ -129,27 +133,39 @@ export function createLocation({
     if (location.isGpsOn()) lastKnownFix = fix ?? lastKnownFix;
   });
   system.on('appState', () => {
-    if (!system.isInFront() && permission !== 'always') endIosWatches();
-  });
-  system.on('end', () => watches.clear());
-  system.on('start', () => {
-    for (const [name, options] of taskManager.registrations) {
-      // Android fails to read a stored `timeInterval` back.
-      if (!tasks.has(name)) startTask(name, { ...options, timeInterval: undefined });
+    if (!system.isInFront()) endIosWatches();
+    for (const watch of watches) watch.isHeadless = false;
+    if (!isAndroid || runtime()?.isHeadless !== false) return;
+    for (const [name, task] of tasks) {
+      task.isHostPaused = !system.isInFront();
+      if (system.isInFront()) reportDeferred(name, task);
     }
   });
+  system.on('end', () => watches.clear());
+  system.on('start', restoreTasks);
 
   const location = {
     /** Replace to regroup, repeat or hold back the task's fixes: fixes in, batches out. */
     formBatches: (fixes) => [fixes],
-    /** The options of the running task, or null. On Android it has a foreground service. */
+    /** The options of the running task, or null. */
     runningTask: () => [...tasks.values()][0]?.options ?? null,
     keepsAppAwake: () => canLocate() && [...tasks.values()].some((task) => !isPaused(task)),
-    isGpsOn: () => tasks.size > 0 || (watches.size > 0 && system.isInFront()),
+    hasService: () => service !== null,
+    /** The title of the service's notification, or null if the user sees none. */
+    serviceNotice: () => service?.notice ?? null,
+    /** What GPS is being asked for, by the task and by watches: `{ accuracy, intervalMs }`. */
+    requests: () => [...tasks.values(), ...runningWatches()].map(({ request }) => request.terms),
+    isGpsOn: () => location.requests().length > 0,
     cacheFix: (sample) => void (lastKnownFix = sample),
-    haltTasks: () => tasks.clear(),
+
+    /** Deferred fixes die with the process. A service that the system restarts has no owner. */
+    endProcess({ taskSurvives }) {
+      tasks.clear();
+      service = taskSurvives && service ? { ...service, isOwned: false } : null;
+      if (taskSurvives) restoreTasks();
+    },
     setPermission(newPermission) {
-      permission = newPermission;
+      locationPermission.set(newPermission);
       reportLoss();
     },
     setOn(isOn) {
@@ -167,24 +183,7 @@ export function createLocation({
         Accuracy: LocationAccuracy,
         ActivityType: LocationActivityType,
         hasServicesEnabledAsync: async () => isLocationOn,
-        getForegroundPermissionsAsync: async () => foregroundPermission(),
-
-        async requestForegroundPermissionsAsync() {
-          // Only Android offers to turn an approximate permission into a precise one.
-          if (permission === 'undetermined' || (isAndroid && permission === 'approximate')) {
-            await system.prompt('location', () => (permission = locationAnswer));
-          }
-          return foregroundPermission();
-        },
-
-        async requestBackgroundPermissionsAsync() {
-          if (backgroundPermission().canAskAgain) {
-            await system.prompt('always', () => {
-              if (locationAnswer === 'always') permission = 'always';
-            });
-          }
-          return backgroundPermission();
-        },
+        ...locationPermission.functions,
 
         async watchPositionAsync(options, onLocation, onError) {
           if (!isGranted()) throw nativeError('ERR_LOCATION_UNAUTHORIZED', 'Not authorized');
@@ -196,6 +195,8 @@ export function createLocation({
           }
           const request = createLocationRequest({ isAndroid, isTask: false, options });
           const watch = { request, onLocation: (fix) => onLocation(fix), onError, isNew: true };
+          // Android stops a watch when the screen pauses, which never happens to one with no screen.
+          watch.isHeadless = isAndroid && !runtime().screen;
           watches.add(watch);
           return { remove: () => void watches.delete(watch) };
         },
@@ -205,6 +206,13 @@ export function createLocation({
           if (refusal) throw nativeError(refusal, `Could not start location updates: ${refusal}`);
           taskManager.registrations.set(name, options);
           startTask(name, options);
+          if (!isAndroid) return;
+          // A notification posted before they are allowed stays hidden.
+          const { notificationTitle } = options.foregroundService;
+          service = {
+            isOwned: true,
+            notice: notifications.areAllowed() ? notificationTitle : null,
+          };
         },
 
         async stopLocationUpdatesAsync(name) {
@@ -212,6 +220,7 @@ export function createLocation({
             throw nativeError('ERR_TASK_NOT_FOUND', `Task '${name}' not found`);
           }
           tasks.delete(name);
+          if (service?.isOwned) service = null;
         },
 
         hasStartedLocationUpdatesAsync: async (name) => taskManager.registrations.has(name),

@@ -18,7 +18,8 @@ const IOS_TIMESTAMP_FRACTION_MS = 0.25;
  * into Expo's location object, or returns null when the request's filters drop it.
  */
 export function createLocationRequest({ isAndroid, isTask, options }) {
-  const preset = PRESETS[options.accuracy ?? LocationAccuracy.Balanced];
+  const { accuracy = LocationAccuracy.Balanced } = options;
+  const preset = PRESETS[accuracy];
   const intervalMs = isAndroid ? (options.timeInterval ?? preset.intervalMs) : 0;
   const distanceM = options.distanceInterval ?? (isAndroid ? preset.distanceM : 0);
   const missing = isAndroid ? 0 : -1;
@@ -30,6 +31,8 @@ export function createLocationRequest({ isAndroid, isTask, options }) {
   }
 
   return {
+    terms: { accuracy: LocationAccuracy[accuracy], intervalMs },
+
     take(sample) {
       const isFiltered =
         last && (sample.timeMs - last.timeMs < intervalMs || haversineM(last, sample) < distanceM);

@@ -1,20 +1,66 @@
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
-import { permissionResponse } from './system.js';
+import { notify, permissionResponse, subscribe } from './system.js';
 
-/** expo-notifications, local ones only. With no handler set, none shows while the app is in front. */
+/**
+ * expo-notifications, local ones only. With no handler set, none shows while the app is in front.
+ * An iPhone's Focus lets only time-sensitive ones through, from a build that is entitled to them.
+ */
 export function createNotifications({
   system,
   notificationPermission = 'granted',
   notificationAnswer = 'granted',
+  hasTimeSensitiveEntitlement = false,
 }) {
   const channels = new Set();
-  const shown = [];
+  const categories = new Map();
+  const tray = new Map();
+  const responseListeners = new Set();
+  let lastResponse = null;
+  system.on('end', () => {
+    responseListeners.clear();
+    lastResponse = null;
+  });
 
-  return {
-    shown,
+  const isSilenced = ({ interruptionLevel }) =>
+    notifications.isFocusOn &&
+    !(interruptionLevel === 'timeSensitive' && hasTimeSensitiveEntitlement);
+
+  const notifications = {
+    /** The content of each one that the user was shown. */
+    shown: [],
+    isFocusOn: false,
+    /** Those that have been neither replaced nor dismissed. */
+    showing: () => [...tray.values()],
+    areAllowed: () => notificationPermission === 'granted',
+    setPermission: (status) => void (notificationPermission = status),
+
+    /** Taps a button of the newest one, which opens the app. A killed app then needs `launch`. */
+    answer(label) {
+      const [identifier, content] = [...tray].at(-1);
+      const button = categories
+        .get(content.categoryIdentifier)
+        .find(({ buttonTitle }) => buttonTitle === label);
+      // Android leaves it in the tray.
+      if (!system.isAndroid) tray.delete(identifier);
+      lastResponse = {
+        actionIdentifier: button.identifier,
+        notification: { request: { identifier, content } },
+      };
+      notify(responseListeners, lastResponse);
+      if (button.options?.opensAppToForeground ?? system.isAndroid) system.setAppState('active');
+    },
+
     modules: () => ({
       'expo-notifications': {
         AndroidImportance,
+        DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+        getPermissionsAsync: async () => permissionResponse(notificationPermission),
+        setNotificationCategoryAsync: async (id, buttons) => void categories.set(id, buttons),
+        dismissNotificationAsync: async (identifier) => void tray.delete(identifier),
+        addNotificationResponseReceivedListener: (listener) =>
+          subscribe(responseListeners, listener),
+        getLastNotificationResponse: () => lastResponse,
+        clearLastNotificationResponse: () => void (lastResponse = null),
 
         async setNotificationChannelAsync(id) {
           if (system.isAndroid) channels.add(id);
@@ -30,12 +76,15 @@ export function createNotifications({
           return permissionResponse(notificationPermission);
         },
 
-        async scheduleNotificationAsync({ content, trigger }) {
+        async scheduleNotificationAsync({ identifier = Symbol(), content, trigger }) {
           if (trigger === undefined) throw new TypeError('Encountered an `undefined` trigger');
-          if (notificationPermission === 'granted' && !system.isInFront()) shown.push(content);
-          return `notification-${shown.length}`;
+          if (!notifications.areAllowed() || system.isInFront() || isSilenced(content)) return;
+          notifications.shown.push(content);
+          tray.delete(identifier);
+          tray.set(identifier, content);
         },
       },
     }),
   };
+  return notifications;
 }

@@ -24,7 +24,7 @@ export function createSensors({
   function canDeliver() {
     if (system.isInFront()) return true;
     if (sensors.sleepUnderLock) return false;
-    return isAndroid ? location.runningTask() !== null : location.keepsAppAwake();
+    return isAndroid ? location.hasService() : location.keepsAppAwake();
   }
 
   async function askForMotion() {
