@@ -3,9 +3,8 @@ const { version } = require('./package.json');
 const BRAND_GREEN = '#3A7032';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
-const LOCATION_USAGE = 'Your location gives your altitude and speed, and the path of your tracks.';
-const ALWAYS_USAGE =
-  'With Always, a recording can carry on after iOS has closed the app. Your tracks stay on this phone.';
+const LOCATION_USAGE =
+  'Your location gives your altitude, speed and tracks. Weather watch uses it to follow your height, to correct the pressure.';
 const MOTION_USAGE = 'The barometer gives air pressure, storm alerts and exact climbs.';
 
 // Expo's template and the libraries' own manifests would merge these in.
@@ -38,6 +37,10 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 const appId = process.env.APP_ID || 'com.example.outdoortracker';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+// This lets a storm alert through a Sleep Focus. A free Apple account cannot sign it.
+const entitlements = process.env.PAID_APPLE_ACCOUNT
+  ? { 'com.apple.developer.usernotifications.time-sensitive': true }
+  : {};
 
 module.exports = {
   name: 'Outdoor Tracker',
@@ -46,7 +49,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, supportsTablet: false },
+  ios: { bundleIdentifier: appId, supportsTablet: false, entitlements },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_GREEN },
@@ -59,12 +62,16 @@ module.exports = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withoutUnusedCapabilities.cjs',
+    // iOS 27 asserts at launch in an app without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_USAGE,
-        locationAlwaysAndWhenInUsePermission: ALWAYS_USAGE,
-        locationAlwaysPermission: ALWAYS_USAGE,
+        // Always cannot bring a killed recording back: iOS would relaunch the app with no scene,
+        // and React Native starts only with one.
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
         // Both this plugin and expo-sensors' write the motion text.
         motionUsagePermission: MOTION_USAGE,
         isIosBackgroundLocationEnabled: true,

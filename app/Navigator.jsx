@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { setScreenNeed } from '../commands/index.js';
 import { ErrorNet, StormBanner, TopBar, colors, fonts } from '../components/index.js';
 import { useSettings } from '../hooks/index.js';
 import { BarometerScreen } from './BarometerScreen.jsx';
@@ -25,6 +26,8 @@ const THEME = {
 };
 
 const INNER_SCREEN = {
+  // From iOS 26 the swipe back begins anywhere, and would take a drag away from a chart.
+  gestureResponseDistance: { end: 24 },
   headerTitleAlign: 'center',
   headerTintColor: colors.brand,
   headerBackButtonDisplayMode: 'minimal',
@@ -35,6 +38,12 @@ const INNER_SCREEN = {
     fontSize: 18,
   },
 };
+
+const GPS_NEEDS = { Dashboard: 'position', Map: 'position', Barometer: 'height' };
+
+const screenListeners = ({ route }) => ({
+  focus: () => setScreenNeed(GPS_NEEDS[route.name] ?? null),
+});
 
 const screenLayout = ({ children }) => (
   <ErrorNet>
@@ -48,7 +57,11 @@ export function Navigator() {
   if (!locationPromptSeen) return <WelcomeScreen />;
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={INNER_SCREEN} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={INNER_SCREEN}
+        screenLayout={screenLayout}
+        screenListeners={screenListeners}
+      >
         <Stack.Screen
           name="Dashboard"
           component={DashboardScreen}

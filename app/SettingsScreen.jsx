@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   AlertsCard,
   Card,
@@ -7,7 +7,9 @@ import {
   SettingSwitch,
   Typography,
 } from '../components/index.js';
-import { changeSettings, useIsMissing, useSettings, version } from '../hooks/index.js';
+import { changeSettings } from '../commands/index.js';
+import { version } from '../device/appConfig.js';
+import { useIsMissing, useSettings } from '../hooks/index.js';
 import { MEASURES } from '../utils/units.js';
 
 const UNIT_ROWS = {
@@ -57,6 +59,16 @@ export function SettingsScreen() {
         />
       </Card>
       {hasBarometer && <AlertsCard />}
+      <Card title="Privacy">
+        <Typography>
+          The app has no account, and sends nothing but map tile requests and what you share. Your
+          tracks stay on this phone{Platform.OS === 'ios' && ', and in your own backup of it'}.
+        </Typography>
+        <Typography>
+          Location gives your altitude, speed and tracks. Weather watch uses it to follow your
+          height, so that hills are not taken for weather.
+        </Typography>
+      </Card>
       <Card title="About">
         <Typography>Version {version}</Typography>
         <Typography variant="note">

@@ -3,7 +3,7 @@ import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../assets/splash.png';
 import { ArcBackdrop, Card, Page, PillButton, Typography } from '../components/index.js';
-import { askForLocation, changeSettings } from '../hooks/index.js';
+import { askForLocation, changeSettings } from '../commands/index.js';
 
 const finish = () => changeSettings({ locationPromptSeen: true });
 

@@ -6,6 +6,9 @@ const { settings, permissions } = services;
 export const changeSettings = (changes) =>
   settings.change(changes).catch(storageFailure('The setting will not outlast a restart'));
 
+/** What the screen in view needs of GPS: 'position', 'height' or null. */
+export const { setScreenNeed } = services;
+
 function warnIfUnnotified(isAllowed) {
   if (isAllowed) return;
   toastFailure('Notifications are off', 'Storm alerts will show only inside the app.');
@@ -13,9 +16,9 @@ function warnIfUnnotified(isAllowed) {
 
 // What switching a setting on has to ask the system for.
 const REQUESTS = {
-  backgroundTracking: permissions.askForBackgroundRecording,
+  backgroundTracking: permissions.askForTask,
   stormAlert: () => permissions.askForNotifications().then(warnIfUnnotified),
-  weatherWatch: () => permissions.askForWeatherWatch().then(warnIfUnnotified),
+  weatherWatch: () => permissions.askForTask().then(warnIfUnnotified),
 };
 
 export async function switchSetting(name, isOn) {

@@ -3,11 +3,13 @@ import * as TaskManager from 'expo-task-manager';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { whenOnScreen } from './appState.js';
 import { now } from './clock';
 import { storageName } from './edition';
 import { createFixStream } from './fixStream.js';
 import { keyValues } from './storage.js';
 
+const IS_ANDROID = Platform.OS === 'android';
 const TASK = 'location';
 // A runtime started for the task alone has no watch to learn the clock's offset from.
 const OFFSET_KEY = `${storageName}/clockOffsetMs`;
@@ -28,6 +30,21 @@ const ONCE_A_SECOND = {
   distanceInterval: 0,
 };
 
+// iOS ignores the interval.
+const ONCE_A_MINUTE = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: MINUTE_MS,
+  distanceInterval: 0,
+};
+
+/**
+ * How far apart a recording's fixes are delivered off screen, and so what a kill there can lose.
+ * On Android each delivery is a system job, and one a second can use up the day's quota.
+ */
+export const BATCH_MS = IS_ANDROID ? 5 * SECOND_MS : 0;
+
+const WATCH_OPTIONS = { position: ONCE_A_SECOND, height: ONCE_A_MINUTE };
+
 const NEVER_PAUSED = {
   activityType: Location.ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
@@ -42,57 +59,72 @@ const TASK_OPTIONS = {
   record: {
     ...ONCE_A_SECOND,
     ...NEVER_PAUSED,
+    deferredUpdatesInterval: BATCH_MS,
     ...service('Recording your track', 'Open the app to stop.'),
   },
-  watch: {
-    // Android's Balanced needs a network. iOS ignores the interval, so there High would run GPS flat out.
-    accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
-    timeInterval: MINUTE_MS,
-    distanceInterval: 0,
+  weather: {
+    ...ONCE_A_MINUTE,
+    // With no interval, High would run an iPhone's GPS all night. Android's Balanced needs a network.
+    ...(!IS_ANDROID && { accuracy: Location.Accuracy.Balanced }),
     ...NEVER_PAUSED,
-    ...service('Watching the weather', 'Switch it off on the Barometer screen.'),
+    ...service('Watching the weather', 'Following your height, to correct the pressure.'),
   },
 };
 
-/** 'granted', 'unasked', 'denied', 'approximate' or 'off'. */
+// Android offers to make approximate location precise, but never says that it has stopped offering.
+let canOfferPrecise = IS_ANDROID;
+
+/**
+ * 'granted', 'off', 'denied' or 'approximate'. While the system would still ask, the last two are
+ * 'askable' and 'upgradable'.
+ */
 export async function access() {
   // iOS reports a denial while location is off, so the switch comes first.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  const { status, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (status !== 'granted') return status === 'undetermined' ? 'unasked' : 'denied';
-  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+  const { granted, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return canAskAgain ? 'askable' : 'denied';
+  if (ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse') return 'granted';
+  return canOfferPrecise ? 'upgradable' : 'approximate';
 }
 
-export const requestAccess = () => Location.requestForegroundPermissionsAsync();
-
-/** Always lets iOS relaunch a killed recording. Android's foreground service needs no more. */
-export async function requestAlways() {
-  if (Platform.OS === 'ios') await Location.requestBackgroundPermissionsAsync();
+export async function requestAccess() {
+  if ((await access()) === 'upgradable') canOfferPrecise = false;
+  await Location.requestForegroundPermissionsAsync();
 }
 
-/** Fixes while the app is on screen. Resolves to a function that stops them. */
-export async function watch(onFixes, onEnded) {
+/** Fixes with no task, for a 'position' or a 'height'. Resolves to a function that stops them. */
+export async function watch(onFixes, { mode, onEnded }) {
   await offsetRestored;
   stream.open('watch');
   const subscription = await Location.watchPositionAsync(
-    { ...ONCE_A_SECOND, mayShowUserSettingsDialog: false },
+    { ...WATCH_OPTIONS[mode], mayShowUserSettingsDialog: false },
     (location) => onFixes(stream.read([location], 'watch')),
     onEnded,
   );
   return () => subscription.remove();
 }
 
+let hasBeenOnScreen = false;
+const firstOnScreen = whenOnScreen().then(() => (hasBeenOnScreen = true));
+
+/** Whether Android started this runtime for the task, after a kill, and has shown no screen yet. */
+export const isHeadless = () => IS_ANDROID && !hasBeenOnScreen;
+
 /** `onFixes` gets an empty batch when iOS reports an error in place of locations. */
 export function defineTask(onFixes) {
+  let eventCount = 0;
   TaskManager.defineTask(TASK, async ({ data }) => {
+    const isFirst = eventCount++ === 0;
     await offsetRestored;
     await onFixes(stream.read(data?.locations ?? [], 'task'));
+    // Android destroys a headless runtime whenever no event is pending. It releases the job anyway.
+    if (isFirst && isHeadless()) await firstOnScreen;
   });
 }
 
 export const hasTask = async () => !isRunningInExpoGo() && (await TaskManager.isAvailableAsync());
 
-/** `mode` is 'record' or 'watch'. Starting a running task changes its options. */
+/** `mode` is 'record' or 'weather'. Starting a running task changes its options. */
 export async function startTask(mode) {
   if (!(await Location.hasStartedLocationUpdatesAsync(TASK))) stream.open('task');
   await Location.startLocationUpdatesAsync(TASK, TASK_OPTIONS[mode]);

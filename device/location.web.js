@@ -9,7 +9,7 @@ const stream = createFixStream({
   now,
 });
 const OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
-const ACCESS = { granted: 'granted', denied: 'denied', prompt: 'unasked' };
+const ACCESS = { granted: 'granted', denied: 'denied', prompt: 'askable' };
 
 export const access = async () =>
   ACCESS[(await navigator.permissions.query({ name: 'geolocation' })).state];

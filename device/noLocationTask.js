@@ -1,4 +1,4 @@
 // A browser runs nothing in the background.
+export const BATCH_MS = 0;
 export const hasTask = async () => false;
 export const defineTask = () => {};
-export const requestAlways = async () => {};

@@ -6,21 +6,63 @@ const CHANNEL = 'storm';
 async function createChannel() {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Storm alerts',
+    name: 'Alerts',
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
-/** Resolves to whether notifications are allowed. Android asks only once a channel exists. */
-export async function requestPermission() {
-  await createChannel();
-  return (await Notifications.requestPermissionsAsync()).granted;
+/** 'granted', 'askable' or 'denied'. */
+export async function access() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'denied';
 }
 
-export async function show({ title, body }) {
+/** Android asks only once a channel exists. */
+export async function requestAccess() {
   await createChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+// Each button opens the app, since one that has been killed never hears of any other kind.
+const toButton = ([identifier, buttonTitle]) => ({
+  identifier,
+  buttonTitle,
+  options: { opensAppToForeground: true },
+});
+
+/** Replaces any earlier one with this `id`. `answers` are its buttons' labels, by key. */
+export async function show({ id, title, body, answers }) {
+  await createChannel();
+  if (answers) {
+    await Notifications.setNotificationCategoryAsync(id, Object.entries(answers).map(toButton));
+  }
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, sound: true },
+    identifier: id,
+    content: {
+      title,
+      body,
+      sound: true,
+      // A Sleep Focus silences any other. A build without the entitlement gets the usual level.
+      interruptionLevel: 'timeSensitive',
+      ...(answers && { categoryIdentifier: id }),
+    },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
+}
+
+export const dismiss = (id) => Notifications.dismissNotificationAsync(id);
+
+/** Calls `listener(id, key)` for each button tapped, and for the one that launched the app. */
+export function onAnswer(listener) {
+  function report(response) {
+    if (!response || response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER) return;
+    const { identifier } = response.notification.request;
+    Notifications.clearLastNotificationResponse();
+    // Android leaves an answered notification in the tray.
+    dismiss(identifier);
+    listener(identifier, response.actionIdentifier);
+  }
+  Notifications.addNotificationResponseReceivedListener(report);
+  report(Notifications.getLastNotificationResponse());
 }

@@ -1,25 +1,15 @@
 import { useStore } from 'zustand';
-import { appState } from '../device/index.js';
+import { askForLocation, openLocationSwitch, openSettings } from '../commands/index.js';
 import { services } from '../services/index.js';
-import { toast } from './toast.js';
-
-export const { askForLocation } = services.permissions;
-
-const opening = (open) => () =>
-  appState.canOpenSettings ? open() : toast("Allow location in your browser's site settings");
-
-const openSettings = opening(appState.openSettings);
 
 const NEEDED = 'Location permission needed';
+const PRECISE_NEEDED = 'Precise location needed';
 const PROBLEMS = {
-  unasked: { message: NEEDED, action: 'Allow location', fix: askForLocation },
+  askable: { message: NEEDED, action: 'Allow location', fix: askForLocation },
   denied: { message: NEEDED, action: 'Open Settings', fix: openSettings },
-  approximate: { message: 'Precise location needed', action: 'Open Settings', fix: openSettings },
-  off: {
-    message: 'Location is switched off',
-    action: 'Open Settings',
-    fix: opening(appState.openLocationSwitch),
-  },
+  upgradable: { message: PRECISE_NEEDED, action: 'Allow precise location', fix: askForLocation },
+  approximate: { message: PRECISE_NEEDED, action: 'Open Settings', fix: openSettings },
+  off: { message: 'Location is switched off', action: 'Open Settings', fix: openLocationSwitch },
 };
 
 /** What stands between the app and GPS, and how to fix it; undefined if nothing does. */
@@ -29,7 +19,10 @@ export const useLocationProblem = () =>
 export const useIsTaskUnavailable = () =>
   useStore(services.location.state, ({ task }) => task === 'unavailable');
 
-// iOS puts the barometer behind this permission.
+/** 'granted', 'askable' or 'denied'; null for the first instant. */
+export const useNotificationAccess = () =>
+  useStore(services.notificationAccess.state, ({ access }) => access);
+
 export const MOTION_PROBLEM = {
   message: 'Motion & Fitness permission needed',
   action: 'Open Settings',

@@ -2,7 +2,7 @@ import { placeNamer } from '../places/placeNamer.js';
 import { openDatabase } from '../storage/schema.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
-import { createPermissions } from './permissions.js';
+import { createNotificationAccess, createPermissions } from './permissions.js';
 import { createReadings } from './readings.js';
 import { createSettings } from './settings.js';
 import { createTrackServices } from './trackServices.js';
@@ -17,7 +17,15 @@ export function createServices(device) {
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
   const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
   const weather = createWeatherServices({ database, device, settings });
-  const hardware = createHardware({ device, settings, readings, recorder, weather });
+  const notificationAccess = createNotificationAccess(device.notifications);
+  const hardware = createHardware({
+    device,
+    settings,
+    readings,
+    recorder,
+    weather,
+    notificationAccess,
+  });
   const { location } = hardware;
 
   let loading;
@@ -26,20 +34,23 @@ export function createServices(device) {
   return {
     settings,
     readings,
-    // iOS mounts the screens also when it launches the app in the background for the task, where
-    // a recording has to go on and not wait for an answer.
+    // iOS may mount the screens in the background, where a recording that its task still feeds
+    // has to go on and not wait for an answer.
     recorder: { ...recorder, open: () => device.appState.whenOnScreen().then(recorder.open) },
     library,
     places,
     weather,
     location,
-    permissions: createPermissions({ device, settings, location }),
+    notificationAccess,
+    permissions: createPermissions({ device, settings, location, notificationAccess }),
     exports: createExports({ ...device, now, settings, readings, library, places, weather }),
     attachScreens: hardware.attachScreens,
+    setScreenNeed: hardware.setScreenNeed,
 
     /** What the first screen waits for. */
     async launch() {
       await load();
+      if (weather.state.getState().lastLoggedMs !== null) return;
       await weather.add(device.edition.takeEarlierSamples());
     },
 

@@ -4,12 +4,21 @@ import { createSampleFeed } from './sampleFeed.js';
 import { createSwitchable } from './switchable.js';
 
 /** Runs GPS, the location task and the sensors exactly while something needs them. */
-export function createHardware({ device, settings, readings, recorder, weather }) {
+export function createHardware({
+  device,
+  settings,
+  readings,
+  recorder,
+  weather,
+  notificationAccess,
+}) {
   const { now } = device.clock;
   const feed = createSampleFeed({ recorder, weather });
-  let hasScreens = false;
+  // iOS can mount a second root before it drops the first.
+  let rootCount = 0;
+  let screenNeed = 'position';
 
-  const isOnScreen = () => hasScreens && device.appState.isOnScreen();
+  const isOnScreen = () => rootCount > 0 && device.appState.isOnScreen();
   const isForTrack = () => isOnScreen() || settings.state.getState().backgroundTracking;
 
   async function onFixes(fixes) {
@@ -20,7 +29,8 @@ export function createHardware({ device, settings, readings, recorder, weather }
 
   async function onPressure(reading) {
     readings.addReading(reading);
-    if (reading.available) await feed.addPressure(reading, { isForTrack: isForTrack() });
+    const batchMs = isOnScreen() ? 0 : device.location.BATCH_MS;
+    if (reading.available) await feed.addPressure(reading, { isForTrack: isForTrack(), batchMs });
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
@@ -43,7 +53,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     if (backgroundTracking && phase === 'recording') return 'record';
     // While the journal cannot be read, a running task may be a recording's.
     if (backgroundTracking && phase === 'closed') return null;
-    return weatherWatch ? 'watch' : 'off';
+    return weatherWatch ? 'weather' : 'off';
   }
 
   async function apply({ mayBeStalled = false } = {}) {
@@ -52,8 +62,14 @@ export function createHardware({ device, settings, readings, recorder, weather }
     // iOS asks for Motion on the first subscription, which must not cover the welcome screen.
     const isInUse = isOnScreen() && locationPromptSeen;
     await Promise.all([
-      location.apply({ taskMode: taskMode(), isOnScreen: isInUse, mayBeStalled }),
-      barometer.want(isInUse || ['record', 'watch'].includes(taskMode())),
+      location.apply({
+        taskMode: taskMode(),
+        isOnScreen: isInUse,
+        screenNeed: isRecording ? 'position' : screenNeed,
+        canNotify: notificationAccess.isGranted(),
+        mayBeStalled,
+      }),
+      barometer.want(isInUse || ['record', 'weather'].includes(taskMode())),
       keepAwake.want(isInUse && isRecording && keepsAwake),
       ...whileOnScreen.map((part) => part.want(isInUse)),
     ]);
@@ -72,7 +88,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
   async function onAppStateChange() {
     readings.tick();
     recorder.tick();
-    if (isOnScreen()) await location.refreshAccess();
+    if (isOnScreen()) await Promise.all([location.refreshAccess(), notificationAccess.refresh()]);
     await apply({ mayBeStalled: isOnScreen() });
     // Back on screen, the user may have allowed or refused Motion. Off it, the task renews a
     // silent barometer, but under a roof the task gets no fix and never runs.
@@ -82,7 +98,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     if (mayBeSilent) await barometer.renew();
   }
 
-  settings.state.subscribe(() => hasScreens && apply());
+  settings.state.subscribe(() => rootCount > 0 && apply());
   recorder.state.subscribe((next, last) => next.phase !== last.phase && apply());
   location.state.subscribe(
     (next, last) => next.access !== last.access && apply({ mayBeStalled: true }),
@@ -91,13 +107,18 @@ export function createHardware({ device, settings, readings, recorder, weather }
   return {
     location,
 
+    setScreenNeed(need) {
+      screenNeed = need;
+      apply();
+    },
+
     /** For as long as the screens are mounted. Returns a function to call when they go. */
     attachScreens() {
-      hasScreens = true;
+      rootCount++;
       const stopListening = device.appState.onChange(onAppStateChange);
       onAppStateChange();
       return () => {
-        hasScreens = false;
+        rootCount--;
         stopListening();
         apply();
       };
@@ -106,10 +127,10 @@ export function createHardware({ device, settings, readings, recorder, weather }
     /** Uses no timer on the way to the journal, since Android may have frozen them. */
     async onTaskFixes(fixes) {
       if (fixes.length) location.noteTaskFix(fixes.at(-1));
-      // The weather watch's fixes are coarse, and on screen there are better ones.
-      if (taskMode() !== 'watch' || !isOnScreen()) await onFixes(fixes);
+      // The weather watch's fixes are coarse, and a screen's watch has better ones.
+      if (taskMode() !== 'weather' || !location.isWatching()) await onFixes(fixes);
       await Promise.all([apply(), barometer.revive()]);
-      if (taskMode() === 'watch' && !readings.hasFresh('pressure')) await barometer.nextReading();
+      if (taskMode() === 'weather' && !readings.hasFresh('pressure')) await barometer.nextReading();
     },
   };
 }

@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import { EMPTY_SAMPLE } from '../recording/sample.js';
 import { SECOND_MS } from '../utils/time.js';
 
@@ -5,33 +6,37 @@ import { SECOND_MS } from '../utils/time.js';
 const SAME_MOMENT_MS = SECOND_MS;
 
 const toSample = ({ at, ...values }) => ({ ...EMPTY_SAMPLE, ...values, timeMs: Date.parse(at) });
+const byTime = bisector(({ timeMs }) => timeMs);
 
 /** Hands fixes and pressures on, as samples, to the recorder and the weather log. */
 export function createSampleFeed({ recorder, weather }) {
-  let waitingPressure = null;
+  let waiting = [];
 
-  function withWaitingPressure(samples) {
-    const newest = samples.at(-1);
-    if (!(Math.abs(newest.timeMs - waitingPressure?.timeMs) <= SAME_MOMENT_MS)) return samples;
-    const { pressureHpa } = waitingPressure;
-    waitingPressure = null;
-    return [...samples.slice(0, -1), { ...newest, pressureHpa }];
+  /** The fix with its pressure, after any earlier pressures that no fix has come for. */
+  function withPressures(fix) {
+    const due = waiting.splice(0, byTime.right(waiting, fix.timeMs + SAME_MOMENT_MS / 2));
+    if (!(fix.timeMs - due.at(-1)?.timeMs <= SAME_MOMENT_MS)) return [...due, fix];
+    const { pressureHpa } = due.pop();
+    return [...due, { ...fix, pressureHpa }];
   }
 
   return {
     async addFixes(fixes, { isForTrack }) {
       const samples = fixes.map(toSample);
       await Promise.all([
-        isForTrack && recorder.add(withWaitingPressure(samples)),
+        isForTrack && recorder.add(samples.flatMap(withPressures)),
         weather.add(samples),
       ]);
     },
 
-    async addPressure({ at, value }, { isForTrack }) {
+    /** It waits for the next pressure, or until its fix is overdue if fixes come `batchMs` apart. */
+    async addPressure({ at, value }, { isForTrack, batchMs }) {
       const sample = toSample({ at, pressureHpa: value });
-      const unpaired = waitingPressure;
-      waitingPressure = isForTrack ? sample : null;
-      await Promise.all([unpaired && recorder.add([unpaired]), weather.add([sample])]);
+      const waitMs = batchMs && batchMs + 2 * SAME_MOMENT_MS;
+      const isOverdue = waiting.length > 0 && Math.abs(sample.timeMs - waiting[0].timeMs) >= waitMs;
+      const unpaired = isOverdue ? waiting.splice(0) : null;
+      waiting = isForTrack ? [...waiting, sample] : [];
+      await Promise.all([unpaired && recorder.add(unpaired), weather.add([sample])]);
     },
   };
 }

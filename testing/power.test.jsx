@@ -31,10 +31,28 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(phone.location.runningTask()).toBeNull();
 
     await user.flipSetting('Background recording');
-    expect(phone.prompts).toEqual(['notifications', ...(platform === 'ios' ? ['always'] : [])]);
+    expect(phone.prompts).toEqual(['notifications']);
     await phone.lock();
     await phone.wait(10);
+    await phone.unlock();
     expect(storedFixTimes(phone).at(-1)).toBe(Date.now());
+  });
+
+  test('GPS runs as hard as the screen in view needs, and flat out while recording', async () => {
+    const { phone, user } = await openApp({ platform });
+    const accuracies = () => phone.location.requests().map(({ accuracy }) => accuracy);
+    const needs = { Tracks: [], Settings: [], Barometer: ['High'], Map: ['BestForNavigation'] };
+    for (const [screen, expected] of Object.entries(needs)) {
+      await user.open(screen);
+      expect([screen, accuracies()]).toEqual([screen, expected]);
+      await user.goBack();
+      expect(accuracies()).toEqual(['BestForNavigation']);
+    }
+
+    await user.flipSetting('Background recording');
+    await user.start(walkFrom(VALLEY));
+    await user.open('Settings');
+    expect(accuracies()).toEqual(['BestForNavigation']);
   });
 });
 
