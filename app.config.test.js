@@ -1,18 +1,22 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 import packageLock from './package-lock.json' with { type: 'json' };
 
 const DECLARED_PERMISSION = /<uses-permission[^>]*android:name="([^"]+)"/g;
 
+const UNSET = { APP_ID: '', GOOGLE_MAPS_API_KEY: '', FEEDBACK_EMAIL: '', PAID_APPLE_ACCOUNT: '' };
+
+const expo = (args, settings) =>
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...UNSET, ...settings },
+    stdio: 'pipe',
+  });
+
 /** The manifest, Info.plist and entitlements as a native build would get them. */
-function introspect(settings = {}) {
-  const unset = { APP_ID: '', GOOGLE_MAPS_API_KEY: '', FEEDBACK_EMAIL: '' };
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...unset, ...settings } },
-  );
-  const config = JSON.parse(output);
+function introspect(settings) {
+  const config = JSON.parse(expo(['config', '--type', 'introspect', '--json'], settings));
   const { ios, android } = config._internal.modResults;
   const { manifest } = android.manifest;
   const [application] = manifest.application;
@@ -57,9 +61,7 @@ describe('a build with nothing set', () => {
   test('explains each iOS permission in its own words, and has no others', () => {
     const usageTexts = Object.entries(build.infoPlist).filter(([key]) => /Usage/.test(key));
     expect(Object.fromEntries(usageTexts)).toEqual({
-      NSLocationWhenInUseUsageDescription: expect.stringContaining('altitude'),
-      NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('recording'),
-      NSLocationAlwaysUsageDescription: expect.stringContaining('recording'),
+      NSLocationWhenInUseUsageDescription: expect.stringMatching(/altitude.*follow your height/),
       NSMotionUsageDescription: expect.stringContaining('barometer'),
       // The development client's, which it strips from release builds.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
@@ -98,14 +100,37 @@ describe('a build with nothing set', () => {
   });
 });
 
-test('a build takes its id, Maps key and feedback address from the environment', () => {
-  const { config, mapsKey } = introspect({
+test('a build takes its id, Maps key, feedback address and entitlement from the environment', () => {
+  const { config, mapsKey, entitlements } = introspect({
     APP_ID: 'org.example.hills',
     GOOGLE_MAPS_API_KEY: 'a-maps-key',
     FEEDBACK_EMAIL: 'ideas@example.org',
+    PAID_APPLE_ACCOUNT: '1',
   });
+  expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
   expect(config.ios.bundleIdentifier).toBe('org.example.hills');
   expect(config.android.package).toBe('org.example.hills');
   expect(mapsKey).toBe('a-maps-key');
   expect(config.extra).toEqual({ hasAndroidMapsKey: true, feedbackEmail: 'ideas@example.org' });
+});
+
+test("prebuild's iOS project starts React Native from a scene, as iOS 27 demands", () => {
+  const folder = mkdtempSync(join(tmpdir(), 'prebuild-'));
+  try {
+    // Copied, since prebuild edits the one, and the other would be read from where its link leads.
+    for (const name of ['package.json', 'app.config.cjs']) copyFileSync(name, join(folder, name));
+    for (const name of ['assets', 'plugins', 'node_modules']) {
+      symlinkSync(resolve(name), join(folder, name));
+    }
+    expo(['prebuild', folder, '--platform', 'ios', '--no-install']);
+    const read = (name) => readFileSync(join(folder, 'ios/OutdoorTracker', name), 'utf8');
+
+    expect(read('Info.plist')).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    expect(read('Info.plist')).not.toContain('NSLocationAlways');
+    expect(read('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(read('AppDelegate.swift')).not.toContain('startReactNative');
+    expect(read('OutdoorTracker.entitlements')).not.toContain('<key>');
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
 });
