@@ -6,3 +6,5 @@ export const POINT_ACCURACY_M = 30;
 export const POINT_SPACING_M = 3;
 // A speed above this is discarded.
 export const MAX_SPEED_MS = 150;
+// After this long without a usable fix, nothing is known of the way in between.
+export const SILENCE_S = 30;

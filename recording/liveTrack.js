@@ -3,7 +3,7 @@ import { SECOND_MS } from '../utils/time.js';
 import { conditionMotion } from './conditioning/motion.js';
 import { SILENCE_S, isUsableFix, readAltitudeM } from './conditioning/readings.js';
 import { spacedPlaces } from './points.js';
-import { createSparkline } from './sparkline.js';
+import { addToSparkline, createSparkline } from './sparkline.js';
 
 // The saved track's own conditioning runs on a window of recent fixes. Its middle is settled for
 // good once it has enough fixes behind and ahead of it to come out as it will when saved.
@@ -104,7 +104,7 @@ export function createLiveTrack() {
 
     add(sample) {
       if (!isUsableFix(sample) || !Number.isFinite(sample.timeMs)) return;
-      sparkline.add(readAltitudeM(sample));
+      addToSparkline(sparkline, readAltitudeM(sample));
       recent.push(sample);
       waitFixes = isLeap(recent.slice(-3)) ? LEAP.waitFixes : Math.max(0, waitFixes - 1);
       if (recent.length < start.from + SETTLED_FIXES + AHEAD_FIXES) return;
@@ -120,6 +120,6 @@ export function createLiveTrack() {
       return shownM;
     },
     pointCount: () => settled.pointCount + openPart().pointCount,
-    altitudes: sparkline.values,
+    altitudes: () => [...sparkline.means],
   };
 }

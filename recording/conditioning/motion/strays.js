@@ -1,0 +1,85 @@
+import { clamp } from '../../../utils/clamp.js';
+import { lengthOf } from './series.js';
+import { stepsOf } from './steps.js';
+
+// Honest fixes land within this of where their neighbours point, even under trees.
+const SCATTER_M = 6;
+// Hard braking or cornering.
+const ACCELERATION_MPS2 = 5;
+// A jump that lasts longer than this is believed, however large.
+const LONGEST_STRAY_S = 120;
+// A lasting jump up to this is a receiver snapping back, and is blended in. A larger one is a leap.
+const LONGEST_SNAP_M = 150;
+
+/** The median of the four nearest rates, which one jump out and one jump back leave untouched. */
+function expectedRate(rates, index) {
+  const first = clamp(index - 2, 1, rates.length - 5);
+  let [sum, low, high] = [0, Infinity, -Infinity];
+  for (let near = first; near < first + 5; near++) {
+    if (near === index) continue;
+    const rate = rates[near];
+    sum += rate;
+    if (rate < low) low = rate;
+    if (rate > high) high = rate;
+  }
+  return (sum - low - high) / 2;
+}
+
+/** The fixes cut at each jump, every piece with the jump that leads to it. */
+function cutAtJumps(fixes) {
+  const { intervalsS, eastMps, northMps } = stepsOf(fixes);
+  const pieces = [{ fixes: [fixes[0]], eastM: 0, northM: 0, lengthM: 0, spanS: intervalsS[0] }];
+  for (let index = 1; index < fixes.length; index++) {
+    const spanS = intervalsS[index];
+    const eastM = (eastMps[index] - expectedRate(eastMps, index)) * spanS;
+    const northM = (northMps[index] - expectedRate(northMps, index)) * spanS;
+    if (lengthOf(eastM, northM) > SCATTER_M + (ACCELERATION_MPS2 * spanS * spanS) / 2) {
+      pieces.push({ fixes: [fixes[index]], eastM, northM, lengthM: 0, spanS });
+      continue;
+    }
+    const piece = pieces[pieces.length - 1];
+    piece.fixes.push(fixes[index]);
+    piece.lengthM += lengthOf(eastMps[index], northMps[index]) * spanS;
+    piece.spanS += spanS;
+  }
+  return pieces;
+}
+
+const jumpM = ({ eastM, northM }) => lengthOf(eastM, northM);
+
+/** A piece is a stray if the fixes around outlast it, and it brings more jump than path. */
+const isStray = (piece, savedM, aroundS) =>
+  piece.spanS < Math.min(aroundS, LONGEST_STRAY_S) && savedM > piece.lengthM + SCATTER_M;
+
+function join(before, after) {
+  for (const fix of after.fixes) before.fixes.push(fix);
+  before.lengthM += after.lengthM;
+  before.spanS += after.spanS;
+}
+
+/** The fixes without those that jump away from the path, in runs that are parted by leaps. */
+export function withoutStrays(fixes) {
+  if (fixes.length < 6) return [fixes];
+  const kept = [];
+  for (const piece of cutAtJumps(fixes)) {
+    while (kept.length > 1) {
+      const [before, middle] = kept.slice(-2);
+      const net = { eastM: middle.eastM + piece.eastM, northM: middle.northM + piece.northM };
+      const savedM = jumpM(middle) + jumpM(piece) - jumpM(net);
+      if (!isStray(middle, savedM, before.spanS + piece.spanS)) break;
+      kept.pop();
+      Object.assign(piece, net);
+    }
+    if (kept.length && jumpM(piece) < SCATTER_M) join(kept.at(-1), piece);
+    else kept.push(piece);
+  }
+  while (kept.length > 1 && isStray(kept.at(-1), jumpM(kept.at(-1)), kept.at(-2).spanS)) kept.pop();
+  while (kept.length > 1 && isStray(kept[0], jumpM(kept[1]), kept[1].spanS)) kept.shift();
+
+  const runs = [];
+  for (const piece of kept) {
+    if (runs.length && jumpM(piece) <= LONGEST_SNAP_M) join(runs.at(-1), piece);
+    else runs.push(piece);
+  }
+  return runs.map((run) => run.fixes);
+}

@@ -1,0 +1,151 @@
+import { haversineM } from '../utils/geo.js';
+import { SECOND_MS } from '../utils/time.js';
+import { createWindow, slide } from './conditioning/window.js';
+import { MAX_SPEED_MS } from './limits.js';
+import { POINTS } from './pointChoice.js';
+import { addToSparkline, createSparkline } from './sparkline.js';
+import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
+
+// Adds up a track from its segments' conditioned rows, keeping only the part that a trim leaves.
+
+// A shorter loss of signal, or one that ends nearer to where it began, changes no figure much.
+const GAP = { shortestS: 60, shortestM: 50 };
+// A sensor that gave a smaller share of the heights is not named as their source.
+const LEAST_SOURCE_SHARE = 0.05;
+
+export const createTally = ({ fromS = 0, toS = null }) => ({
+  trim: {
+    fromMs: Math.round(fromS * SECOND_MS),
+    toMs: toS === null ? null : Math.round(toS * SECOND_MS),
+  },
+  recordedMs: 0,
+  clockMs: null,
+  segment: null,
+  segmentStarts: [],
+  endedAtMs: null,
+  durationS: 0,
+  movingS: 0,
+  gapS: 0,
+  gapM: 0,
+  heightCounts: { barometer: 0, gps: 0 },
+  hasDiscardedSpeeds: false,
+  isTooShort: true,
+  stats: null,
+  sparkline: createSparkline(),
+});
+
+export function copyTally({ segment, ...rest }) {
+  const copy = JSON.parse(JSON.stringify(rest));
+  const points = segment && { ...segment.points, rows: segment.points.rows.slice() };
+  return { ...copy, segment: segment && { ...segment, points } };
+}
+
+function openSegment({ trim, recordedMs, clockMs }, { index, startMs }) {
+  // The clock may have been set back while the app was closed.
+  const shiftMs = clockMs === null ? 0 : Math.max(0, clockMs + 1 - startMs);
+  const skippedMs = Math.max(0, trim.fromMs - recordedMs);
+  return {
+    index,
+    shiftMs,
+    fromMs: startMs + skippedMs,
+    toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + trim.toMs - recordedMs,
+    recordedS: (recordedMs + skippedMs) / SECOND_MS,
+    isKept: false,
+    lastFix: null,
+    pointCount: 0,
+    points: createWindow(),
+  };
+}
+
+function keepSegment(tally) {
+  const { segment } = tally;
+  if (segment.isKept) return;
+  segment.isKept = true;
+  const timeMs = segment.fromMs + segment.shiftMs;
+  tally.segmentStarts.push({ segment: segment.index, timeMs, recordedS: segment.recordedS });
+  tally.stats ??= createTrackStats(timeMs);
+}
+
+/** Counts the time since the last fix if it was a gap. At Start and Stop there is no `fix`. */
+function countGap(tally, timeMs, fix) {
+  const { lastFix, fromMs } = tally.segment;
+  const gapS = (timeMs - (lastFix?.timeMs ?? fromMs)) / SECOND_MS;
+  if (gapS < GAP.shortestS) return;
+  const gapM = lastFix && fix ? haversineM(lastFix, fix) : null;
+  if (gapM !== null && gapM < GAP.shortestM) return;
+  tally.gapS += gapS;
+  tally.gapM += gapM ?? 0;
+}
+
+function countRow(tally, row) {
+  const { segment } = tally;
+  if (row.source) tally.heightCounts[row.source]++;
+  addToSparkline(tally.sparkline, row.altM);
+  if (!row.isFix) return;
+  countGap(tally, row.timeMs, row);
+  if (segment.lastFix) tally.movingS += row.movingS;
+  if (row.speedMps > MAX_SPEED_MS) tally.hasDiscardedSpeeds = true;
+  segment.lastFix = row;
+}
+
+/**
+ * Takes in the next rows of the segment `{ index, startMs }`, and with `endMs` closes it. The points
+ * and heights that become final are added to `settled`.
+ */
+export function addRows(tally, { index, startMs, rows, endMs = null }, settled) {
+  const segment = (tally.segment ??= openSegment(tally, { index, startMs }));
+  const { fromMs, toMs, shiftMs } = segment;
+  const kept = rows.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
+  if (kept.length) keepSegment(tally);
+  for (const row of kept) countRow(tally, row);
+
+  for (const place of slide(segment.points, POINTS, kept, endMs !== null)) {
+    const placed = { ...place, timeMs: place.timeMs + shiftMs, segment: index };
+    const isPoint = 'lat' in place;
+    (isPoint ? addPoint : addHeight)(tally.stats, placed);
+    (isPoint ? settled.points : settled.heights).push(placed);
+    if (isPoint && ++segment.pointCount > 1) tally.isTooShort = false;
+  }
+  if (endMs === null) return;
+
+  const untilMs = Math.min(endMs, toMs);
+  if (segment.isKept || untilMs > fromMs) {
+    keepSegment(tally);
+    countGap(tally, untilMs, null);
+    tally.durationS += (untilMs - fromMs) / SECOND_MS;
+    tally.endedAtMs = untilMs + shiftMs;
+  }
+  tally.recordedMs += endMs - startMs;
+  tally.clockMs = endMs + shiftMs;
+  tally.segment = null;
+}
+
+function heightSourceOf({ barometer, gps }) {
+  if (!barometer && !gps) return null;
+  if (Math.min(barometer, gps) >= LEAST_SOURCE_SHARE * (barometer + gps)) return 'both';
+  return barometer > gps ? 'barometer' : 'gps';
+}
+
+/** The figures of a tally whose segments are all closed. */
+export function statsOf(tally) {
+  const { segmentStarts, endedAtMs, durationS, gapS, gapM, hasDiscardedSpeeds } = tally;
+  const stats = trackStatsOf(tally.stats, durationS);
+  const movingS = Math.min(tally.movingS, durationS);
+  // A mean is reached at some moment, even if it was one without a point.
+  const movingMps = stats.distanceM / movingS;
+  return {
+    ...stats,
+    minSpeedMs: stats.minSpeedMs && Math.min(stats.minSpeedMs, stats.avgSpeedMs),
+    maxSpeedMs:
+      movingMps <= MAX_SPEED_MS ? Math.max(stats.maxSpeedMs, movingMps) : stats.maxSpeedMs,
+    startedAtMs: segmentStarts[0].timeMs,
+    endedAtMs,
+    durationS,
+    movingS,
+    gapS,
+    gapM,
+    heightSource: heightSourceOf(tally.heightCounts),
+    hasDiscardedSpeeds,
+    segmentStarts,
+  };
+}
