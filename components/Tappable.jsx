@@ -22,7 +22,7 @@ function isSecondTap({ pageX, pageY, timestamp, timeStamp } = {}) {
  * A Pressable on which a double tap is one tap, and which waits for the promise that `onPress`
  * returns. A control that is meant to be tapped in quick succession `repeats`.
  */
-export function Tappable({ onPress, repeats, ...props }) {
+export function Tappable({ onPress, repeats, className = '', ...props }) {
   const busyUntilMs = useRef(-Infinity);
 
   async function pressOnce(event) {
@@ -35,5 +35,11 @@ export function Tappable({ onPress, repeats, ...props }) {
     }
   }
 
-  return <Pressable {...props} onPress={repeats ? () => onPress() : pressOnce} />;
+  return (
+    <Pressable
+      {...props}
+      className={`web:select-none ${className}`}
+      onPress={repeats ? () => onPress() : pressOnce}
+    />
+  );
 }

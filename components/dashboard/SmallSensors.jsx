@@ -7,27 +7,35 @@ import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
 
 const SMALL_SENSORS = [
-  { measure: 'battery', title: 'Battery', icon: 'battery' },
   { measure: 'temperature', title: 'Temperature', icon: 'thermometer' },
   { measure: 'humidity', title: 'Humidity', icon: 'droplet' },
   { measure: 'light', title: 'Light', icon: 'sun' },
+  { measure: 'battery', title: 'Battery', icon: 'battery' },
 ];
 const SENSORS = [{ measure: 'pressure', title: 'Pressure', icon: 'cloud' }, ...SMALL_SENSORS];
+
+const LINE = 'flex-row flex-wrap content-center items-center gap-x-2 px-3';
+
+function SensorName({ icon, title }) {
+  return (
+    <>
+      <Icon name={icon} size={18} color="brand-soft" />
+      <Typography variant="caption" tone="onDark" className="grow">
+        {title}
+      </Typography>
+    </>
+  );
+}
 
 function LiveSensor({ measure, title, icon }) {
   const isCharging = useReading(measure, (reading) => reading?.isCharging);
   const note = isCharging && 'Charging';
   const { number, symbol, isFresh, control } = useReadout({ title, measure, note });
   if (useIsMissing(measure)) return null;
+  const button = control.onPress ? 'min-h-12 rounded-lg bg-backdrop active:bg-brand' : '';
   return (
-    <Tappable
-      {...control}
-      className="min-h-12 grow flex-row flex-wrap items-center justify-center gap-x-2 rounded-full bg-backdrop px-3 active:opacity-70"
-    >
-      <Icon name={isCharging ? 'battery-charging' : icon} size={20} color="brand-soft" />
-      <Typography variant="caption" tone="onDarkMuted">
-        {title}
-      </Typography>
+    <Tappable {...control} className={`${LINE} ${button}`}>
+      <SensorName icon={isCharging ? 'battery-charging' : icon} title={title} />
       <Typography variant="label" tone="onDark">
         {number} {symbol}
       </Typography>
@@ -39,16 +47,8 @@ function LiveSensor({ measure, title, icon }) {
 function MissingSensor({ measure, title, icon }) {
   if (!useIsMissing(measure)) return null;
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${title}: ${NOT_AVAILABLE}`}
-      className="flex-row flex-wrap items-center gap-x-2 px-3"
-    >
-      <Icon name={icon} size={16} color="brand-soft" />
-      <Typography variant="caption" tone="onDark" className="grow">
-        {title}
-      </Typography>
+    <View accessible role="group" aria-label={`${title}: ${NOT_AVAILABLE}`} className={LINE}>
+      <SensorName icon={icon} title={title} />
       <Typography variant="caption" tone="onDark">
         {NOT_AVAILABLE}
       </Typography>
@@ -56,15 +56,13 @@ function MissingSensor({ measure, title, icon }) {
   );
 }
 
-/** Live sensors first, and then a line for each that this phone lacks. */
+/** A line for each: live sensors first, and then those that this phone lacks. */
 export function SmallSensors() {
   return (
     <View className="gap-1">
-      <View className="mb-1 flex-row flex-wrap gap-2">
-        {SMALL_SENSORS.map((sensor) => (
-          <LiveSensor key={sensor.measure} {...sensor} />
-        ))}
-      </View>
+      {SMALL_SENSORS.map((sensor) => (
+        <LiveSensor key={sensor.measure} {...sensor} />
+      ))}
       {SENSORS.map((sensor) => (
         <MissingSensor key={sensor.measure} {...sensor} />
       ))}
