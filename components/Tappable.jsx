@@ -4,13 +4,22 @@ import { Pressable } from 'react-native';
 // Wider than a bare finger's double tap, for gloves.
 const DOUBLE_TAP_MS = 500;
 const DOUBLE_TAP_DP = 40;
+// How far from the left edge a header's Back reaches.
+const BACK_BUTTON_DP = 64;
 // An action that has not answered by now may never, as a share dialog can, so its button works again.
 const UNANSWERED_MS = 3000;
 
 // One for the whole app: the second tap lands on whatever the first opened or uncovered.
 let lastTap = {};
+let wentBackMs = -Infinity;
+
+/** The system's Back is no Tappable, so a screen that it uncovers has to tell of its tap. */
+export function noteBackTap() {
+  wentBackMs = performance.now();
+}
 
 function isSecondTap({ pageX, pageY, timestamp, timeStamp } = {}) {
+  if (pageX < BACK_BUTTON_DP && performance.now() - wentBackMs < DOUBLE_TAP_MS) return true;
   const tap = { pageX, pageY, timeMs: timestamp ?? timeStamp };
   const apartDp = Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY);
   if (tap.timeMs - lastTap.timeMs < DOUBLE_TAP_MS && apartDp < DOUBLE_TAP_DP) return true;

@@ -1,9 +1,4 @@
-import { appConfig, clipboard } from '../device/index.js';
-
-export const { hasMap, version } = appConfig;
-export const { copy } = clipboard;
-
-export * from './toast.js';
+// What screens read. What they do is in commands/.
 export * from './useDraft.js';
 export * from './useExport.js';
 export * from './useFeedback.js';

@@ -24,6 +24,19 @@ test('the second half of a double tap does nothing to what the first has uncover
   expect(user.labelled('Background recording').props.value).toBe(true);
 });
 
+test('a double tap on Back does not start a track', async () => {
+  const { phone, user } = await openApp();
+  const tapUnderBack = () =>
+    user.fire(user.button('Start'), 'press', { nativeEvent: { pageX: 28, pageY: 50 } });
+  await user.open('Feedback');
+  await user.goBack();
+  await tapUnderBack();
+  await phone.wait(1);
+  expect(user.text('Stop')).toBeNull();
+  await tapUnderBack();
+  expect(user.text('Stop')).toBeVisible();
+});
+
 test('a tap that comes later, or lands elsewhere, is a tap of its own', async () => {
   const { user } = await openApp();
   const tapSpeed = async (nativeEvent) => {

@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDemo } from '../../device/edition';
 import { IconButton } from '../IconButton.jsx';
+import { noteBackTap } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { ExportSheet } from '../tracks/ExportSheet.jsx';
 import { MenuSheet } from './MenuSheet.jsx';
@@ -14,6 +15,7 @@ export function TopBar() {
   const { top } = useSafeAreaInsets();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
+  useFocusEffect(noteBackTap);
   return (
     <View className="bg-brand" style={{ paddingTop: top }}>
       <StatusBar style={useIsFocused() ? 'light' : 'dark'} />
