@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../assets/splash.png';
-import { ArcBackdrop, Card, Page, PillButton, Typography } from '../components/index.js';
+import { Arc, Card, Page, PillButton, Typography } from '../components/index.js';
 import { askForLocation, changeSettings } from '../commands/index.js';
 
 const finish = () => changeSettings({ locationPromptSeen: true });
@@ -10,14 +10,14 @@ const finish = () => changeSettings({ locationPromptSeen: true });
 export function WelcomeScreen() {
   const { top } = useSafeAreaInsets();
   return (
-    <ArcBackdrop>
+    <View className="flex-1 bg-backdrop">
       <StatusBar style="light" />
-      <View className="flex-1" style={{ paddingTop: top }}>
-        <Page>
+      <Page>
+        <Arc>
           <Image
             source={mark}
             aria-hidden
-            style={{ width: 144, height: 144, alignSelf: 'center' }}
+            style={{ width: 144, height: 144, marginTop: top, alignSelf: 'center' }}
           />
           <Typography variant="figure" tone="onDark" role="heading" className="text-center">
             Outdoor Tracker
@@ -31,14 +31,14 @@ export function WelcomeScreen() {
               them.
             </Typography>
           </Card>
-          <PillButton
-            label="Continue"
-            icon="navigation"
-            look="soft"
-            onPress={() => askForLocation().then(finish)}
-          />
-        </Page>
-      </View>
-    </ArcBackdrop>
+        </Arc>
+        <PillButton
+          label="Continue"
+          icon="navigation"
+          look="soft"
+          onPress={() => askForLocation().then(finish)}
+        />
+      </Page>
+    </View>
   );
 }

@@ -20,7 +20,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await phone.wait(3);
     const asked = platform === 'ios' ? ['location', 'motion'] : ['location'];
     expect(phone.prompts).toEqual(asked);
-    expect(user.read('Altitude')).toBe('1620 m, ±4 m, live');
+    expect(user.read('Altitude')).toBe('1620 m, GPS ±4 m, live');
     expect(user.read('Pressure')).toMatch(/hPa, live$/);
 
     await phone.restart();
@@ -39,7 +39,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     for (const tile of ['Altitude', 'Speed']) {
       expect(user.labelled(tile)).toHaveTextContent(message, { exact: false });
     }
-    expect(user.button('Waiting for GPS…')).toBeDisabled();
+    expect(user.button(message)).toBeDisabled();
     expect(user.read('Battery')).toBe('80 %, live');
 
     // Android offers the upgrade to precise before it has to send the user away.
@@ -63,7 +63,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await user.tap('Continue');
     await phone.wait(2);
     expect(user.button('Waiting for GPS…')).toBeDisabled();
-    expect(user.read('Altitude')).toBe('– m, not live');
+    expect(user.read('Altitude')).toBe('– m, GPS, not live');
 
     phone.follow(standingAt({ ...VALLEY, accuracyM: 51 }));
     await phone.wait(2);

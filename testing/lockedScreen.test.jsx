@@ -128,7 +128,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await user.flipSetting('Background recording');
     await user.start(walkFrom(VALLEY));
     await phone.wait(10);
-    expect(user.text(/Recording stops when you leave the app/)).toBeVisible();
+    expect(user.text(/Recording pauses if you leave/)).toBeVisible();
 
     await phone.lock();
     await phone.wait(30);
@@ -199,7 +199,7 @@ test('in Expo Go, which has no task, it records on screen and says so', async ()
   const { phone, user } = await openApp({ platform: 'android', isExpoGo: true });
   await user.start(walkFrom(VALLEY));
   await phone.wait(40);
-  expect(user.text(/Recording stops when you leave the app/)).toBeVisible();
+  expect(user.text(/Recording pauses if you leave/)).toBeVisible();
   await user.stopAndSave();
   expect(user.read('Distance')).toBe('0.06 km');
 });
