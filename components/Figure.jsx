@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { Typography } from './Typography.jsx';
 
-/** A value under its label, read out as one. */
+/** A value under its label, read out as one. Its unit is set small. */
 export function Figure({ label, value, note, variant = 'value', className = '' }) {
+  const [, number = value, unit] = /^(.*\d)( \D+)$/.exec(value) ?? [];
   return (
     <View
       accessible
@@ -11,7 +12,10 @@ export function Figure({ label, value, note, variant = 'value', className = '' }
       className={`max-w-full ${className}`}
     >
       <Typography variant="note">{label}</Typography>
-      <Typography variant={variant}>{value}</Typography>
+      <Typography variant={variant}>
+        {number}
+        {unit && <Typography variant="caption">{unit}</Typography>}
+      </Typography>
       {note && <Typography variant="note">{note}</Typography>}
     </View>
   );

@@ -136,10 +136,10 @@ export function LineChart({
               ))}
               <Path d={shade} fill={colors[color]} opacity={0.1} />
               <Path d={dashes} {...ink} strokeWidth={1.5} strokeDasharray="3 5" />
-              <Path d={solid} {...ink} strokeWidth={2.5} />
+              <Path d={solid} {...ink} strokeWidth={2} />
               <Path d={dots} {...ink} strokeWidth={DOT_PX} />
               {picked && <Path d={upright(picked.x)} stroke={colors.outline} />}
-              {picked && <Circle cx={x(picked.x)} cy={y(picked.y)} r={5} fill={colors.heading} />}
+              {picked && <Circle cx={x(picked.x)} cy={y(picked.y)} r={6} fill={colors.position} />}
             </Svg>
           </View>
         </View>

@@ -13,22 +13,27 @@ import { dragView, fitView, project, zoomView } from './mapView.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
-// Keeps a fitted track out from under the zoom buttons.
-const BUTTON_ROOM_PX = 80;
+// Keeps a fitted track out from under the buttons.
+const BUTTON_ROOM_PX = 96;
 
 function Dot({ at: [cx, cy], color, label, labelOffset }) {
+  const text = {
+    x: cx,
+    y: cy + labelOffset,
+    textAnchor: 'middle',
+    fontFamily: fonts.semibold,
+    fontSize: 14,
+  };
   return (
     <G>
       <Circle cx={cx} cy={cy} r={8} fill={colors[color]} stroke={colors.card} strokeWidth={3} />
       {label && (
-        <Text
-          x={cx}
-          y={cy + labelOffset}
-          textAnchor="middle"
-          fill={colors.heading}
-          fontFamily={fonts.semibold}
-          fontSize={14}
-        >
+        <Text {...text} stroke={colors['brand-tint']} strokeWidth={5}>
+          {label}
+        </Text>
+      )}
+      {label && (
+        <Text {...text} fill={colors.heading}>
           {label}
         </Text>
       )}
@@ -122,11 +127,11 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
       <Typography
         variant="caption"
         tone="heading"
-        className="pointer-events-none absolute left-3 top-2"
+        className="pointer-events-none absolute bottom-2 left-3"
       >
         Grid {gridStep} {unit.symbol}
       </Typography>
-      <View className="absolute bottom-2 right-2 gap-2">
+      <View className="absolute right-2 top-2 gap-2">
         <IconButton
           label="Zoom in"
           icon="plus"

@@ -50,7 +50,7 @@ export function TrackChart({ overview, durationS, opensOn, onPick, overlay }) {
           xAxis={xAxis}
           yTitle={`${TITLES[measure]} (${unit.symbol}) over time (${xAxis.unit})`}
           minYRange={unit.fromCanonical(MIN_RANGES[measure])}
-          color="track"
+          color="brand"
           describe={onPick && describe}
           onPick={onPick}
           overlay={overlay}

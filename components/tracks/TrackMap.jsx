@@ -19,7 +19,7 @@ export function TrackMap({ lines, fadedLines, spot }) {
       <IconButton
         label="Show the whole path"
         icon="maximize"
-        className="absolute right-2 top-2 bg-card"
+        className="absolute left-2 top-2 bg-card"
         onPress={() => setRegion(fitted())}
       />
     </>

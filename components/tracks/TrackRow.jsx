@@ -53,8 +53,8 @@ export function TrackRow({ track, onOpen, onDelete }) {
             onPress={() => isSwiping.current || onOpen(track)}
             className="gap-2 p-4 active:bg-brand-tint"
           >
-            <View className="pr-9">
-              <Typography variant="heading" numberOfLines={2}>
+            <View>
+              <Typography variant="heading" numberOfLines={2} className="pr-9">
                 {track.name}
               </Typography>
               <Typography variant="note">

@@ -21,7 +21,7 @@ function Handle({ name, px, top, onMove }) {
       onResponderGrant={grab}
       onResponderMove={({ nativeEvent }) => onMove(nativeEvent.pageX + grabOffsetPx.current)}
     >
-      <View className="h-11 w-8 items-center justify-center rounded-full bg-brand">
+      <View className="h-11 w-8 items-center justify-center rounded-full bg-heading">
         <Icon name="code" size={18} color="on-dark" />
       </View>
     </View>
@@ -35,7 +35,7 @@ function Handle({ name, px, top, onMove }) {
 export function TrimHandles({ x, part, onStart, onEnd }) {
   const [left, right] = x.range();
   const [fromPx, toPx] = [x(part.fromS), x(part.toS)];
-  const veil = 'pointer-events-none absolute bottom-6 top-4 border-brand bg-card/75';
+  const veil = 'pointer-events-none absolute bottom-6 top-4 border-heading bg-card/75';
   return (
     <>
       <View className={`${veil} border-r-2`} style={{ left: left - 1, width: fromPx - left + 2 }} />
