@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  Card,
   DeleteTrackDialog,
   EmptyState,
   ExportSheet,
@@ -10,20 +9,17 @@ import {
   Pending,
   PillButton,
   SlopesCard,
-  TrackChart,
-  TrackMap,
+  TrackPath,
   TrackStats,
   TrackSummary,
   TrackTitle,
 } from '../components/index.js';
 import { useSettings, useTrack, useTrackOverview } from '../hooks/index.js';
-import { placeAt } from '../recording/overviewPart.js';
 import { formatMeasure } from '../utils/format.js';
 
 function TrackDetail({ track, navigation }) {
   const settings = useSettings();
   const { data: overview, ...loading } = useTrackOverview(track);
-  const [spot, setSpot] = useState(null);
   const [overlay, setOverlay] = useState(null);
   const close = () => setOverlay(null);
 
@@ -34,28 +30,18 @@ function TrackDetail({ track, navigation }) {
         track={track}
         more={{ Descent: formatMeasure('altitude', track.descentM, settings) }}
       />
-      <View className="h-[240px]">
-        {overview ? (
-          <TrackMap lines={overview.lines} spot={spot} />
-        ) : (
+      {overview ? (
+        <TrackPath overview={overview} durationS={track.durationS} />
+      ) : (
+        <View className="h-[240px]">
           <Pending what="the path" {...loading} />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 
   return (
     <Page top={top}>
-      {overview && (
-        <Card>
-          <TrackChart
-            overview={overview}
-            durationS={track.durationS}
-            opensOn="altitude"
-            onPick={({ x }) => setSpot(placeAt(overview, x))}
-          />
-        </Card>
-      )}
       <GapNotice track={track} />
       <SlopesCard uphill={overview?.uphill} downhill={overview?.downhill} />
       <TrackStats track={track} />

@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeleteTrackDialog, EmptyState, Pending, TrackRow } from '../components/index.js';
 import { useTracks } from '../hooks/index.js';
 
+// A row that can be swiped is slow to make, and the list's defaults make 21 screens of them.
+const FEW_AT_A_TIME = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
+
 export function TracksScreen({ navigation }) {
   const { data: tracks, ...loading } = useTracks();
   const [toDelete, setToDelete] = useState(null);
   const { bottom } = useSafeAreaInsets();
-  const open = ({ id }) => navigation.navigate('TrackDetail', { trackId: id });
+  const open = useCallback(
+    ({ id }) => navigation.navigate('TrackDetail', { trackId: id }),
+    [navigation],
+  );
 
   if (!tracks) return <Pending what="your tracks" {...loading} />;
   if (tracks.length === 0) {
@@ -18,6 +24,7 @@ export function TracksScreen({ navigation }) {
     <>
       <FlatList
         data={tracks}
+        {...FEW_AT_A_TIME}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TrackRow track={item} onOpen={open} onDelete={setToDelete} />}
         contentContainerClassName="w-full max-w-xl gap-3 self-center p-4"

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from './Tappable.jsx';
 import { Typography } from './Typography.jsx';
 
 /** One choice among a few. `options` maps each value to its label. */
@@ -10,7 +11,7 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
       className={`flex-row flex-wrap rounded-3xl bg-brand-tint ${className}`}
     >
       {Object.entries(options).map(([option, text]) => (
-        <Pressable
+        <Tappable
           key={option}
           role="radio"
           aria-checked={option === value}
@@ -24,7 +25,7 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
           >
             {text}
           </Typography>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

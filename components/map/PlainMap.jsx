@@ -136,12 +136,14 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
           label="Zoom in"
           icon="plus"
           className="bg-card"
+          repeats
           onPress={() => moveTo(zoomView(view, ZOOM_STEP))}
         />
         <IconButton
           label="Zoom out"
           icon="minus"
           className="bg-card"
+          repeats
           onPress={() => moveTo(zoomView(view, 1 / ZOOM_STEP))}
         />
       </View>

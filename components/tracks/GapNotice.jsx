@@ -10,6 +10,7 @@ export function GapNotice({ track: { gapS, gapM } }) {
   const settings = useSettings();
   const minutes = Math.round(gapS / 60);
   if (!minutes) return null;
+  // No distance is known across a gap at either end, nor for format 1.
   const effect = gapM
     ? `${formatMeasure('distance', gapM, settings)} of the track is a straight line, so you may have gone further and faster than it shows.`
     : 'If you moved in that time, you may have gone further and faster than the track shows.';

@@ -9,6 +9,7 @@ export function TimeStepper({ label, timeS, stepS, onChange }) {
       label={`${label} ${way}`}
       icon={icon}
       className="bg-brand-tint"
+      repeats
       onPress={() => onChange(timeS + byS)}
     />
   );

@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useSettings } from '../../hooks/index.js';
 import {
   UNKNOWN_PLACE,
@@ -10,6 +10,7 @@ import {
 } from '../../utils/format.js';
 import { Icon } from '../Icon.jsx';
 import { IconButton } from '../IconButton.jsx';
+import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 
 const DeleteHint = () => (
@@ -18,7 +19,7 @@ const DeleteHint = () => (
   </View>
 );
 
-export function TrackRow({ track, onOpen, onDelete }) {
+export const TrackRow = memo(function TrackRow({ track, onOpen, onDelete }) {
   const settings = useSettings();
   const swipeable = useRef(null);
   const isSwiping = useRef(false);
@@ -47,7 +48,7 @@ export function TrackRow({ track, onOpen, onDelete }) {
         onSwipeableClose={() => (isSwiping.current = false)}
       >
         <View className="bg-card">
-          <Pressable
+          <Tappable
             role="button"
             // A browser ends a drag with a click.
             onPress={() => isSwiping.current || onOpen(track)}
@@ -69,7 +70,7 @@ export function TrackRow({ track, onOpen, onDelete }) {
                 </View>
               ))}
             </View>
-          </Pressable>
+          </Tappable>
           <IconButton
             label={`Delete ${track.name}`}
             icon="trash-2"
@@ -81,4 +82,4 @@ export function TrackRow({ track, onOpen, onDelete }) {
       </Swipeable>
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
+import { memo } from 'react';
 import { useSettings } from '../../hooks/index.js';
 import { MAX_SPEED_MS } from '../../recording/limits.js';
 import { UNKNOWN, formatDuration, formatMeasure } from '../../utils/format.js';
@@ -21,7 +22,7 @@ const FigureCard = ({ title, figures, note }) => (
   </Card>
 );
 
-export function TrackStats({ track }) {
+export const TrackStats = memo(function TrackStats({ track }) {
   const settings = useSettings();
   const speed = (speedMps) => formatMeasure('speed', speedMps, settings);
   const height = (altM) => formatMeasure('altitude', altM, settings);
@@ -63,4 +64,4 @@ export function TrackStats({ track }) {
       />
     </>
   );
-}
+});

@@ -5,6 +5,7 @@ export { SlopesCard } from './SlopesCard.jsx';
 export { TimeStepper } from './TimeStepper.jsx';
 export { TrackChart } from './TrackChart.jsx';
 export { TrackMap } from './TrackMap.jsx';
+export { TrackPath } from './TrackPath.jsx';
 export { TrackRow } from './TrackRow.jsx';
 export { TrackStats } from './TrackStats.jsx';
 export { TrackSummary } from './TrackSummary.jsx';
