@@ -13,8 +13,10 @@ export function createSampleFeed({ recorder, weather }) {
   let waiting = [];
 
   /** The fix with its pressure, after any earlier pressures that no fix has come for. */
-  function withPressures(fix) {
-    const due = waiting.splice(0, byTime.right(waiting, fix.timeMs + SAME_MOMENT_MS / 2));
+  function withPressures(fix, index, fixes) {
+    const halfwayMs = (fix.timeMs + (fixes[index + 1]?.timeMs ?? Infinity)) / 2;
+    const untilMs = Math.min(halfwayMs, fix.timeMs + SAME_MOMENT_MS);
+    const due = waiting.splice(0, byTime.right(waiting, untilMs));
     if (!(fix.timeMs - due.at(-1)?.timeMs <= SAME_MOMENT_MS)) return [...due, fix];
     const { pressureHpa } = due.pop();
     return [...due, { ...fix, pressureHpa }];
