@@ -1,7 +1,7 @@
 import { services } from '../services/index.js';
 import { storageFailure } from './toast.js';
 
-const { recorder, location, permissions } = services;
+const { recorder, storage, permissions } = services;
 
 export const openRecorder = recorder.open;
 
@@ -11,10 +11,14 @@ export async function startRecording() {
   } catch (error) {
     return storageFailure('The track could not be started')(error);
   }
-  // A system prompt pauses the app, and Android starts no service for a paused app.
-  await location.settled();
-  await permissions.askAtFirstStart();
+  await permissions.askForNotificationsOnce();
 }
 
 export const resumeRecording = () =>
   recorder.resume().catch(storageFailure('The track could not be resumed'));
+
+export const discardRecording = () =>
+  recorder.discard().catch(storageFailure('The track was not discarded'));
+
+export const dismissDamage = () =>
+  storage.dismissDamage().catch(storageFailure('The notice could not be dismissed'));

@@ -1,43 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { toast, toastFailure } from '../commands/index.js';
 import { services } from '../services/index.js';
-import { isFresh } from '../services/readings.js';
+import { storageWarning } from '../services/storageWatch.js';
 import { explainFailure } from '../storage/failure.js';
-import { storageFailure, toast, toastFailure } from './toast.js';
+import { useLoaded } from './useLoaded.js';
 
-const { recorder, readings, library, location, permissions } = services;
+const { recorder, library, storage } = services;
 
 export const useRecorder = (select) => useStore(recorder.state, select);
 
-/** The recorder's phase, with the spec's 'ready' for an idle one that has a fix to start from. */
-export function usePhase() {
-  const phase = useRecorder((state) => state.phase);
-  const hasFix = useStore(
-    readings.state,
-    ({ fix, signal, nowMs }) => signal !== 'none' && isFresh(fix, nowMs),
-  );
-  const isAllowed = useStore(location.state, ({ access }) => access === 'granted');
-  return phase === 'idle' && hasFix && isAllowed ? 'ready' : phase;
+/** `{ title, body }` while storing the track is failing or at risk, otherwise null. */
+export function useStorageWarning() {
+  const writeError = useRecorder((state) => state.writeError);
+  const isRecording = useRecorder((state) => state.phase === 'recording');
+  const isNearlyFull = useStore(storage.state, (state) => state.isNearlyFull);
+  return isRecording ? storageWarning({ writeError, isNearlyFull }) : null;
 }
 
-export const useWriteProblem = () =>
-  useRecorder(({ writeError }) => writeError && explainFailure(writeError));
-
-export const openRecorder = recorder.open;
-
-export async function startRecording() {
-  try {
-    await recorder.start();
-  } catch (error) {
-    return storageFailure('The track could not be started')(error);
-  }
-  // A system prompt pauses the app, and Android starts no service for a paused app.
-  await location.settled();
-  await permissions.askAtFirstStart();
+/** What a damaged file has cost, until the user dismisses it. */
+export function useDamage() {
+  const revision = useStore(storage.state, (state) => state.damageRevision);
+  return useLoaded(storage.damage, revision).data;
 }
-
-export const resumeRecording = () =>
-  recorder.resume().catch(storageFailure('The track could not be resumed'));
 
 /** A function that saves the track and opens it. */
 export function useSaveTrack() {

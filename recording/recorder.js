@@ -1,235 +1,281 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { formatDateTime } from '../utils/format.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { createLiveTrack } from './liveTrack.js';
-import { recallFromJournal, saveFromJournal } from './recorderJournal.js';
+import { HOUR_MS } from '../utils/time.js';
+import { followJournal } from './recorderFigures.js';
+import { openJournal } from './recorderJournal.js';
+import { recoveryOf } from './recorderRecovery.js';
+import { CHECKPOINT_ROWS, finishTrack, passesCheckpoint } from './trackBuilder.js';
 
-// 100 hours even if every fix and every pressure takes a row of its own. Saving holds the whole
-// journal in memory, so at this size the track is saved and recording goes on in a new one.
+// 100 hours even if every fix and every pressure takes a row of its own. At this size the track is
+// saved and recording goes on in a new one, which bounds the wait to open, trim or export a track.
 export const MAX_SAMPLES = 720_000;
-// A fix costs far more to save than a pressure, so half that size is enough once this has passed.
+// A fix costs far more than a pressure, so half that size is enough once this has passed.
 const LONGEST_TRACK_MS = 100 * HOUR_MS;
-// A task that wrote this recently with no screen open is still running.
-const TASK_ALIVE_MS = 2 * MINUTE_MS;
-// A task that wakes after a longer silence was not running in between, so that time is left out.
-const TASK_RESTARTED_MS = 10 * MINUTE_MS;
-// After this long the outing is probably over, and what follows may be the drive home. The user decides.
-const ABANDONED_MS = 3 * HOUR_MS;
-// Bounds the cost of each retry, however many samples a full disk has left waiting.
-const WRITE_BATCH = 600;
+// An offer works through no more than this unasked, so that no launch repeats a save that killed
+// the app. With more to do, its figures are unknown.
+const MOST_OFFER_ROWS = 2 * CHECKPOINT_ROWS;
 
 const NO_TRACK = {
   trackName: null,
   elapsedS: 0,
-  distanceM: 0,
+  distanceM: null,
+  ascentM: null,
+  descentM: null,
   altitudes: [],
-  isTooShort: true,
+  isTooShort: null,
+  saveProgress: null,
   hasSaveFailed: false,
+  writeError: null,
 };
 
 /**
- * The recorder. Its `phase` is 'closed' until the journal has been looked at, then 'idle',
- * 'recording', 'saving', or 'interrupted' for a track that waits for Resume or Save.
- * `onSavedAside` gets the id when a track other than the current one has been saved.
- * Commands take turns, and one that no longer fits the phase when its turn comes does nothing.
+ * The recorder, a state machine whose phases and events are listed in `PHASES`.
+ * `onSavedAside` gets the id of a track that was saved because it was full.
  */
-export function createRecorder({
-  journal,
-  tracks,
-  now,
-  newId,
-  onSavedAside,
-  maxSamples = MAX_SAMPLES,
-}) {
-  const stores = { journal, tracks };
-  const state = createStore(() => ({ phase: 'closed', writeError: null, ...NO_TRACK }));
+export function createRecorder(options) {
+  const { journals, builds, tracks, now, steadyNow = now, newId, onSavedAside } = options;
+  const { maxSamples = MAX_SAMPLES } = options;
+
+  /** What each event does in each phase. One that is not listed does nothing. */
+  const PHASES = {
+    // It is not known what storage holds. Samples may belong to a recording, so they are held.
+    closed: { wake, open: recover, add: hold },
+    idle: { start },
+    recording: { add, tick, pause, save: stop, rollOver },
+    // The app is off screen, and may not record there.
+    paused: { unpause, save: stop },
+    // An unfinished track waits for the user.
+    interrupted: { resume, save, discard },
+    saving: {},
+  };
+
+  const state = createStore(() => ({ phase: 'closed', ...NO_TRACK }));
+  const enter = (phase, change) => state.setState({ phase, ...change });
+  const launch = { wokenMs: null, held: [], isAttended: false };
+  // For events that wait for storage before they change the phase, and for saves.
   const turns = new Mutex();
-  const isIn = (...phases) => phases.includes(state.getState().phase);
-  const command = (phases, job) => () => turns.runExclusive(() => (isIn(...phases) ? job() : null));
-
+  /** The unfinished track: `{ journal, follower, rowsAtTick }`. */
   let track = null;
-  let live = null;
-  let unwritten = [];
-  let stoppedMs = null;
-  let timedUntilMs = 0;
-  let isAttended = false;
-  let wokenMs = null;
 
-  // Out of turn, so that fixes keep being written. If it fails, the next launch saves it.
-  const saveAside = ({ key, id }) =>
-    void saveFromJournal(key, stores).then(
-      () => onSavedAside?.(id),
+  const journalOf = (row) => openJournal(row, journals, { now, steadyNow });
+
+  function newJournal() {
+    const startMs = now();
+    const journal = journalOf({ id: newId(), name: formatDateTime(startMs) });
+    journal.beginSegment(startMs);
+    return journal;
+  }
+
+  function follow(journal) {
+    track?.follower.stop();
+    track = { journal, follower: followJournal(journal, builds.ofRecording(journal)) };
+  }
+
+  function adopt(journal, change) {
+    follow(journal);
+    state.setState({
+      ...NO_TRACK,
+      trackName: journal.name,
+      elapsedS: journal.elapsedS(),
+      ...change,
+    });
+  }
+
+  async function showFigures(mostRows) {
+    const { journal, follower } = track;
+    await follower.catchUp(mostRows);
+    const figures = follower.figures();
+    if (!figures) return;
+    const { durationS, ...shown } = figures;
+    const isEnded = journal.segments.at(-1).isClosed;
+    state.setState(isEnded ? { ...shown, elapsedS: durationS } : shown);
+  }
+
+  /** A failure shows as `writeError`, and the next write tries again. */
+  async function write() {
+    const { journal } = track;
+    const writeError = await journal.write().then(
+      () => null,
+      (error) => error,
+    );
+    if (journal !== track?.journal || !(writeError || state.getState().writeError)) return;
+    state.setState({ writeError });
+  }
+
+  function hold(samples) {
+    for (const sample of samples) launch.held.push(sample);
+  }
+
+  function wake() {
+    // If storage refuses, later tries must still take in the fixes held since the first.
+    launch.wokenMs ??= now();
+    return recover();
+  }
+
+  async function recover() {
+    const row = await journals.newestUnfinished();
+    const nowMs = launch.wokenMs ?? now();
+    const recovery =
+      row && recoveryOf(row.segments.at(-1), { nowMs, isTask: launch.wokenMs !== null });
+    const held = launch.held.splice(0);
+    if (!row || recovery === 'offer') return offer(row);
+    adopt(journalOf(row), { phase: 'recording' });
+    if (recovery === 'newSegment') {
+      track.journal.closeSegment();
+      track.journal.beginSegment(nowMs);
+    }
+    await add(held);
+  }
+
+  /** Offers an unfinished track, or with none comes to rest. */
+  async function offer(row) {
+    track = null;
+    if (!row) return enter('idle', NO_TRACK);
+    adopt(journalOf(row));
+    // Keeps a weather watch's fixes out of the track.
+    track.journal.closeSegment();
+    await write();
+    await showFigures(MOST_OFFER_ROWS);
+    enter('interrupted');
+  }
+
+  const offerNext = async () => offer(await journals.newestUnfinished().catch(() => null));
+
+  async function start() {
+    const journal = newJournal();
+    await journal.write();
+    adopt(journal, { phase: 'recording', distanceM: 0, isTooShort: true });
+  }
+
+  async function add(samples) {
+    const { journal, follower } = track;
+    const rowsBefore = journal.rowCount();
+    journal.add(samples);
+    journal.extendSegment({ isUnattended: !launch.isAttended });
+    const isDue = passesCheckpoint(rowsBefore, journal.rowCount());
+    await write();
+    if (isDue) await follower.catchUp();
+    if (journal === track?.journal && isFull(journal)) await atOnce('rollOver')();
+  }
+
+  function isFull({ rowCount, isWritten, segments }) {
+    const isOld = now() - segments[0].startMs >= LONGEST_TRACK_MS;
+    return isWritten() && rowCount() >= (isOld ? maxSamples / 2 : maxSamples);
+  }
+
+  async function rollOver() {
+    const full = track;
+    adopt(newJournal());
+    await write();
+    full.journal.closeSegment();
+    // If this fails, the full track is offered after the new one.
+    finish(full).then(
+      (isKept) => isKept && onSavedAside?.(full.journal.id),
       () => {},
     );
-
-  const isFull = ({ sampleCount, startMs }) =>
-    sampleCount >= (now() - startMs < LONGEST_TRACK_MS ? maxSamples : maxSamples / 2);
-
-  function publish(change) {
-    const figures = live && {
-      distanceM: live.distanceM(),
-      altitudes: live.altitudes(),
-      isTooShort: live.pointCount() < 2,
-    };
-    state.setState({ ...figures, ...change });
   }
 
-  /**
-   * Brings the timer and the live figures up to date, for a screen that shows them. The timer adds
-   * up forward steps, so a clock that is set back does not rewind it.
-   */
   function tick() {
-    if (!isIn('recording')) return;
-    const [fromMs, toMs] = [timedUntilMs, now()];
-    timedUntilMs = toMs;
-    publish({ elapsedS: state.getState().elapsedS + Math.max(0, toMs - fromMs) / SECOND_MS });
+    const { journal, rowsAtTick } = track;
+    journal.extendSegment();
+    state.setState({ elapsedS: journal.elapsedS() });
+    track.rowsAtTick = journal.rowCount();
+    // With no samples coming, only this shows after a kill how long the track ran.
+    return Promise.all([rowsAtTick === journal.rowCount() && write(), showFigures()]);
   }
 
-  function record(change) {
-    [timedUntilMs, stoppedMs] = [now(), null];
-    publish({ phase: 'recording', trackName: track.name, ...change });
+  function endSegment() {
+    track.journal.extendSegment();
+    track.journal.closeSegment();
+    state.setState({ elapsedS: track.journal.elapsedS() });
   }
 
-  async function beginTrack() {
-    const startMs = now();
-    const begun = { id: newId(), name: formatDateTime(startMs), startMs };
-    track = { ...begun, key: await journal.begin(begun), segment: 0, sampleCount: 0 };
-    live = createLiveTrack();
-    live.startSegment();
-    record({ elapsedS: 0 });
+  function pause() {
+    endSegment();
+    enter('paused');
+    return write();
   }
 
-  async function beginSegment(startMs) {
-    await journal.beginSegment(track.key, { segment: track.segment + 1, startMs });
-    track.segment += 1;
-    live?.startSegment();
+  function unpause() {
+    track.journal.beginSegment(now());
+    enter('recording', { hasSaveFailed: false });
+    return write();
   }
 
-  async function writeWaiting() {
-    while (unwritten.length) {
-      const batch = unwritten.slice(0, WRITE_BATCH);
-      const rows = batch.map((sample) => ({ ...sample, segment: track.segment }));
-      await journal.append(track.key, rows, isAttended ? null : now());
-      unwritten.splice(0, batch.length);
-      track.sampleCount += batch.length;
-    }
-    if (state.getState().writeError) state.setState({ writeError: null });
+  function resume() {
+    follow(track.journal);
+    return unpause();
   }
 
-  async function closeSegment() {
-    await writeWaiting();
-    await journal.closeSegment(track.key, stoppedMs);
+  function stop() {
+    endSegment();
+    return save();
   }
 
-  const flush = command(['recording', 'interrupted'], async () => {
-    try {
-      await writeWaiting();
-      if (!isFull(track) || !isIn('recording')) return;
-      const full = track;
-      await beginTrack();
-      saveAside(full);
-    } catch (writeError) {
-      state.setState({ writeError });
-    }
-  });
-
-  /** Picks up the track that an earlier process left, and gives its last segment. */
-  async function adopt(unfinished) {
-    const segments = await journal.segments(unfinished.key);
-    const last = segments.at(-1);
-    track = { ...unfinished, startMs: segments[0].startMs, segment: last.segment };
-    return last;
-  }
-
-  function rest(change) {
-    unwritten = [];
-    publish(change);
-  }
-
-  async function wake() {
-    // If storage refuses, later tries must still take in the fixes held since the first.
-    wokenMs ??= now();
-    const unfinished = (await journal.unfinished()).at(-1);
-    const last = unfinished && (await adopt(unfinished));
-    if (!last || last.isClosed) return rest({ phase: last ? 'interrupted' : 'idle' });
-    const heardMs = Math.max(last.startMs, (await journal.lastSampleMs(track.key)) ?? 0);
-    if (wokenMs - heardMs > ABANDONED_MS) return rest({ phase: 'interrupted' });
-    if (wokenMs - heardMs > TASK_RESTARTED_MS) await beginSegment(wokenMs);
-    record();
-  }
-
-  async function open() {
-    if (isIn('closed') && wokenMs !== null) await wake();
-    if (isIn('recording')) await writeWaiting().catch((writeError) => publish({ writeError }));
-    const unfinished = await journal.unfinished();
-    const newest = unfinished.pop();
-    unfinished.forEach(saveAside);
-    if (!newest) {
-      isAttended = true;
-      return rest({ phase: 'idle' });
-    }
-    const last = await adopt(newest);
-    const isTaskAlive = !last.isClosed && Math.abs(now() - last.unattendedMs) < TASK_ALIVE_MS;
-    const isRunning = isIn('recording') || isTaskAlive;
-    const { live: recalled, elapsedS } = await recallFromJournal(
-      track.key,
-      stores,
-      isRunning ? now() : null,
-    );
-    [live, isAttended] = [recalled, true];
-    if (isRunning) {
-      for (const sample of unwritten) live.add(sample);
-      return record({ elapsedS });
-    }
-    rest({ phase: 'interrupted', trackName: track.name, elapsedS });
-    // Keeps a weather watch's fixes out of the track. Save and Resume close the segment again.
-    await journal.closeSegment(track.key, null).catch(() => {});
+  function finish({ journal, follower }, onProgress) {
+    const stopping = follower.stop();
+    return turns.runExclusive(async () => {
+      await stopping;
+      await journal.write();
+      return finishTrack(journal, builds.ofRecording(journal), { onProgress });
+    });
   }
 
   async function save() {
-    tick();
-    if (isIn('recording')) stoppedMs = now();
-    state.setState({ phase: 'saving' });
+    const { journal } = track;
+    const { isTooShort: wasWarned } = state.getState();
+    enter('saving');
+    const onProgress = (share) => state.setState({ saveProgress: Math.floor(share * 100) / 100 });
     try {
-      await closeSegment();
-      const isKept = await saveFromJournal(track.key, stores);
-      const trackId = isKept ? track.id : null;
-      [track, live] = [null, null];
-      state.setState({ phase: 'idle', ...NO_TRACK });
-      return { trackId };
+      const isKept = await finish(track, onProgress);
+      if (!isKept && wasWarned) await tracks.remove(journal.key());
+      if (isKept || wasWarned) await offerNext();
+      else enter('interrupted', { isTooShort: true, saveProgress: null });
+      return { trackId: isKept ? journal.id : null };
     } catch (error) {
-      state.setState({ phase: 'interrupted', hasSaveFailed: true });
+      enter('interrupted', { hasSaveFailed: true, saveProgress: null });
       throw error;
     }
   }
 
+  function discard() {
+    enter('closed');
+    return turns.runExclusive(() =>
+      tracks.remove(track.journal.key()).then(offerNext, (error) => {
+        enter('interrupted');
+        throw error;
+      }),
+    );
+  }
+
+  const handlerOf = (event) => PHASES[state.getState().phase][event];
+  const atOnce = (event) => async (value) => (await handlerOf(event)?.(value)) ?? null;
+  const inTurn = (event) => async () => handlerOf(event) && turns.runExclusive(atOnce(event));
+
   return {
     state,
-    tick,
-    flush,
     /** For the location task, with no screen open: carries on any recording that was running. */
-    wake: command(['closed'], wake),
+    wake: inTurn('wake'),
     /** For the app's launch: carries on, or offers, any track that was never saved. */
-    open: () => turns.runExclusive(() => (isAttended ? null : open())),
-    start: command(['idle'], beginTrack),
-    resume: command(['interrupted'], async () => {
-      await closeSegment();
-      await beginSegment(now());
-      record();
-    }),
-    /** Gives `{ trackId }`, with null for a track too short to keep. A failure loses nothing. */
-    save: command(['recording', 'interrupted'], save),
-
-    /** Resolves once the samples are on disk, or are held in memory with `writeError` set. */
-    async add(samples) {
-      // Until the journal can be read, these may belong to a recording.
-      if (!isIn('recording', 'closed')) return;
-      for (const sample of samples) {
-        unwritten.push(sample);
-        live?.add(sample);
-      }
-      await flush();
+    async open() {
+      await inTurn('open')();
+      if (!launch.isAttended) atOnce('tick')();
+      launch.isAttended = true;
     },
+    start: inTurn('start'),
+    /** Resolves once the samples are on disk, or are held in memory with `writeError` set. */
+    add: atOnce('add'),
+    /** Brings the timer and the live figures up to date, for a screen that shows them. */
+    tick: atOnce('tick'),
+    pause: atOnce('pause'),
+    unpause: atOnce('unpause'),
+    resume: atOnce('resume'),
+    /**
+     * Ends the track at once, and gives `{ trackId }`. That is null for a track too short to keep,
+     * which is removed only if `isTooShort` gave warning. A failure loses nothing.
+     */
+    save: atOnce('save'),
+    discard: atOnce('discard'),
   };
 }

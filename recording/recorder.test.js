@@ -1,87 +1,13 @@
 import * as fc from 'fast-check';
 import { numberedFixes, timeOfFix } from '../scripts/faults/numberedFixes.js';
-import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import { explainFailure } from '../storage/failure.js';
-import { createJournalStore } from '../storage/journalStore.js';
-import { openDatabase } from '../storage/schema.js';
-import { createTrackStore } from '../storage/trackStore.js';
-import { MAX_SAMPLES, createRecorder } from './recorder.js';
+import { connect, createRig, recordingRig } from '../testing/recorderRig.js';
+import { MAX_SAMPLES } from './recorder.js';
 import { EMPTY_SAMPLE } from './sample.js';
+import { CHECKPOINT_ROWS } from './trackBuilder.js';
 
 const inScratch = scratchFolder();
-const connections = [];
-afterEach(() => Promise.all(connections.splice(0).map((connection) => connection.closeAsync())));
-
-function connect(path) {
-  connections.push(openNodeConnection(path));
-  return connections.at(-1);
-}
-
-/** A phone on a bike ride. `launch` replaces its recorder, as a kill does, and keeps its storage. */
-function createPhone({ path, maxSamples } = {}) {
-  const sql = connect(path);
-  const delivered = [];
-  let second = 0;
-  let idCount = 0;
-  const phone = {
-    sql,
-    beforeSql: () => {},
-    onSavedAside: jest.fn(),
-    state: () => phone.recorder.state.getState(),
-    wait: (seconds) => (second += seconds),
-
-    launch() {
-      const connection = aroundCalls(sql, async (call, text) => {
-        await phone.beforeSql(text);
-        return call();
-      });
-      const database = openDatabase(() => connection);
-      phone.tracks = createTrackStore(database);
-      phone.recorder = createRecorder({
-        journal: createJournalStore(database),
-        tracks: phone.tracks,
-        now: () => timeOfFix(second),
-        newId: () => `track ${++idCount}`,
-        onSavedAside: phone.onSavedAside,
-        maxSamples,
-      });
-      return phone.recorder;
-    },
-
-    /** The next seconds' fixes, in one batch. */
-    ride(seconds) {
-      const fixes = numberedFixes(second + 1, seconds);
-      second += seconds;
-      delivered.push(...fixes);
-      return phone.recorder.add(fixes);
-    },
-
-    rows: (table) => sql.getAllAsync(`SELECT * FROM ${table}`),
-
-    async expectEveryFixStoredOnce() {
-      expect(await phone.rows('journal')).toMatchObject(delivered);
-    },
-
-    async save() {
-      return phone.tracks.find((await phone.recorder.save()).trackId);
-    },
-
-    /** SQLite then refuses to grow the file, as on a full disk. */
-    fillDisk: () => sql.execAsync('PRAGMA max_page_count = 1'),
-    freeDisk: () => sql.execAsync('PRAGMA max_page_count = 1000000'),
-  };
-  phone.launch();
-  return phone;
-}
-
-async function recordingPhone(seconds, options) {
-  const phone = createPhone(options);
-  await phone.recorder.open();
-  await phone.recorder.start();
-  await phone.ride(seconds);
-  return phone;
-}
 
 /** For tracks that are saved in the background. */
 async function savedTracks(phone, count) {
@@ -99,7 +25,7 @@ const failOn = (pattern) => (text) => {
 
 describe('phases', () => {
   test('go from closed through recording and saving back to idle', async () => {
-    const phone = createPhone();
+    const phone = createRig();
     const phases = [phone.state().phase];
     phone.recorder.state.subscribe(({ phase }) => phase !== phases.at(-1) && phases.push(phase));
     await phone.recorder.open();
@@ -110,11 +36,11 @@ describe('phases', () => {
     expect(phases).toEqual(['closed', 'idle', 'recording', 'saving', 'idle']);
     expect(track.durationS).toBe(100);
     expect(Math.abs(track.distanceM - 594)).toBeLessThan(15);
-    expect(phone.state()).toMatchObject({ trackName: null, elapsedS: 0, distanceM: 0 });
+    expect(phone.state()).toMatchObject({ trackName: null, elapsedS: 0, distanceM: null });
   });
 
   test('a command or fix that does not fit the phase does nothing', async () => {
-    const phone = createPhone();
+    const phone = createRig();
     await phone.recorder.start();
     await phone.recorder.open();
     await phone.recorder.resume();
@@ -125,7 +51,7 @@ describe('phases', () => {
   });
 
   test('double taps on Start, Resume and Stop count once', async () => {
-    const phone = createPhone();
+    const phone = createRig();
     const tapTwice = (name) => Promise.all([phone.recorder[name](), phone.recorder[name]()]);
     await tapTwice('open');
     await tapTwice('start');
@@ -142,24 +68,55 @@ describe('phases', () => {
   });
 
   test('a track that is too short leaves nothing behind', async () => {
-    const phone = await recordingPhone(1);
+    const phone = await recordingRig(1);
     expect(await phone.recorder.save()).toEqual({ trackId: null });
     for (const table of ['tracks', 'segments', 'journal']) {
       expect(await phone.rows(table)).toEqual([]);
     }
   });
 
-  test('the timer does not run back with the clock', async () => {
-    const phone = await recordingPhone(60);
-    for (const seconds of [0, -3600, 5]) {
-      phone.wait(seconds);
-      phone.recorder.tick();
-    }
-    expect(phone.state().elapsedS).toBe(65);
+  test.each([-3600, -40, 3600])('a clock set by %d s changes no time', async (bySeconds) => {
+    const phone = await recordingRig(60);
+    phone.setClock(bySeconds);
+    await phone.ride(1);
+    await phone.ride(64);
+    await phone.recorder.tick();
+    expect(phone.state().elapsedS).toBe(125);
+
+    await phone.launch().open();
+    expect(phone.state().elapsedS).toBe(125);
+    expect(await phone.save()).toEqual(await createRig().record(125));
+  });
+
+  test('Stop ends the track at the tap, however long the writes before it take', async () => {
+    const phone = await recordingRig(37);
+    let letWrite;
+    const slowDisk = new Promise((resolve) => (letWrite = resolve));
+    phone.beforeSql = () => slowDisk;
+    phone.ride(1);
+    const saving = phone.save();
+    expect(phone.state().phase).toBe('saving');
+    phone.wait(79);
+    letWrite();
+    expect((await saving).durationS).toBe(38);
+    await phone.expectEveryFixStoredOnce();
+  });
+
+  test('a pause leaves out its time, distance and samples', async () => {
+    const phone = await recordingRig(60);
+    await phone.recorder.pause();
+    await phone.ride(200);
+    await phone.recorder.unpause();
+    await phone.ride(30);
+    await phone.recorder.tick();
+    expect(phone.state().elapsedS).toBe(90);
+    const track = await phone.save();
+    expect(track).toMatchObject({ durationS: 90, gapS: 0 });
+    expect(Math.abs(track.distanceM - 528)).toBeLessThan(20);
   });
 
   test('a fix just before Stop is kept, and one during the save changes nothing', async () => {
-    const phone = await recordingPhone(30);
+    const phone = await recordingRig(30);
     const lateFixes = [];
     phone.beforeSql = () => {
       if (phone.state().phase !== 'saving') return;
@@ -178,7 +135,7 @@ describe('phases', () => {
 
 describe('after a kill', () => {
   test('the launch offers the track, however often the offer is left', async () => {
-    const phone = await recordingPhone(100);
+    const phone = await recordingRig(100);
     const { trackName } = phone.state();
     for (const waitS of [5, 90_000]) {
       phone.wait(waitS);
@@ -190,8 +147,8 @@ describe('after a kill', () => {
     await phone.expectEveryFixStoredOnce();
   });
 
-  test('Save ends the track at its last fix', async () => {
-    const phone = await recordingPhone(100);
+  test('Save ends the track at the last moment that it ran', async () => {
+    const phone = await recordingRig(100);
     phone.wait(3600);
     await phone.launch().open();
     const endedAt = new Date(timeOfFix(100)).toISOString();
@@ -199,7 +156,7 @@ describe('after a kill', () => {
   });
 
   test('Resume counts no time or distance for the break', async () => {
-    const phone = await recordingPhone(100);
+    const phone = await recordingRig(100);
     phone.wait(600);
     await phone.launch().open();
     await phone.recorder.resume();
@@ -216,7 +173,7 @@ describe('after a kill', () => {
     { silenceS: 20, durationS: 170, segments: 1 },
     { silenceS: 3600, durationS: 150, segments: 2 },
   ])('the task carries on after $silenceS s, and a launch joins in', async (expected) => {
-    const phone = await recordingPhone(100);
+    const phone = await recordingRig(100);
     phone.wait(expected.silenceS);
     await phone.launch().wake();
     await phone.ride(25);
@@ -230,7 +187,7 @@ describe('after a kill', () => {
   });
 
   test('a task that wakes hours later leaves the track for the user to decide on', async () => {
-    const phone = await recordingPhone(100);
+    const phone = await recordingRig(100);
     phone.wait(4 * 3600);
     await phone.launch().wake();
     await phone.recorder.add(numberedFixes(4 * 3600 + 100, 60));
@@ -240,16 +197,47 @@ describe('after a kill', () => {
   });
 
   test('the time offered is the time saved, also when only pressures came at the end', async () => {
-    const phone = await recordingPhone(100);
-    phone.wait(1200);
-    await phone.recorder.add([{ ...EMPTY_SAMPLE, timeMs: timeOfFix(1300), pressureHpa: 900 }]);
+    const phone = await recordingRig(100);
+    phone.wait(1180);
+    await phone.ride(20, { ...EMPTY_SAMPLE, pressureHpa: 900 });
     await phone.launch().open();
-    expect(phone.state().elapsedS).toBe(100);
-    expect((await phone.save()).durationS).toBe(100);
+    expect(phone.state().elapsedS).toBe(1300);
+    expect((await phone.save()).durationS).toBe(1300);
+  });
+
+  test('the time since the signal was lost is kept, with no sample at all', async () => {
+    const phone = await recordingRig(100);
+    for (let second = 0; second < 30; second++) {
+      phone.wait(1);
+      await phone.recorder.tick();
+    }
+    await phone.launch().open();
+    expect([phone.state().elapsedS, (await phone.save()).durationS]).toEqual([130, 130]);
+  });
+
+  test('Discard removes the track, and one that fails leaves it on offer', async () => {
+    const phone = await recordingRig(CHECKPOINT_ROWS);
+    await phone.launch().open();
+    phone.beforeSql = failOn(/DELETE FROM tracks/);
+    await expect(phone.recorder.discard()).rejects.toBeDefined();
+    expect(phone.state().phase).toBe('interrupted');
+
+    phone.beforeSql = () => {};
+    await phone.recorder.discard();
+    expect(phone.state().phase).toBe('idle');
+    expect((await phone.contents()).flat()).toEqual([]);
+  });
+
+  test('a task that wakes after the clock was set back begins a new segment', async () => {
+    const phone = await recordingRig(100);
+    phone.setClock(-300);
+    await phone.launch().wake();
+    await phone.ride(50);
+    expect((await phone.save()).durationS).toBe(150);
   });
 
   test('the task adds nothing to a track that waits for Resume or Save', async () => {
-    const phone = await recordingPhone(30);
+    const phone = await recordingRig(30);
     await phone.launch().open();
     await phone.launch().wake();
     await phone.recorder.add(numberedFixes(500, 5));
@@ -258,9 +246,9 @@ describe('after a kill', () => {
   });
 
   test('a save that was cut short still ends at the time of Stop', async () => {
-    const phone = await recordingPhone(100);
+    const phone = await recordingRig(100);
     phone.wait(20);
-    phone.beforeSql = failOn(/INSERT INTO points/);
+    phone.beforeSql = failOn(/INTO points/);
     await expect(phone.recorder.save()).rejects.toBeDefined();
     phone.beforeSql = () => {};
     phone.wait(3600);
@@ -269,16 +257,85 @@ describe('after a kill', () => {
   });
 });
 
+describe('checkpoints', () => {
+  const FIXES = 4 * CHECKPOINT_ROWS + 30;
+  const stored = async (phone) => [await phone.save(), await phone.rows('points')];
+  let expected;
+  beforeAll(async () => {
+    expected = await stored(await recordingRig(FIXES));
+  });
+
+  function countJournalReads(phone) {
+    const reads = { count: 0 };
+    phone.beforeSql = (text) => (reads.count += /SELECT \* FROM journal/.test(text));
+    return reads;
+  }
+
+  test('leave a relaunch and its save only the tail of the journal to read', async () => {
+    const phone = await recordingRig(FIXES);
+    const reads = countJournalReads(phone);
+    await phone.launch().open();
+    expect(phone.state()).toMatchObject({ elapsedS: FIXES, distanceM: expected[0].distanceM });
+    expect(await stored(phone)).toEqual(expected);
+    expect(reads.count).toBe(2);
+  });
+
+  test.each([
+    ['lost', 'DELETE FROM checkpoints'],
+    ['garbled', "UPDATE checkpoints SET json = '{\"pos'"],
+    [
+      'of another release',
+      "UPDATE checkpoints SET json = json_set(json, '$.stamp', '0.1', '$.estimator', 7)",
+    ],
+    ['missing a point', 'DELETE FROM points WHERE position = 3'],
+  ])('that are %s cost only time: the journal is enough', async (_, spoil) => {
+    const phone = await recordingRig(FIXES);
+    await phone.sql.execAsync(spoil);
+    const reads = countJournalReads(phone);
+    await phone.launch().open();
+    expect(phone.state()).toMatchObject({ phase: 'interrupted', elapsedS: FIXES, distanceM: null });
+    expect(reads.count).toBe(0);
+
+    const shares = new Set();
+    phone.recorder.state.subscribe(({ saveProgress }) => shares.add(saveProgress));
+    expect(await stored(phone)).toEqual(expected);
+    expect([...shares].slice(1)).toEqual([...shares].slice(1).sort());
+    expect([shares.size > 10, shares.has(1)]).toEqual([true, true]);
+  });
+
+  test('that the disk refused are made up for by the next', async () => {
+    const phone = await recordingRig(0);
+    phone.beforeSql = failOn(/INTO checkpoints/);
+    await phone.ride(3 * CHECKPOINT_ROWS);
+    expect(phone.state().writeError).toBeNull();
+    phone.beforeSql = () => {};
+    await phone.ride(FIXES - 3 * CHECKPOINT_ROWS);
+    expect(await phone.rows('checkpoints')).toHaveLength(1);
+    expect(await stored(phone)).toEqual(expected);
+  });
+
+  test('a track found too short only by its save is kept, with the warning', async () => {
+    const phone = await recordingRig(0);
+    await phone.ride(FIXES, { accuracyM: 35, pressureHpa: null });
+    await phone.sql.execAsync('DELETE FROM checkpoints');
+    await phone.launch().open();
+    expect(await phone.recorder.save()).toEqual({ trackId: null });
+    expect(phone.state()).toMatchObject({ phase: 'interrupted', isTooShort: true });
+    await phone.expectEveryFixStoredOnce();
+  });
+});
+
 describe('a full disk', () => {
   test('holds fixes in memory, says why, and writes them once there is room', async () => {
-    const phone = await recordingPhone(10);
+    const phone = await recordingRig(10);
     await phone.fillDisk();
     for (let batch = 0; batch < 30; batch++) await phone.ride(50);
     expect(phone.state().phase).toBe('recording');
     expect(explainFailure(phone.state().writeError)).toMatch(/Storage is full/);
 
     await phone.freeDisk();
-    await phone.recorder.flush();
+    await phone.recorder.tick();
+    await phone.recorder.tick();
     expect(phone.state().writeError).toBeNull();
     await phone.expectEveryFixStoredOnce();
   });
@@ -287,16 +344,16 @@ describe('a full disk', () => {
     ['its points', 0],
     ['its last fixes', 500],
   ])('fails a save with no room for %s, and the next Save has everything', async (_, heldFixes) => {
-    const phone = await recordingPhone(1000 - heldFixes);
+    const phone = await recordingRig(1000 - heldFixes);
     await phone.fillDisk();
     await phone.ride(heldFixes);
     await expect(phone.recorder.save()).rejects.toMatchObject({ code: 'SQLITE_FULL' });
     expect(phone.state()).toMatchObject({ phase: 'interrupted', hasSaveFailed: true });
-    expect([await phone.tracks.list(), await phone.rows('points')]).toEqual([[], []]);
+    expect(await phone.tracks.list()).toEqual([]);
 
     phone.wait(600);
     await phone.freeDisk();
-    expect(await phone.save()).toEqual(await (await recordingPhone(1000)).save());
+    expect(await phone.save()).toEqual(await (await recordingRig(1000)).save());
     expect(phone.state()).toMatchObject({ phase: 'idle', hasSaveFailed: false, writeError: null });
   });
 });
@@ -310,7 +367,7 @@ describe('a locked database', () => {
 
   test('holds fixes until the lock is gone', async () => {
     const path = inScratch('tracks.db');
-    const phone = await recordingPhone(10, { path });
+    const phone = await recordingRig(10, { path });
     const unlock = await lock(path);
     await phone.ride(5);
     expect(explainFailure(phone.state().writeError)).toMatch(/busy/);
@@ -323,7 +380,7 @@ describe('a locked database', () => {
 
   test('refuses Start, which works afterwards', async () => {
     const path = inScratch('tracks.db');
-    const { recorder, state } = createPhone({ path });
+    const { recorder, state } = createRig({ path });
     await recorder.open();
     const unlock = await lock(path);
     await expect(recorder.start()).rejects.toMatchObject({ code: 'SQLITE_BUSY' });
@@ -337,7 +394,7 @@ describe('a locked database', () => {
   test.each(['wake', 'open'])(
     'keeps a task’s fixes until %s can read the journal',
     async (next) => {
-      const phone = await recordingPhone(10);
+      const phone = await recordingRig(10);
       phone.wait(3600);
       phone.beforeSql = failOn(/./);
       await expect(phone.launch().wake()).rejects.toBeDefined();
@@ -357,7 +414,7 @@ describe('the longest recording', () => {
   });
 
   test('is saved, and recording goes on in a new track', async () => {
-    const phone = await recordingPhone(1, { maxSamples: 40 });
+    const phone = await recordingRig(1, { maxSamples: 40 });
     for (let second = 1; second < 100; second++) await phone.ride(1);
     expect(phone.state().phase).toBe('recording');
     await phone.save();
@@ -369,7 +426,7 @@ describe('the longest recording', () => {
   });
 
   test('ends after 100 hours if it holds half as many rows, also over a kill', async () => {
-    const phone = await recordingPhone(25, { maxSamples: 40 });
+    const phone = await recordingRig(25, { maxSamples: 40 });
     phone.wait(100 * 3600 - 60);
     await phone.ride(1);
     expect(await phone.rows('tracks')).toHaveLength(1);
@@ -382,22 +439,26 @@ describe('the longest recording', () => {
     await phone.expectEveryFixStoredOnce();
   });
 
-  test('is saved by the next launch if its own save was cut short', async () => {
-    const phone = await recordingPhone(39, { maxSamples: 40 });
+  test('is offered, and never saved unasked, if its own save was cut short', async () => {
+    const phone = await recordingRig(39, { maxSamples: 40 });
     const cutShort = new Promise((resolve) => {
       phone.beforeSql = (text) => {
         if (text === 'ROLLBACK') resolve();
-        failOn(/INSERT INTO points/)(text);
+        failOn(/INTO points/)(text);
       };
     });
     await phone.ride(1);
-    await Promise.all([phone.ride(10), cutShort]);
+    await Promise.all([phone.ride(20), cutShort]);
     expect(await phone.tracks.list()).toEqual([]);
 
     phone.beforeSql = () => {};
     await phone.launch().open();
     expect(phone.state().phase).toBe('interrupted');
-    expect(await savedTracks(phone, 1)).toMatchObject([{ id: 'track 1', durationS: 40 }]);
+    expect((await phone.save()).id).toBe('track 2');
+    expect(phone.state()).toMatchObject({ phase: 'interrupted', elapsedS: 40 });
+    expect(await phone.tracks.list()).toHaveLength(1);
+    expect(await phone.save()).toMatchObject({ id: 'track 1', durationS: 40 });
+    expect(phone.state().phase).toBe('idle');
     await phone.expectEveryFixStoredOnce();
   });
 });
@@ -405,7 +466,7 @@ describe('the longest recording', () => {
 test('the same fixes give the same track however they are batched, awaited or refused', async () => {
   const FIXES = 150;
   const stored = async (phone) => [await phone.save(), await phone.rows('points')];
-  const expected = await stored(await recordingPhone(FIXES));
+  const expected = await stored(await recordingRig(FIXES));
   const batch = fc.record({
     size: fc.integer({ min: 0, max: 30 }),
     isAwaited: fc.boolean(),
@@ -413,7 +474,7 @@ test('the same fixes give the same track however they are batched, awaited or re
   });
 
   const property = fc.asyncProperty(fc.array(batch, { maxLength: 20 }), async (batches) => {
-    const phone = await recordingPhone(0);
+    const phone = await recordingRig(0);
     let left = FIXES;
     for (const { size, isAwaited, isRefused } of batches) {
       phone.beforeSql = isRefused ? failOn(/COMMIT/) : () => {};

@@ -1,48 +1,94 @@
+import { Mutex } from 'async-mutex';
 import { sum } from 'd3-array';
-import { yieldToUi } from '../utils/yieldToUi.js';
 import { SECOND_MS } from '../utils/time.js';
-import { buildTrack } from './buildTrack.js';
-import { isUsableFix } from './conditioning/readings.js';
-import { createLiveTrack } from './liveTrack.js';
+import { createSegmentClock } from './recorderClock.js';
 
-async function readSegments(trackKey, journal) {
-  const segments = (await journal.segments(trackKey)).map((row) => ({ ...row, samples: [] }));
-  for await (const page of journal.pages(trackKey)) {
-    for (const sample of page) segments[sample.segment].samples.push(sample);
-  }
-  return segments;
-}
-
-/** Turns a journal into a saved track. One too short to keep is removed, and gives false. */
-export async function saveFromJournal(trackKey, { journal, tracks }) {
-  // No name holds the samples, so they can be freed before the points are written.
-  const built = await readSegments(trackKey, journal).then((segments) =>
-    buildTrack(segments, { yieldToUi }),
-  );
-  await (built ? tracks.save(trackKey, built) : tracks.remove(trackKey));
-  return built !== null;
-}
+// Bounds the cost of each retry, however many samples a full disk has left waiting.
+const WRITE_BATCH = 600;
 
 /**
- * The live estimate and the time recorded. As in the saved track, a segment that a kill cut off
- * ends at its last fix. One that is still running counts up to `runningUntilMs`.
+ * The journal of an unfinished track, new or as `store.unfinished` gave it. Changes take effect at
+ * once in memory, and `write` stores them, so that no tap waits for the disk and a failed write
+ * loses nothing. A segment's `endMs` is the last moment that it is known to have run. Reading needs
+ * no `clocks`.
  */
-export async function recallFromJournal(trackKey, { journal }, runningUntilMs) {
-  const segments = await journal.segments(trackKey);
-  const live = createLiveTrack();
-  const lastFixesMs = [];
-  let segment = null;
-  for await (const page of journal.pages(trackKey)) {
-    for (const sample of page) {
-      if (sample.segment !== segment) live.startSegment();
-      ({ segment } = sample);
-      live.add(sample);
-      if (isUsableFix(sample)) lastFixesMs[segment] = sample.timeMs;
+export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store, clocks) {
+  const writes = new Mutex();
+  const unwritten = { samples: [], segments: new Map() };
+  let writtenCount = rowCount;
+  let clock = clocks && createSegmentClock(clocks);
+
+  const isWritten = () => !unwritten.samples.length && !unwritten.segments.size;
+
+  function setSegment(index, segment) {
+    segments[index] = segment;
+    unwritten.segments.set(index, segment);
+  }
+
+  const changeSegment = (change) =>
+    setSegment(segments.length - 1, { ...segments.at(-1), ...change });
+
+  async function writeBatch() {
+    const samples = unwritten.samples.slice(0, WRITE_BATCH);
+    const changed = [...unwritten.segments];
+    key ??= await store.begin({ id, name, startMs: segments[0].startMs });
+    await store.append(
+      key,
+      writtenCount,
+      samples,
+      changed.map(([, segment]) => segment),
+    );
+    writtenCount += unwritten.samples.splice(0, samples.length).length;
+    for (const [index, segment] of changed) {
+      if (segments[index] === segment) unwritten.segments.delete(index);
     }
   }
-  segments.at(-1).endMs ??= runningUntilMs;
-  const elapsedMs = sum(segments, ({ startMs, endMs }, index) =>
-    Math.max(0, (endMs ?? lastFixesMs[index] ?? startMs) - startMs),
-  );
-  return { live, elapsedS: elapsedMs / SECOND_MS };
+
+  return {
+    id,
+    name,
+    segments,
+    key: () => key,
+    rowCount: () => writtenCount + unwritten.samples.length,
+    isWritten,
+    elapsedS: () => sum(segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs)) / SECOND_MS,
+
+    beginSegment(startMs) {
+      clock = createSegmentClock(clocks);
+      const segment = (segments.at(-1)?.segment ?? -1) + 1;
+      setSegment(segments.length, { segment, startMs, endMs: startMs, isClosed: false });
+    },
+
+    /** Notes that the segment is running now, and whether that is with no screen open. */
+    extendSegment({ isUnattended = false } = {}) {
+      changeSegment({ endMs: clock.now(), ...(isUnattended && { unattendedMs: clocks.now() }) });
+    },
+
+    closeSegment() {
+      if (!segments.at(-1).isClosed) changeSegment({ isClosed: true });
+    },
+
+    add(samples) {
+      const { segment } = segments.at(-1);
+      for (const sample of samples) {
+        unwritten.samples.push({ ...sample, timeMs: clock.timeOf(sample), segment });
+      }
+    },
+
+    write: () =>
+      writes.runExclusive(async () => {
+        while (!isWritten()) await writeBatch();
+      }),
+
+    /** Like `store.page`, and on into what is not yet written. */
+    async page(first, count) {
+      if (first < writtenCount) {
+        const storedCount = writtenCount;
+        const { rows, next } = await store.page(key, first, count);
+        return { rows, next: next ?? storedCount };
+      }
+      const rows = unwritten.samples.slice(first - writtenCount, first - writtenCount + count);
+      return { rows, next: first + rows.length };
+    },
+  };
 }

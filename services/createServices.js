@@ -1,21 +1,29 @@
 import { placeNamer } from '../places/placeNamer.js';
-import { openDatabase } from '../storage/schema.js';
+import { openStorage } from '../storage/openStorage.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
 import { createNotificationAccess, createPermissions } from './permissions.js';
 import { createReadings } from './readings.js';
 import { createSettings } from './settings.js';
+import { watchStorage } from './storageWatch.js';
 import { createTrackServices } from './trackServices.js';
 import { createWeatherServices } from './weatherServices.js';
 
 /** Everything below the screens, wired to a device. */
 export function createServices(device) {
-  const { now } = device.clock;
-  const { connect, newId } = device.storage;
-  const database = openDatabase(connect);
+  const { now, steadyNow } = device.clock;
+  const { newId } = device.storage;
+  const database = openStorage(device.storage);
   const settings = createSettings(device.storage);
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
-  const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
+  const { recorder, library, places } = createTrackServices({
+    database,
+    now,
+    steadyNow,
+    newId,
+    placeNamer,
+  });
+  watchStorage({ storage: database, recorder, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
   const notificationAccess = createNotificationAccess(device.notifications);
   const hardware = createHardware({
@@ -37,6 +45,7 @@ export function createServices(device) {
     // iOS may mount the screens in the background, where a recording that its task still feeds
     // has to go on and not wait for an answer.
     recorder: { ...recorder, open: () => device.appState.whenOnScreen().then(recorder.open) },
+    storage: database,
     library,
     places,
     weather,

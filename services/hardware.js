@@ -19,18 +19,17 @@ export function createHardware({
   let screenNeed = 'position';
 
   const isOnScreen = () => rootCount > 0 && device.appState.isOnScreen();
-  const isForTrack = () => isOnScreen() || settings.state.getState().backgroundTracking;
 
   async function onFixes(fixes) {
     if (fixes.length === 0) return;
     readings.addFix(fixes.at(-1));
-    await feed.addFixes(fixes, { isForTrack: isForTrack() });
+    await feed.addFixes(fixes);
   }
 
   async function onPressure(reading) {
     readings.addReading(reading);
     const batchMs = isOnScreen() ? 0 : device.location.BATCH_MS;
-    if (reading.available) await feed.addPressure(reading, { isForTrack: isForTrack(), batchMs });
+    if (reading.available) await feed.addPressure(reading, batchMs);
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
@@ -79,13 +78,24 @@ export function createHardware({
     readings.tick();
     recorder.tick();
     weather.refresh();
-    if (recorder.state.getState().writeError) recorder.flush();
     // Quick settings can switch location without the app ever leaving the screen.
     if (!readings.hasFresh('fix')) await location.refreshAccess();
     await Promise.all([apply(), barometer.revive()]);
   }
 
+  /** Where nothing records off screen, the time away is left out of the track. */
+  function pauseWhileAway() {
+    const { backgroundTracking } = settings.state.getState();
+    if (!isOnScreen()) {
+      if (!backgroundTracking || location.state.getState().task === 'unavailable') recorder.pause();
+    } else if (recorder.state.getState().phase === 'paused') {
+      feed.dropWaiting();
+      recorder.unpause();
+    }
+  }
+
   async function onAppStateChange() {
+    pauseWhileAway();
     readings.tick();
     recorder.tick();
     if (isOnScreen()) await Promise.all([location.refreshAccess(), notificationAccess.refresh()]);

@@ -23,21 +23,20 @@ export function createSampleFeed({ recorder, weather }) {
   }
 
   return {
-    async addFixes(fixes, { isForTrack }) {
+    dropWaiting: () => (waiting = []),
+
+    async addFixes(fixes) {
       const samples = fixes.map(toSample);
-      await Promise.all([
-        isForTrack && recorder.add(samples.flatMap(withPressures)),
-        weather.add(samples),
-      ]);
+      await Promise.all([recorder.add(samples.flatMap(withPressures)), weather.add(samples)]);
     },
 
     /** It waits for the next pressure, or until its fix is overdue if fixes come `batchMs` apart. */
-    async addPressure({ at, value }, { isForTrack, batchMs }) {
+    async addPressure({ at, value }, batchMs) {
       const sample = toSample({ at, pressureHpa: value });
       const waitMs = batchMs && batchMs + 2 * SAME_MOMENT_MS;
       const isOverdue = waiting.length > 0 && Math.abs(sample.timeMs - waiting[0].timeMs) >= waitMs;
       const unpaired = isOverdue ? waiting.splice(0) : null;
-      waiting = isForTrack ? [...waiting, sample] : [];
+      waiting.push(sample);
       await Promise.all([unpaired && recorder.add(unpaired), weather.add([sample])]);
     },
   };

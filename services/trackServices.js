@@ -1,13 +1,18 @@
 import { createRecorder } from '../recording/recorder.js';
 import { createPlaceCaller } from '../places/placeCaller.js';
+import { createBuildStore } from '../storage/buildStore.js';
 import { createJournalStore } from '../storage/journalStore.js';
 import { createTrackStore } from '../storage/trackStore.js';
 import { createTrackLibrary } from './trackLibrary.js';
 
 /** Recording and saved tracks over one database, as the app and the replay commands use them. */
-export function createTrackServices({ database, now, newId, placeNamer }) {
+export function createTrackServices({ database, now, steadyNow, newId, placeNamer }) {
   const tracks = createTrackStore(database);
-  const journal = createJournalStore(database);
+  const stores = {
+    tracks,
+    journals: createJournalStore(database),
+    builds: createBuildStore(database),
+  };
   const places = createPlaceCaller(placeNamer);
   const library = createTrackLibrary({ tracks, places });
 
@@ -18,7 +23,7 @@ export function createTrackServices({ database, now, newId, placeNamer }) {
 
   return {
     places,
-    recorder: createRecorder({ journal, tracks, now, newId, onSavedAside }),
+    recorder: createRecorder({ ...stores, now, steadyNow, newId, onSavedAside }),
     library,
   };
 }

@@ -1,5 +1,11 @@
 import { NewerFormatError } from './schema.js';
 
+const says = (pattern) => (error) => pattern.test(String(error?.message));
+
+export const isDamage = says(/not a database|malformed/i);
+/** Outside the main file, SQLite reports a full disk as a failure to open or to write. */
+export const mayBeFullDisk = says(/disk is full|no space|disk I\/O error|unable to open/i);
+
 /** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
 export function explainFailure(error) {
   if (error instanceof NewerFormatError) {
@@ -8,8 +14,7 @@ export function explainFailure(error) {
   const message = String(error?.message);
   if (/disk is full|no space/i.test(message)) return 'Storage is full. Free up some space.';
   if (/locked|busy/i.test(message)) return 'Storage is busy. Wait a moment.';
-  if (/not a database|malformed/i.test(message))
-    return 'The file that holds your tracks is damaged.';
+  if (isDamage(error)) return 'The file that holds your tracks is damaged.';
   if (/VFS state|Access Handle/i.test(message))
     return 'The app is open in another tab. Close it, and reload this one.';
   return message;

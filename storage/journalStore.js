@@ -4,30 +4,34 @@ import { journalRows } from './rowTable.js';
 // that cuts out takes at most the last 10 s of the track with it.
 const SAMPLES_PER_SYNC = 10;
 
-const countOf = async (sql, trackKey) =>
-  (
-    await sql.getFirstAsync(
-      'SELECT coalesce(max(position) + 1, 0) AS rows FROM journal WHERE trackKey = ?',
-      [trackKey],
-    )
-  ).rows;
-
-const insertSegment = (sql, trackKey, { segment, startMs }) =>
-  sql.runAsync('INSERT INTO segments (trackKey, segment, startMs) VALUES (?, ?, ?)', [
+const writeSegment = (sql, trackKey, { segment, startMs, endMs, isClosed, unattendedMs = null }) =>
+  sql.runAsync('REPLACE INTO segments VALUES (?, ?, ?, ?, ?, ?)', [
     trackKey,
     segment,
     startMs,
-  ]);
-
-const closeSegments = (sql, trackKey, endMs) =>
-  sql.runAsync('UPDATE segments SET isClosed = 1, endMs = ? WHERE trackKey = ? AND NOT isClosed', [
     endMs,
-    trackKey,
+    Number(isClosed),
+    unattendedMs,
   ]);
 
 /** What is written while a track is being recorded: all that is needed to rebuild it. */
 export function createJournalStore(database) {
   let unsyncedCount = 0;
+
+  const findNewest = (condition, values) =>
+    database.read(async (sql) => {
+      // After damage, a checkpoint may cover rows that the journal has lost.
+      const track = await sql.getFirstAsync(
+        `SELECT key, id, name, max(
+            coalesce((SELECT max(position) FROM journal WHERE trackKey = key) + 1, 0),
+            coalesce((SELECT position FROM checkpoints WHERE trackKey = key), 0)) AS rowCount
+         FROM tracks WHERE ${condition} ORDER BY key DESC LIMIT 1`,
+        values,
+      );
+      const select = 'SELECT * FROM segments WHERE trackKey = ? ORDER BY segment';
+      return track && { ...track, segments: await sql.getAllAsync(select, [track.key]) };
+    });
+
   return {
     /** Returns the new track's key. */
     begin: ({ id, name, startMs }) =>
@@ -36,59 +40,26 @@ export function createJournalStore(database) {
           "INSERT INTO tracks (id, name, status, startedAt) VALUES (?, ?, 'recording', ?)",
           [id, name, new Date(startMs).toISOString()],
         );
-        await insertSegment(sql, trackKey, { segment: 0, startMs });
+        await writeSegment(sql, trackKey, { segment: 0, startMs, endMs: startMs, isClosed: false });
         return trackKey;
       }),
 
-    beginSegment: (trackKey, segment) =>
-      database.write(async (sql) => {
-        await closeSegments(sql, trackKey, null);
-        await insertSegment(sql, trackKey, segment);
-      }),
-
-    /** `endMs` is the time of Stop, or null for a segment that a kill cut off. */
-    closeSegment: (trackKey, endMs) => database.write((sql) => closeSegments(sql, trackKey, endMs)),
-
-    /** `unattendedMs` notes that the location task wrote this with no screen open. */
-    async append(trackKey, samples, unattendedMs) {
-      const isSynced = unsyncedCount + samples.length >= SAMPLES_PER_SYNC;
+    /** Writes samples from position `first` on, and the segments that have changed. */
+    async append(trackKey, first, samples, segments) {
+      const count = unsyncedCount + Math.max(1, samples.length);
+      const isSynced = count >= SAMPLES_PER_SYNC || segments.some(({ isClosed }) => isClosed);
       async function write(sql) {
-        await journalRows.write(sql, trackKey, await countOf(sql, trackKey), samples);
-        if (unattendedMs === null) return;
-        await sql.runAsync(
-          'UPDATE segments SET unattendedMs = ? WHERE trackKey = ? AND NOT isClosed',
-          [unattendedMs, trackKey],
-        );
+        await journalRows.write(sql, trackKey, first, samples);
+        for (const segment of segments) await writeSegment(sql, trackKey, segment);
       }
       await database.write(write, { isSynced });
-      unsyncedCount = isSynced ? 0 : unsyncedCount + samples.length;
+      unsyncedCount = isSynced ? 0 : count;
     },
 
-    /** The tracks that were never saved, oldest first. */
-    unfinished: () =>
-      database.read(async (sql) => {
-        const tracks = await sql.getAllAsync(
-          "SELECT key, id, name FROM tracks WHERE status = 'recording' ORDER BY key",
-        );
-        for (const track of tracks) track.sampleCount = await countOf(sql, track.key);
-        return tracks;
-      }),
+    /** These two give `{ key, id, name, rowCount, segments }`, or null. */
+    find: (trackKey) => findNewest('key = ?', [trackKey]),
+    newestUnfinished: () => findNewest("status = 'recording'", []),
 
-    segments: (trackKey) =>
-      database.read((sql) =>
-        sql.getAllAsync('SELECT * FROM segments WHERE trackKey = ? ORDER BY segment', [trackKey]),
-      ),
-
-    async lastSampleMs(trackKey) {
-      const newest = await database.read((sql) =>
-        sql.getFirstAsync(
-          'SELECT timeMs FROM journal WHERE trackKey = ? ORDER BY position DESC LIMIT 1',
-          [trackKey],
-        ),
-      );
-      return newest?.timeMs ?? null;
-    },
-
-    pages: (trackKey) => journalRows.pages(database, trackKey),
+    page: (trackKey, first, count) => journalRows.page(database, trackKey, first, count),
   };
 }

@@ -60,7 +60,11 @@ const MIGRATIONS = [
     altM REAL NOT NULL,
     PRIMARY KEY (trackKey, position)
   ) WITHOUT ROWID;
-  CREATE TABLE checkpoints (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE checkpoints (
+    trackKey INTEGER PRIMARY KEY,
+    position INTEGER NOT NULL,
+    json TEXT NOT NULL
+  );
   CREATE TABLE overviews (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE damage (json TEXT NOT NULL);
   -- An unfinished track's segment now ends at the last moment that it is known to have run.

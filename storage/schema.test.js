@@ -18,7 +18,7 @@ async function writeTrackFile(path, afterwards = '') {
 
 test('a new file gets the current format', async () => {
   const connection = openNodeConnection(inScratch('tracks.db'));
-  await journalOn(connection).unfinished();
+  await journalOn(connection).newestUnfinished();
   expect(
     await connection.getFirstAsync('SELECT * FROM pragma_user_version, pragma_journal_mode'),
   ).toEqual({ user_version: 2, journal_mode: 'wal' });
@@ -33,7 +33,7 @@ test('Start, Stop, a large batch and every tenth fix wait for the disk', async (
     (await connection.getFirstAsync('PRAGMA synchronous')).synchronous === FULL;
   const trackKey = await journal.begin(TRACK);
   const append = (count) =>
-    journal.append(trackKey, Array(count).fill({ segment: 0, timeMs: 0 }), null);
+    journal.append(trackKey, 0, Array(count).fill({ segment: 0, timeMs: 0 }), []);
   expect(await wasSynced()).toBe(true);
 
   const syncedFixes = [];
@@ -45,7 +45,7 @@ test('Start, Stop, a large batch and every tenth fix wait for the disk', async (
   await append(30);
   expect(await wasSynced()).toBe(true);
   await append(1);
-  await journal.closeSegment(trackKey, 0);
+  await journal.append(trackKey, 0, [], [{ segment: 0, startMs: 0, endMs: 0, isClosed: true }]);
   expect(await wasSynced()).toBe(true);
   await connection.closeAsync();
 });
@@ -77,7 +77,7 @@ test.each([
 
   const connection = openNodeConnection(path);
   const journal = journalOn(connection);
-  for (const job of [journal.unfinished, () => journal.begin({ ...TRACK, id: 'b' })]) {
+  for (const job of [journal.newestUnfinished, () => journal.begin({ ...TRACK, id: 'b' })]) {
     expect(await job().catch(explainFailure)).toMatch(explanation);
   }
   await connection.closeAsync();
@@ -98,13 +98,13 @@ test('a migration that fails leaves no tables, and the next job tries again', as
 
   hasRoom = true;
   await journal.begin(TRACK);
-  expect(await journal.unfinished()).toMatchObject([{ id: 'a', sampleCount: 0 }]);
+  expect(await journal.newestUnfinished()).toMatchObject({ id: 'a', rowCount: 0 });
 });
 
 test('jobs share one connection, and one that could not be made is tried again', async () => {
   const connect = jest.fn(openNodeConnection).mockRejectedValueOnce(new Error('cannot open'));
   const journal = createJournalStore(openDatabase(connect));
-  expect(await journal.unfinished().catch(explainFailure)).toMatch(/cannot open/);
-  await Promise.all([journal.begin(TRACK), journal.unfinished()]);
+  expect(await journal.newestUnfinished().catch(explainFailure)).toMatch(/cannot open/);
+  await Promise.all([journal.begin(TRACK), journal.newestUnfinished()]);
   expect(connect).toHaveBeenCalledTimes(2);
 });

@@ -1,5 +1,6 @@
+import { createRebuilder } from './rebuild.js';
 import { heightRows, pointRows } from './rowTable.js';
-import { builtKeyOf, columnsOfStats, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
+import { builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
 /** Saved tracks, with their points and heights. */
 export function createTrackStore(database) {
@@ -12,21 +13,13 @@ export function createTrackStore(database) {
   }
 
   return {
-    save: (trackKey, { points, stats }) =>
-      database.write(async (sql) => {
-        const row = await sql.getFirstAsync('SELECT status FROM tracks WHERE key = ?', [trackKey]);
-        if (row?.status !== 'recording') return;
-        await sql.runAsync("UPDATE tracks SET status = 'saved' WHERE key = ?", [trackKey]);
-        await updateTrack(sql, trackKey, columnsOfStats(stats));
-        await pointRows.write(sql, trackKey, 0, points);
-      }),
-
     /** Newest first. */
     list: () => select('ORDER BY key DESC', []),
     find: async (id) => (await select('AND id = ?', [id]))[0] ?? null,
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
     heightPagesOf: (track) => heightRows.pages(database, builtKeyOf(track)),
+    trim: createRebuilder(database).trim,
     rename: setColumn('name'),
     setPlaceName: setColumn('placeName'),
 

@@ -1,93 +1,32 @@
 import * as fc from 'fast-check';
-import { buildTrack } from '../recording/buildTrack.js';
-import { numberedFixes, timeOfFix } from '../scripts/faults/numberedFixes.js';
-import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
-import { createJournalStore } from './journalStore.js';
-import { PAGE_ROWS } from './rowTable.js';
-import { openDatabase } from './schema.js';
-import { createTrackStore } from './trackStore.js';
+import { numberedFixes } from '../scripts/faults/numberedFixes.js';
+import { createRig, recordingRig } from '../testing/recorderRig.js';
+import { PAGE_ROWS, pointRows } from './rowTable.js';
 
-const TABLES = ['tracks', 'segments', 'journal', 'points'];
-const SAMPLES = numberedFixes(0, 20).map((fix) => ({ ...fix, segment: 0 }));
-let built;
-beforeAll(async () => {
-  built = await buildTrack([{ startMs: timeOfFix(0), endMs: timeOfFix(20), samples: SAMPLES }]);
-});
-
-function openStores() {
-  const sql = openNodeConnection();
-  let callsUntilFailure = Infinity;
-  const database = openDatabase(() =>
-    aroundCalls(sql, async (call) => {
-      if (callsUntilFailure-- === 0) throw new Error('disk I/O error');
-      return call();
-    }),
-  );
-  const [tracks, journal] = [createTrackStore(database), createJournalStore(database)];
-  const contents = () =>
-    Promise.all(TABLES.map((table) => sql.getAllAsync(`SELECT * FROM ${table}`)));
-
-  async function record(id) {
-    const key = await journal.begin({ id, name: id, startMs: timeOfFix(0) });
-    await journal.append(key, SAMPLES, null);
-    return key;
-  }
-
-  return {
-    sql,
-    tracks,
-    journal,
-    contents,
-    record,
-
-    async saveTrack(id, points = built.points) {
-      await tracks.save(await record(id), { ...built, points });
-      return tracks.find(id);
-    },
-
-    /** Fails each of the job's SQL calls in turn, until it gets through. Gives how many there are. */
-    async expectAllOrNothing(job) {
-      const before = await contents();
-      for (let calls = 0; ; calls++) {
-        callsUntilFailure = calls;
-        const [{ status }] = await Promise.allSettled([job()]);
-        callsUntilFailure = Infinity;
-        if (status === 'fulfilled') return calls;
-        expect(await contents()).toEqual(before);
-      }
-    },
-  };
+/** The pages in which these points come back. */
+async function storeAndRead({ database, tracks }, key, points) {
+  await database.write((sql) => pointRows.write(sql, key, 0, points));
+  const pages = [];
+  for await (const page of tracks.pagesOf({ key })) pages.push(page);
+  return pages;
 }
 
-async function collect(pages) {
-  const all = [];
-  for await (const page of pages) all.push(page);
-  return all;
-}
-
-const pointsAt = (count) =>
-  Array.from({ length: count }, (_, timeMs) => ({ ...built.points[0], timeMs }));
-
-test('a saved track has its stats, and only saved tracks are listed, newest first', async () => {
-  const { tracks, record, saveTrack } = openStores();
-  const { startedAtMs, endedAtMs, ...stats } = built.stats;
-  expect(await saveTrack('first')).toMatchObject({
-    ...stats,
-    startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: new Date(endedAtMs).toISOString(),
+test('only saved tracks are listed, newest first, without reading a point', async () => {
+  const rig = createRig();
+  const saved = [await rig.record(20), await rig.record(30)];
+  await rig.recorder.start();
+  await rig.sql.execAsync('DROP TABLE points; DROP TABLE journal');
+  expect(await rig.tracks.list()).toEqual(saved.reverse());
+  expect(await rig.tracks.find('track 3')).toBeNull();
+  expect(saved[0]).toMatchObject({
+    startedAt: '2026-05-01T06:00:20.000Z',
+    endedAt: '2026-05-01T06:00:50.000Z',
+    hasDiscardedSpeeds: false,
+    uphill: { count: 0 },
     placeName: null,
+    trim: null,
+    whole: null,
   });
-  await saveTrack('second');
-  await record('unfinished');
-  expect((await tracks.list()).map(({ id }) => id)).toEqual(['second', 'first']);
-  expect(await tracks.find('unfinished')).toBeNull();
-});
-
-test('the list reads no points', async () => {
-  const { sql, tracks, saveTrack } = openStores();
-  const track = await saveTrack('a');
-  await sql.execAsync('DROP TABLE points; DROP TABLE journal');
-  expect(await tracks.list()).toEqual([track]);
 });
 
 test('points come back exactly as they were saved', async () => {
@@ -102,12 +41,11 @@ test('points come back exactly as they were saved', async () => {
     speedMs: fc.option(decimal(150, 100)),
     accuracyM: fc.option(decimal(30, 10)),
   });
-  const { tracks, saveTrack } = openStores();
-  let count = 0;
+  const rig = createRig();
+  let key = 0;
   await fc.assert(
     fc.asyncProperty(fc.array(point, { maxLength: 50, size: 'max' }), async (points) => {
-      const track = await saveTrack(`track ${count++}`, points);
-      expect((await collect(tracks.pagesOf(track))).flat()).toEqual(points);
+      expect((await storeAndRead(rig, ++key, points)).flat()).toEqual(points);
     }),
     { seed: 43 },
   );
@@ -118,60 +56,128 @@ test.each([
   [PAGE_ROWS, [PAGE_ROWS]],
   [2 * PAGE_ROWS + 1, [PAGE_ROWS, PAGE_ROWS, 1]],
 ])('%i points come in order, in pages of %j', async (count, lengths) => {
-  const { tracks, saveTrack } = openStores();
-  const pages = await collect(tracks.pagesOf(await saveTrack('a', pointsAt(count))));
+  const points = Array.from({ length: count }, (_, timeMs) => ({
+    segment: 0,
+    timeMs,
+    lat: 1,
+    lon: 2,
+  }));
+  const pages = await storeAndRead(createRig(), 1, points);
   expect(pages.map((page) => page.length)).toEqual(lengths);
   expect(pages.flat().every(({ timeMs }, index) => timeMs === index)).toBe(true);
 });
 
 test('the journal keeps arrival order, and null for what is unknown', async () => {
-  const { journal, record } = openStores();
-  const key = await record('a');
-  const late = { ...SAMPLES[3], altM: NaN, speedMs: undefined, pressureHpa: null };
-  await journal.append(key, [late], null);
-  expect((await collect(journal.pages(key))).flat()).toEqual([
-    ...SAMPLES,
+  const rig = await recordingRig(20);
+  const late = { ...numberedFixes(3, 1)[0], altM: NaN, speedMs: undefined, pressureHpa: null };
+  await rig.recorder.add([late]);
+  expect(await rig.rows('journal')).toMatchObject([
+    ...numberedFixes(1, 20),
     { ...late, altM: null, speedMs: null },
   ]);
 });
 
 test('a name is stored as typed', async () => {
-  const { tracks, saveTrack } = openStores();
-  const { key } = await saveTrack('a');
+  const rig = createRig();
+  const { key, id } = await rig.record(20);
   for (const name of [`L'Aiguille "du" Midi'); --`, '007', '富士山 🗻\nمرحبا', '?1 :x $y']) {
-    await tracks.rename(key, name);
-    await tracks.setPlaceName(key, name);
-    expect(await tracks.find('a')).toMatchObject({ name, placeName: name });
+    await rig.tracks.rename(key, name);
+    await rig.tracks.setPlaceName(key, name);
+    expect(await rig.tracks.find(id)).toMatchObject({ name, placeName: name });
   }
 });
 
 test('a save is all or nothing', async () => {
-  const { tracks, record, expectAllOrNothing } = openStores();
-  const key = await record('a');
-  const points = pointsAt(PAGE_ROWS + 1);
-  expect(await expectAllOrNothing(() => tracks.save(key, { ...built, points }))).toBeGreaterThan(4);
-  expect((await collect(tracks.pagesOf(await tracks.find('a')))).flat()).toHaveLength(
-    points.length,
-  );
-});
-
-test('a second save changes nothing, and does not bring a deleted track back', async () => {
-  const { tracks, contents, saveTrack } = openStores();
-  const { key } = await saveTrack('a');
-  const before = await contents();
-  await tracks.save(key, built);
-  expect(await contents()).toEqual(before);
-
-  await tracks.remove(key);
-  await tracks.save(key, built);
-  expect((await contents()).flat()).toEqual([]);
+  const rig = await recordingRig(30);
+  const expectNothingSaved = async () =>
+    expect([await rig.tracks.list(), await rig.rows('points')]).toEqual([[], []]);
+  expect(await rig.failEachCall(rig.recorder.save, expectNothingSaved)).toBeGreaterThan(4);
+  expect(await rig.tracks.list()).toEqual([await createRig().record(30)]);
 });
 
 test('a deletion is all or nothing, and leaves no row of the track and every other row', async () => {
-  const { tracks, contents, saveTrack, expectAllOrNothing } = openStores();
-  await saveTrack('kept');
-  const before = await contents();
-  const { key } = await saveTrack('deleted');
-  expect(await expectAllOrNothing(() => tracks.remove(key))).toBeGreaterThan(TABLES.length);
-  expect(await contents()).toEqual(before);
+  const rig = createRig();
+  await rig.record(20);
+  const others = await rig.contents();
+  const track = await rig.record(40);
+  await rig.tracks.trim(track, { fromS: 5, toS: 30 });
+  await rig.tracks.keepOverview(track, []);
+  const before = await rig.contents();
+
+  const expectUnchanged = async () => expect(await rig.contents()).toEqual(before);
+  expect(
+    await rig.failEachCall(() => rig.tracks.remove(track.key), expectUnchanged),
+  ).toBeGreaterThan(4);
+  expect(await rig.contents()).toEqual(others);
+});
+
+describe('a trim', () => {
+  const PART = { fromS: 100, toS: 200 };
+
+  async function trimmedRig() {
+    const rig = createRig();
+    const { key, id } = await rig.record(700);
+    await rig.tracks.setPlaceName(key, 'Brig');
+    const whole = await rig.tracks.find(id);
+    const wholePoints = await rig.pointsOf(whole);
+    expect(await rig.tracks.trim(whole, PART)).toBe(true);
+    return { rig, whole, wholePoints, trimmed: await rig.tracks.find(id) };
+  }
+
+  test('gives the figures and points of its part, and keeps those of the whole', async () => {
+    const { rig, whole, wholePoints, trimmed } = await trimmedRig();
+    expect(trimmed).toMatchObject({ trim: PART, durationS: 100, placeName: null, whole });
+    expect(Date.parse(trimmed.startedAt) - Date.parse(whole.startedAt)).toBe(100_000);
+    expect(Math.abs(trimmed.distanceM - 600)).toBeLessThan(15);
+    expect(await rig.pointsOf(trimmed)).toHaveLength(trimmed.pointCount);
+    expect(await rig.pointsOf(trimmed.whole)).toEqual(wholePoints);
+    expect(await rig.tracks.list()).toEqual([trimmed]);
+    await rig.expectEveryFixStoredOnce();
+  });
+
+  test('can be widened, and then undone exactly', async () => {
+    const { rig, whole, wholePoints, trimmed } = await trimmedRig();
+    await rig.tracks.trim(trimmed, { fromS: 50, toS: 650 });
+    expect(await rig.tracks.find(whole.id)).toMatchObject({ durationS: 600, whole });
+    await rig.tracks.trim(trimmed, null);
+    expect(await rig.tracks.find(whole.id)).toEqual(whole);
+    expect(await rig.rows('points')).toMatchObject(wholePoints);
+  });
+
+  test.each([
+    { fromS: 10, toS: 10.1 },
+    { fromS: 20, toS: 10 },
+    { fromS: 900, toS: 1000 },
+    { fromS: NaN, toS: 10 },
+  ])('to %j is refused, and changes nothing', async (part) => {
+    const rig = createRig();
+    const track = await rig.record(30);
+    expect(await rig.tracks.trim(track, part)).toBe(false);
+    expect(await rig.tracks.list()).toEqual([track]);
+  });
+
+  test('is all or nothing', async () => {
+    const rig = createRig();
+    const { id } = await rig.record(40);
+    await rig.tracks.trim(await rig.tracks.find(id), { fromS: 5, toS: 30 });
+    const before = await rig.contents();
+    const expectUnchanged = async () => expect(await rig.contents()).toEqual(before);
+    const trim = () => rig.tracks.trim({ key: 1 }, { fromS: 10, toS: 40 });
+    expect(await rig.failEachCall(trim, expectUnchanged)).toBeGreaterThan(8);
+  });
+
+  test('drops the stored overview, and refuses one of an earlier trim', async () => {
+    const rig = createRig();
+    const { id } = await rig.record(40);
+    const trimTo = async (toS) => {
+      await rig.tracks.trim({ key: 1 }, { fromS: 0, toS });
+      return rig.tracks.find(id);
+    };
+    const first = await trimTo(30);
+    await rig.tracks.keepOverview(first, ['first']);
+    expect(await rig.tracks.overviewOf(first)).toEqual(['first']);
+    const second = await trimTo(20);
+    await rig.tracks.keepOverview(first, ['late']);
+    expect(await rig.tracks.overviewOf(second)).toBeNull();
+  });
 });

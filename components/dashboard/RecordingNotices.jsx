@@ -4,7 +4,6 @@ import {
   useSettings,
   useSignal,
   useStartSignal,
-  useWriteProblem,
 } from '../../hooks/index.js';
 import { Notice } from '../Notice.jsx';
 import { Typography } from '../Typography.jsx';
@@ -37,17 +36,10 @@ function SignalNotice() {
 }
 
 export function RecordingNotices() {
-  const writeProblem = useWriteProblem();
   const { backgroundTracking } = useSettings();
   const isForegroundOnly = useIsTaskUnavailable() || !backgroundTracking;
   return (
     <>
-      {writeProblem && (
-        <Notice
-          title="Your track is not being stored"
-          text={`${writeProblem} New points are held in memory until they can be written.`}
-        />
-      )}
       <SignalNotice />
       {isForegroundOnly && (
         <Typography variant="caption" tone="onDark" className="text-center">

@@ -1,30 +1,56 @@
 import { useState } from 'react';
-import { resumeRecording, useRecorder, useSaveTrack, useSettings } from '../../hooks/index.js';
+import { discardRecording, resumeRecording } from '../../commands/index.js';
+import { useRecorder, useSaveTrack, useSettings } from '../../hooks/index.js';
 import { formatDuration, formatMeasure } from '../../utils/format.js';
 import { ConfirmDialog } from '../ConfirmDialog.jsx';
 import { Notice } from '../Notice.jsx';
 import { PillButton } from '../PillButton.jsx';
 
-/** Offers Resume or Save. Once the offer is dismissed, a card keeps the track in sight. */
-export function UnfinishedTrack() {
-  const { trackName, distanceM, elapsedS, hasSaveFailed } = useRecorder();
-  const [isOffering, setIsOffering] = useState(!hasSaveFailed);
-  const settings = useSettings();
-  const save = { label: 'Save', icon: 'download', look: 'soft', onPress: useSaveTrack() };
-  const distance = formatMeasure('distance', distanceM, settings);
-  const soFar = `${distance} in ${formatDuration(elapsedS)}, started ${trackName}.`;
+const TOO_SHORT = 'That is too short to save: the GPS signal was too weak, or you hardly moved.';
 
-  return isOffering ? (
-    <ConfirmDialog
-      title="Unfinished track"
-      text={`The app was closed while recording. It kept ${soFar}`}
-      choices={[{ label: 'Resume', icon: 'play-circle', onPress: resumeRecording }, save]}
-      dismissLabel="Decide later"
-      onDismiss={() => setIsOffering(false)}
-    />
-  ) : (
-    <Notice icon="pause-circle" title="Unfinished track" text={soFar}>
-      <PillButton {...save} look="primary" />
+function useSummary() {
+  const { trackName, distanceM, elapsedS, isTooShort } = useRecorder();
+  const settings = useSettings();
+  const distance =
+    distanceM === null ? '' : `${formatMeasure('distance', distanceM, settings)} in `;
+  const summary = `${distance}${formatDuration(elapsedS)}, started ${trackName}.`;
+  return isTooShort ? `${summary} ${TOO_SHORT}` : summary;
+}
+
+/** Offers Resume, Save or Discard. Once the offer is dismissed, a card keeps the track in sight. */
+export function UnfinishedTrack() {
+  const { isTooShort, hasSaveFailed } = useRecorder();
+  const [question, setQuestion] = useState(hasSaveFailed ? null : 'offer');
+  const summary = useSummary();
+  const resume = { label: 'Resume', icon: 'play-circle', onPress: resumeRecording };
+  const save = { label: 'Save', icon: 'download', look: 'soft', onPress: useSaveTrack() };
+  const discard = {
+    label: 'Discard',
+    icon: 'trash-2',
+    look: 'soft',
+    onPress: () => setQuestion('discard'),
+  };
+
+  // One dialog asks both, since iOS shows no dialog while another is closing.
+  const questions = {
+    offer: {
+      title: 'Unfinished track',
+      text: `The app was closed while recording. It kept ${summary}`,
+      choices: isTooShort ? [resume, discard] : [resume, save, discard],
+      dismissLabel: 'Decide later',
+    },
+    discard: {
+      title: 'Discard this track?',
+      text: `${summary} It will be deleted. This cannot be undone.`,
+      choices: [{ ...discard, label: 'Discard track', look: 'danger', onPress: discardRecording }],
+    },
+  };
+  if (question)
+    return <ConfirmDialog {...questions[question]} onDismiss={() => setQuestion(null)} />;
+  return (
+    <Notice icon="pause-circle" title="Unfinished track" text={summary}>
+      {!isTooShort && <PillButton {...save} look="primary" />}
+      <PillButton {...discard} look="light" />
     </Notice>
   );
 }

@@ -1,8 +1,10 @@
+import { rm } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 
 /** A real SQLite connection under Node, with expo-sqlite's async calls and the phone's defaults. */
 export function openNodeConnection(path = ':memory:') {
   const sqlite = new Sqlite(path, { timeout: 0 });
+  sqlite.unsafeMode();
   sqlite.pragma('foreign_keys = OFF');
   return {
     execAsync: async (sql) => void sqlite.exec(sql),
@@ -15,6 +17,12 @@ export function openNodeConnection(path = ':memory:') {
     closeAsync: async () => void sqlite.close(),
   };
 }
+
+/** The files that `openStorage` needs, named after `path`. `adapt` may wrap each connection. */
+export const nodeFiles = (path, adapt = (connection) => connection) => ({
+  connect: async (suffix = '') => adapt(openNodeConnection(path + suffix), suffix),
+  remove: (suffix) => rm(path + suffix),
+});
 
 /** The connection with every call passed through `around(call, sql)`, to delay, time or fail it. */
 export const aroundCalls = (connection, around) =>

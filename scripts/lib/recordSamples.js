@@ -12,9 +12,9 @@ export async function recordSamples(samples, services, clock) {
     ({ recorder } = isFirst ? services : services.relaunch());
     await recorder.open();
     await (isFirst ? recorder.start() : recorder.resume());
+    clock.nowMs = run.at(-1).timeMs;
     await recorder.add(run);
   }
-  clock.nowMs = samples.at(-1).timeMs;
   const { trackId } = await recorder.save();
   return trackId && services.library.find(trackId);
 }

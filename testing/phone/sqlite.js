@@ -1,9 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { readdirSync } from 'node:fs';
+import { greatest } from 'd3-array';
+import { readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { nativeError } from './system.js';
 
 const RESULT_CODES = { SQLITE_BUSY: 5, SQLITE_CORRUPT: 11, SQLITE_FULL: 13, SQLITE_NOTADB: 26 };
+const PAGE_BYTES = 4096;
+// Hours of recording, and quicker to write for every test than the real reserve.
+const SMALL_RESERVE = 'zeroblob(1000000)';
 const UNLIMITED_PAGES = 2 ** 30;
 // By path, since the package does not export its inner modules.
 const BUILD = '../../node_modules/expo-sqlite/build';
@@ -13,12 +17,19 @@ export function createSqlite({ system, folder }) {
   const connections = new Set();
   let rival = null;
   let stall = null;
+  // On a full disk, the room that deleted files have left.
+  let freedPages = 0;
 
-  // SQLite raises a limit below the file's size to that size.
-  const limitPages = (connection) =>
-    connection.pragma(`max_page_count = ${system.isDiskFull ? 1 : UNLIMITED_PAGES}`);
+  function limitPages(connection) {
+    const pageCount = () => connection.pragma('page_count', { simple: true });
+    const limit = system.isDiskFull ? Math.max(1, pageCount() + freedPages) : UNLIMITED_PAGES;
+    connection.pragma(`max_page_count = ${limit}`);
+  }
 
-  system.on('disk', () => connections.forEach(limitPages));
+  system.on('disk', () => {
+    freedPages = 0;
+    connections.forEach(limitPages);
+  });
   system.on('end', () => {
     connections.forEach((connection) => connection.close());
     connections.clear();
@@ -44,13 +55,15 @@ export function createSqlite({ system, folder }) {
         call(() => {
           this.connection = new Sqlite(this.path, { timeout: 0 });
           connections.add(this.connection);
+          this.connection.unsafeMode();
           this.connection.pragma('foreign_keys = OFF');
           if (system.isDiskFull) limitPages(this.connection);
         });
       execAsync = (sql) =>
         call(() => {
           // No test cuts the power, so none needs to wait for the disk.
-          this.connection.exec(sql.replace('synchronous = FULL', 'synchronous = OFF'));
+          const unsynced = sql.replace('synchronous = FULL', 'synchronous = OFF');
+          this.connection.exec(unsynced.replace(/zeroblob\(\d+\)/, SMALL_RESERVE));
         });
       prepareAsync = (statement, sql) =>
         call(() => void (statement.prepared = this.connection.prepare(sql)), sql);
@@ -84,12 +97,25 @@ export function createSqlite({ system, folder }) {
       NativeStatement,
       defaultDatabaseDirectory: folder,
       ensureDatabasePathExistsAsync: async () => {},
+      deleteDatabaseAsync: (path) =>
+        call(() => {
+          if ([...connections].some(({ name }) => name === path)) throw new Error('It is open');
+          freedPages += statSync(path).size / PAGE_BYTES;
+          rmSync(path);
+          connections.forEach(limitPages);
+        }),
     };
   }
 
   const sqlite = {
-    /** The app's one database file. */
-    path: () => join(folder, readdirSync(folder).sort()[0]),
+    /** The file that the app keeps its tracks in. */
+    path() {
+      const numberOf = (name) => Number(name.match(/\d+/) ?? 1);
+      const names = readdirSync(folder).filter((name) => /(?<!reserve)\.db$/.test(name));
+      return join(folder, greatest(names, numberOf));
+    },
+
+    removeReserve: () => rmSync(sqlite.path().replace('.db', '-reserve.db')),
 
     /** Runs one statement on that file from outside the app, and gives any rows. */
     query(sql) {

@@ -1,0 +1,108 @@
+import { createEstimator } from './estimator.js';
+
+// The estimator gets through this many rows in a frame or two. Reading the next lets taps in.
+const STEP_ROWS = 120;
+// Stop and a relaunch have at most this many rows to catch up on.
+export const CHECKPOINT_ROWS = 600;
+
+export const passesCheckpoint = (fromRow, toRow) =>
+  Math.floor(toRow / CHECKPOINT_ROWS) > Math.floor(fromRow / CHECKPOINT_ROWS);
+
+const FIRST_CHECKPOINT = { position: 0, begunCount: 0, counts: { points: 0, heights: 0 } };
+
+/**
+ * Feeds a journal to the estimator a step at a time, from the last checkpoint in `output` on, and
+ * stores there what has settled. `part` is a trim's `{ fromS, toS }`.
+ */
+export async function openTrackBuilder(journal, output, part) {
+  const checkpoint = (await output.loadCheckpoint()) ?? FIRST_CHECKPOINT;
+  const estimator = createEstimator(checkpoint.estimator, part);
+  let { position, begunCount, counts } = checkpoint;
+  let isInSegment = begunCount > 0;
+  let checkpointPosition = position;
+  let unstored = { points: [], heights: [] };
+
+  const current = () => journal.segments[begunCount - 1];
+
+  function endSegment() {
+    if (isInSegment) estimator.endSegment(current().endMs);
+    isInSegment = false;
+  }
+
+  function beginSegmentsUpTo(segment) {
+    while (journal.segments[begunCount]?.segment <= segment) {
+      endSegment();
+      begunCount += 1;
+      estimator.beginSegment(current().startMs);
+      isInSegment = true;
+    }
+  }
+
+  function takeRows() {
+    const { points, heights } = estimator.takeSettled();
+    unstored = {
+      points: unstored.points.concat(points),
+      heights: unstored.heights.concat(heights),
+    };
+    return { ...unstored, first: counts };
+  }
+
+  return {
+    rowsLeft: () => journal.rowCount() - position,
+    live: () => estimator.live(),
+
+    /** False once there is nothing more to take in. */
+    async step() {
+      if (position >= journal.rowCount()) {
+        beginSegmentsUpTo(Infinity);
+        if (current().isClosed) endSegment();
+        return false;
+      }
+      const { rows, next } = await journal.page(position, STEP_ROWS);
+      for (const row of rows) {
+        beginSegmentsUpTo(row.segment);
+        estimator.add(row);
+      }
+      position = next;
+      return true;
+    },
+
+    async storeIfDue() {
+      if (!passesCheckpoint(checkpointPosition, position)) return;
+      checkpointPosition = position;
+      // A checkpoint must not be ahead of what a kill would leave of the journal.
+      await journal.write();
+      const rows = takeRows();
+      const next = {
+        points: counts.points + rows.points.length,
+        heights: counts.heights + rows.heights.length,
+      };
+      await output.store(rows, {
+        position,
+        begunCount,
+        counts: next,
+        estimator: estimator.checkpoint(),
+      });
+      [counts, unstored] = [next, { points: [], heights: [] }];
+    },
+
+    /** After the last step. False for a track too short to keep. */
+    async finish() {
+      endSegment();
+      const stats = estimator.stats();
+      if (stats) await output.finish(takeRows(), stats);
+      return stats !== null;
+    },
+  };
+}
+
+/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
+export async function finishTrack(journal, output, { part, onProgress } = {}) {
+  const builder = await openTrackBuilder(journal, output, part);
+  const rowCount = builder.rowsLeft();
+  while (await builder.step()) {
+    await builder.storeIfDue();
+    if (rowCount > 2 * CHECKPOINT_ROWS) onProgress?.(1 - builder.rowsLeft() / rowCount);
+  }
+  return builder.finish();
+}

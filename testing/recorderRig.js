@@ -1,0 +1,119 @@
+import { numberedFixes, timeOfFix } from '../scripts/faults/numberedFixes.js';
+import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { createRecorder } from '../recording/recorder.js';
+import { createBuildStore } from '../storage/buildStore.js';
+import { createJournalStore } from '../storage/journalStore.js';
+import { openDatabase } from '../storage/schema.js';
+import { createTrackStore } from '../storage/trackStore.js';
+import { SECOND_MS } from '../utils/time.js';
+
+const connections = [];
+afterEach(() => Promise.all(connections.splice(0).map((connection) => connection.closeAsync())));
+
+export function connect(path) {
+  connections.push(openNodeConnection(path));
+  return connections.at(-1);
+}
+
+const TABLES = ['tracks', 'segments', 'journal', 'points', 'heights', 'checkpoints', 'overviews'];
+
+/**
+ * A recorder and its storage on a bike ride. `launch` replaces the recorder, as a kill does, and
+ * keeps the storage. `open(watched)` may give a database in place of the plain one.
+ */
+export function createRig({ path, maxSamples, open } = {}) {
+  const delivered = [];
+  let second = 0;
+  let clockAheadMs = 0;
+  let idCount = 0;
+  const sql = open ? null : connect(path);
+  const watched = (connection) =>
+    aroundCalls(connection, async (call, text) => {
+      await rig.beforeSql(text);
+      return call();
+    });
+
+  const rig = {
+    sql,
+    beforeSql: () => {},
+    onSavedAside: jest.fn(),
+    state: () => rig.recorder.state.getState(),
+    wait: (seconds) => (second += seconds),
+    setClock: (bySeconds) => (clockAheadMs += bySeconds * SECOND_MS),
+
+    launch() {
+      const database = open ? open(watched) : openDatabase(() => watched(sql));
+      Object.assign(rig, { database, tracks: createTrackStore(database) });
+      rig.recorder = createRecorder({
+        journals: createJournalStore(database),
+        builds: createBuildStore(database),
+        tracks: rig.tracks,
+        now: () => timeOfFix(second) + clockAheadMs,
+        steadyNow: () => second * SECOND_MS,
+        newId: () => `track ${++idCount}`,
+        onSavedAside: rig.onSavedAside,
+        maxSamples,
+      });
+      return rig.recorder;
+    },
+
+    /** The next seconds' fixes, in one batch. */
+    ride(seconds, change) {
+      const fixes = numberedFixes(second + 1, seconds).map((fix) => ({ ...fix, ...change }));
+      second += seconds;
+      delivered.push(...fixes);
+      return rig.recorder.add(fixes.map((fix) => ({ ...fix, timeMs: fix.timeMs + clockAheadMs })));
+    },
+
+    async save() {
+      return rig.tracks.find((await rig.recorder.save()).trackId);
+    },
+
+    /** Starts, rides and saves. */
+    async record(seconds) {
+      await rig.recorder.open();
+      await rig.recorder.start();
+      await rig.ride(seconds);
+      return rig.save();
+    },
+
+    rows: (table) => rig.database.read((each) => each.getAllAsync(`SELECT * FROM ${table}`)),
+    contents: () => Promise.all(TABLES.map(rig.rows)),
+
+    async pointsOf(track) {
+      const pages = [];
+      for await (const page of rig.tracks.pagesOf(track)) pages.push(page);
+      return pages.flat();
+    },
+
+    async expectEveryFixStoredOnce() {
+      expect(await rig.rows('journal')).toMatchObject(delivered);
+    },
+
+    /** Fails each of the job's SQL calls in turn, until it gets through. Gives how many there are. */
+    async failEachCall(job, afterFailure) {
+      for (let calls = 0; ; calls++) {
+        let callsLeft = calls;
+        rig.beforeSql = () => (callsLeft-- === 0 ? Promise.reject(new Error('It failed')) : null);
+        const [{ status }] = await Promise.allSettled([job()]);
+        rig.beforeSql = () => {};
+        if (status === 'fulfilled') return calls;
+        await afterFailure();
+      }
+    },
+
+    /** SQLite then refuses to grow the file, as on a full disk. */
+    fillDisk: () => sql.execAsync('PRAGMA max_page_count = 1'),
+    freeDisk: () => sql.execAsync('PRAGMA max_page_count = 1000000'),
+  };
+  rig.launch();
+  return rig;
+}
+
+export async function recordingRig(seconds, options) {
+  const rig = createRig(options);
+  await rig.recorder.open();
+  await rig.recorder.start();
+  await rig.ride(seconds);
+  return rig;
+}
