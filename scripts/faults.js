@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { ACTIVITIES, createAim } from './faults/aim.js';
+import { damagePage } from './faults/damagePage.js';
 import { createLedger } from './faults/ledger.js';
 import { liveAndKill } from './faults/liveAndKill.js';
 import { survey } from './faults/survey.js';
@@ -30,15 +31,18 @@ async function killRepeatedly(path, { kills, seed }) {
   const aim = createAim(seed);
   const ledger = createLedger();
   const killsDuring = Object.fromEntries(ACTIVITIES.map((name) => [name, 0]));
-  let faults = [];
+  const faults = [];
   let done = 0;
 
   while (done < kills && faults.length === 0) {
-    const standing = ledger.standing();
-    const { delayMs, ...shot } = aim.next({ canDelete: standing.savedKeys.length > 0 });
-    const plan = { ...standing, ...shot, path, seed: `${seed} ${done}` };
+    const { delayMs, ...shot } = aim.next({ hasTrack: ledger.standing().savedKeys.length > 0 });
+    if (shot.target === 'salvaging') {
+      ledger.forgive(await damagePage(path, aim.pick));
+      faults.push(...ledger.audit([], await survey(path)));
+    }
+    const plan = { ...ledger.standing(), ...shot, path, seed: `${seed} ${done}` };
     const { events, activity } = await liveAndKill(plan, delayMs);
-    faults = [...ledger.audit(events, await survey(path))];
+    faults.push(...ledger.audit(events, await survey(path)));
     if (activity) {
       aim.learn(shot, activity);
       killsDuring[activity] += 1;
@@ -58,7 +62,7 @@ const { faults, maxUnacknowledgedS, ...totals } = await killRepeatedly(
 );
 
 for (const [, text] of faults.slice(0, MOST_FAULTS_SHOWN)) console.error(text);
-if (faults.length) console.error(`The file is kept in ${folder}`);
+if (faults.length) console.error(`The files are kept in ${folder}`);
 else rmSync(folder, { recursive: true });
 
 const countOf = (kind) => [kind, faults.filter(([found]) => found === kind).length];

@@ -1,4 +1,4 @@
-// One life of the app, in a process of its own: it recovers, records, saves and deletes until it is
+// One life of the app, in a process of its own: it recovers, records, saves, trims and deletes until it is
 // killed. It prints what it is about to do and what was acknowledged, one JSON line each.
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
@@ -6,11 +6,13 @@ import { writeSync } from 'node:fs';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { createRecorder } from '../../recording/recorder.js';
 import { createRandom } from '../../simulation/random.js';
+import { createBuildStore } from '../../storage/buildStore.js';
 import { createJournalStore } from '../../storage/journalStore.js';
 import { PAGE_ROWS } from '../../storage/rowTable.js';
-import { openDatabase } from '../../storage/schema.js';
+import { openStorage } from '../../storage/openStorage.js';
 import { createTrackStore } from '../../storage/trackStore.js';
-import { aroundCalls, openNodeConnection } from '../lib/nodeConnection.js';
+import { aroundCalls, nodeFiles } from '../lib/nodeConnection.js';
+import { readEveryPage } from './damagePage.js';
 import { numberedFixes, timeOfFix } from './numberedFixes.js';
 
 // Stop discards a shorter track on purpose, which an audit could not tell from a loss.
@@ -27,27 +29,40 @@ const chance = (share) => random.next() < share;
 const report = (event) => writeSync(1, `${JSON.stringify(event)}\n`);
 
 let writesLeft = null;
+let fullConnection = null;
 let nextFix = plan.nextFix + plan.downtimeS;
 let fixesInTrack = plan.unfinishedFixes ?? 0;
 
 // On a phone every SQL call leaves the JavaScript thread, and other work runs in between.
-const connection = aroundCalls(openNodeConnection(plan.path), async (call, sql) => {
+async function callAndMaybeDie(call, sql) {
   await (chance(0.5) ? setTimeout(1) : setImmediate());
   const result = await call();
-  const isWrite = /^(INSERT|UPDATE|DELETE)/.test(sql);
+  const isWrite = /^(INSERT|REPLACE|UPDATE|DELETE)/.test(sql);
   if (isWrite && writesLeft && --writesLeft === 0) process.kill(process.pid, 'SIGKILL');
   return result;
+}
+
+const files = nodeFiles(plan.path, (connection) => aroundCalls(connection, callAndMaybeDie));
+const database = openStorage({
+  ...files,
+  async remove(suffix) {
+    await files.remove(suffix);
+    await fullConnection?.execAsync('PRAGMA max_page_count = 1000000');
+  },
 });
-const database = openDatabase(() => connection);
 const tracks = createTrackStore(database);
+const builds = createBuildStore(database);
 const recorder = createRecorder({
-  journal: createJournalStore(database),
-  tracks: {
-    ...tracks,
-    async save(trackKey, track) {
-      await tracks.save(trackKey, track);
-      report({ saved: trackKey, end: 'rollingOver' });
-    },
+  tracks,
+  journals: createJournalStore(database),
+  builds: {
+    ofRecording: (journal) => ({
+      ...builds.ofRecording(journal),
+      async finish(rows, stats) {
+        await builds.ofRecording(journal).finish(rows, stats);
+        report({ saved: journal.key(), end: 'rollingOver' });
+      },
+    }),
   },
   now: () => timeOfFix(nextFix),
   newId() {
@@ -91,6 +106,8 @@ async function record() {
 async function save() {
   const { trackId } = await recorder.save();
   assert(trackId, 'the track was discarded');
+  // A full track whose save was cut short is offered next.
+  if (phase() === 'interrupted') await save();
 }
 
 /** Woken by the location task, opened by the user, or one after the other. */
@@ -109,7 +126,32 @@ async function deleteOldest() {
   report({ deleted: trackKey });
 }
 
+async function trimOrRestore() {
+  const key = plan.savedKeys.at(-1);
+  const part = chance(0.3) ? null : { fromS: random.between(0, 4), toS: random.between(10, 3000) };
+  report({ trimming: { key, part } });
+  if (await tracks.trim({ key }, part)) report({ trimmed: { key, part } });
+}
+
+/** SQLite refuses to grow the file until a file is removed, which the reserve has to be. */
+async function recordOnFullDisk() {
+  await recorder.start();
+  await database.holdReserve();
+  await database.read(async (sql) => {
+    await sql.execAsync('VACUUM; PRAGMA max_page_count = 1');
+    fullConnection = sql;
+  });
+  await during('onFullDisk', async () => {
+    while (!database.state.getState().isNearlyFull) await deliver(ENOUGH_FIXES);
+    await record();
+    await save();
+  });
+}
+
+if (plan.target === 'salvaging') await during('salvaging', () => database.read(readEveryPage));
 await during('resuming', recover);
+if (plan.target === 'onFullDisk') await recordOnFullDisk();
+if (plan.target === 'trimming') await during('trimming', trimOrRestore);
 if (plan.target === 'deleting') await during('deleting', deleteOldest);
 while (plan.savedKeys.length > MOST_TRACKS) await during('deleting', deleteOldest);
 for (;;) {

@@ -1,69 +1,106 @@
-import { copyFileSync, existsSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { saveFromJournal } from '../../recording/recorderJournal.js';
+import { openJournal } from '../../recording/recorderJournal.js';
+import { finishTrack } from '../../recording/trackBuilder.js';
 import { createJournalStore } from '../../storage/journalStore.js';
-import { openDatabase } from '../../storage/schema.js';
-import { openNodeConnection } from '../lib/nodeConnection.js';
+import { openStorage } from '../../storage/openStorage.js';
+import { createBuildStore } from '../../storage/buildStore.js';
+import { builtKeyOf, toTrack, wholeColumnsOf } from '../../storage/trackRow.js';
+import { nodeFiles } from '../lib/nodeConnection.js';
+import { readEveryPage } from './damagePage.js';
 import { numberedFix, numberOfFix } from './numberedFixes.js';
 
-const TRACK_TABLES = ['segments', 'journal', 'points'];
+const TRACK_TABLES = ['segments', 'journal', 'points', 'heights', 'checkpoints'];
 
 const isIntact = (row) =>
   Object.entries(numberedFix(numberOfFix(row))).every(([name, value]) => row[name] === value);
 
-/** Whether the stored points are the ones that saving the track's journal gives. */
-async function matchesJournal({ key, pointCount }, points, journal) {
-  let expected = [];
-  const tracks = { save: (_, built) => (expected = built.points), remove() {} };
-  await saveFromJournal(key, { journal, tracks });
-  const outline = (list) => list.map(({ segment, timeMs }) => [segment, timeMs]);
-  return pointCount === points.length && isDeepStrictEqual(outline(points), outline(expected));
+const outline = (points) =>
+  points.map(({ segment, timeMs, lat, lon }) => [segment, timeMs, lat, lon]);
+
+/** The points and distance that a journal gives, going on from `checkpoint` if there is one. */
+async function build(journal, { part, checkpoint }) {
+  const built = { points: [], distanceM: null };
+  async function store({ points }, { distanceM }) {
+    Object.assign(built, { points: built.points.concat(outline(points)), distanceM });
+  }
+  await finishTrack(
+    journal,
+    { loadCheckpoint: async () => checkpoint, store, finish: store },
+    { part },
+  );
+  return built;
 }
 
-async function surveyDatabase(sql, journal) {
+async function surveyTrack(track, database) {
+  const rowsOf = (table, key) =>
+    database.read((sql) =>
+      sql.getAllAsync(`SELECT * FROM ${table} WHERE trackKey = ? ORDER BY position`, [key]),
+    );
+  const journals = createJournalStore(database);
+  const journal = openJournal(await journals.find(track.key), journals);
+  const [samples, points] = [await rowsOf('journal', track.key), await rowsOf('points', track.key)];
+  const isSaved = track.status === 'saved';
+
+  async function isAsBuilt(version) {
+    const built = await build(journal, { part: version.trim ?? undefined });
+    const stored = outline(await rowsOf('points', builtKeyOf(version)));
+    return isDeepStrictEqual(built, { points: stored, distanceM: version.distanceM });
+  }
+
+  async function goesOnAsBuilt() {
+    const checkpoint = await createBuildStore(database).ofRecording(journal).loadCheckpoint();
+    const rest = await build(journal, { checkpoint });
+    rest.points = outline(points).concat(rest.points);
+    return isDeepStrictEqual(rest, await build(journal, {}));
+  }
+
+  return {
+    isSaved,
+    trim: track.trim,
+    fixes: samples.map(numberOfFix),
+    isIntact: samples.every(isIntact),
+    content: JSON.stringify([track.id, wholeColumnsOf(track), points]),
+    matchesJournal: isSaved
+      ? (await isAsBuilt(track)) && (!track.whole || (await isAsBuilt(track.whole)))
+      : await goesOnAsBuilt(),
+  };
+}
+
+async function surveyDatabase(sql, database) {
   const flaws = [];
   const { integrity_check: integrity } = await sql.getFirstAsync('PRAGMA integrity_check');
   if (integrity !== 'ok') flaws.push(integrity);
   for (const table of TRACK_TABLES) {
+    // Key 0 holds the draft of a trim that was cut short, until the next one.
     const stray = await sql.getFirstAsync(
-      `SELECT trackKey FROM ${table} WHERE trackKey NOT IN (SELECT key FROM tracks)`,
+      `SELECT trackKey FROM ${table} WHERE trackKey AND abs(trackKey) NOT IN (SELECT key FROM tracks)`,
     );
     if (stray) flaws.push(`${table} has rows of track ${stray.trackKey}, which is gone`);
   }
 
   const tracks = new Map();
   for (const row of await sql.getAllAsync('SELECT * FROM tracks ORDER BY key')) {
-    const rowsOf = (table) =>
-      sql.getAllAsync(`SELECT * FROM ${table} WHERE trackKey = ? ORDER BY position`, [row.key]);
-    const [samples, points] = [await rowsOf('journal'), await rowsOf('points')];
-    const isSaved = row.status === 'saved';
-    if (!samples.every(isIntact)) flaws.push(`track ${row.key} has a fix that was altered`);
-    if (isSaved ? !(await matchesJournal(row, points, journal)) : points.length) {
-      flaws.push(`track ${row.key} (${row.status}) has the wrong ${points.length} points`);
-    }
-    const content = JSON.stringify([row, points]);
-    tracks.set(row.key, { isSaved, fixes: samples.map(numberOfFix), content });
+    tracks.set(row.key, await surveyTrack(toTrack(row), database));
+    if (!tracks.get(row.key).isIntact) flaws.push(`track ${row.key} has a fix that was altered`);
   }
   return { tracks, flaws };
 }
 
 /**
- * The tracks in a file as a kill left it, and whatever in it is half-written. It reads a copy, so
- * that recovering the real file is left to the next life.
+ * The tracks in the files as a kill left them, and whatever in them is half-written. It reads a
+ * copy, so that recovering the real files is left to the next life.
  */
 export async function survey(path) {
-  const copy = `${path}.copy`;
-  for (const ending of ['', '-wal', '-journal']) {
-    rmSync(copy + ending, { force: true });
-    if (existsSync(path + ending)) copyFileSync(path + ending, copy + ending);
-  }
-  const connection = openNodeConnection(copy);
+  const folder = `${dirname(path)}-copy`;
+  cpSync(dirname(path), folder, { recursive: true, filter: (name) => !name.includes('reserve') });
+  const database = openStorage(nodeFiles(join(folder, basename(path))));
+  const connection = await database.read(readEveryPage);
   try {
-    const journal = createJournalStore(openDatabase(() => connection));
-    // Creates the tables, if the first life was killed before it could.
-    await journal.unfinished();
-    return await surveyDatabase(connection, journal);
+    return await surveyDatabase(connection, database);
   } finally {
     await connection.closeAsync();
+    rmSync(folder, { recursive: true });
   }
 }

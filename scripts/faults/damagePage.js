@@ -1,0 +1,34 @@
+import Sqlite from 'better-sqlite3';
+import { openStorage } from '../../storage/openStorage.js';
+import { nodeFiles } from '../lib/nodeConnection.js';
+import { zeroPage } from '../lib/zeroPage.js';
+
+const TABLES = ['journal', 'points'];
+
+/** Rejects if a page of these tables is damaged. */
+export async function readEveryPage(sql) {
+  for (const table of TABLES) await sql.getFirstAsync(`SELECT count(*) FROM ${table}`);
+  return sql;
+}
+
+/** Zeroes a page of the journal or the points. Gives the journal's rows that went with it. */
+export async function damagePage(path, pick) {
+  const connection = await openStorage(nodeFiles(path)).read(readEveryPage);
+  const { file } = await connection.getFirstAsync('PRAGMA database_list');
+  const rows = await connection.getAllAsync('SELECT trackKey, position, timeMs FROM journal');
+  await connection.closeAsync();
+  zeroPage(file, (pages) => pick(pages.filter(({ name }) => TABLES.includes(name))));
+
+  const sqlite = new Sqlite(file);
+  const select = sqlite.prepare(`SELECT * FROM journal
+    WHERE (trackKey, position) >= (:trackKey, :position) ORDER BY trackKey, position LIMIT 1`);
+  const lost = rows.filter((row) => {
+    try {
+      return !select.get(row);
+    } catch {
+      return true;
+    }
+  });
+  sqlite.close();
+  return lost;
+}
