@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { setScreenNeed } from '../commands/index.js';
+import { needGps } from '../commands/index.js';
 import { ErrorNet, StormBanner, TopBar, colors, fonts } from '../components/index.js';
 import { useSettings } from '../hooks/index.js';
 import { BarometerScreen } from './BarometerScreen.jsx';
@@ -42,7 +42,7 @@ const INNER_SCREEN = {
 const GPS_NEEDS = { Dashboard: 'position', Map: 'position', Barometer: 'height' };
 
 const screenListeners = ({ route }) => ({
-  focus: () => setScreenNeed(GPS_NEEDS[route.name] ?? null),
+  focus: () => needGps({ screen: GPS_NEEDS[route.name] ?? null }),
 });
 
 const screenLayout = ({ children }) => (

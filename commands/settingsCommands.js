@@ -6,9 +6,6 @@ const { settings, permissions } = services;
 export const changeSettings = (changes) =>
   settings.change(changes).catch(storageFailure('The setting will not outlast a restart'));
 
-/** What the screen in view needs of GPS: 'position', 'height' or null. */
-export const { setScreenNeed } = services;
-
 function warnIfUnnotified(isAllowed) {
   if (isAllowed) return;
   toastFailure('Notifications are off', 'Storm alerts will show only inside the app.');

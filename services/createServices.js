@@ -54,7 +54,7 @@ export function createServices(device) {
     permissions: createPermissions({ device, settings, location, notificationAccess }),
     exports: createExports({ ...device, now, settings, readings, library, places, weather }),
     attachScreens: hardware.attachScreens,
-    setScreenNeed: hardware.setScreenNeed,
+    needGps: hardware.needGps,
 
     /** What the first screen waits for. */
     async launch() {

@@ -16,7 +16,8 @@ export function createHardware({
   const feed = createSampleFeed({ recorder, weather });
   // iOS can mount a second root before it drops the first.
   let rootCount = 0;
-  let screenNeed = 'position';
+  // What the screen in view needs of GPS ('position', 'height' or null), and a sheet above it.
+  const gpsNeeds = { screen: 'position', sheet: null };
 
   const isOnScreen = () => rootCount > 0 && device.appState.isOnScreen();
 
@@ -64,7 +65,7 @@ export function createHardware({
       location.apply({
         taskMode: taskMode(),
         isOnScreen: isInUse,
-        screenNeed: isRecording ? 'position' : screenNeed,
+        screenNeed: isRecording ? 'position' : (gpsNeeds.sheet ?? gpsNeeds.screen),
         canNotify: notificationAccess.isGranted(),
         mayBeStalled,
       }),
@@ -117,8 +118,8 @@ export function createHardware({
   return {
     location,
 
-    setScreenNeed(need) {
-      screenNeed = need;
+    needGps(needs) {
+      Object.assign(gpsNeeds, needs);
       apply();
     },
 
