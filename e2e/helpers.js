@@ -3,9 +3,6 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { startBrowserApp } from '../scripts/lib/browserApp.js';
 
-// Long enough for a sheet or dialog to finish moving, since half-faded text has poor contrast.
-const SETTLE_MS = 800;
-
 /** Serves the app for this file's tests. Gives a function that installs it afresh for one test. */
 export function serveForTests(script) {
   let app;
@@ -22,7 +19,13 @@ export function serveForTests(script) {
 }
 
 export async function assertAccessible({ page }, what) {
-  await page.waitForTimeout(SETTLE_MS);
+  // Half-faded text has poor contrast.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[aria-modal], [role=alert]')].every((element) => {
+      while (element && getComputedStyle(element).opacity === '1') element = element.parentElement;
+      return !element;
+    }),
+  );
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate('axe.run()');
   const grave = violations
@@ -54,11 +57,46 @@ export async function download(user, buttonName) {
   return { name: file.suggestedFilename(), text: bytes.toString() };
 }
 
-/** Records from Start until the timer shows a time that matches `until`. */
-export async function record(user, until) {
+/** Listens from before `act`, since a toast may be gone by the time a busy machine looks. */
+export async function seeToast({ page }, text, act) {
+  const toast = await page.evaluateHandle((wanted) => {
+    const seen = new Promise((resolve) =>
+      new MutationObserver(() => document.body.textContent.includes(wanted) && resolve()).observe(
+        document.body,
+        { childList: true, subtree: true },
+      ),
+    );
+    return { seen };
+  }, text);
+  const result = await act();
+  await toast.evaluate(({ seen }) => seen);
+  return result;
+}
+
+/** Two taps on a button's spot, stamped 200 ms apart however long the page takes over the first. */
+export async function doubleTap({ page, context, button }, name) {
+  await button(name).hover();
+  const { x, y, width, height } = await button(name).boundingBox();
+  const spot = { x: x + width * 0.75, y: y + height / 2, button: 'left', clickCount: 1 };
+  const browser = await context.newCDPSession(page);
+  const firstS = Date.now() / 1000 + 1;
+  await page.waitForTimeout(1000);
+  for (const timestamp of [firstS, firstS + 0.2]) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await browser.send('Input.dispatchMouseEvent', { type, timestamp, ...spot });
+    }
+    await page.waitForTimeout(200);
+  }
+}
+
+export const toSeconds = (time) =>
+  time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
+
+/** Records for at least this long, and ends on the saved track. */
+export async function record(user, leastS) {
   await user.tap('Start');
-  await user.page.getByLabel(new RegExp(`^Time: ${until}`)).waitFor({ timeout: 120_000 });
+  await user.recordFor(leastS);
   await user.tap('Stop');
   await user.tap('Stop and save');
-  await user.see('Total ascent');
+  await user.see('Max altitude');
 }

@@ -1,12 +1,14 @@
 // Takes the README's pictures from the demo, in about five minutes.
 import { startBrowserApp } from './lib/browserApp.js';
 
-const RECORDING_MS = 600_000;
+const RECORDING_S = 70 * 60;
 const SETTLE_MS = 1500;
 
 const app = await startBrowserApp('demo');
 try {
-  const { page, tap, see, back, openFromMenu } = await app.install({ deviceScaleFactor: 1.5 });
+  const { page, tap, see, back, openFromMenu, recordFor } = await app.install({
+    deviceScaleFactor: 1.5,
+  });
   async function shoot(name) {
     await page.mouse.move(0, 0);
     await page.waitForTimeout(SETTLE_MS);
@@ -17,7 +19,7 @@ try {
   await shoot('barometer');
   await back();
   await tap('Start');
-  await page.getByLabel(/^Time: 4\d:/).waitFor({ timeout: RECORDING_MS });
+  await recordFor(RECORDING_S);
   await shoot('dashboard');
   await tap('Stop');
   await tap('Stop and save');

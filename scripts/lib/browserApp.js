@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { launchChromium } from './chromium.js';
 
-// The first page load bundles the app.
-const BUNDLING_MS = 300_000;
+// Only so that a hang ends: the first page load bundles the app, and the machine may be busy.
+const TIMEOUT_MS = 600_000;
+// The app takes two taps on one spot in less time for one.
+const BETWEEN_TAPS_MS = 550;
 const PHONE_SIZE = { width: 390, height: 844 };
 
 async function freePort() {
@@ -36,15 +38,26 @@ async function serve(script, port) {
 }
 
 /** What a user can do on a page, by the words on the screen. */
-function userOf(page) {
+export function userOf(page) {
   const button = (name) => page.getByRole('button', { name, exact: true }).last();
-  const tap = (name) => button(name).click();
+  async function click(locator) {
+    await page.waitForTimeout(BETWEEN_TAPS_MS);
+    await locator.click();
+  }
+  const tap = (name) => click(button(name));
   return {
     page,
     button,
+    click,
     tap,
-    see: (text, timeout) => page.getByText(text, { exact: true }).last().waitFor({ timeout }),
-    back: () => page.getByLabel(/back$/i).last().click(),
+    see: (text) => page.getByText(text, { exact: true }).last().waitFor(),
+    back: () => click(page.getByLabel(/back$/i).last()),
+    /** Waits until the recording's timer shows at least this time. */
+    recordFor: (leastS) =>
+      page.waitForFunction((least) => {
+        const time = document.querySelector('[aria-label^="Time: "]')?.ariaLabel.slice(6) ?? '';
+        return time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) >= least;
+      }, leastS),
     async openFromMenu(name) {
       await tap('Menu');
       await tap(name);
@@ -58,14 +71,15 @@ export async function startBrowserApp(script) {
   const browser = await launchChromium();
   const stopServer = await serve(script, port);
   return {
-    async install(options) {
+    async install({ query = '', ...options } = {}) {
       const context = await browser.newContext({ viewport: PHONE_SIZE, ...options });
+      context.setDefaultTimeout(TIMEOUT_MS);
       const page = await context.newPage();
       const errors = [];
       page.on('pageerror', (error) => errors.push(error.message));
-      await page.goto(`http://localhost:${port}`, { timeout: BUNDLING_MS });
+      await page.goto(`http://localhost:${port}/${query}`);
       const user = userOf(page);
-      await user.see('Why it needs your location', BUNDLING_MS);
+      await user.see('Why it needs your location');
       return { ...user, context, errors };
     },
     async stop() {
