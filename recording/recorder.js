@@ -5,16 +5,13 @@ import { HOUR_MS } from '../utils/time.js';
 import { followJournal } from './recorderFigures.js';
 import { openJournal } from './recorderJournal.js';
 import { recoveryOf } from './recorderRecovery.js';
-import { CHECKPOINT_ROWS, finishTrack, passesCheckpoint } from './trackBuilder.js';
+import { QUICK_ROWS, finishTrack, passesCheckpoint } from './trackBuilder.js';
 
 // 100 hours even if every fix and every pressure takes a row of its own. At this size the track is
 // saved and recording goes on in a new one, which bounds the wait to open, trim or export a track.
 export const MAX_SAMPLES = 720_000;
 // A fix costs far more than a pressure, so half that size is enough once this has passed.
 const LONGEST_TRACK_MS = 100 * HOUR_MS;
-// An offer works through no more than this unasked, so that no launch repeats a save that killed
-// the app. With more to do, its figures are unknown.
-const MOST_OFFER_ROWS = 2 * CHECKPOINT_ROWS;
 
 const NO_TRACK = {
   trackName: null,
@@ -136,7 +133,8 @@ export function createRecorder(options) {
     // Keeps a weather watch's fixes out of the track.
     track.journal.closeSegment();
     await write();
-    await showFigures(MOST_OFFER_ROWS);
+    // Long work waits for a tap, so that no launch repeats a save that killed the app.
+    await showFigures(QUICK_ROWS);
     enter('interrupted');
   }
 

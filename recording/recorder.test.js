@@ -287,6 +287,7 @@ describe('checkpoints', () => {
       'of another release',
       "UPDATE checkpoints SET json = json_set(json, '$.stamp', '0.1', '$.estimator', 7)",
     ],
+    ['of another shape', "UPDATE checkpoints SET json = json_set(json, '$.estimator', json('{}'))"],
     ['missing a point', 'DELETE FROM points WHERE position = 3'],
   ])('that are %s cost only time: the journal is enough', async (_, spoil) => {
     const phone = await recordingRig(FIXES);

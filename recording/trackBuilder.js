@@ -4,6 +4,8 @@ import { createEstimator } from './estimator.js';
 const STEP_ROWS = 120;
 // Stop and a relaunch have at most this many rows to catch up on.
 export const CHECKPOINT_ROWS = 600;
+// This many take a moment. More are left only where a checkpoint is missing.
+export const QUICK_ROWS = 2 * CHECKPOINT_ROWS;
 
 export const passesCheckpoint = (fromRow, toRow) =>
   Math.floor(toRow / CHECKPOINT_ROWS) > Math.floor(fromRow / CHECKPOINT_ROWS);
@@ -96,13 +98,20 @@ export async function openTrackBuilder(journal, output, part) {
   };
 }
 
-/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
-export async function finishTrack(journal, output, { part, onProgress } = {}) {
+async function buildRest(journal, output, { part, onProgress } = {}) {
   const builder = await openTrackBuilder(journal, output, part);
   const rowCount = builder.rowsLeft();
   while (await builder.step()) {
     await builder.storeIfDue();
-    if (rowCount > 2 * CHECKPOINT_ROWS) onProgress?.(1 - builder.rowsLeft() / rowCount);
+    if (rowCount > QUICK_ROWS) onProgress?.(1 - builder.rowsLeft() / rowCount);
   }
   return builder.finish();
 }
+
+/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
+export const finishTrack = (journal, output, options) =>
+  buildRest(journal, output, options).catch((error) => {
+    // A checkpoint that the estimator cannot use must not stand in the way of the journal.
+    if (!(error instanceof TypeError)) throw error;
+    return buildRest(journal, { ...output, loadCheckpoint: async () => null }, options);
+  });

@@ -1,9 +1,16 @@
 import app from '../package.json' with { type: 'json' };
 import { heightRows, pointRows } from './rowTable.js';
-import { columnsOfStats, deleteBuilt, toTrack, updateTrack, wholeColumnsOf } from './trackRow.js';
+import {
+  DRAFT_KEY,
+  builtKeyOf,
+  columnsOfStats,
+  countPoints,
+  deleteBuilt,
+  toTrack,
+  updateTrack,
+  wholeColumnsOf,
+} from './trackRow.js';
 
-// No track has this key. A rebuild collects its rows under it until they are swapped in.
-const DRAFT_KEY = 0;
 const TABLES = { points: pointRows, heights: heightRows };
 
 /** Replaces whatever lies from `first` on, such as the rows of a checkpoint that was not used. */
@@ -84,8 +91,11 @@ export function createBuildStore(database) {
 
       finish: (rows, stats) =>
         writeWhile('saved', trackKey, async (sql, track) => {
-          const builtKey = trim ? -trackKey : trackKey;
+          const builtKey = builtKeyOf({ key: trackKey, trim });
           await writeRows(sql, DRAFT_KEY, rows);
+          // Salvaging a damaged file in the meantime uses the draft too.
+          if ((await countPoints(sql, DRAFT_KEY)) !== stats.pointCount)
+            throw new Error('Try again.');
           await deleteBuilt(sql, builtKey);
           for (const name of Object.keys(TABLES)) {
             const move = `UPDATE ${name} SET trackKey = ? WHERE trackKey = ?`;

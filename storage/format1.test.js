@@ -34,6 +34,22 @@ test('every saved track is there, with its name, stats and points', async () => 
   ]);
 });
 
+test('a track can be trimmed, and comes back with the figures that it was saved with', async () => {
+  const { library } = services;
+  const [, track] = await library.list();
+  expect(await library.trim(track, { fromS: 5, toS: track.durationS - 5 })).toBe(true);
+  expect((await library.find(track.id)).durationS).toBeCloseTo(track.durationS - 10);
+  await library.trim(track, null);
+  expect(await library.find(track.id)).toEqual(track);
+});
+
+test('a segment that a kill cut off ends where its track was ended', async () => {
+  const [, { key, durationS }] = await services.library.list();
+  const select =
+    'SELECT total(endMs - startMs) / 1000 AS durationS FROM segments WHERE trackKey = ?';
+  expect(await services.connection.getFirstAsync(select, [key])).toEqual({ durationS });
+});
+
 test('the unfinished track is offered, and can be saved', async () => {
   const { recorder, library } = services;
   const { trackName, durationS } = expected.unfinished;

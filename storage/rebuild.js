@@ -1,14 +1,12 @@
-import { Mutex } from 'async-mutex';
 import { openJournal } from '../recording/recorderJournal.js';
 import { finishTrack } from '../recording/trackBuilder.js';
 import { createBuildStore } from './buildStore.js';
 import { createJournalStore } from './journalStore.js';
 
-/** Building saved tracks again from their journals. A failure or a kill changes nothing. */
+/** Building saved tracks again from their journals, one at a time. A failure or a kill changes nothing. */
 export function createRebuilder(database) {
   const journals = createJournalStore(database);
   const builds = createBuildStore(database);
-  const turns = new Mutex();
 
   async function rebuild({ key }, part, onProgress) {
     const row = await journals.find(key);
@@ -24,11 +22,10 @@ export function createRebuilder(database) {
      * Keeps only `{ fromS, toS }` of the whole track's recorded time, or with null restores the
      * whole. False if that part is too short for a track.
      */
-    trim: (track, part, onProgress) =>
-      turns.runExclusive(async () => {
-        if (!part) return builds.restore(track.key).then(() => true);
-        const { fromS, toS } = part;
-        return fromS < toS && rebuild(track, { fromS, toS }, onProgress);
-      }),
+    async trim(track, part, onProgress) {
+      if (!part) return builds.restore(track.key).then(() => true);
+      const { fromS, toS } = part;
+      return fromS < toS && rebuild(track, { fromS, toS }, onProgress);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { formatDateTime } from '../utils/format.js';
 import { copyReadable, unlessDamaged } from './copyReadable.js';
 import { createRebuilder } from './rebuild.js';
-import { builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
+import { builtKeyOf, countPoints, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
 const WEATHER = ['weather_history', 'weather_state'];
 const TABLES = ['tracks', 'segments', 'journal', 'points', 'heights', 'checkpoints', ...WEATHER];
@@ -40,9 +40,7 @@ async function fillInTracks(sql) {
 async function mend(track, isLost, database) {
   async function hasLostRows(version) {
     const builtKey = builtKeyOf(version);
-    const { count } = await database.read((sql) =>
-      sql.getFirstAsync('SELECT count(*) AS count FROM points WHERE trackKey = ?', [builtKey]),
-    );
+    const count = await database.read((sql) => countPoints(sql, builtKey));
     return count !== version.pointCount || isLost('heights', builtKey);
   }
   const isWholeHit = await hasLostRows(track.whole ?? track);

@@ -67,12 +67,15 @@ const MIGRATIONS = [
   );
   CREATE TABLE overviews (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE damage (json TEXT NOT NULL);
-  -- An unfinished track's segment now ends at the last moment that it is known to have run.
-  UPDATE segments SET endMs = max(startMs, coalesce((
+  -- A segment that a kill cut off now has an end: the last moment that it is known to have run,
+  -- or in a saved track the last usable fix, where its figures end.
+  UPDATE segments SET endMs = coalesce((
       SELECT timeMs FROM journal
       WHERE trackKey = segments.trackKey AND segment = segments.segment
-      ORDER BY position DESC LIMIT 1), 0))
-    WHERE endMs IS NULL AND trackKey IN (SELECT key FROM tracks WHERE status = 'recording')`,
+        AND (lat NOT NULL AND coalesce(accuracyM, 0) <= 30
+          OR trackKey IN (SELECT key FROM tracks WHERE status = 'recording'))
+      ORDER BY position DESC LIMIT 1), startMs)
+    WHERE endMs IS NULL`,
 ];
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.

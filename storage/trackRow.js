@@ -56,6 +56,14 @@ export function updateTrack(sql, trackKey, columns) {
 /** The `trackKey` of a track's points, heights and overview. A trim keeps the whole track's too. */
 export const builtKeyOf = ({ key, trim }) => (trim ? -key : key);
 
+/** No track has this key. A rebuild collects its rows under it until they are swapped in. */
+export const DRAFT_KEY = 0;
+
+export async function countPoints(sql, builtKey) {
+  const select = 'SELECT count(*) AS count FROM points WHERE trackKey = ?';
+  return (await sql.getFirstAsync(select, [builtKey])).count;
+}
+
 export async function deleteBuilt(sql, builtKey) {
   for (const table of ['points', 'heights', 'overviews', 'checkpoints']) {
     await sql.runAsync(`DELETE FROM ${table} WHERE trackKey = ?`, [builtKey]);

@@ -1,9 +1,17 @@
+import { Mutex } from 'async-mutex';
 import { createRebuilder } from './rebuild.js';
 import { heightRows, pointRows } from './rowTable.js';
-import { builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
+import { DRAFT_KEY, builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
 /** Saved tracks, with their points and heights. */
 export function createTrackStore(database) {
+  // Trims share one draft, and a deletion clears what one may have left there.
+  const turns = new Mutex();
+  const inTurn =
+    (job) =>
+    (...values) =>
+      turns.runExclusive(() => job(...values));
+
   const setColumn = (column) => (trackKey, value) =>
     database.write((sql) => updateTrack(sql, trackKey, { [column]: value }));
 
@@ -19,7 +27,7 @@ export function createTrackStore(database) {
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
     heightPagesOf: (track) => heightRows.pages(database, builtKeyOf(track)),
-    trim: createRebuilder(database).trim,
+    trim: inTurn(createRebuilder(database).trim),
     rename: setColumn('name'),
     setPlaceName: setColumn('placeName'),
 
@@ -46,13 +54,13 @@ export function createTrackStore(database) {
       return database.write((sql) => sql.runAsync(insert, values), { isSynced: false });
     },
 
-    remove: (trackKey) =>
+    remove: inTurn((trackKey) =>
       database.write(async (sql) => {
-        await deleteBuilt(sql, trackKey);
-        await deleteBuilt(sql, -trackKey);
+        for (const builtKey of [trackKey, -trackKey, DRAFT_KEY]) await deleteBuilt(sql, builtKey);
         await sql.runAsync('DELETE FROM journal WHERE trackKey = ?', [trackKey]);
         await sql.runAsync('DELETE FROM segments WHERE trackKey = ?', [trackKey]);
         await sql.runAsync('DELETE FROM tracks WHERE key = ?', [trackKey]);
       }),
+    ),
   };
 }

@@ -166,6 +166,24 @@ describe('a trim', () => {
     expect(await rig.failEachCall(trim, expectUnchanged)).toBeGreaterThan(8);
   });
 
+  test('that failed leaves no point behind once the track is deleted', async () => {
+    const rig = createRig();
+    const track = await rig.record(3000);
+    rig.beforeSql = (text) => /^UPDATE points/.test(text) && Promise.reject(new Error('It failed'));
+    await expect(rig.tracks.trim(track, { fromS: 1, toS: 3000 })).rejects.toThrow('It failed');
+    expect((await rig.rows('points')).length).toBeGreaterThan(track.pointCount);
+    await rig.tracks.remove(track.key);
+    expect(await rig.rows('points')).toEqual([]);
+  });
+
+  test('whose draft has lost rows is not swapped in', async () => {
+    const rig = createRig();
+    const track = await rig.record(3000);
+    const loseDraft = () => rig.sql.execAsync('DELETE FROM points WHERE trackKey = 0');
+    await expect(rig.tracks.trim(track, { fromS: 1, toS: 3000 }, loseDraft)).rejects.toThrow();
+    expect(await rig.tracks.list()).toEqual([track]);
+  });
+
   test('drops the stored overview, and refuses one of an earlier trim', async () => {
     const rig = createRig();
     const { id } = await rig.record(40);
