@@ -1,3 +1,4 @@
+import { displace } from '../utils/geo.js';
 import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp } from './user.js';
 
@@ -104,6 +105,30 @@ test('a recording shows its time, distance and the state of the signal', async (
   expect(user.text(/^GPS signal/)).toBeNull();
 });
 
+test('a recording shows its ascent and descent, and the scale of its line', async () => {
+  const { phone, user } = await openApp();
+  await user.start(walkFrom(VALLEY, { climbMs: 0.5 }));
+  await phone.wait(120);
+  const top = { ...displace(VALLEY, 180, 0), altM: VALLEY.altM + 60 };
+  phone.follow(walkFrom(top, { climbMs: -0.5 }));
+  await phone.wait(60);
+  phone.follow([]);
+  await phone.wait(30);
+  expect(user.readNumber('Ascent')).toBeCloseTo(60, -1);
+  expect(user.readNumber('Descent')).toBeCloseTo(30, -1);
+  expect(user.read('Altitude so far')).toMatch(/^lowest 162[01] m, highest 16(7[7-9]|80) m$/);
+});
+
+test('the top button shows a save, and how far a long one has come', async () => {
+  const { phone, user } = await openApp();
+  await user.start(walkFrom(VALLEY));
+  const { state } = require('../services/index.js').services.recorder;
+  await phone.act(() => state.setState({ phase: 'saving', saveProgress: null }));
+  expect(user.button('Saving…')).toBeDisabled();
+  await phone.act(() => state.setState({ saveProgress: 0.4 }));
+  expect(user.button('Saving… 40%')).toBeDisabled();
+});
+
 test('Stop warns that a weak signal has left nothing to save, and can be taken back', async () => {
   const { phone, user } = await openApp({ route: standingAt({ ...VALLEY, accuracyM: 40 }) });
   await user.start(walkFrom(VALLEY, { accuracyM: 40 }));
@@ -167,6 +192,7 @@ test('only a figure that has changed renders again, and under lock none', async 
   }
   expect(await renderedBy(standingAt(VALLEY))).toEqual([]);
   await user.tap('Start');
+  await phone.wait(3);
   expect(await renderedBy(standingAt(VALLEY))).toEqual(['Time']);
   expect(await renderedBy(walkFrom(VALLEY))).toEqual(['Speed', 'Time']);
 

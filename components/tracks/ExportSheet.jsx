@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { needGps } from '../../commands/index.js';
 import { useExport, useTracks } from '../../hooks/index.js';
 import { Dialog } from '../Dialog.jsx';
 import { Pending } from '../Pending.jsx';
@@ -78,6 +79,11 @@ function ExportChoices({ trackId, onExported }) {
 
 /** Opens on the track with `trackId`, or else the newest. */
 export function ExportSheet({ trackId, onClose }) {
+  // The readings include the position, also over a screen that shows none.
+  useEffect(() => {
+    needGps({ sheet: 'position' });
+    return () => void needGps({ sheet: null });
+  }, []);
   return (
     <Sheet title="Export" onClose={onClose}>
       <ExportChoices trackId={trackId} onExported={onClose} />
