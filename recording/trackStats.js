@@ -84,9 +84,13 @@ function takeStep(state, point) {
   const stepM = haversineM(previous, point);
   const stepS = (point.timeMs - previous.timeMs) / SECOND_MS;
   const verticalM = state.verticalSincePointM + verticalToM(state, point.altM);
-  const isMoving = stepM >= SLOWEST.travelMps * stepS || verticalM >= SLOWEST.climbMps * stepS;
-  const endsRest = previous.speedMs === 0 && point.speedMs > 0 && !state.verticalSincePointM;
-  const movingS = endsRest ? Math.min(stepS, stepM / point.speedMs) : isMoving ? stepS : 0;
+  // A step may hold a rest, so it counts for no longer than its length takes at the slower end's speed.
+  const speedMps = Math.min(previous.speedMs || point.speedMs, point.speedMs || previous.speedMs);
+  const neededS =
+    verticalM > stepM
+      ? verticalM / SLOWEST.climbMps
+      : stepM / Math.max(SLOWEST.travelMps, speedMps);
+  const movingS = Math.min(stepS, neededS);
   if (state.window.at(-1)?.unplacedS) placeHeights(state, stepM / stepS, movingS / stepS);
   state.distanceM += stepM;
   state.movingS += movingS;

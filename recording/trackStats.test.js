@@ -76,13 +76,14 @@ describe('uphill and downhill', () => {
   });
 
   test.each([
-    ['marked by a speed of 0', 0, 30, 195],
-    ['not marked', 2, 600, 190],
-  ])('a rest %s is not moving time', (_, speedMs, restS, movingS) => {
+    ['marked by a speed of 0', [0, 2], 195],
+    ['not marked', [2, 2], 195],
+    ['between points with no speed', [null, null], 190 + 10 / 0.15],
+  ])('a rest %s is not moving time', (_, [atRestMps, speedMps], movingS) => {
     const rows = HILL.map((row, at) => ({
       ...row,
-      timeMs: 5000 * at + (at > 20 ? 1000 * restS : 0),
-      speedMs: at === 20 ? speedMs : 2,
+      timeMs: 5000 * at + (at > 20 ? 600_000 : 0),
+      speedMs: at === 20 ? atRestMps : speedMps,
     }));
     expect(statsOver(rows).uphill.movingS).toBeCloseTo(movingS);
   });

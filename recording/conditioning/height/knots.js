@@ -1,67 +1,72 @@
 import { standardAltitudeM } from '../../../sensing/atmosphere.js';
-import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
 import { SECOND_MS } from '../../../utils/time.js';
 
-// Heights are estimated this far apart, and are straight in between. No hill is shorter.
-const KNOT_MS = 5 * SECOND_MS;
+// Heights are estimated about every 5 s, and run straight in between. No hill is shorter.
+const KNOT_MS = 4.5 * SECOND_MS;
 // A gust, a pocket or a slammed door is over within this long, so a median either side drops it.
-const GUST_MS = 7 * SECOND_MS;
-// For white noise, the median second difference is 1.65 deviations, and the median of n readings
-// has 1.25 / √n of their deviation.
+const GUST_MS = 7.5 * SECOND_MS;
+// White noise has a median second difference of 1.65 deviations, and leaves 1.25 / √n in a median.
 const NOISE_PER_BEND = 1.25 / 1.65;
+// Reported accuracy says little until it is worse than this.
+const GOOD_ACCURACY_M = 10;
 
-/** Many times faster than d3's on a handful of values, and this runs four times a knot. */
+/** The median. It is many times faster than d3's on a handful of values, which is what counts here. */
 export function middleOf(values) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
-/** The median of one sensor's heights and the white noise left in it, for a knot of `count` rows. */
-function readingOf(heightsM, count) {
-  if (!heightsM.length) return null;
+/** The white noise that a median of `count` of these heights has. */
+function noiseOf(heightsM, count) {
   const bendsM = [];
   for (let at = 2; at < heightsM.length; at++)
     bendsM.push(Math.abs(heightsM[at] - 2 * heightsM[at - 1] + heightsM[at - 2]));
-  const noiseM = bendsM.length ? (NOISE_PER_BEND * middleOf(bendsM)) / Math.sqrt(count) : 0;
-  return { altM: middleOf(heightsM), noiseM };
+  return bendsM.length ? (NOISE_PER_BEND * middleOf(bendsM)) / Math.sqrt(count) : 0;
 }
 
-function knotOf(rows, first, end) {
-  const [low, high] = [(first + end - 1) >> 1, (first + end) >> 1];
-  const timeMs = (rows[low].timeMs + rows[high].timeMs) / 2;
-  const gpsM = [];
-  let hasFix = false;
+function gpsOf(rows, first, end) {
+  const heightsM = [];
+  let biasM = 0;
   for (let at = first; at < end; at++) {
-    const altM = screenGpsHeightM({ altM: rows[at].gpsAltM, altAccuracyM: rows[at].altAccuracyM });
-    if (altM !== null) gpsM.push(altM);
-    hasFix ||= rows[at].isFix;
+    if (rows[at].gpsAltM === null) continue;
+    heightsM.push(rows[at].gpsAltM);
+    biasM = Math.max(biasM, rows[at].accuracyM - GOOD_ACCURACY_M);
   }
-  // As many rows on either side, or the median of a climb would belong to another time.
-  while (timeMs - rows[first - 1]?.timeMs <= GUST_MS && rows[end]?.timeMs - timeMs <= GUST_MS)
-    [first, end] = [first - 1, end + 1];
-  const pressuresM = [];
-  for (let at = first; at < end; at++)
-    if (screenPressureHpa(rows[at]) !== null)
-      pressuresM.push(standardAltitudeM(rows[at].pressureHpa));
-  return {
-    timeS: timeMs / SECOND_MS,
-    alongM: (rows[low].alongM + rows[high].alongM) / 2,
-    accuracyM: rows[low].accuracyM ?? 0,
-    hasFix,
-    gpsM,
-    pressuresM,
-  };
+  if (!heightsM.length) return null;
+  return { altM: middleOf(heightsM), noiseM: noiseOf(heightsM, heightsM.length), biasM };
 }
 
-/** Rows `from` up to `to` in groups of a few seconds, each with a `gps` and a `barometer` reading. */
+function barometerOf(rows, first, end, timeMs) {
+  const count = end - first;
+  // As many rows on either side, or the median of a climb would belong to another time.
+  while (timeMs - rows[first - 1]?.timeMs < GUST_MS && rows[end]?.timeMs - timeMs < GUST_MS) {
+    first--;
+    end++;
+  }
+  const heightsM = [];
+  for (let at = first; at < end; at++)
+    if (rows[at].pressureHpa !== null) heightsM.push(standardAltitudeM(rows[at].pressureHpa));
+  return heightsM.length ? { altM: middleOf(heightsM), noiseM: noiseOf(heightsM, count) } : null;
+}
+
+/**
+ * Rows `from` up to `to` in groups of a few seconds. Each has a `gps` and a `barometer` height, or
+ * null, and a null `speedMps` if it ends without a fix.
+ */
 export function knotsOf(rows, from, to) {
   const knots = [];
   for (let first = from, end = from; first < to; first = end) {
-    while (end < to && rows[end].timeMs - rows[first].timeMs < KNOT_MS - 100) end++;
-    const { gpsM, pressuresM, ...knot } = knotOf(rows, first, end);
-    knot.gps = readingOf(gpsM, gpsM.length);
-    knot.barometer = readingOf(pressuresM, end - first);
-    knots.push(knot);
+    while (end < to && rows[end].timeMs - rows[first].timeMs < KNOT_MS) end++;
+    const timeMs = (rows[first].timeMs + rows[end - 1].timeMs) / 2;
+    // The distance across a gap arrives all at once, with the fix that ends it.
+    const earliest = rows[first].isFix ? rows[first] : rows[end - 1];
+    knots.push({
+      timeS: timeMs / SECOND_MS,
+      alongM: (earliest.alongM + rows[end - 1].alongM) / 2,
+      speedMps: rows[end - 1].speedMps,
+      gps: gpsOf(rows, first, end),
+      barometer: barometerOf(rows, first, end, timeMs),
+    });
   }
   return knots;
 }

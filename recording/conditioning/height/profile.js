@@ -1,43 +1,53 @@
-import { assign, disturb } from '../../../sensing/kalman.js';
+import { assign, disturb, observe } from '../../../sensing/kalman.js';
 
-// The land changes with distance and GPS errors with time, which is how the two are told apart.
-export const HEIGHT = 0;
-export const GRADE = 1;
-export const GPS_ERROR = 2;
-export const GPS_HEIGHT = [
+// The land changes with distance and the error of GPS with time, which is how they are told apart.
+export const [HEIGHT, GRADE, GPS_ERROR] = [0, 1, 2];
+
+// A slope keeps its grade for a few hundred metres.
+const GRADE_MEMORY_M = 300;
+// Phones' height errors last from half a minute to three.
+const ERROR_MEMORY_S = 100;
+// Standing counts as very slow travel, so that a lasting change of height gets through in the end.
+const STANDING_MPS = 0.02;
+// The share of the error that is new in every reading, whatever its scatter shows.
+const WHITE_SHARE = 0.03;
+
+const GPS_HEIGHT = [
   [HEIGHT, 1],
   [GPS_ERROR, 1],
 ];
 
-const GRADE_MEMORY_M = 250;
-const ERROR_MEMORY_S = 60;
-const STANDING_MPS = 0.02;
-
-export function advanceProfile(filter, { elapsedS, runM }, grade, errorM) {
+/** The exact step of a grade and an error that each wander and fade, for deviations of 1. */
+export function stepOf(elapsedS, runM) {
   const spanM = runM + STANDING_MPS * elapsedS;
   const kept = Math.exp(-spanM / GRADE_MEMORY_M);
   const carriedM = GRADE_MEMORY_M * (1 - kept);
-  const gradeVariance = grade ** 2 * (1 - kept ** 2);
   const risePerGradeM = carriedM / (1 + kept);
-  const riseVariance = 2 * grade ** 2 * GRADE_MEMORY_M * (spanM - 2 * risePerGradeM);
-  assign(
-    filter,
-    HEIGHT,
-    [
+  const errorKept = Math.exp(-elapsedS / ERROR_MEMORY_S);
+  return {
+    height: [
       [HEIGHT, 1],
       [GRADE, carriedM],
     ],
-    riseVariance,
-  );
-  assign(filter, GRADE, [[GRADE, kept]]);
-  disturb(
-    filter,
-    [
+    heightVariance: 2 * GRADE_MEMORY_M * (spanM - 2 * risePerGradeM),
+    grade: [[GRADE, kept]],
+    bend: [
       [HEIGHT, risePerGradeM],
       [GRADE, 1],
     ],
-    gradeVariance,
-  );
-  const errorKept = Math.exp(-elapsedS / ERROR_MEMORY_S);
-  assign(filter, GPS_ERROR, [[GPS_ERROR, errorKept]], errorM ** 2 * (1 - errorKept ** 2));
+    bendVariance: 1 - kept * kept,
+    error: [[GPS_ERROR, errorKept]],
+    errorVariance: 1 - errorKept * errorKept,
+  };
 }
+
+/** Takes the step, on land of about this `grade` and with GPS heights about `errorM` off. */
+export function advance(filter, step, grade, errorM) {
+  assign(filter, HEIGHT, step.height, grade * grade * step.heightVariance);
+  assign(filter, GRADE, step.grade);
+  disturb(filter, step.bend, grade * grade * step.bendVariance);
+  assign(filter, GPS_ERROR, step.error, errorM * errorM * step.errorVariance);
+}
+
+export const observeGps = (filter, altM, noiseM, errorM) =>
+  observe(filter, GPS_HEIGHT, altM, noiseM ** 2 + (WHITE_SHARE * errorM) ** 2);

@@ -1,66 +1,80 @@
 import { min, range, sum } from 'd3-array';
-import { copyFilter, createFilter, observe } from '../../../sensing/kalman.js';
-import { GPS_HEIGHT, advanceProfile } from './profile.js';
+import { copyFilter, createFilter } from '../../../sensing/kalman.js';
+import { advance, observeGps, stepOf } from './profile.js';
 
-const RATIOS = range(9).map((step) => 0.0002 * 3 ** step);
-const MEMORY_S = 900;
-const USUAL = { errorM: 3, knots: 2, grade: 0.03, within: 4 };
+// How hilly the land is and how far GPS heights wander, judged from those heights by likelihood.
+// Only the ratio of the two shapes a filter, so there is one rival for each ratio. Its deviations
+// are in units of the error, whose size then follows from its innovations.
+
+// Grade per metre of error: from a flat street among towers to a cliff path under open sky.
+const RATIOS = range(7).map((step) => 0.0004 * 3.3 ** step);
+// Land and reception are like those of the last half hour or so of travel.
+const MEMORY_S = 1500;
+// What is believed before the data speak: gently rolling land, and a usual phone.
+const USUAL = { grade: 0.03, withinFactor: 3, errorM: 3, worthKnots: 2 };
+// No phone is better than this.
 const LEAST_ERROR_M = 0.5;
+// Phones hold their height as they slow to a stop, which makes their error look like land. So only
+// travel at this share of the recent pace is evidence.
+const UNDER_WAY = { share: 0.5, paceKnots: 30 };
+// The likeliest profile leaves out each hill it is unsure of. Allowing steeper grades puts that
+// climb back, but only as far as the data show hills at all.
+const RELIEF = { unproven: 0.7, proven: 1.6, halfProofDeviance: 4 };
+// A knot this soon after the last one taken is made of the same rows.
+const SAME_KNOT_S = 2;
 
-export const createTerrain = () => ({
-  timeS: null,
+export const NEW_TERRAIN = {
+  last: null,
   count: 0,
+  paceMps: 0,
   errorM: USUAL.errorM,
   grade: USUAL.grade,
   rivals: RATIOS.map((ratio) => ({ filter: createFilter([1e4, ratio, 1]), squares: 0, logs: 0 })),
-});
+};
 
-export function judgeTerrain(before, knots) {
-  const rivals = before.rivals.map((rival) => ({ ...rival, filter: copyFilter(rival.filter) }));
-  let { timeS, alongM, count } = before;
-  for (const knot of knots) {
-    const { gps } = knot;
-    if (!gps || (timeS !== null && knot.timeS <= timeS + 2)) continue;
-    const step =
-      timeS === null
-        ? { elapsedS: 1000, runM: 0 }
-        : { elapsedS: knot.timeS - timeS, runM: Math.max(0, knot.alongM - alongM) };
-    const weight = step.runM > 0 && knot.blunderM < 1e9 ? 1 : 0;
-    const kept = Math.exp((-step.elapsedS / MEMORY_S) * weight);
-    count = kept * count + weight;
-    const error = Math.hypot(1, knot.blunderM / before.errorM);
-    const noise = (gps.noiseM / before.errorM) ** 2 + 0.1 ** 2;
-    rivals.forEach((rival, at) => {
-      advanceProfile(rival.filter, step, RATIOS[at], error);
-      const { innovation, variance } = observe(rival.filter, GPS_HEIGHT, gps.altM, noise);
-      rival.squares = kept * rival.squares + (weight * innovation ** 2) / variance;
-      rival.logs = kept * rival.logs + weight * Math.log(variance);
-    });
-    ({ timeS, alongM } = knot);
-  }
+function likeliest(rivals, count) {
   const fits = rivals.map(({ squares, logs }, at) => {
-    const errorM = Math.max(
-      LEAST_ERROR_M,
-      Math.sqrt((squares + USUAL.knots * USUAL.errorM ** 2) / (count + USUAL.knots)),
-    );
+    const variance = (squares + USUAL.worthKnots * USUAL.errorM ** 2) / (count + USUAL.worthKnots);
+    const errorM = Math.max(LEAST_ERROR_M, Math.sqrt(variance));
     const grade = RATIOS[at] * errorM;
-    const usual = USUAL.grade * (errorM / 3) ** -0;
-    const deviance =
-      (squares / errorM ** 2 + 2 * count * Math.log(errorM) + logs) * 1 +
-      (Math.log(grade / usual) / Math.log(USUAL.within)) ** 2;
+    const prior = (Math.log(grade / USUAL.grade) / Math.log(USUAL.withinFactor)) ** 2;
+    const deviance = squares / errorM ** 2 + 2 * count * Math.log(errorM) + logs + prior;
     return { errorM, grade, deviance };
   });
   const least = min(fits, ({ deviance }) => deviance);
   const odds = fits.map(({ deviance }) => Math.exp((least - deviance) / 2));
   const likely = (key) =>
     Math.exp(sum(fits, (fit, at) => odds[at] * Math.log(fit[key])) / sum(odds));
-  return {
-    timeS,
-    alongM,
-    count,
-    rivals,
-    errorM: likely('errorM'),
-    grade: likely('grade'),
-    proof: fits[0].deviance - least,
-  };
+  const proof = fits[0].deviance - least;
+  const certainty = proof / (proof + RELIEF.halfProofDeviance);
+  const relief = RELIEF.unproven * (RELIEF.proven / RELIEF.unproven) ** certainty;
+  return { errorM: likely('errorM'), grade: relief * likely('grade') };
+}
+
+/** Takes in the knots that are new to it, and gives the `grade` and `errorM` to smooth with. */
+export function judgeTerrain(before, knots) {
+  const rivals = before.rivals.map((rival) => ({ ...rival, filter: copyFilter(rival.filter) }));
+  let { last, count, paceMps } = before;
+  for (const { timeS, alongM, gps } of knots) {
+    if (!gps || timeS < last?.timeS + SAME_KNOT_S) continue;
+    const elapsedS = last ? timeS - last.timeS : MEMORY_S;
+    const runM = last ? Math.max(0, alongM - last.alongM) : 0;
+    const speedMps = runM / elapsedS;
+    if (runM) paceMps += (speedMps - paceMps) / Math.min(count + 1, UNDER_WAY.paceKnots);
+    const isEvidence = speedMps > UNDER_WAY.share * paceMps;
+    const kept = Math.exp(-elapsedS / MEMORY_S);
+    if (isEvidence) count = kept * count + 1;
+    const step = stepOf(elapsedS, runM);
+    const error = Math.hypot(1, gps.biasM / before.errorM);
+    for (let at = 0; at < rivals.length; at++) {
+      const rival = rivals[at];
+      advance(rival.filter, step, RATIOS[at], error);
+      const seen = observeGps(rival.filter, gps.altM, gps.noiseM / before.errorM, 1);
+      if (!isEvidence) continue;
+      rival.squares = kept * rival.squares + seen.innovation ** 2 / seen.variance;
+      rival.logs = kept * rival.logs + Math.log(seen.variance);
+    }
+    last = { timeS, alongM };
+  }
+  return { last, count, paceMps, rivals, ...likeliest(rivals, count) };
 }
