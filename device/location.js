@@ -112,6 +112,8 @@ export const isHeadless = () => IS_ANDROID && !hasBeenOnScreen;
 
 /** `onFixes` gets an empty batch when iOS reports an error in place of locations. */
 export function defineTask(onFixes) {
+  // iOS replays the fixes of the time when it had no scene, and the recording was not running.
+  if (!IS_ANDROID) stream.open('task');
   let eventCount = 0;
   TaskManager.defineTask(TASK, async ({ data }) => {
     const isFirst = eventCount++ === 0;

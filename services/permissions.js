@@ -29,15 +29,13 @@ export function createPermissions({ device, settings, location, notificationAcce
     return notificationAccess.isGranted();
   }
 
-  async function askForNotificationsOnce() {
-    if (!settings.state.getState().notificationPromptSeen) await askForNotifications();
-  }
-
   return {
     askForLocation,
     askForNotifications,
-    askForNotificationsOnce,
-    askAtFirstStart: askForNotificationsOnce,
+
+    async askForNotificationsOnce() {
+      if (!settings.state.getState().notificationPromptSeen) await askForNotifications();
+    },
 
     /** For what runs under a locked screen. Resolves to whether it can notify. */
     async askForTask() {

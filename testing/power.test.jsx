@@ -72,3 +72,17 @@ test('the screen is kept on only while recording, and only if asked', async () =
   await user.stopAndSave();
   expect(phone.keepAwake.isOn()).toBe(false);
 });
+
+test('over a saved track, GPS runs only while the export sheet may share a position', async () => {
+  const { phone, user } = await openApp();
+  await user.record(walkFrom(VALLEY), 20);
+  await phone.wait(10);
+  expect(phone.location.isGpsOn()).toBe(false);
+
+  await user.tap('Export');
+  await phone.wait(1);
+  await user.tap('Share current readings');
+  await phone.wait(2);
+  expect(phone.sharing.shared[0].text).toContain('46.020000');
+  expect(phone.location.isGpsOn()).toBe(false);
+});

@@ -39,6 +39,18 @@ describe('on an iPhone', () => {
     await phone.wait(1);
     expect([user.read('Distance'), user.read('Duration')]).toEqual(['0.06 km', '0:40']);
   });
+
+  test('nor do they if the scene connects in the background, where it goes on', async () => {
+    const { phone, user } = await walkWhileRecording();
+    phone.kill({ taskSurvives: true });
+    await phone.wait(1200, { stepS: 10 });
+    await phone.launch({ inBackground: true });
+    await phone.wait(40);
+    await phone.unlock();
+    await user.stopAndSave();
+    expect(user.readNumber('Distance')).toBeCloseTo(0.12, 1.5);
+    expect(user.readSeconds('Duration')).toBeCloseTo(80, -0.7);
+  });
 });
 
 describe('after Android has killed the app', () => {
