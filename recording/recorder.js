@@ -81,8 +81,7 @@ export function createRecorder(options) {
 
   async function showFigures(mostRows) {
     const { journal, follower } = track;
-    await follower.catchUp(mostRows);
-    const figures = follower.figures();
+    const figures = await follower.figures(mostRows);
     if (!figures) return;
     const { durationS, ...shown } = figures;
     const isEnded = journal.segments.at(-1).isClosed;
@@ -153,7 +152,7 @@ export function createRecorder(options) {
     journal.extendSegment({ isUnattended: !launch.isAttended });
     const isDue = passesCheckpoint(rowsBefore, journal.rowCount());
     await write();
-    if (isDue) await follower.catchUp();
+    if (isDue) await follower.update();
     if (journal === track?.journal && isFull(journal)) await atOnce('rollOver')();
   }
 

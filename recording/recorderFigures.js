@@ -8,22 +8,28 @@ export function followJournal(journal, output) {
 
   async function catchUp(mostRows) {
     builder ??= await openTrackBuilder(journal, output);
-    if (builder.rowsLeft() > mostRows) return;
+    if (builder.rowsLeft() > mostRows) return false;
     while ((await builder.step()) && !isStopped) {
       // What cannot be stored now goes with the next checkpoint.
       await builder.storeIfDue().catch(() => {});
     }
+    return true;
   }
 
-  return {
-    /** Never rejects: recording does not depend on it, and the next call starts afresh. */
-    catchUp: (mostRows = Infinity) =>
-      (running ??= catchUp(mostRows)
-        .catch(() => (builder = null))
-        .finally(() => (running = null))),
+  /** Whether it got to the end. Recording does not depend on it, so a failure only starts it afresh. */
+  const update = (mostRows = Infinity) =>
+    (running ??= catchUp(mostRows)
+      .catch(() => (builder = null))
+      .finally(() => (running = null)));
 
-    /** Null unless they cover the whole journal. */
-    figures: () => (!isStopped && builder?.rowsLeft() <= 0 ? builder.live() : null),
+  return {
+    update,
+
+    /** Null if they would take more than `mostRows` rows to work out, or could not be. */
+    figures: (mostRows) =>
+      update(mostRows)
+        .then((isAtEnd) => (isAtEnd && !isStopped ? builder.live() : null))
+        .catch(() => null),
 
     /** Resolves once nothing more will be stored. */
     stop() {

@@ -70,7 +70,7 @@ describe('a damaged page', () => {
 
   test.each([
     ['exported', ['Export', /All tracks as CSV/], ['saved']],
-    ['deleted', ['Tracks', /4 Jul 2026/, 'Delete track', 'Delete'], []],
+    ['deleted', ['Tracks', /^Delete /, 'Delete'], []],
   ])('of a saved track’s points does not stop it being %s', async (_, [entry, ...taps], left) => {
     const { phone, user } = await recordFor(20);
     await user.stopAndSave();
