@@ -99,15 +99,20 @@ test('a drag to the right leaves a screen only from its edge, and not on a chart
   const CHART_LEFT_PT = 32;
   const { phone, user } = await openApp();
   await user.record(walkFrom(VALLEY), 20);
-  for (const [title, next] of [
-    ['Duration', 'Barometer'],
-    ['Pressure here', 'Settings'],
-  ]) {
-    const isOpen = () => user.labelled(new RegExp(`^${title}: `)) !== null;
+  const screenCount = () =>
+    user.screen().UNSAFE_root.findAll(({ type }) => type === 'RNSScreen').length;
+  async function expectOnlyTheEdgeToLeave() {
+    const count = screenCount();
     await phone.act(() => phone.backGesture.dragRightFrom(CHART_LEFT_PT));
-    expect(isOpen()).toBe(true);
+    expect(screenCount()).toBe(count);
     await phone.act(() => phone.backGesture.dragRightFrom(10));
-    expect(isOpen()).toBe(false);
-    await user.open(next);
+    expect(screenCount()).toBe(count - 1);
   }
+
+  await user.tap(/^Trim/);
+  await expectOnlyTheEdgeToLeave();
+  // Now on the track's own screen.
+  await expectOnlyTheEdgeToLeave();
+  await user.open('Barometer');
+  await expectOnlyTheEdgeToLeave();
 });

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { mountainOuting } from '../simulation/outing.js';
+import { displace } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { VALLEY, standingAt, walkFrom, weatherAt, withoutFix } from './routes.js';
 import { PLATFORMS, openApp, storedFixTimes } from './user.js';
@@ -39,9 +40,13 @@ describe('one outing', () => {
     reference = (await recordOuting({ platform: 'ios', isLocked: false })).track;
   });
 
+  // At walking pace, 1% of the top speed is less than the 0.1 km/h to which it is shown.
+  const isSameSpeed = (track) => Math.abs(track.maxSpeedMs - reference.maxSpeedMs) < 0.1 / 3.6;
+
   const statsOffBy = (share, track, stats = STATS) =>
     stats
       .filter((name) => !(Math.abs(track[name] / reference[name] - 1) <= share))
+      .filter((name) => !(name === 'maxSpeedMs' && isSameSpeed(track)))
       .map((name) => `${name}: ${track[name]}, not ${reference[name]}`);
 
   test.each([
@@ -109,12 +114,11 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
   test('minutes without fixes are named on the track', async () => {
     const { phone, user } = await openApp({ platform });
-    const walk = walkFrom(VALLEY);
-    await user.start(walk);
+    await user.start(walkFrom(VALLEY));
     await phone.wait(20);
     phone.follow(withoutFix(VALLEY));
     await user.pocket(180, { stepS: 10 });
-    phone.follow(walk);
+    phone.follow(walkFrom(displace(VALLEY, 300, 0)));
     await phone.wait(20);
     await user.stopAndSave();
 
