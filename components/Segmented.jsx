@@ -16,7 +16,7 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className={`min-h-12 min-w-12 grow items-center justify-center rounded-3xl px-2 active:opacity-60 ${option === value ? 'bg-brand' : ''}`}
+          className={`min-h-12 min-w-12 grow items-center justify-center rounded-3xl px-2 py-1.5 active:opacity-60 ${option === value ? 'bg-brand' : ''}`}
         >
           <Typography
             variant="label"

@@ -1,4 +1,5 @@
-import { VALLEY, walkFrom } from './routes.js';
+import { displace } from '../utils/geo.js';
+import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { openApp } from './user.js';
 
 async function openNewTrack(options) {
@@ -49,8 +50,38 @@ test('the chart shows altitude or speed, and its read-out stays and marks the pa
   expect(user.read('Vertical rate up and down')).toMatch(/^\d+ m\/h, –$/);
   expect(user.readNumber('Vertical rate up and down')).toBeCloseTo(1800, -2.7);
   expect(user.readSeconds('Moving time') + user.readSeconds('Time stopped')).toBe(80);
+  expect(user.read('Heights from')).toMatch(/^Barometer/);
   expect(user.read('Ended')).toMatch(/^\d\d:\d1$/);
   expect(phone.database.query('SELECT trackKey FROM overviews')).toHaveLength(1);
+});
+
+test.each([
+  [0, null],
+  [270, expect.stringMatching(/^0\.2\d km of the track is a straight line/)],
+])('a gap in which the user went %d m has the notice that it earns', async (gapM, notice) => {
+  const { phone, user } = await openApp();
+  await user.start(walkFrom(VALLEY));
+  await phone.wait(20);
+  phone.follow(withoutFix(VALLEY));
+  await phone.wait(180, { stepS: 30 });
+  phone.follow(walkFrom({ ...VALLEY, ...displace(VALLEY, 30 + gapM, 0) }));
+  await phone.wait(20);
+  await user.stopAndSave();
+  expect(user.text(/you may have gone further/)?.props.children ?? null).toEqual(notice);
+});
+
+test('a flight with no barometer says that its top speed and its heights are unsure', async () => {
+  const flight = Array.from({ length: 70 }, (_, second) => ({
+    ...standingAt(VALLEY)[0],
+    ...displace(VALLEY, 120 * second + second ** 2 / 2, 0),
+    speedMs: 120 + second,
+    headingDeg: 90,
+  }));
+  const { user } = await openApp({ route: flight.slice(0, 1), hasBarometer: false });
+  await user.record(flight, 60);
+  expect(user.read('Max speed')).toBe('over 540 km/h');
+  expect(user.read('Heights from')).toBe('GPS alone');
+  expect(user.text('Ascent and descent by GPS alone are rough.')).toBeVisible();
 });
 
 test('a name has 1 to 60 characters, and shows in the list, also after a restart', async () => {

@@ -1,0 +1,82 @@
+import { displace } from '../utils/geo.js';
+import { VALLEY, standingAt, walkFrom } from './routes.js';
+import { openApp } from './user.js';
+
+/** A minute's walk, half a minute's rest, and a drive on which Stop was forgotten. */
+function* walkThenDrive() {
+  let [eastM, speedMps] = [0, 1.5];
+  for (let second = 0; ; second++) {
+    yield* standingAt({
+      ...VALLEY,
+      ...displace(VALLEY, eastM, 0),
+      speedMs: speedMps,
+      headingDeg: 90,
+    });
+    speedMps = second < 60 ? 1.5 : Math.min(15, Math.max(0, 2 * (second - 90)));
+    eastM += speedMps;
+  }
+}
+
+async function openTrim(route, durationS) {
+  const { phone, user } = await openApp();
+  await user.record(route, durationS);
+  const figures = () => ['Distance', 'Duration', 'Max speed'].map(user.read);
+  const whole = figures();
+  await user.tap('Trim');
+  return { phone, user, figures, whole };
+}
+
+async function drag(user, name, rightPx) {
+  const handle = user.screen().getByTestId(`${name} handle`);
+  await user.fire(handle, 'responderGrant', { nativeEvent: { pageX: 200 } });
+  await user.fire(handle, 'responderMove', { nativeEvent: { pageX: 200 + rightPx } });
+}
+
+test('a forgotten Stop is trimmed off, in the list too, and can be restored', async () => {
+  const { phone, user, figures, whole } = await openTrim(walkThenDrive(), 120);
+  expect(parseFloat(whole[2])).toBeGreaterThan(50);
+  expect(user.button('Save trim')).toBeDisabled();
+
+  // The chart is 272 dp wide.
+  await drag(user, 'End', -68);
+  await user.tap('End earlier');
+  await user.tap('Start later');
+  expect([user.read('Start'), user.read('End')]).toEqual(['0:10', '1:20']);
+  const expectTheWalk = () => {
+    expect(user.read('Distance')).toMatch(/^0\.0[78] km$/);
+    expect(user.read('Duration')).toBe('1:10');
+    expect(user.readNumber('Max speed')).toBeLessThan(7);
+  };
+  expectTheWalk();
+
+  await user.tap('Save trim');
+  await phone.wait(1);
+  expectTheWalk();
+  expect(user.text('Trimmed from 2:00.')).toBeVisible();
+
+  await phone.restart();
+  await user.open('Tracks');
+  await user.tap(/1:10/);
+  await user.tap('Trim');
+  expect(user.read('End')).toBe('1:20');
+  await user.tap('Restore all');
+  await phone.wait(1);
+  expect(figures()).toEqual(whole);
+  expect(user.text(/^Trimmed from/)).toBeNull();
+});
+
+test('a trim that leaves too little, or cannot be saved, says so and changes nothing', async () => {
+  const { phone, user, figures, whole } = await openTrim(walkFrom(VALLEY), 30);
+  await drag(user, 'Start', 1000);
+  expect(user.read('Start')).toBe('0:30');
+  await user.tap('Save trim');
+  expect(user.text('That part is too short')).toBeOnTheScreen();
+
+  await user.tap('Start earlier');
+  phone.database.lock();
+  await user.tap('Save trim');
+  expect(user.text('The track was not changed')).toBeOnTheScreen();
+  expect(user.button('Save trim')).toBeEnabled();
+  await user.goBack();
+  expect(figures()).toEqual(whole);
+});
