@@ -2,7 +2,7 @@ import { placeNamer } from '../places/placeNamer.js';
 import { openStorage } from '../storage/openStorage.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
-import { createNotificationAccess, createPermissions } from './permissions.js';
+import { createPermissions } from './permissions.js';
 import { createReadings } from './readings.js';
 import { createSettings } from './settings.js';
 import { watchStorage } from './storageWatch.js';
@@ -25,16 +25,8 @@ export function createServices(device) {
   });
   watchStorage({ storage: database, recorder, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
-  const notificationAccess = createNotificationAccess(device.notifications);
-  const hardware = createHardware({
-    device,
-    settings,
-    readings,
-    recorder,
-    weather,
-    notificationAccess,
-  });
-  const { location } = hardware;
+  const hardware = createHardware({ device, settings, readings, recorder, weather });
+  const { location, notificationAccess } = hardware;
 
   let loading;
   const load = () => (loading ??= Promise.all([settings.load(), weather.open().catch(() => {})]));

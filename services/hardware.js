@@ -1,17 +1,11 @@
 import { createBarometerFeed } from './barometerFeed.js';
 import { createLocationControl } from './locationControl.js';
+import { createNotificationAccess } from './permissions.js';
 import { createSampleFeed } from './sampleFeed.js';
 import { createSwitchable } from './switchable.js';
 
 /** Runs GPS, the location task and the sensors exactly while something needs them. */
-export function createHardware({
-  device,
-  settings,
-  readings,
-  recorder,
-  weather,
-  notificationAccess,
-}) {
+export function createHardware({ device, settings, readings, recorder, weather }) {
   const { now } = device.clock;
   const feed = createSampleFeed({ recorder, weather });
   // iOS can mount a second root before it drops the first.
@@ -34,6 +28,7 @@ export function createHardware({
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
+  const notificationAccess = createNotificationAccess(device.notifications);
   const barometer = createBarometerFeed({
     barometer: device.barometer,
     now,
@@ -117,6 +112,7 @@ export function createHardware({
 
   return {
     location,
+    notificationAccess,
 
     needGps(needs) {
       Object.assign(gpsNeeds, needs);
