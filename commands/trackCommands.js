@@ -10,7 +10,7 @@ export async function trimTrack(track, part, onProgress) {
   const isDone = await library
     .trim(track, part, onProgress)
     .catch(storageFailure('The track was not changed'));
-  if (isDone) toast(part ? 'Trimmed. Trim can restore the rest.' : 'The whole track is back');
+  if (isDone) toast(part ? 'Track trimmed' : 'The whole track is back');
   if (isDone === false) toastFailure('That part is too short', 'Keep a part in which you moved.');
   return isDone;
 }
