@@ -7,7 +7,7 @@ import { middleOf } from './knots.js';
 // The most that the two can honestly part by, besides the weather.
 const PARTING = { leastM: 20, perError: 2, perClimb: 3 * AIR_SCALE_DEVIATION };
 // So many times as far is an aircraft, and needs no second look.
-const PLAINLY = 4;
+const PLAINLY = 3;
 // Agreement counts once it has lasted this long, or through a climb of so many times the limit.
 const PROOF = { durationS: 1800, climbPerLimit: 2 };
 
@@ -20,9 +20,9 @@ const summaryOf = (knots) => ({
 /** Whether the barometer `isTrusted` over these knots, and how the sensors stood when last judged. */
 export function judgeBarometer(before, knots, errorM) {
   const pairs = knots.filter(({ gps, barometer }) => gps?.biasM < PARTING.leastM && barometer);
-  if (pairs.length < 2) return before;
-  const half = pairs.length >> 1;
-  const [early, late] = [pairs.slice(0, half), pairs.slice(half)].map(summaryOf);
+  if (!pairs.length) return before;
+  const quarter = Math.ceil(pairs.length / 4);
+  const [early, late] = [pairs.slice(0, quarter), pairs.slice(-quarter)].map(summaryOf);
   const since = before.since ?? early;
   const limitM = PARTING.leastM + PARTING.perError * errorM;
   const climbM = ({ altM }) => Math.abs(altM - since.altM);

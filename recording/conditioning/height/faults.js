@@ -8,11 +8,11 @@ const MOVED = { barometerM: 3, gpsM: 5, perGpsError: 2 };
 const STEP = { leastM: 3, perNoise: 4, withinS: 12 };
 // A vehicle this fast that loses its fixes is in a tunnel, where it drives waves of pressure.
 const TUNNEL = { speedMps: 12, wavesM: 30 };
-// The first knot follows a step this long, after which every error has its usual size.
-const LONG_AGO_S = 1000;
+// A gap reaches this far into the medians of the knots after it.
+const GAP_REACH_S = 12;
 
 /** Since when a sensor has given its present value, and where the other one was then. */
-function followRepeats(before, own, other, timeS, limitM, limitMps) {
+function followRepeats(before, own, other, timeS, limitM, limitMps = 0) {
   if (!own) return before;
   if (own.altM !== before?.altM)
     return { altM: own.altM, otherM: other?.altM ?? null, timeS, isStuck: false };
@@ -23,55 +23,16 @@ function followRepeats(before, own, other, timeS, limitM, limitMps) {
 }
 
 const pressureRiseM = (from, to) =>
-  from?.barometer && to?.barometer && to.timeS - from.timeS < STEP.withinS
+  from.barometer && to?.barometer && to.timeS - from.timeS < STEP.withinS
     ? to.barometer.altM - from.barometer.altM
     : 0;
 
-function stepM(before, knot, next) {
-  const riseM = pressureRiseM(before.knot, knot);
-  if (Math.abs(riseM) < STEP.leastM) return 0;
-  const nextM = pressureRiseM(knot, next);
+function stepM(before, knot, riseM, nextM) {
   const oddM = riseM - (before.riseM + nextM) / 2;
-  const limitM =
-    STEP.leastM + STEP.perNoise * knot.barometer.noiseM + Math.abs(before.riseM) + Math.abs(nextM);
+  const noiseM = STEP.perNoise * knot.barometer.noiseM;
+  const limitM = STEP.leastM + noiseM + Math.abs(before.riseM) + Math.abs(nextM);
   const gpsRiseM = knot.gps ? knot.gps.altM - (before.barometer.otherM ?? knot.gps.altM) : 0;
   return Math.abs(oddM) > limitM && gpsRiseM / riseM < 0.5 ? oddM : 0;
-}
-
-export const NO_FAULTS = {
-  knot: null,
-  gps: null,
-  barometer: null,
-  receiver: null,
-  riseM: 0,
-  steppedM: 0,
-  speedMps: 0,
-};
-
-function followFaults(before, knots, at, errorM) {
-  const knot = knots[at];
-  const { timeS, gps, barometer } = knot;
-  const gpsLimitM = MOVED.gpsM + MOVED.perGpsError * errorM;
-  const repeats = followRepeats(
-    before.gps,
-    gps,
-    barometer,
-    timeS,
-    MOVED.barometerM,
-    FASTEST_WEATHER_MPS,
-  );
-  return {
-    knot,
-    gps: repeats,
-    barometer: followRepeats(before.barometer, barometer, gps, timeS, gpsLimitM, 0),
-    receiver:
-      gps && !repeats.isStuck
-        ? followReceiver(before.receiver, knot, knots, errorM)
-        : before.receiver,
-    riseM: pressureRiseM(before.knot, knot),
-    steppedM: before.steppedM + stepM(before, knot, knots[at + 1]),
-    speedMps: knot.speedMps ?? before.speedMps,
-  };
 }
 
 /**
@@ -79,18 +40,43 @@ function followFaults(before, knots, at, errorM) {
  * one before. Each has the `faults` to go on from. `errorM` is the usual error of GPS heights.
  */
 export function withoutFaults(knots, faults, errorM) {
-  return knots.map(({ timeS, alongM, speedMps, gps, barometer }, at) => {
-    const previous = faults.knot ?? { ...knots[0], timeS: timeS - LONG_AGO_S };
-    faults = followFaults(faults, knots, at, errorM);
-    const elapsedS = timeS - previous.timeS;
-    const isInGap = speedMps === null || previous.speedMps === null;
-    const wavesM = speedMps === null && faults.speedMps > TUNNEL.speedMps ? TUNNEL.wavesM : 0;
+  const gpsLimitM = MOVED.gpsM + MOVED.perGpsError * errorM;
+  return knots.map((knot, at) => {
+    const { timeS, alongM, gps, barometer } = knot;
+    const before = faults ?? { knot, riseM: 0, steppedM: 0, speedMps: 0, gapUntilS: timeS };
+    const gapUntilS = knot.speedMps === null ? timeS + GAP_REACH_S : before.gapUntilS;
+    const isInGap = timeS < gapUntilS;
+    const repeats = followRepeats(
+      before.gps,
+      gps,
+      barometer,
+      timeS,
+      MOVED.barometerM,
+      FASTEST_WEATHER_MPS,
+    );
+    const hasGps = gps && !repeats.isStuck;
+    const riseM = pressureRiseM(before.knot, knot);
+    // In a gap a jump may be a lift, or a tunnel's wave.
+    const jumpM =
+      riseM && !isInGap ? stepM(before, knot, riseM, pressureRiseM(knot, knots[at + 1])) : 0;
+    faults = {
+      knot,
+      gps: repeats,
+      barometer: followRepeats(before.barometer, barometer, gps, timeS, gpsLimitM),
+      receiver: hasGps ? followReceiver(before.receiver, knot, knots, errorM) : before.receiver,
+      riseM,
+      steppedM: before.steppedM + jumpM,
+      speedMps: knot.speedMps ?? before.speedMps,
+      gapUntilS,
+    };
+    const elapsedS = timeS - before.knot.timeS;
+    const wavesM = isInGap && faults.speedMps > TUNNEL.speedMps ? TUNNEL.wavesM : 0;
     return {
       timeS,
       alongM,
       elapsedS,
-      runM: isInGap ? faults.speedMps * elapsedS : alongM - previous.alongM,
-      gps: gps && !faults.gps.isStuck ? believedGps(gps, faults.receiver) : null,
+      runM: isInGap ? faults.speedMps * elapsedS : alongM - before.knot.alongM,
+      gps: hasGps ? believedGps(gps, faults.receiver) : null,
       barometer:
         barometer && !faults.barometer.isStuck
           ? { altM: barometer.altM - faults.steppedM, noiseM: barometer.noiseM + wavesM }

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../../utils/time.js';
 import { judgeBarometer } from './barometerTrust.js';
-import { NO_FAULTS, withoutFaults } from './faults.js';
+import { withoutFaults } from './faults.js';
 import { knotsOf } from './knots.js';
 import { NEW_PROFILE, smoothHeights } from './smoother.js';
 import { NEW_TERRAIN, judgeTerrain } from './terrain.js';
@@ -9,19 +9,19 @@ import { NEW_TERRAIN, judgeTerrain } from './terrain.js';
 export const HEIGHT_WINDOW = { behind: 10, step: 240, ahead: 240 };
 
 // Settled heights cannot be revised, so a better idea of the level is blended in over this long.
-const BLEND_S = { barometer: 300, gps: 60 };
+const BLEND_S = 300;
 // A row this close to a knot with a pressure has its height from the barometer.
 const NEAR_S = 8;
 
 const START = {
-  faults: NO_FAULTS,
+  faults: null,
   terrain: NEW_TERRAIN,
   trust: { isTrusted: true, since: null },
   profile: NEW_PROFILE,
   last: null,
 };
 
-/** The height and its source at each row, on straight lines through `{ timeS, altM, source }`. */
+/** The height and its source at each row, on straight lines through `{ timeS, altM, barometer }`. */
 function atRows(rows, line) {
   let next = Math.min(1, line.length - 1);
   const altsM = [];
@@ -31,8 +31,8 @@ function atRows(rows, line) {
     const after = line[next];
     const before = line[next - 1] ?? after;
     const hasBarometer =
-      (before.source === 'barometer' && timeS - before.timeS < NEAR_S) ||
-      (after.source === 'barometer' && after.timeS - timeS < NEAR_S);
+      (before.barometer && timeS - before.timeS < NEAR_S) ||
+      (after.barometer && after.timeS - timeS < NEAR_S);
     const source = hasBarometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     const share = before === after ? 0 : (timeS - before.timeS) / (after.timeS - before.timeS);
     altsM.push(source && before.altM + share * (after.altM - before.altM));
@@ -49,23 +49,16 @@ export function estimateHeights(rows, { from, to, state }) {
   const { last, ...before } = state ?? START;
   const settling = knotsOf(rows, from, to);
   const all = settling.concat(knotsOf(rows, to, rows.length));
-  const knots = withoutFaults(all, before.faults, before.terrain.errorM);
-  const terrain = judgeTerrain(before.terrain, knots);
-  const trust = judgeBarometer(before.trust, knots, terrain.errorM);
-  const { heightsM, joinM, profile } = smoothHeights(
-    before.profile,
-    knots,
-    settling.length,
-    terrain,
-    trust.isTrusted,
-  );
+  const screened = withoutFaults(all, before.faults, before.terrain.errorM);
+  const terrain = judgeTerrain(before.terrain, screened);
+  const trust = judgeBarometer(before.trust, screened, terrain.errorM);
+  const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));
+  const start = trust.isTrusted ? before.profile : { ...before.profile, barometerM: null };
+  const { heightsM, joinM, profile } = smoothHeights(start, knots, settling.length, terrain);
 
   const line = knots.map(({ timeS, barometer }, at) => {
-    const source = trust.isTrusted && barometer ? 'barometer' : 'gps';
-    const blendM = last
-      ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S[source])
-      : 0;
-    return { timeS, source, altM: heightsM[at] + blendM };
+    const blendM = last ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S) : 0;
+    return { timeS, barometer, altM: heightsM[at] + blendM };
   });
   const end = settling.length - 1;
   const after = { faults: knots[end].faults, terrain, trust, profile, last: line[end] };

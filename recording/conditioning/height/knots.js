@@ -7,8 +7,10 @@ const KNOT_MS = 4.5 * SECOND_MS;
 const GUST_MS = 7.5 * SECOND_MS;
 // White noise has a median second difference of 1.65 deviations, and leaves 1.25 / √n in a median.
 const NOISE_PER_BEND = 1.25 / 1.65;
-// Reported accuracy says little until it is worse than this.
-const GOOD_ACCURACY_M = 10;
+// Two sensors that both claimed to be exact could not be reconciled.
+const LEAST_NOISE_M = 0.1;
+// A fix too weak to be a point has errors that last, so its accuracy counts this many times over.
+const WEAK_BIAS_PER_M = 2;
 
 /** The median. It is many times faster than d3's on a handful of values, which is what counts here. */
 export function middleOf(values) {
@@ -21,16 +23,18 @@ function noiseOf(heightsM, count) {
   const bendsM = [];
   for (let at = 2; at < heightsM.length; at++)
     bendsM.push(Math.abs(heightsM[at] - 2 * heightsM[at - 1] + heightsM[at - 2]));
-  return bendsM.length ? (NOISE_PER_BEND * middleOf(bendsM)) / Math.sqrt(count) : 0;
+  const bendM = bendsM.length ? middleOf(bendsM) : 0;
+  return Math.max(LEAST_NOISE_M, (NOISE_PER_BEND * bendM) / Math.sqrt(count));
 }
 
 function gpsOf(rows, first, end) {
   const heightsM = [];
   let biasM = 0;
   for (let at = first; at < end; at++) {
-    if (rows[at].gpsAltM === null) continue;
-    heightsM.push(rows[at].gpsAltM);
-    biasM = Math.max(biasM, rows[at].accuracyM - GOOD_ACCURACY_M);
+    const { gpsAltM, isFix, accuracyM } = rows[at];
+    if (gpsAltM === null) continue;
+    heightsM.push(gpsAltM);
+    if (!isFix) biasM = WEAK_BIAS_PER_M * accuracyM;
   }
   if (!heightsM.length) return null;
   return { altM: middleOf(heightsM), noiseM: noiseOf(heightsM, heightsM.length), biasM };
@@ -57,6 +61,8 @@ export function knotsOf(rows, from, to) {
   const knots = [];
   for (let first = from, end = from; first < to; first = end) {
     while (end < to && rows[end].timeMs - rows[first].timeMs < KNOT_MS) end++;
+    // A last row or two would be a median of too few.
+    if (rows[to - 1].timeMs - rows[first].timeMs < 2 * KNOT_MS) end = to;
     const timeMs = (rows[first].timeMs + rows[end - 1].timeMs) / 2;
     // The distance across a gap arrives all at once, with the fix that ends it.
     const earliest = rows[first].isFix ? rows[first] : rows[end - 1];

@@ -1,4 +1,4 @@
-import { assign, disturb, observe } from '../../../sensing/kalman.js';
+import { assign, disturb } from '../../../sensing/kalman.js';
 
 // The land changes with distance and the error of GPS with time, which is how they are told apart.
 export const [HEIGHT, GRADE, GPS_ERROR] = [0, 1, 2];
@@ -6,21 +6,16 @@ export const [HEIGHT, GRADE, GPS_ERROR] = [0, 1, 2];
 // A slope keeps its grade for a few hundred metres.
 const GRADE_MEMORY_M = 300;
 // Phones' height errors last from half a minute to three.
-const ERROR_MEMORY_S = 100;
-// Standing counts as very slow travel, so that a lasting change of height gets through in the end.
-const STANDING_MPS = 0.02;
-// The share of the error that is new in every reading, whatever its scatter shows.
-const WHITE_SHARE = 0.03;
+const ERROR_MEMORY_S = 120;
 
-const GPS_HEIGHT = [
+export const GPS_HEIGHT = [
   [HEIGHT, 1],
   [GPS_ERROR, 1],
 ];
 
 /** The exact step of a grade and an error that each wander and fade, for deviations of 1. */
 export function stepOf(elapsedS, runM) {
-  const spanM = runM + STANDING_MPS * elapsedS;
-  const kept = Math.exp(-spanM / GRADE_MEMORY_M);
+  const kept = Math.exp(-runM / GRADE_MEMORY_M);
   const carriedM = GRADE_MEMORY_M * (1 - kept);
   const risePerGradeM = carriedM / (1 + kept);
   const errorKept = Math.exp(-elapsedS / ERROR_MEMORY_S);
@@ -29,7 +24,7 @@ export function stepOf(elapsedS, runM) {
       [HEIGHT, 1],
       [GRADE, carriedM],
     ],
-    heightVariance: 2 * GRADE_MEMORY_M * (spanM - 2 * risePerGradeM),
+    heightVariance: 2 * GRADE_MEMORY_M * (runM - 2 * risePerGradeM),
     grade: [[GRADE, kept]],
     bend: [
       [HEIGHT, risePerGradeM],
@@ -48,6 +43,3 @@ export function advance(filter, step, grade, errorM) {
   disturb(filter, step.bend, grade * grade * step.bendVariance);
   assign(filter, GPS_ERROR, step.error, errorM * errorM * step.errorVariance);
 }
-
-export const observeGps = (filter, altM, noiseM, errorM) =>
-  observe(filter, GPS_HEIGHT, altM, noiseM ** 2 + (WHITE_SHARE * errorM) ** 2);

@@ -1,6 +1,6 @@
 import { min, range, sum } from 'd3-array';
-import { copyFilter, createFilter } from '../../../sensing/kalman.js';
-import { advance, observeGps, stepOf } from './profile.js';
+import { copyFilter, createFilter, observe } from '../../../sensing/kalman.js';
+import { GPS_HEIGHT, advance, stepOf } from './profile.js';
 
 // How hilly the land is and how far GPS heights wander, judged from those heights by likelihood.
 // Only the ratio of the two shapes a filter, so there is one rival for each ratio. Its deviations
@@ -19,7 +19,7 @@ const LEAST_ERROR_M = 0.5;
 const UNDER_WAY = { share: 0.5, paceKnots: 30 };
 // The likeliest profile leaves out each hill it is unsure of. Allowing steeper grades puts that
 // climb back, but only as far as the data show hills at all.
-const RELIEF = { unproven: 0.7, proven: 1.6, halfProofDeviance: 4 };
+const RELIEF = { unproven: 0.5, proven: 2.2, halfProofDeviance: 5 };
 // A knot this soon after the last one taken is made of the same rows.
 const SAME_KNOT_S = 2;
 
@@ -61,15 +61,15 @@ export function judgeTerrain(before, knots) {
     const runM = last ? Math.max(0, alongM - last.alongM) : 0;
     const speedMps = runM / elapsedS;
     if (runM) paceMps += (speedMps - paceMps) / Math.min(count + 1, UNDER_WAY.paceKnots);
-    const isEvidence = speedMps > UNDER_WAY.share * paceMps;
+    const isEvidence = speedMps > UNDER_WAY.share * paceMps && gps.biasM < LEAST_ERROR_M;
     const kept = Math.exp(-elapsedS / MEMORY_S);
     if (isEvidence) count = kept * count + 1;
+    const noise = (gps.noiseM + gps.biasM) / before.errorM;
     const step = stepOf(elapsedS, runM);
-    const error = Math.hypot(1, gps.biasM / before.errorM);
     for (let at = 0; at < rivals.length; at++) {
       const rival = rivals[at];
-      advance(rival.filter, step, RATIOS[at], error);
-      const seen = observeGps(rival.filter, gps.altM, gps.noiseM / before.errorM, 1);
+      advance(rival.filter, step, RATIOS[at], 1);
+      const seen = observe(rival.filter, GPS_HEIGHT, gps.altM, noise ** 2);
       if (!isEvidence) continue;
       rival.squares = kept * rival.squares + seen.innovation ** 2 / seen.variance;
       rival.logs = kept * rival.logs + Math.log(seen.variance);
