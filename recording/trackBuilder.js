@@ -1,3 +1,4 @@
+import { yieldToUi } from '../utils/yieldToUi.js';
 import { createEstimator } from './estimator.js';
 
 // The estimator gets through this many rows in a frame or two. Reading the next lets taps in.
@@ -57,7 +58,10 @@ export async function openTrackBuilder(journal, output, part) {
     async step() {
       if (position >= journal.rowCount()) {
         beginSegmentsUpTo(Infinity);
-        if (current().isClosed) endSegment();
+        if (!isInSegment || !current().isClosed) return false;
+        // Together with the last page, this would hold up a tap.
+        await yieldToUi();
+        endSegment();
         return false;
       }
       const { rows, next } = await journal.page(position, STEP_ROWS);

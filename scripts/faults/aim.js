@@ -4,6 +4,7 @@ import { createRandom } from '../../simulation/random.js';
 // Each activity, and about how many statements it writes with.
 const WRITES = {
   recording: 4,
+  checkpointing: 26,
   saving: 6,
   rollingOver: 9,
   resuming: 3,
@@ -23,7 +24,7 @@ const WINDOW = { firstMs: 20, afterHit: 1.15, afterMiss: 0.7 };
 // How long the app stays dead: a moment, or long enough for the task to begin a new segment.
 const DOWNTIMES_S = [1, 5, 30, 1200];
 
-/** Chooses when each kill comes. Kinds are drawn like cards, so 16 kills hold every kind. */
+/** Chooses when each kill comes. Kinds are drawn like cards, so 18 kills hold every kind. */
 export function createAim(seed) {
   const random = createRandom(`faults ${seed}`);
   const pick = (list) => list[Math.floor(random.between(0, list.length))];

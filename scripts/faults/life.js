@@ -5,10 +5,10 @@ import { randomUUID } from 'node:crypto';
 import { writeSync } from 'node:fs';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { createRecorder } from '../../recording/recorder.js';
+import { CHECKPOINT_ROWS } from '../../recording/trackBuilder.js';
 import { createRandom } from '../../simulation/random.js';
 import { createBuildStore } from '../../storage/buildStore.js';
 import { createJournalStore } from '../../storage/journalStore.js';
-import { PAGE_ROWS } from '../../storage/rowTable.js';
 import { openStorage } from '../../storage/openStorage.js';
 import { createTrackStore } from '../../storage/trackStore.js';
 import { aroundCalls, nodeFiles } from '../lib/nodeConnection.js';
@@ -18,8 +18,8 @@ import { numberedFixes, timeOfFix } from './numberedFixes.js';
 // Stop discards a shorter track on purpose, which an audit could not tell from a loss.
 const ENOUGH_FIXES = 15;
 const ROLL_OVER_SAMPLES = 25;
-// A late batch makes a track long enough to be saved and read in several pages.
-const LATE_BATCH = { chance: 0.04, fixes: 2.5 * PAGE_ROWS };
+// Long enough for points to settle, and be stored with the checkpoints.
+const LATE_BATCH_FIXES = 4 * CHECKPOINT_ROWS;
 const MOST_TRACKS = 5;
 
 const plan = JSON.parse(process.argv[2]);
@@ -97,7 +97,7 @@ async function deliver(count) {
 }
 
 async function record() {
-  if (chance(LATE_BATCH.chance)) await deliver(LATE_BATCH.fixes);
+  if (plan.target === 'checkpointing') await during(plan.target, () => deliver(LATE_BATCH_FIXES));
   for (let left = random.between(0, 10); left > 0 || fixesInTrack < ENOUGH_FIXES; left--) {
     await deliver(1);
   }
