@@ -52,7 +52,7 @@ async function surveyTrack(track, database) {
   async function goesOnAsBuilt() {
     const checkpoint = await createBuildStore(database).ofRecording(journal).loadCheckpoint();
     const rest = await build(journal, { checkpoint });
-    rest.points = outline(points).concat(rest.points);
+    if (checkpoint) rest.points = outline(points).concat(rest.points);
     return isDeepStrictEqual(rest, await build(journal, {}));
   }
 
