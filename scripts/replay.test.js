@@ -38,6 +38,11 @@ test('prints a line of stats for each file, and a track that is too short is no 
     { file: files[0], durationS: 300, placeName: expect.any(String) },
     { file: files[1], discarded: 'Track too short' },
   ]);
+  expect(Object.keys(results[0]).join(' ')).toBe(
+    'file distanceM durationS movingS maxSpeedMs minSpeedMs avgSpeedMs maxAltM minAltM avgAltM ' +
+      'ascentM descentM startLat startLon placeName pointCount uphill downhill',
+  );
+  expect(Object.keys(results[0].uphill)).toEqual(['count', 'distanceM', 'movingS', 'verticalM']);
   expect(results[0].distanceM / 1800).toBeCloseTo(1, 1);
 });
 

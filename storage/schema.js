@@ -52,6 +52,7 @@ const MIGRATIONS = [
   ALTER TABLE tracks ADD COLUMN segmentStarts TEXT;
   ALTER TABLE tracks ADD COLUMN trim TEXT;
   ALTER TABLE tracks ADD COLUMN whole TEXT;
+  ALTER TABLE weather_history ADD COLUMN known_alt_m REAL;
   CREATE TABLE heights (
     trackKey INTEGER NOT NULL,
     position INTEGER NOT NULL,

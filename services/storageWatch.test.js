@@ -1,0 +1,18 @@
+import { createStore } from 'zustand/vanilla';
+import { watchStorage } from './storageWatch.js';
+
+test('each new danger to a recording is notified once, and each Start takes the reserve', () => {
+  const storage = { state: createStore(() => ({ isNearlyFull: false })), holdReserve: jest.fn() };
+  const recorder = { state: createStore(() => ({ phase: 'idle', writeError: null })) };
+  const titles = [];
+  watchStorage({ storage, recorder, notify: async ({ title }) => titles.push(title) });
+
+  recorder.state.setState({ phase: 'recording' });
+  storage.state.setState({ isNearlyFull: true });
+  recorder.state.setState({ elapsedS: 1 });
+  for (let fix = 0; fix < 3; fix++) recorder.state.setState({ writeError: new Error('No space') });
+  expect(titles).toEqual(['Storage is almost full', 'Your track is not being stored']);
+
+  for (const phase of ['saving', 'idle', 'recording']) recorder.state.setState({ phase });
+  expect(storage.holdReserve).toHaveBeenCalledTimes(2);
+});
