@@ -1,6 +1,5 @@
-// Replays recordings through the app's weather log, and prints its alerts and 3-hour changes.
+// Replays recordings through the app's weather log, and prints its warnings and 3-hour changes.
 import { createWeatherRig } from '../simulation/weatherRig.js';
-import { createDatabase } from '../storage/database.js';
 import { MINUTE_MS } from '../utils/time.js';
 import { eachFile } from './lib/eachFile.js';
 import { openNodeConnection } from './lib/nodeConnection.js';
@@ -12,15 +11,18 @@ const isoTime = ({ timeMs }) => new Date(timeMs).toISOString();
 await eachFile(process.argv.slice(2), async (file) => {
   const samples = readRecording(file);
   const connection = openNodeConnection();
-  const rig = await createWeatherRig(createDatabase(connection));
-  const [alerts, tendency] = [[], []];
+  const rig = await createWeatherRig(connection);
+  const [alerts, questions, tendency] = [[], [], []];
   for (const [index, sample] of samples.entries()) {
     const [state] = await rig.play([sample]);
     if (rig.alerts.length > alerts.length) alerts.push(isoTime(sample));
+    if (rig.questions.length > questions.length) questions.push(isoTime(sample));
     if (quarterOf(sample) !== quarterOf(samples[index + 1])) {
-      tendency.push({ t: isoTime(sample), changeHpa: state.tendency?.changeHpa ?? null });
+      const shown = state.tendency?.kind === 'threeHours' ? state.tendency : {};
+      const { changeHpa = null, lowHpa = null, highHpa = null } = shown;
+      tendency.push({ t: isoTime(sample), changeHpa, lowHpa, highHpa });
     }
   }
   await connection.closeAsync();
-  return { alerts, tendency };
+  return { alerts, questions, tendency };
 });

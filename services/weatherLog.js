@@ -1,122 +1,95 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { fromLevelHpa } from '../sensing/atmosphere.js';
 import { createWeatherStore } from '../storage/weatherStore.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import {
   addSample,
+  answer,
   calibrate,
   createBarometer,
-  currentEstimate,
   followClock,
+  currentEstimate,
+  hasNews,
   offsetHpaOf,
-  rowOf,
+  openRow,
   watchForStorm,
 } from '../weather/barometer.js';
 import { chartRuns } from '../weather/chartRuns.js';
 import { moveTimes } from '../weather/clockStep.js';
-import { anchorCurve, readOut } from '../weather/readOut.js';
+import { chartPoints, locate } from '../weather/curve.js';
+import { latestChange, readOut, viewOf } from '../weather/readOut.js';
 import { GAP_MS, since } from '../weather/readings.js';
 import { fromSnapshot, toSnapshot } from '../weather/snapshot.js';
-import { liveCurve, valueAt } from '../weather/tendency.js';
 
 const KEPT_MS = 7 * DAY_MS;
-// A glance, or a runtime started for one batch, may end at any moment, so its first minute is
-// saved again this often, and as soon as it has a fix.
-const FIRST_MINUTE_SAVE_MS = 5 * SECOND_MS;
+// A look, or a runtime started for one batch, may end at any moment. So a minute with news is
+// estimated and saved again this often, and as soon as it has a fix.
+const NEWS_EVERY_MS = 5 * SECOND_MS;
+// Otherwise the tendency follows the readings this often. Pressure and altitude follow every one.
+const CHANGE_EVERY_MS = 30 * SECOND_MS;
 
-// A filter step is most of a sample's cost, and neither weather nor GPS error moves this fast.
-// Pressure and altitude still follow every reading.
-const RECKON_EVERY_MS = 5 * SECOND_MS;
+const nothingUnsaved = () => ({ moves: [], rows: [], curve: [], wasReset: false });
 
-const nothingUnsaved = () => ({ moves: [], rows: [], curve: [] });
-
-/** The barometer's estimate, alert and history, kept in the database. See docs/barometer.md. */
-export function createWeatherLog({ database, now, alertSettings, onAlert }) {
+/** The barometer's estimate, warnings and history, kept in the database. See docs/barometer.md. */
+export function createWeatherLog({ database, now, alertSettings, onAlert, onQuestion }) {
   const store = createWeatherStore(database);
   const turns = new Mutex();
   let barometer = createBarometer(0);
-  let estimate = null;
-  let reckonedMs = null;
-  let restoredMs = null;
+  let [view, change, lastUpdate, restoredMs] = [null, null, null, null];
   let unsaved = nothingUnsaved();
-  let lastSave = null;
   const state = createStore(() => ({
-    ...readOut(barometer, estimate, 0),
+    ...readOut(barometer, view, change, false, 0),
+    historyFromMs: null,
     lastLoggedMs: null,
+    revision: 0,
     writeFailed: false,
   }));
 
   function refresh() {
-    const [shown, next] = [state.getState(), readOut(barometer, estimate, now())];
-    if (shallow(shown.tendency, next.tendency)) next.tendency = shown.tendency;
-    if (next.alert && !alertSettings().stormAlert) next.alert = null;
-    if (!shallow(shown, { ...shown, ...next })) state.setState(next);
+    const shown = state.getState();
+    const next = readOut(barometer, view, change, alertSettings().stormAlert, now());
+    const changed = Object.entries(next).filter(([name, value]) => !shallow(shown[name], value));
+    if (changed.length) state.setState(Object.fromEntries(changed));
   }
 
-  function reckon() {
-    [estimate, reckonedMs] = [currentEstimate(barometer), now()];
-    if (estimate) anchorCurve(barometer, estimate);
+  function estimateAfresh() {
+    const estimate = currentEstimate(barometer);
+    if (!estimate) return;
+    view = viewOf(estimate, barometer.calibration);
+    change = latestChange(barometer, estimate);
   }
 
   async function restore() {
     if (restoredMs !== null) return;
-    const { snapshot, lastLoggedMs, lastWeatherHpa } = await store.load();
-    barometer = fromSnapshot(snapshot) ?? createBarometer(lastWeatherHpa ?? 0);
-    [restoredMs, unsaved] = [now(), nothingUnsaved()];
-    reckon();
-    state.setState({ lastLoggedMs });
+    const { snapshot, lastWeatherHpa, ...span } = await store.load();
+    const restored = fromSnapshot(snapshot);
+    barometer = restored?.barometer ?? createBarometer(lastWeatherHpa ?? 0);
+    [view, restoredMs] = [null, now()];
+    unsaved = { ...nothingUnsaved(), curve: restored?.curve ?? [] };
+    estimateAfresh();
+    state.setState(span);
     refresh();
   }
 
-  const isFirstMinute = () => barometer.open.resumed || now() - restoredMs < MINUTE_MS;
-
-  const isReckoningDue = () =>
-    !estimate ||
-    estimate.minute.startMs !== barometer.open.startMs ||
-    isFirstMinute() ||
-    Math.abs(now() - reckonedMs) >= RECKON_EVERY_MS;
-
-  function isSaveDue() {
-    const { startMs, place } = estimate.minute;
-    if (startMs !== lastSave?.minute.startMs) return true;
-    const hasNewFix = place !== null && lastSave.minute.place === null;
-    return isFirstMinute() && (hasNewFix || now() - lastSave.timeMs >= FIRST_MINUTE_SAVE_MS);
-  }
-
   async function save() {
-    if (!estimate) return;
-    lastSave = { timeMs: now(), minute: estimate.minute };
     // Counted from the last closed minute, so that one reading with a wild time deletes nothing.
-    const keepFromMs = (barometer.settled ?? estimate).minute.startMs - KEPT_MS;
-    const row = rowOf(barometer, estimate);
+    const keepFromMs = (barometer.settled?.minute ?? barometer.open).startMs - KEPT_MS;
+    const rows = [...unsaved.rows, openRow(barometer, view.altimeter)];
+    const write = () =>
+      store.save({ ...unsaved, rows, snapshot: toSnapshot(barometer), keepFromMs });
     // Stored state that could not be read is not written over.
-    const saved =
-      restoredMs !== null &&
-      (await store
-        .save({
-          ...unsaved,
-          rows: [...unsaved.rows, row],
-          snapshot: toSnapshot(barometer),
-          keepFromMs,
-        })
-        .then(
-          () => true,
-          () => false,
-        ));
-    if (saved) {
-      unsaved = nothingUnsaved();
-      state.setState({ lastLoggedMs: row.timeMs, writeFailed: false });
-    } else {
-      for (const key of ['rows', 'curve']) unsaved[key] = since(unsaved[key], keepFromMs);
-      state.setState({ writeFailed: true });
-    }
+    const span = restoredMs !== null && (await write().catch(() => null));
+    if (span) unsaved = nothingUnsaved();
+    else for (const key of ['rows', 'curve']) unsaved[key] = since(unsaved[key], keepFromMs);
+    state.setState(({ revision }) => ({ ...span, revision: revision + 1, writeFailed: !span }));
   }
 
   function takeIn(samples, nowMs) {
     for (const move of followClock(barometer, nowMs)) {
-      moveTimes([...unsaved.rows, ...unsaved.curve], move);
-      unsaved.moves.push(move);
+      const { rows, curve } = moveTimes(unsaved, move);
+      unsaved = { ...unsaved, rows, curve, moves: [...unsaved.moves, move] };
     }
     for (const sample of samples) {
       if (!Number.isFinite(sample?.timeMs)) continue;
@@ -129,84 +102,107 @@ export function createWeatherLog({ database, now, alertSettings, onAlert }) {
     }
   }
 
-  async function add(samples) {
-    const alert = await turns.runExclusive(async () => {
+  /** Brings the figures, the warnings and the database up to date, as far as each is due. */
+  async function update(isEdit) {
+    const { open, readings } = barometer;
+    if (!open) return refresh();
+    const [timeMs, hasFix] = [now(), readings.fixes.length > 0];
+    const sinceMs = Math.abs(timeMs - lastUpdate?.timeMs);
+    const isFragile = hasNews(barometer) || timeMs - restoredMs < MINUTE_MS;
+    const isDue =
+      isEdit ||
+      open.startMs !== lastUpdate?.startMs ||
+      (isFragile && (hasFix !== lastUpdate.hasFix || sinceMs >= NEWS_EVERY_MS));
+    if (!isDue && sinceMs < CHANGE_EVERY_MS) return refresh();
+
+    lastUpdate = { timeMs, startMs: open.startMs, hasFix };
+    if (isDue) estimateAfresh();
+    else change = latestChange(barometer, view.estimate);
+    const { stormAlert, stormSensitivity } = alertSettings();
+    const raised = watchForStorm(barometer, view.estimate, change, stormSensitivity);
+    refresh();
+    if (isDue || raised.alert || raised.question) await save();
+    return stormAlert && raised;
+  }
+
+  async function run(job, isEdit) {
+    const raised = await turns.runExclusive(async () => {
       // With no database the live figures still work, and `writeFailed` tells of the rest.
       await restore().catch(() => {});
-      const nowMs = now();
-      takeIn(samples, nowMs);
-      const isDue = isReckoningDue();
-      if (isDue) reckon();
-      const raised = isDue && watchForStorm(barometer, estimate, alertSettings(), nowMs);
-      refresh();
-      if (raised || (estimate && isSaveDue())) await save();
-      return raised;
+      job();
+      return update(isEdit);
     });
     try {
-      if (alert) await onAlert(alert);
+      if (raised?.alert) await onAlert(raised.alert);
+      if (raised?.question) await onQuestion(raised.question);
     } catch {
-      // A refused notification must not stop the log; the banner still shows the alert.
+      // A refused notification must not stop the log; the banner still shows the warning.
     }
   }
 
-  async function edit(change) {
-    change();
-    reckon();
-    refresh();
-    await turns.runExclusive(save);
-  }
+  const edit = (job) => run(job, true);
 
   async function seaLevelPoints(fromMs) {
-    const baseHpa = barometer.seaLevelBaseHpa;
-    if (baseHpa === null) return [];
-    const curve = [...(await store.curve(fromMs)), ...unsaved.curve, ...liveCurve(estimate)];
+    const shiftHpa = view?.altimeter.curveToSeaLevelHpa ?? null;
+    if (shiftHpa === null) return [];
+    const live = chartPoints(view.estimate);
+    const final = [...(await store.curve(fromMs)), ...unsaved.curve];
+    const curve = [...final.filter(({ timeMs }) => timeMs < live[0].timeMs), ...live];
     return since(curve, fromMs).map(({ timeMs, weatherHpa }) => ({
       timeMs,
-      pressureHpa: weatherHpa + baseHpa,
+      pressureHpa: fromLevelHpa(weatherHpa + shiftHpa),
     }));
   }
 
-  async function measuredRows(fromMs) {
-    const [rows, offsetHpa] = [await store.rows(fromMs), offsetHpaOf(barometer)];
-    for (const row of rows) row.pressureHpa += offsetHpa;
+  function corrected(rows) {
+    for (const row of rows) row.pressureHpa += offsetHpaOf(barometer);
     return rows;
   }
 
   return {
     state,
-    add,
     refresh,
     open: () => turns.runExclusive(restore),
-
+    add: (samples) => run(() => takeIn(samples, now()), false),
     calibrate: (known) => edit(() => calibrate(barometer, known, now())),
 
     resetCalibration: () =>
       edit(() => {
-        barometer.calibration = null;
+        Object.assign(barometer, { calibration: null, nightFromMs: null });
+        const rows = unsaved.rows.map((row) => ({ ...row, knownAltM: null }));
+        unsaved = { ...unsaved, rows, wasReset: true };
       }),
 
     dismissAlert: () =>
       edit(() => {
-        barometer.episode &&= { ...barometer.episode, dismissed: true };
+        barometer.episode &&= { ...barometer.episode, isDismissed: true };
+      }),
+
+    answerQuestion: (isYes) =>
+      edit(() => {
+        const { question } = state.getState();
+        if (question) answer(barometer, question, isYes);
       }),
 
     chart: (spanMs, kind) =>
       turns.runExclusive(async () => {
-        const read = kind === 'seaLevel' ? seaLevelPoints : measuredRows;
-        const runs = chartRuns(await read(now() - spanMs));
-        return runs.map((run) => run.map(({ timeMs, pressureHpa }) => ({ timeMs, pressureHpa })));
+        const fromMs = now() - spanMs;
+        return chartRuns(
+          kind === 'seaLevel'
+            ? await seaLevelPoints(fromMs)
+            : corrected(await store.measured(fromMs, spanMs)),
+        );
       }),
 
     history: () =>
       turns.runExclusive(async () => {
         const fromMs = now() - KEPT_MS;
         const curve = await seaLevelPoints(fromMs - GAP_MS);
-        return (await measuredRows(fromMs)).map(({ timeMs, pressureHpa, altM }) => ({
-          timeMs,
-          pressureHpa,
-          seaLevelHpa: altM === null ? null : valueAt(curve, 'pressureHpa', timeMs, GAP_MS / 2),
-          altM,
-        }));
+        return corrected(await store.rows(fromMs)).map(({ timeMs, pressureHpa, altM }) => {
+          const near = altM !== null && curve.length > 0 && locate(curve, timeMs, 'pressureHpa');
+          const seaLevelHpa = near.nearestMs <= GAP_MS / 2 ? near.value : null;
+          return { timeMs, pressureHpa, seaLevelHpa, altM };
+        });
       }),
   };
 }

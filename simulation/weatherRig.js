@@ -1,13 +1,14 @@
 import { createWeatherLog } from '../services/weatherLog.js';
-import { WEATHER_TABLES } from '../storage/weatherTables.js';
+import { openDatabase } from '../storage/schema.js';
 
 /** The app's weather log on an empty database, with a clock that follows the samples played. */
-export async function createWeatherRig(database) {
-  await database.write((sql) => sql.execAsync(WEATHER_TABLES));
+export async function createWeatherRig(connection) {
+  const database = openDatabase(() => connection);
   const rig = {
     nowMs: 0,
     settings: { stormAlert: true, stormSensitivity: 'normal' },
     alerts: [],
+    questions: [],
     log: null,
     shown: () => rig.log.state.getState(),
 
@@ -18,6 +19,7 @@ export async function createWeatherRig(database) {
         now: () => rig.nowMs,
         alertSettings: () => rig.settings,
         onAlert: (alert) => rig.alerts.push(alert),
+        onQuestion: (question) => rig.questions.push(question),
       });
       await rig.log.open();
     },

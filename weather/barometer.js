@@ -1,30 +1,33 @@
-import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
+import { reduceLevelHpa, seaLevelPressureHpa, toLevelHpa } from '../sensing/atmosphere.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { takeAnswer, takeKnownHeight } from './answers.js';
 import { solveCalibration } from './calibration.js';
 import { moveTimes, movesForClock } from './clockStep.js';
+import { settleCurve } from './curve.js';
 import { advance, createEstimate } from './estimate.js';
-import { heightAt } from './height.js';
+import { altimeterOf, altitudeAt } from './height.js';
 import { summariseMinute } from './minute.js';
 import {
   GAP_MS,
   NEIGHBOUR_MS,
+  createReadings,
+  since,
   addFix,
   addPressure,
-  createReadings,
   currentPressureHpa,
   screenPressure,
-  since,
 } from './readings.js';
 import { followStorm } from './stormAlert.js';
-import { recentChange, retireCurve } from './tendency.js';
+import { TENDENCY_SPAN_MS } from './tendency.js';
 
-// After a gap, GPS gets this long to say that the phone has moved before an alert is raised.
-const FIRST_FIX_MS = 10 * SECOND_MS;
+// After a gap, GPS gets this long to say that the phone has moved before any warning.
+const FIRST_FIX_MS = 5 * SECOND_MS;
+// After a gap this long, the weather may have changed as much as a drive up a hill would.
+const NIGHT_MS = 4 * HOUR_MS;
 
 /**
  * All that the barometer knows, as plain data. `settled` is the estimate up to the minute that is
- * still `open`. The estimate of the moment is worked out afresh from those two, so a fix that comes
- * seconds after the first pressure still decides what that pressure meant.
+ * still `open`, which also holds what the user has said in it.
  */
 export const createBarometer = (firstWeatherHpa) => ({
   firstWeatherHpa,
@@ -32,38 +35,70 @@ export const createBarometer = (firstWeatherHpa) => ({
   settled: null,
   open: null,
   lastGap: null,
+  // The last minute before a night through which a calibrated phone was not watched.
+  nightFromMs: null,
   calibration: null,
   episode: null,
-  // Added to the weather curve, this gives sea-level pressure.
-  seaLevelBaseHpa: null,
+  lastAlert: null,
 });
 
 export const lastReadingMs = ({ readings }) => readings.pressures.at(-1)?.timeMs ?? null;
 
 export const offsetHpaOf = ({ calibration }) => calibration?.offsetHpa ?? 0;
 
-export function currentEstimate({ readings, settled, open, firstWeatherHpa }) {
-  if (!open) return null;
+function withOpenMinute({ readings, settled, open, firstWeatherHpa }) {
   const minute = summariseMinute(readings, open.startMs, settled?.minute);
-  return advance(settled ?? createEstimate(minute, firstWeatherHpa), minute, open.known);
+  const estimate = advance(settled ?? createEstimate(minute, firstWeatherHpa), minute);
+  for (const answer of open.answers) takeAnswer(estimate, answer);
+  if (open.known) takeKnownHeight(estimate, open.known);
+  return estimate;
 }
 
-/** The history row of an estimate's minute, with the sensor's own pressure. */
-export function rowOf({ calibration }, estimate) {
-  const { startMs, pressureHpa } = estimate.minute;
-  const height = heightAt(estimate, pressureHpa, calibration);
-  return { timeMs: startMs, pressureHpa, altM: height?.altM ?? null };
+/** Whether the open minute can't wait to be complete: it ends a gap, or brings GPS or the user's word. */
+export const hasNews = ({ open, settled, readings }) =>
+  open.resumed ||
+  open.known !== null ||
+  open.answers.length > 0 ||
+  (!settled.minute.place && readings.fixes.length > 0);
+
+/**
+ * The estimate of the moment. With news it is worked out afresh, so a fix that comes seconds after
+ * a look's first pressure still decides what that pressure meant.
+ */
+export const currentEstimate = (barometer) =>
+  barometer.open && (hasNews(barometer) ? withOpenMinute(barometer) : barometer.settled);
+
+/** A row of the history, with the sensor's own pressure and the altitude with and without calibration. */
+function rowAt(timeMs, pressureHpa, { gps, best }) {
+  const [altM, bestAltM] = [gps, best].map((setting) =>
+    altitudeAt(setting, toLevelHpa(pressureHpa)),
+  );
+  return { timeMs, pressureHpa, altM, knownAltM: best === gps ? null : bestAltM };
 }
+
+/** The open minute's row so far. */
+export const openRow = ({ open, readings }, altimeter) =>
+  rowAt(open.startMs, currentPressureHpa(readings), altimeter);
 
 function closeMinute(barometer, nextMs) {
-  const { readings } = barometer;
+  const { readings, calibration, open } = barometer;
   const fromMs = lastReadingMs(barometer);
-  if (nextMs - fromMs > GAP_MS) barometer.lastGap = { fromMs, toMs: nextMs };
   const laterFixes = since(readings.fixes, (fromMs + nextMs) / 2);
   readings.fixes.length -= laterFixes.length;
-  barometer.settled = currentEstimate(barometer);
-  readings.fixes = laterFixes;
-  return { row: rowOf(barometer, barometer.settled), curve: retireCurve(barometer.settled) };
+  const settled = withOpenMinute(barometer);
+  const curve = settleCurve(
+    settled,
+    open.startMs - TENDENCY_SPAN_MS,
+    barometer.nightFromMs ?? Infinity,
+  );
+  [barometer.settled, readings.fixes] = [settled, laterFixes];
+
+  if (settled.minute.gps || barometer.nightFromMs < settled.curve.knots[0].timeMs)
+    barometer.nightFromMs = null;
+  if (nextMs - fromMs > GAP_MS) barometer.lastGap = { fromMs, toMs: nextMs };
+  if (nextMs - fromMs > NIGHT_MS && calibration) barometer.nightFromMs ??= open.startMs;
+  const row = rowAt(open.startMs, settled.minute.pressureHpa, altimeterOf(settled, calibration));
+  return { row, curve };
 }
 
 /** Takes in a sample. If that closes a minute, returns its `row` and the `curve` points now final. */
@@ -75,7 +110,7 @@ export function addSample(barometer, sample) {
     if (!open || timeMs >= open.startMs + MINUTE_MS) {
       const resumed = !open || timeMs - lastReadingMs(barometer) > NEIGHBOUR_MS;
       closed = open && closeMinute(barometer, timeMs);
-      barometer.open = { startMs: timeMs, resumed, known: null };
+      barometer.open = { startMs: timeMs, resumed, known: null, answers: [] };
     }
     addPressure(readings, { timeMs, pressureHpa });
   }
@@ -85,18 +120,22 @@ export function addSample(barometer, sample) {
 
 /** When the clock has been set back, moves what is known back with it, and returns the moves. */
 export function followClock(barometer, nowMs) {
-  const { readings, lastGap, episode, open, settled } = barometer;
+  const { open, lastGap } = barometer;
   const moves = open ? movesForClock(lastReadingMs(barometer), lastGap, nowMs) : [];
   for (const move of moves) {
-    moveTimes([...readings.pressures, ...(settled?.filter.marks ?? [])], move);
-    moveTimes([settled?.minute, settled?.minute.repeat], move);
-    moveTimes([settled?.minute, open], move, 'startMs');
-    moveTimes([settled], move, 'hereSinceMs');
-    for (const key of ['startMs', 'fallingMs']) moveTimes([episode], move, key);
-    readings.fixes = [];
-    barometer.lastGap = null;
+    Object.assign(barometer, moveTimes(barometer, move), { lastGap: null });
+    barometer.readings.fixes = [];
   }
   return moves;
+}
+
+export function setKnownHeight(barometer, sensorHpa, altM) {
+  const levelHpa = toLevelHpa(sensorHpa);
+  barometer.open.known = {
+    levelHpa,
+    reducedHpa: reduceLevelHpa(levelHpa, altM),
+    seaLevelHpa: toLevelHpa(seaLevelPressureHpa(sensorHpa + offsetHpaOf(barometer), altM)),
+  };
 }
 
 export function calibrate(barometer, { knownAltM = null, knownSeaLevelHpa = null }, nowMs) {
@@ -106,33 +145,28 @@ export function calibrate(barometer, { knownAltM = null, knownSeaLevelHpa = null
   const known = { knownAltM, knownSeaLevelHpa };
   const sensorHpa = currentPressureHpa(barometer.readings);
   const { altM, offsetHpa } = solveCalibration(known, sensorHpa, offsetHpaOf(barometer));
-  const levelHpa = toLevelHpa(sensorHpa);
-  barometer.open.known = { levelHpa, reducedHpa: reduceLevelHpa(levelHpa, altM) };
   barometer.calibration = { timeMs: nowMs, ...known, offsetHpa };
+  barometer.nightFromMs = null;
+  setKnownHeight(barometer, sensorHpa, altM);
 }
 
-export const isCurrent = (barometer, nowMs) =>
-  barometer.open !== null && Math.abs(nowMs - lastReadingMs(barometer)) <= GAP_MS;
+export function answer(barometer, question, isYes) {
+  barometer.open.answers.push({ ...question, isYes });
+  if (question.kind === 'moved') barometer.nightFromMs = null;
+  else barometer.episode = { ...barometer.episode, question: null };
+}
 
-/** The weather's recent change (see recentChange), or null while the weather can't be seen. */
-export const currentChange = (barometer, estimate, nowMs) =>
-  isCurrent(barometer, nowMs) && !estimate.cabin.inside ? recentChange(estimate) : null;
-
-/** Follows the storm episode, and returns its alert if it begins now. */
-export function watchForStorm(barometer, estimate, { stormAlert, stormSensitivity }, nowMs) {
-  const { open, episode } = barometer;
-  if (!stormAlert) {
-    barometer.episode = null;
-    return null;
+/** Follows the storm episode, and returns the `alert` or the `question` that begins now, if any. */
+export function watchForStorm(barometer, estimate, change, sensitivity) {
+  const { open, episode: earlier, lastAlert } = barometer;
+  const isEarly = open.resumed && lastReadingMs(barometer) - open.startMs < FIRST_FIX_MS;
+  if (estimate.cabin || (isEarly && !estimate.minute.gps && !open.answers.length)) return {};
+  const episode = followStorm(earlier, change, sensitivity);
+  const { alert, question } = episode ?? {};
+  barometer.episode = episode;
+  if (alert && (alert.timeMs !== lastAlert?.timeMs || alert.changeHpa < lastAlert.changeHpa)) {
+    barometer.lastAlert = alert;
   }
-  const [change, timeMs] = [currentChange(barometer, estimate, nowMs), lastReadingMs(barometer)];
-  if (!change || (open.resumed && timeMs - open.startMs < FIRST_FIX_MS)) return null;
-  barometer.episode = followStorm(episode, {
-    change,
-    place: estimate.spot,
-    timeMs,
-    sensitivity: stormSensitivity,
-  });
-  const alert = barometer.episode?.alert ?? null;
-  return alert === episode?.alert ? null : alert;
+  const ifNew = (warning, last) => (warning?.timeMs !== last?.timeMs ? warning : null);
+  return { alert: ifNew(alert, earlier?.alert), question: ifNew(question, earlier?.question) };
 }

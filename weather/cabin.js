@@ -1,40 +1,31 @@
-import { HOUR_MS, MINUTE_MS } from '../utils/time.js';
 import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
+import { haversineM } from '../utils/geo.js';
+import { HOUR_MS } from '../utils/time.js';
 
-// Tells when the phone may be in a pressurised cabin, whose air says nothing of the weather.
+// Tells when the phone is in a pressurised cabin, whose air says nothing of the weather. Only GPS
+// can: by pressure alone, a take-off is a cable car.
 
 // Faster than road traffic: an aircraft, or a train that is sealed like one.
-const FLYING_MS = 70;
+const FLYING_MPS = 70;
 // No weather and no heat wave leaves this much more pressure than the GPS height calls for.
 const CABIN_EXCESS_HPA = 120;
-// Without a fix, take-off shows as a climb that gets 900 m ahead of a strong walker.
-const CABIN_CLIMB_HPA = 900 * LEVEL_HPA_PER_M;
-const WALKER_HPA_PER_MS = (900 * LEVEL_HPA_PER_M) / HOUR_MS;
-// A gap may hide a take-off, however long it is.
-const TAKE_OFF_MS = 15 * MINUTE_MS;
-// Cabins are kept below 8,000 ft, at 753 hPa or more.
-const LOWEST_CABIN_HPA = 740;
+// With no more fixes, the flight ends when the cabin has come down this far, or none lasts longer.
+const LANDING_HPA = 900 * LEVEL_HPA_PER_M;
 const LONGEST_FLIGHT_MS = 19 * HOUR_MS;
+// Over this distance the pressure differs as much as a storm changes it.
+const OTHER_WEATHER_M = 300_000;
 
-export const ON_THE_GROUND = { inside: false, leadHpa: 0 };
-
-export function followCabin(cabin, previous, minute) {
-  const { levelHpa, pressureHpa, place, gps } = minute;
-  const elapsedMs = minute.timeMs - previous.timeMs;
-  const boarded = { inside: true, topHpa: levelHpa, flownMs: 0 };
+/** The flight `{ timeMs, topHpa }` that the minute is part of, or null on the ground. */
+export function followCabin(cabin, { timeMs, levelHpa, place, gps }) {
   if (place) {
-    return place.speedMs > FLYING_MS || gps?.reducedHpa > CABIN_EXCESS_HPA
-      ? boarded
-      : ON_THE_GROUND;
+    const isFlying = place.speedMs > FLYING_MPS || gps?.reducedHpa > CABIN_EXCESS_HPA;
+    return isFlying ? { timeMs, topHpa: levelHpa } : null;
   }
-  if (pressureHpa < LOWEST_CABIN_HPA) return ON_THE_GROUND;
-
-  if (cabin.inside) {
-    const [topHpa, flownMs] = [Math.min(cabin.topHpa, levelHpa), cabin.flownMs + elapsedMs];
-    const landing = levelHpa - topHpa > CABIN_CLIMB_HPA || flownMs > LONGEST_FLIGHT_MS;
-    return landing ? ON_THE_GROUND : { inside: true, topHpa, flownMs };
-  }
-  const walkedHpa = WALKER_HPA_PER_MS * Math.min(elapsedMs, TAKE_OFF_MS);
-  const leadHpa = Math.max(0, cabin.leadHpa + previous.levelHpa - levelHpa - walkedHpa);
-  return leadHpa > CABIN_CLIMB_HPA ? boarded : { inside: false, leadHpa };
+  if (!cabin || timeMs - cabin.timeMs > LONGEST_FLIGHT_MS) return null;
+  const topHpa = Math.min(cabin.topHpa, levelHpa);
+  return levelHpa - topHpa > LANDING_HPA ? null : { ...cabin, topHpa };
 }
+
+/** Whether the phone has turned up under other weather. Either place may be null. */
+export const hasTravelled = (spot, place) =>
+  Boolean(spot && place) && haversineM(spot, place) > OTHER_WEATHER_M;

@@ -1,4 +1,8 @@
-import { altimeterHeightM, pressureAtHeightHpa, seaLevelPressureHpa } from '../sensing/atmosphere.js';
+import {
+  altimeterHeightM,
+  pressureAtHeightHpa,
+  seaLevelPressureHpa,
+} from '../sensing/atmosphere.js';
 
 // From below the Dead Sea's shore to above Everest.
 export const HEIGHT_RANGE_M = [-450, 9000];

@@ -17,7 +17,19 @@ export function movesForClock(lastReadingMs, lastGap, nowMs) {
   ].filter(({ byMs }) => byMs < 0);
 }
 
-/** Applies a move to the `key` of each item. */
-export function moveTimes(items, { fromMs, byMs }, key = 'timeMs') {
-  for (const item of items) if (item?.[key] >= fromMs) item[key] += byMs;
+const TIME_KEY = /(time|start|from|to)Ms$/i;
+
+/** A copy of plain data with a move applied to every time in it. */
+export function moveTimes(value, move, key) {
+  if (Array.isArray(value)) return value.map((item) => moveTimes(item, move));
+  if (typeof value === 'object' && value !== null) {
+    const entries = Object.entries(value).map(([name, item]) => [
+      name,
+      moveTimes(item, move, name),
+    ]);
+    return Object.fromEntries(entries);
+  }
+  return key && value !== null && TIME_KEY.test(key) && value >= move.fromMs
+    ? value + move.byMs
+    : value;
 }

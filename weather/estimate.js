@@ -1,127 +1,109 @@
-import { MINUTE_MS } from '../utils/time.js';
+import { sum } from 'd3-array';
 import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
-import { ON_THE_GROUND, followCabin } from './cabin.js';
-import { NEW_GPS, gpsSay, takeGpsHeight } from './gpsHeight.js';
-import { addMark, assign, copyFilter, meanOf, observe, varianceOf } from './kalman.js';
-import { AIR, KNOWN_DATUM, LEVEL, WEATHER, changeHeight, createModel, passTime } from './model.js';
-import { LONG_GAP_MS, hasMoved, nextSpot } from './movement.js';
+import { copyFilter, disturb } from '../sensing/kalman.js';
+import { clamp } from '../utils/clamp.js';
+import { HOUR_MS, MINUTE_MS } from '../utils/time.js';
+import { branchesOf } from './branches.js';
+import { followCabin, hasTravelled } from './cabin.js';
+import { addMinute, climbedHpa, createCurve, keepKnot } from './curve.js';
+import { NO_GPS, takeGpsHeight } from './gpsHeight.js';
+import { condense, normalise } from './mixture.js';
+import { DATUMS, TREND_RATE, createModel, excessKept, passTime, sumOf } from './model.js';
+import { compareWithSpot, nextSpot } from './movement.js';
 import { GAP_MS } from './readings.js';
-import { CALM, followRoughness } from './roughness.js';
-import { takeBackSlope } from './slope.js';
 import { tideChangeHpa } from './tide.js';
 
-// Shares each minute's change of pressure between weather and height. At rest the pressure is the
-// weather. On the move it is the height, and only its disagreement with GPS is weather.
+// A Gaussian-sum filter. Each minute every hypothesis branches into what the weather and the phone
+// may have done, the readings weigh the branches, and those that have come to agree are merged.
 
-const SENSOR_NOISE_HPA = 0.03;
-// A surprise of this many deviations is a change of height. Weather has heavy tails, so a phone
-// that was seen lying still gets more room than one that was moving, or unwatched.
-const STEP_AT_REST = 4.5;
-const STEP_IN_DOUBT = 3.5;
-// After a change of height, the next minute still holds its tail. With no fix to show that a long
-// climb has ended, it may only have eased, so the wait grows with the climb.
-const SETTLING_MS = 1.5 * MINUTE_MS;
-const LONGEST_SETTLING_MS = 10 * MINUTE_MS;
-// A slope that took minutes to notice is likely to go on.
-const SLOPE_SETTLING_MS = 5 * MINUTE_MS;
-const KNOWN_ERROR_M = 1;
-// Fine enough for the tendency and the chart, and it keeps the marks to a few dozen.
-const MARK_SPACING_MS = 5 * MINUTE_MS;
+// Near a front the air ripples many times as much as when calm. Roughness follows what is seen.
+const ROUGHNESS = { most: 40, learningMs: 15 * MINUTE_MS, fadingMs: 12 * HOUR_MS };
+// No single reading, such as the first after a gap, may teach it too much.
+const MAX_GAIN = 0.2;
+const MAX_SQUARED_DEVIATIONS = 9;
+// Below 1, because rough air has rare large jumps that its ordinary minutes don't show.
+const USUAL_SQUARED_DEVIATIONS = 0.55;
+// How far the sea-level pressure differs at the other end of a journey.
+const ELSEWHERE_HPA = 100 * LEVEL_HPA_PER_M;
 
 /** An estimate that knows nothing yet, and whose weather curve starts at `weatherHpa`. */
 export const createEstimate = (minute, weatherHpa) => ({
-  filter: createModel(minute.levelHpa, weatherHpa),
+  hypotheses: [
+    { weight: 1, weather: 'calm', motion: 'still', filter: createModel(minute.levelHpa) },
+  ],
+  curve: createCurve(minute, weatherHpa),
   minute,
   spot: null,
-  cabin: ON_THE_GROUND,
-  roughness: CALM,
-  gps: NEW_GPS,
-  // How much longer the height counts as changing.
-  unsettledMs: 0,
-  // Weather from before this belongs to another place, and is no part of the tendency.
-  hereSinceMs: minute.startMs,
+  cabin: null,
+  roughness: 1,
+  gps: NO_GPS,
+  // Weather from before this belongs to another place, and is no part of any change.
+  arrivalTimeMs: minute.startMs,
+  // The end of the last stretch that had no GPS height.
+  blindTimeMs: null,
+  // What a calibration adds to the sea-level figure: for good, and for the air of that day.
+  shiftHpa: 0,
+  airShiftHpa: 0,
 });
 
-function settlingMsAfterClimb({ unsettledMs, minute }, elapsedMs) {
-  if (minute.gps || unsettledMs <= elapsedMs) return SETTLING_MS;
-  return Math.min(LONGEST_SETTLING_MS, Math.max(SETTLING_MS, unsettledMs + elapsedMs / 2));
-}
+const copyEstimate = (estimate) => ({
+  ...estimate,
+  curve: { ...estimate.curve },
+  hypotheses: estimate.hypotheses.map((one) => ({ ...one, filter: copyFilter(one.filter) })),
+});
 
-function takePressure(estimate, elapsedMs) {
-  const { filter, minute, spot, unsettledMs } = estimate;
-  const moved = estimate.cabin.inside || hasMoved(spot, minute.place, elapsedMs);
-  const settling = unsettledMs > elapsedMs;
-  const surpriseHpa = minute.levelHpa - meanOf(filter, LEVEL);
-  const squaredDeviations = surpriseHpa ** 2 / (varianceOf(filter, LEVEL) + SENSOR_NOISE_HPA ** 2);
-  const step = settling || elapsedMs > GAP_MS ? STEP_IN_DOUBT : STEP_AT_REST;
-  const isClimbing = moved || squaredDeviations > step ** 2 + gpsSay(filter, minute, surpriseHpa);
-
-  const wasAtRest = !moved && !settling;
-  estimate.roughness = followRoughness(estimate.roughness, {
-    squaredDeviations,
+function stepBetween({ minute: last, spot, gps, curve }, minute, cabin) {
+  const elapsedMs = minute.timeMs - last.timeMs;
+  return {
     elapsedMs,
-    wasAtRest,
-    isClimbing,
-  });
-  estimate.spot = nextSpot(spot, minute.place, moved);
-  estimate.unsettledMs = isClimbing
-    ? settlingMsAfterClimb(estimate, elapsedMs)
-    : Math.max(0, unsettledMs - elapsedMs);
-  if (estimate.unsettledMs > 0) changeHeight(filter, surpriseHpa, elapsedMs);
-  observe(filter, LEVEL, minute.levelHpa, SENSOR_NOISE_HPA ** 2);
-}
-
-function checkForSlope(estimate) {
-  const { filter, minute, gps } = estimate;
-  if (!takeBackSlope(filter, minute.startMs, minute.gps && gps.leanHpa)) return;
-  estimate.unsettledMs = SLOPE_SETTLING_MS;
-  estimate.gps = { ...gps, leanHpa: 0 };
-}
-
-/** Sets the user's datum so that `levelHpa` reduces to `reducedHpa`. No other state is touched. */
-function takeKnownHeight({ filter, minute }, { levelHpa, reducedHpa }) {
-  const lessWeather = [
-    [WEATHER, -1],
-    [AIR, minute.levelHpa - levelHpa],
-  ];
-  const variance = (KNOWN_ERROR_M * LEVEL_HPA_PER_M) ** 2;
-  assign(filter, KNOWN_DATUM, lessWeather, { plus: reducedHpa, variance });
-}
-
-function markWeather(filter, timeMs) {
-  if (timeMs - filter.marks.at(-2)?.timeMs <= MARK_SPACING_MS) filter.marks.pop();
-  addMark(filter, WEATHER, timeMs);
-}
-
-/**
- * The estimate one minute (see summariseMinute) later; the earlier one is left as it was.
- * `known` is a calibration made in that minute, or null.
- */
-export function advance(earlier, minute, known) {
-  const elapsedMs = minute.timeMs - earlier.minute.timeMs;
-  const filter = copyFilter(earlier.filter);
-  const estimate = {
-    ...earlier,
-    filter,
-    minute,
-    cabin: known ? ON_THE_GROUND : followCabin(earlier.cabin, earlier.minute, minute),
-    gps: { ...earlier.gps, sinceMs: earlier.gps.sinceMs + elapsedMs },
+    hours: elapsedMs / HOUR_MS,
+    isGap: elapsedMs > GAP_MS,
+    sinceGpsH: (minute.timeMs - (gps.timeMs ?? minute.timeMs)) / HOUR_MS,
+    levelHpa: minute.levelHpa,
+    climbedHpa: climbedHpa(curve, minute),
+    stepHpa: minute.levelHpa - last.levelHpa,
+    tideHpa: tideChangeHpa(spot, last.timeMs, minute.timeMs),
+    ...compareWithSpot(spot, minute.place, elapsedMs),
+    ...(cabin && { hasMoved: true }),
   };
-  passTime(filter, elapsedMs, {
-    tideHpa: tideChangeHpa(earlier.spot, earlier.minute.timeMs, minute.timeMs),
-    roughness: earlier.roughness.scale,
-  });
-  takePressure(estimate, elapsedMs);
-  if (estimate.cabin.inside) return estimate;
+}
 
-  const isAtRest = estimate.unsettledMs === 0;
-  if (isAtRest && elapsedMs <= GAP_MS) checkForSlope(estimate);
-  if (earlier.cabin.inside || (!isAtRest && elapsedMs > LONG_GAP_MS)) {
-    estimate.hereSinceMs = minute.startMs;
-    estimate.gps = NEW_GPS;
+function nextRoughness(roughness, branches, { elapsedMs }) {
+  const excess = sum(branches, ({ weight, motion, fit }) => {
+    const squared = Math.min(MAX_SQUARED_DEVIATIONS, fit.innovation ** 2 / fit.variance);
+    return motion === 'moving' ? 0 : weight * (squared - USUAL_SQUARED_DEVIATIONS);
+  });
+  const gain = Math.min(MAX_GAIN, elapsedMs / ROUGHNESS.learningMs);
+  const learnt = clamp(roughness * (1 + gain * excess), 1, ROUGHNESS.most);
+  return learnt ** Math.exp(-elapsedMs / ROUGHNESS.fadingMs);
+}
+
+const weatherStepHpa = (branches, { stepHpa, hours }) =>
+  sum(branches, ({ weight, motion, filter }) =>
+    motion === 'still' ? weight * stepHpa : weight * filter.means[TREND_RATE] * hours,
+  );
+
+/** The estimate one minute (see summariseMinute) later. The earlier one is left as it was. */
+export function advance(earlier, minute) {
+  const cabin = followCabin(earlier.cabin, minute);
+  const step = stepBetween(earlier, minute, cabin);
+  const estimate = { ...copyEstimate(earlier), minute, cabin };
+  const { hypotheses, roughness } = estimate;
+  keepKnot(estimate, earlier.minute.levelHpa, minute.startMs);
+  for (const { filter } of hypotheses) passTime(filter, step, roughness);
+  if (!cabin && (earlier.cabin || hasTravelled(earlier.spot, minute.place))) {
+    for (const { filter } of hypotheses) disturb(filter, sumOf(...DATUMS), ELSEWHERE_HPA ** 2);
+    estimate.arrivalTimeMs = minute.startMs;
   }
-  if (minute.gps) estimate.gps = takeGpsHeight(filter, minute, estimate.gps);
-  if (known) takeKnownHeight(estimate, known);
-  markWeather(filter, minute.startMs);
+
+  const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step, roughness)));
+  if (minute.gps && !cabin) estimate.gps = takeGpsHeight(branches, minute, earlier.gps);
+  const hadGps = earlier.minute.gps && minute.gps;
+  if (!hadGps && minute.timeMs - earlier.gps.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
+  if (step.elapsedMs) addMinute(estimate.curve, minute.startMs, weatherStepHpa(branches, step));
+  estimate.spot = nextSpot(earlier.spot, minute.place, step.hasMoved);
+  estimate.roughness = nextRoughness(roughness, branches, step);
+  estimate.airShiftHpa *= excessKept(step.elapsedMs);
+  estimate.hypotheses = condense(branches);
   return estimate;
 }

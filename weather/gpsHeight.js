@@ -1,69 +1,57 @@
-import { SECOND_MS } from '../utils/time.js';
+import { sum } from 'd3-array';
 import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
-import { disturb, meanOf, observe, varianceOf } from './kalman.js';
-import {
-  GPS_DATUM,
-  GPS_DRIFT,
-  GPS_LAG,
-  HEIGHT,
-  UNKNOWN_HPA,
-  WEATHER,
-  reducedLevel,
-} from './model.js';
+import { disturb, innovationOf, observe } from '../sensing/kalman.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { cauchyDensity, normalDensity, normalise } from './mixture.js';
+import { GPS_DATUM, GPS_DRIFT, GPS_LAG, UNKNOWN_HPA, reducedLevel, sumOf } from './model.js';
 
 // GPS height errors last a minute or two, so fixes closer together than that partly repeat. Those
 // of a poor fix come from walls and cliffs, and last much longer.
 const ERROR_MEMORY_MS = 90 * SECOND_MS;
 const POOR_FIX_M = 10;
-const OUTLIER_DEVIATIONS = 3.5;
-// Trust is minutes of agreement, which GPS must outlast with disagreement to reset the height.
-const MAX_TRUST = 60;
-// The lean averages about four minutes, a few error memories.
-const LEAN_GAIN = 1 / 4;
-// How far one minute of GPS may argue for height, and for weather, as twice the log of the odds.
-const SAY_FOR_HEIGHT = -7;
-const SAY_FOR_WEATHER = 30;
+// Now and then a height is off by tens of metres, and then tends to stay so for a while.
+const OUTLIERS = { share: 0.01, scaleHpa: 40 * LEVEL_HPA_PER_M, memoryMs: 10 * MINUTE_MS };
+// GPS that disagrees for longer than it has agreed, or for an hour, resets the height.
+const MAX_AGREED_MS = HOUR_MS;
+// A look counts for this long at most, so that one alone can't do that.
+const LOOK_MS = 15 * MINUTE_MS;
 
-/** What is remembered of GPS. `leanHpa` is how far it has lately put the weather above the estimate. */
-export const NEW_GPS = { sinceMs: Number.MAX_SAFE_INTEGER, trust: 0, leanHpa: 0 };
+/** What is remembered of GPS heights: when the last came, and how they have fitted. */
+export const NO_GPS = { timeMs: null, agreedMs: 0, outlierChance: 0 };
 
-function compare(filter, { gps, levelHpa }) {
+/** Weighs and updates the hypotheses by the minute's GPS height, and returns what is remembered. */
+export function takeGpsHeight(hypotheses, { gps, levelHpa, timeMs }, last) {
   const terms = [
     ...reducedLevel(GPS_DATUM, gps.levelHpa - levelHpa),
     [GPS_DRIFT, 1],
-    [GPS_LAG, gps.climbMs * LEVEL_HPA_PER_M],
+    [GPS_LAG, gps.climbMps * LEVEL_HPA_PER_M],
   ];
-  const noise = (gps.errorM * LEVEL_HPA_PER_M) ** 2;
-  const surpriseHpa = gps.reducedHpa - meanOf(filter, terms);
-  const squaredDeviations = surpriseHpa ** 2 / (varianceOf(filter, terms) + noise);
-  return { terms, noise, surpriseHpa, squaredDeviations };
-}
+  const sinceMs = last.timeMs === null ? Infinity : Math.max(SECOND_MS, timeMs - last.timeMs);
+  const memoryMs = ERROR_MEMORY_MS * Math.max(1, gps.errorM / POOR_FIX_M) ** 2;
+  const noise = (gps.errorM * LEVEL_HPA_PER_M) ** 2 / Math.tanh(sinceMs / (2 * memoryMs));
+  const prior = Math.max(
+    OUTLIERS.share,
+    last.outlierChance * Math.exp(-sinceMs / OUTLIERS.memoryMs),
+  );
 
-/** Positive if the minute's GPS height says that a surprise in its pressure is weather. */
-export function gpsSay(filter, minute, pressureSurpriseHpa) {
-  if (!minute.gps) return 0;
-  const { terms, noise, surpriseHpa, squaredDeviations } = compare(filter, minute);
-  // If it is weather then the pressure has measured it, and that part of the doubt is gone.
-  const ifWeather = varianceOf(filter, [...terms, [WEATHER, -1], [HEIGHT, -1]]) + noise;
-  const say = squaredDeviations - (surpriseHpa - pressureSurpriseHpa) ** 2 / ifWeather;
-  return Math.min(SAY_FOR_WEATHER, Math.max(SAY_FOR_HEIGHT, say));
-}
+  const chances = hypotheses.map((one) => {
+    const fit = innovationOf(one.filter, terms, gps.reducedHpa, noise);
+    const ifSound = (1 - prior) * normalDensity(fit);
+    const ifOutlier =
+      prior * cauchyDensity(fit.innovation, OUTLIERS.scaleHpa + Math.sqrt(fit.variance));
+    if (ifSound > ifOutlier) observe(one.filter, terms, gps.reducedHpa, noise);
+    one.weight *= ifSound + ifOutlier;
+    return ifOutlier / (ifSound + ifOutlier);
+  });
+  const outlierChance = sum(normalise(hypotheses), ({ weight }, i) => weight * chances[i]);
+  const agreedMs =
+    last.agreedMs +
+    (1 - 2 * outlierChance) * (last.timeMs === null ? MINUTE_MS : Math.min(LOOK_MS, sinceMs));
+  if (agreedMs >= 0) return { timeMs, agreedMs: Math.min(MAX_AGREED_MS, agreedMs), outlierChance };
 
-/** Feeds the minute's GPS height to the filter, and returns what is now remembered of GPS. */
-export function takeGpsHeight(filter, minute, { sinceMs, trust, leanHpa }) {
-  const { reducedHpa, errorM } = minute.gps;
-  const { terms, noise, squaredDeviations } = compare(filter, minute);
-  if (squaredDeviations > OUTLIER_DEVIATIONS ** 2) {
-    if (trust > 0) return { sinceMs, trust: trust - 1, leanHpa };
-    // Weather does not jump, so it was the height that was wrong.
-    disturb(filter, GPS_DATUM, UNKNOWN_HPA ** 2);
+  for (const { filter } of hypotheses) {
+    disturb(filter, sumOf(GPS_DATUM), UNKNOWN_HPA ** 2);
+    observe(filter, terms, gps.reducedHpa, noise);
   }
-  const memoryMs = ERROR_MEMORY_MS * Math.max(1, errorM / POOR_FIX_M) ** 2;
-  observe(filter, terms, reducedHpa, noise / Math.tanh(sinceMs / (2 * memoryMs)));
-  const aboveHpa = reducedHpa - meanOf(filter, reducedLevel(GPS_DATUM, 0));
-  return {
-    sinceMs: 0,
-    trust: Math.min(MAX_TRUST, trust + 1),
-    leanHpa: leanHpa + LEAN_GAIN * (aboveHpa - leanHpa),
-  };
+  return { ...NO_GPS, timeMs };
 }

@@ -1,33 +1,58 @@
-import { LEVEL_HPA_PER_M, fromLevelHpa, standardAltitudeM, toLevelHpa } from '../sensing/atmosphere.js';
-import { meanOf, varianceOf } from './kalman.js';
-import { GPS_DATUM, KNOWN_DATUM, reducedLevel } from './model.js';
+import { LEVEL_HPA_PER_M, fromLevelHpa, standardAltitudeM } from '../sensing/atmosphere.js';
+import { distributionOf } from './mixture.js';
+import { AIR, GPS_DATUM, KNOWN_DATUM, WEATHER, reducedLevel, sumOf } from './model.js';
 
 // What no amount of averaging takes out of a phone's GPS height.
 const GPS_BIAS_M = 3;
 // A sensor's usual offset of 1.5 hPa, which a height from sea-level pressure alone inherits.
 const SENSOR_OFFSET_M = 12;
-// 3 hPa of sea-level pressure: a figure less certain than this would mislead.
+// 3 hPa of sea-level pressure: a figure less certain than this would mislead, unless it is the
+// user's own calibration.
 const WORST_ERROR_M = 25;
 
-/** `{ source, altM, errorM }` at one of the sensor's pressures, or null if nothing can be trusted. */
-export function heightAt({ filter, minute, cabin }, sensorHpa, calibration) {
-  if (cabin.inside) return null;
-  const levelHpa = toLevelHpa(sensorHpa);
-  function from(source, datum, biasM) {
-    const terms = reducedLevel(datum, levelHpa - minute.levelHpa);
-    return {
-      source,
-      altM: standardAltitudeM(fromLevelHpa(levelHpa - meanOf(filter, terms))),
-      errorM: Math.sqrt(varianceOf(filter, terms) / LEVEL_HPA_PER_M ** 2 + biasM ** 2),
-    };
+/**
+ * The altimeter's settings: `gps` by GPS alone, and `best`, which may be the calibration's. Each is
+ * `{ source, errorM, … }` or null. `seaLevelHpa` is what turns the weather curve into sea level.
+ */
+export function altimeterOf(estimate, calibration) {
+  const { hypotheses, minute, curve, cabin } = estimate;
+  const medianOf = (...states) => distributionOf(hypotheses, sumOf(...states)).median();
+  const air = medianOf(AIR);
+  function settingBy(source, datum) {
+    const reduced = distributionOf(hypotheses, reducedLevel(datum));
+    const reducedHpa = reduced.median();
+    const errorM = reduced.errorAround(reducedHpa) / LEVEL_HPA_PER_M;
+    return { source, datum, errorM, air, levelHpa: minute.levelHpa, reducedHpa };
   }
+  const biased = (setting, biasM) => ({ ...setting, errorM: Math.hypot(setting.errorM, biasM) });
 
-  let height = from('gps', GPS_DATUM, GPS_BIAS_M);
-  if (calibration && from(null, KNOWN_DATUM, 0).errorM <= height.errorM) {
-    height =
-      calibration.knownAltM === null
-        ? from('knownPressure', KNOWN_DATUM, calibration.offsetHpa ? 0 : SENSOR_OFFSET_M)
-        : from('knownHeight', KNOWN_DATUM, 0);
+  const gps = biased(settingBy('gps', GPS_DATUM), GPS_BIAS_M);
+  const known = calibration && settingBy('knownHeight', KNOWN_DATUM);
+  let best = known && known.errorM <= gps.errorM ? known : gps;
+  if (best === known && calibration.knownAltM === null) {
+    best = biased(
+      { ...known, source: 'knownPressure' },
+      calibration.offsetHpa ? 0 : SENSOR_OFFSET_M,
+    );
   }
-  return height.errorM <= WORST_ERROR_M ? height : null;
+  const shiftHpa = calibration ? estimate.shiftHpa + estimate.airShiftHpa : 0;
+  const seaLevelHpa = medianOf(WEATHER, best.datum) + shiftHpa;
+  const usable = (setting, isKept) =>
+    !cabin && (isKept || setting.errorM <= WORST_ERROR_M) ? setting : null;
+  return {
+    gps: usable(gps, false),
+    best: usable(best, Boolean(calibration)),
+    seaLevelHpa: fromLevelHpa(seaLevelHpa),
+    curveToSeaLevelHpa:
+      calibration || estimate.gps.timeMs !== null
+        ? seaLevelHpa - medianOf(WEATHER) - curve.baseHpa
+        : null,
+  };
 }
+
+/** The altitude that a setting gives at a level, or null with no setting. */
+export const altitudeAt = (setting, levelHpa) =>
+  setting &&
+  standardAltitudeM(
+    fromLevelHpa(levelHpa - setting.reducedHpa - setting.air * (levelHpa - setting.levelHpa)),
+  );

@@ -1,7 +1,7 @@
-import { mean, median } from 'simple-statistics';
+import { mean, median } from 'd3-array';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
-import { byTime, climbRateMs, since } from './readings.js';
+import { byTime, climbRateMps, since } from './readings.js';
 
 // A fix that states no accuracy is taken for a fair one.
 const USUAL_ACCURACY_M = 10;
@@ -65,9 +65,9 @@ function compareHeights(fixes, pressures, lastRepeat) {
   if (!pairs.length) return { gps: null, repeat };
 
   const { fix, index } = pairs[pairs.length >> 1];
-  const climbMs = climbRateMs(pressures, pairs.at(-1).index) ?? 0;
+  const climbMps = climbRateMps(pressures, pairs.at(-1).index) ?? 0;
   const apartMs = Math.abs(fix.timeMs - pressures[index].timeMs);
-  if (apartMs > SAME_MOMENT_MS && Math.abs(climbMs * apartMs) / SECOND_MS > PAIRING_ERROR_M) {
+  if (apartMs > SAME_MOMENT_MS && Math.abs(climbMps * apartMs) / SECOND_MS > PAIRING_ERROR_M) {
     return { gps: null, repeat };
   }
   const claimedM = ({ fix: { altAccuracyM, accuracyM } }) =>
@@ -76,7 +76,7 @@ function compareHeights(fixes, pressures, lastRepeat) {
     reducedHpa: median(pairs.map((pair) => reduceLevelHpa(pair.levelHpa, pair.fix.altM))),
     levelHpa: mean(pairs.map((pair) => pair.levelHpa)),
     errorM: Math.max(HEIGHT_ERROR_FLOOR_M, median(pairs.map(claimedM))),
-    climbMs,
+    climbMps,
   };
   return { gps, repeat };
 }

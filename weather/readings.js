@@ -1,7 +1,7 @@
-import { bisector } from 'd3-array';
-import { median } from 'simple-statistics';
+import { bisector, median } from 'd3-array';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { isPossiblePressure, standardAltitudeM } from '../sensing/atmosphere.js';
+import { standardAltitudeM } from '../sensing/atmosphere.js';
+import { screenGpsHeightM, screenPressureHpa } from '../sensing/screening.js';
 
 // The last few minutes of samples, screened and in time order.
 
@@ -9,14 +9,16 @@ import { isPossiblePressure, standardAltitudeM } from '../sensing/atmosphere.js'
 export const GAP_MS = 10 * MINUTE_MS;
 // A jump beyond a gust plus a fast lift is held back until the next reading bears it out.
 const GUST_M = 10;
-const FAST_CLIMB_MS = 10;
+const FASTEST_LIFT_MPS = 10;
 // Android can report at 5 Hz, which adds cost and no knowledge.
 const MIN_SPACING_MS = 0.8 * SECOND_MS;
 // How late a batch of fixes may come and still find the pressures that belong to it.
 const KEPT_MS = 5 * MINUTE_MS;
 // Long enough to outvote a gust, short enough to follow a lift.
 const CURRENT_PRESSURE_MS = 2.5 * SECOND_MS;
-const CLIMB_RATE_MS = 15 * SECOND_MS;
+// A lift shows within seconds, and a walk within a minute. Slower rates are the sensor's noise.
+const FAST_CLIMB = { windowMs: 18 * SECOND_MS, leastMps: 0.2 };
+const SLOW_CLIMB = { windowMs: 90 * SECOND_MS, leastMps: 0.025 };
 // The weather watch reads once a minute, give or take.
 export const NEIGHBOUR_MS = 2.5 * MINUTE_MS;
 
@@ -43,14 +45,13 @@ const riseM = (from, to) => standardAltitudeM(to.pressureHpa) - standardAltitude
 
 /** Whether a reading is new and believable. A wild one is remembered as a suspect. */
 export function screenPressure(readings, reading) {
-  if (!isPossiblePressure(reading.pressureHpa) || isCrowded(readings.pressures, reading))
-    return false;
+  if (screenPressureHpa(reading) === null || isCrowded(readings.pressures, reading)) return false;
   const [last, { suspect }] = [readings.pressures.at(-1), readings];
   readings.suspect = null;
   if (!last) return true;
   const jumpM = Math.abs(riseM(last, reading));
   const elapsedS = Math.abs(reading.timeMs - last.timeMs) / SECOND_MS;
-  if (jumpM <= GUST_M + FAST_CLIMB_MS * elapsedS) return true;
+  if (jumpM <= GUST_M + FASTEST_LIFT_MPS * elapsedS) return true;
   if (suspect && Math.abs(riseM(suspect, reading)) < jumpM) return true;
   readings.suspect = reading;
   return false;
@@ -65,7 +66,7 @@ export function addFix(readings, { timeMs, lat, lon, altM, speedMs, accuracyM, a
     timeMs,
     lat,
     lon,
-    altM: Number.isFinite(altM) ? altM : null,
+    altM: screenGpsHeightM({ altM, altAccuracyM }),
     speedMs: Number.isFinite(speedMs) && speedMs >= 0 ? speedMs : null,
     accuracyM: positive(accuracyM),
     altAccuracyM: positive(altAccuracyM),
@@ -79,17 +80,34 @@ export function currentPressureHpa({ pressures }) {
     : median(latest.map((reading) => reading.pressureHpa));
 }
 
-/** The climb rate up to one of the pressures, or null when nothing comes shortly before it. */
-export function climbRateMs(pressures, index) {
-  const { timeMs } = pressures[index];
-  const first = Math.min(byTime.left(pressures, timeMs - CLIMB_RATE_MS), index - 1);
-  if (first < 0 || timeMs - pressures[first].timeMs > NEIGHBOUR_MS) return null;
-  // The median of slopes across half the stretch shrugs off a gust.
-  const stride = Math.ceil((index - first + 1) / 2);
-  const slopes = [];
-  for (let i = first; i + stride <= index; i++) {
-    const [from, to] = [pressures[i], pressures[i + stride]];
-    slopes.push((riseM(from, to) * SECOND_MS) / (to.timeMs - from.timeMs));
+function centreOf(pressures, from, to) {
+  let [timeMs, pressureHpa] = [0, 0];
+  for (let i = from; i < to; i++) {
+    timeMs += pressures[i].timeMs;
+    pressureHpa += pressures[i].pressureHpa;
   }
-  return median(slopes);
+  return { timeMs: timeMs / (to - from), pressureHpa: pressureHpa / (to - from) };
+}
+
+/** The rate over a window's thirds if both steps keep it up, which a gust or a stop does not; or 0. */
+function sustainedRateMps(pressures, index, { windowMs, leastMps }) {
+  const count = index + 1 - byTime.left(pressures, pressures[index].timeMs - windowMs);
+  const size = Math.max(1, Math.floor(count / 3));
+  const [first, middle, last] = [3, 2, 1].map((back) =>
+    centreOf(pressures, index + 1 - back * size, index + 1 - (back - 1) * size),
+  );
+  const rateMps = (from, to) => (riseM(from, to) * SECOND_MS) / (to.timeMs - from.timeMs);
+  const [earlier, later] = [rateMps(first, middle), rateMps(middle, last)];
+  const isKeptUp = Math.min(earlier, later) > leastMps || Math.max(earlier, later) < -leastMps;
+  return isKeptUp ? (earlier + later) / 2 : 0;
+}
+
+/** The climb rate up to one of the pressures, or null when too little comes shortly before it. */
+export function climbRateMps(pressures, index) {
+  if (!(pressures[index].timeMs - pressures[index - 2]?.timeMs <= 2 * NEIGHBOUR_MS)) return null;
+  const fastMps = sustainedRateMps(pressures, index, FAST_CLIMB);
+  if (fastMps) return fastMps;
+  const slowMps = sustainedRateMps(pressures, index, SLOW_CLIMB);
+  // Anything faster is a lift that has just stopped.
+  return Math.abs(slowMps) < 2 * FAST_CLIMB.leastMps ? slowMps : 0;
 }

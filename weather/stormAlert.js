@@ -1,36 +1,80 @@
 import { HOUR_MS } from '../utils/time.js';
-import { tideChangeHpa } from './tide.js';
+import { TENDENCY_SPAN_MS } from './tendency.js';
 
-// The fall within 3 hours, tide apart, that raises an alert at each sensitivity.
-const STORM_FALL_HPA = { low: 5.5, normal: 4, high: 3 };
-// An uncertain fall is underestimated, and a missed storm costs more than an early alert, so this
-// share of its error counts towards it.
-const BENEFIT_OF_DOUBT = 0.5;
-// An episode lasts until the fall is surely below this share of the threshold,
+/** The fall within 3 hours, tide apart, that raises an alert at each sensitivity. */
+export const STORM_FALL_HPA = { low: 5.5, normal: 4, high: 3 };
+// An alert also needs the barometer itself to have surely fallen by this share of the threshold,
+// and an episode lasts until the fall is likely to be less.
 const EASED_SHARE = 0.6;
-// and until the fall that raised it has left the tendency's 3 hours,
+const SURE = 0.9;
+const UNLIKELY = 0.16;
+// It also lasts until the fall that began it has left the tendency's 3 hours,
 const SHORTEST_EPISODE_MS = 4 * HOUR_MS;
 // unless nothing has been seen of it for this long.
-const FORGOTTEN_MS = 6 * HOUR_MS;
+export const FORGOTTEN_MS = 6 * HOUR_MS;
+// The chance of a storm that is worth a question. One lift ride stays below it. On a climb the bar
+// is lower, since shelter is far and warm air may be hiding the fall.
+const QUESTIONS = {
+  noGps: { kind: 'goneUp', chance: 0.2 },
+  climb: { kind: 'coldAir', chance: 0.05 },
+};
+// A question is withdrawn at this share of that chance.
+const WITHDRAWN_SHARE = 1 / 3;
+// A falling tide raises a question's threshold only by what it has beyond this share of it.
+const TIDE_ALLOWANCE = 0.25;
+
+/** The change's chances of being a storm's and of being a fall at all, and the question it poses. */
+function judge({ distribution, cause, shown }, sensitivity) {
+  const { fromMs, toMs, tideHpa } = shown;
+  // Across a long gap, the fall counts as spread evenly.
+  const fallHpa = STORM_FALL_HPA[sensitivity] * Math.max(1, (toMs - fromMs) / TENDENCY_SPAN_MS);
+  const { shareBelow, quantile } = distribution;
+  const chance = shareBelow(Math.min(0, tideHpa + TIDE_ALLOWANCE * fallHpa) - fallHpa);
+  const { kind, chance: enough = Infinity } = QUESTIONS[cause] ?? {};
+  const isSureFall = shareBelow(-EASED_SHARE * fallHpa) >= SURE;
+  return {
+    isStorm: isSureFall && shareBelow(tideHpa - fallHpa) >= 0.5,
+    fallChance: shareBelow(Math.max(0, tideHpa) - EASED_SHARE * fallHpa),
+    askShare: chance / enough,
+    isSureFall,
+    // Its figure is the fall as it would be if it were a storm's.
+    ask: () => ({ kind, fromMs, changeHpa: Math.round(10 * quantile(chance / 2)) / 10 }),
+  };
+}
 
 /**
- * The storm episode after a new `change` (see recentChange), or null outside one. An episode is
- * `{ alert, startMs, fallingMs, dismissed }`, where `fallingMs` is when it was last seen falling.
+ * The storm episode after a new `change` (see recentChange), or null outside one. It is
+ * `{ startMs, fallTimeMs, alert, question, isDismissed }`, and has each warning once at most.
  */
-export function followStorm(episode, { change, place, timeMs, sensitivity }) {
-  const { changeHpa, errorHpa, missingS } = change;
-  const thresholdHpa = STORM_FALL_HPA[sensitivity] ?? STORM_FALL_HPA.normal;
-  const easedHpa = EASED_SHARE * thresholdHpa;
-  const fallHpa = tideChangeHpa(place, change.fromMs, change.toMs) - changeHpa;
+export function followStorm(earlier, change, sensitivity) {
+  const { changeHpa, fromMs, toMs } = change.shown;
+  const { isStorm, fallChance, askShare, isSureFall, ask } = judge(change, sensitivity);
+  const hasEased =
+    change.kind === 'threeHours' &&
+    fallChance < UNLIKELY &&
+    askShare < WITHDRAWN_SHARE &&
+    toMs - earlier?.startMs >= SHORTEST_EPISODE_MS;
+  const episode = hasEased || toMs - earlier?.fallTimeMs > FORGOTTEN_MS ? null : earlier;
+  const begun = {
+    startMs: toMs,
+    fallTimeMs: toMs,
+    alert: null,
+    question: null,
+    isDismissed: false,
+  };
 
-  if (episode && timeMs - episode.fallingMs <= FORGOTTEN_MS) {
-    const steeperHpa = Math.max(fallHpa, -changeHpa);
-    if (steeperHpa >= easedHpa) return { ...episode, fallingMs: timeMs };
-    const hasEased = !missingS && steeperHpa + errorHpa < easedHpa;
-    return hasEased && timeMs - episode.startMs >= SHORTEST_EPISODE_MS ? null : episode;
+  if (episode?.alert) {
+    if (fallChance < 0.5) return episode;
+    return { ...episode, fallTimeMs: toMs, alert: { ...episode.alert, changeHpa, fromMs, toMs } };
   }
-
-  // The barometer itself must be falling too, in case today's tide is weaker than usual.
-  if (-changeHpa < easedHpa || fallHpa + BENEFIT_OF_DOUBT * errorHpa < thresholdHpa) return null;
-  return { alert: { timeMs, changeHpa }, startMs: timeMs, fallingMs: timeMs, dismissed: false };
+  if (isStorm) return { ...begun, alert: { timeMs: toMs, changeHpa, fromMs, toMs } };
+  if (!episode) {
+    return askShare >= 1 && !isSureFall ? { ...begun, question: { ...ask(), timeMs: toMs } } : null;
+  }
+  if (askShare < WITHDRAWN_SHARE) return { ...episode, question: null };
+  return {
+    ...episode,
+    fallTimeMs: toMs,
+    question: episode.question && { ...episode.question, ...ask() },
+  };
 }

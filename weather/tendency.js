@@ -1,98 +1,94 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { changeVariance } from './kalman.js';
-import { WEATHER } from './model.js';
-import { byTime, since } from './readings.js';
+import { least, max } from 'd3-array';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
+import { changeTerms, climbedHpa, locate } from './curve.js';
+import { distributionOf } from './mixture.js';
+import { WEATHER, sumOf } from './model.js';
+import { since } from './readings.js';
+import { tideChangeHpa } from './tide.js';
 
 export const TENDENCY_SPAN_MS = 3 * HOUR_MS;
+export const PROVISIONAL_SPAN_MS = HOUR_MS;
 // The start of the 3 hours may fall in a gap, if a reading lies this near to it.
 const NEAREST_READING_MS = 45 * MINUTE_MS;
-// Knowing nothing, the change is uncertain by about 1.7 hPa; near that, a figure is only a guess.
-const WORST_ERROR_HPA = 1.3;
+// A 12- or 24-hour change may start this share of its span early or late.
+const SPAN_SLACK = 0.25;
+// On a lower climb, not even arctic air adds up to a storm's fall.
+const LONG_CLIMB_HPA = 200 * LEVEL_HPA_PER_M;
 
-// The Met Office's terms, by the 3-hour change to a tenth of a hPa.
-const STEADY = {
-  direction: 'steady',
-  words: 'Steady',
-  meaning: 'The weather is likely to stay as it is.',
-};
-const PACES = [
-  {
-    upToHpa: 1.5,
-    pace: ' slowly',
-    rising: 'Little change, or slowly turning fairer.',
-    falling: 'Little change soon; cloud may build later.',
-  },
-  {
-    upToHpa: 3.5,
-    pace: '',
-    rising: 'Drier, clearer weather is usually on the way.',
-    falling: 'Cloud, wind or rain is often on the way.',
-  },
-  {
-    upToHpa: 6,
-    pace: ' quickly',
-    rising: 'Clearing, often with strong, gusty wind.',
-    falling: 'Strong wind and rain are likely within hours.',
-  },
-  {
-    upToHpa: Infinity,
-    pace: ' very rapidly',
-    rising: 'Gales and squalls are likely as it clears.',
-    falling: 'A storm with gales is likely very soon.',
-  },
-];
-
-/** A 3-hour change, to the tenth that is shown, with its words. */
-export function describeChange(exactHpa) {
-  const changeHpa = Math.round(exactHpa * 10) / 10 + 0;
-  if (changeHpa === 0) return { changeHpa, ...STEADY };
-  const band = PACES.find(({ upToHpa }) => Math.abs(changeHpa) <= upToHpa);
-  const [direction, verb] = changeHpa > 0 ? ['rising', 'Rising'] : ['falling', 'Falling'];
-  return { changeHpa, direction, words: verb + band.pace, meaning: band[direction] };
-}
-
-const toPoint = ({ timeMs, mean }) => ({ timeMs, weatherHpa: mean });
-
-/** The newest 3 hours of the weather curve, which later readings may still improve. */
-export const liveCurve = ({ filter }) => filter.marks.map(toPoint);
-
-/** Takes the points that the tendency no longer needs out of an estimate. They are now final. */
-export function retireCurve({ filter: { marks }, minute }) {
-  const needed = byTime.right(marks, minute.startMs - TENDENCY_SPAN_MS) - 1;
-  return marks.splice(0, Math.max(0, needed)).map(toPoint);
-}
-
-/** A curve's `key` at a time, or null outside the curve or farther than `reachMs` from its points. */
-export function valueAt(curve, key, timeMs, reachMs) {
-  const index = byTime.right(curve, timeMs);
-  const [before, after] = [curve[index - 1], curve[index]];
-  if (before?.timeMs === timeMs) return before[key];
-  if (!before || !after || Math.min(timeMs - before.timeMs, after.timeMs - timeMs) > reachMs)
-    return null;
-  const share = (timeMs - before.timeMs) / (after.timeMs - before.timeMs);
-  return before[key] + share * (after[key] - before[key]);
-}
-
-/** The weather's change over as much of the last 3 hours as is known, and the time still missing. */
-export function recentChange({ filter, hereSinceMs }) {
-  const curve = since(filter.marks, hereSinceMs).map((mark) => ({
-    timeMs: mark.timeMs,
-    changeHpa: filter.means[WEATHER] - mark.mean,
-    variance: changeVariance(filter, WEATHER, mark),
-  }));
-  const toMs = curve.at(-1).timeMs;
+/** Where the tendency starts, and its `kind`, which is null while the span is too short to show. */
+function spanOf({ curve, arrivalTimeMs }, toMs) {
+  const minutes = since(curve.minutes, arrivalTimeMs);
   const startMs = toMs - TENDENCY_SPAN_MS;
-  const [changeHpa, variance] = ['changeHpa', 'variance'].map((key) =>
-    valueAt(curve, key, startMs, NEAREST_READING_MS),
-  );
-  const from = [{ timeMs: startMs, changeHpa, variance }, ...since(curve, startMs)].find(
-    (point) => point.changeHpa !== null && point.variance <= WORST_ERROR_HPA ** 2,
-  );
+  const { index, nearestMs } = locate(minutes, startMs);
+  const [before, after] = [minutes[index - 1], minutes[index]];
+  if (before && nearestMs <= NEAREST_READING_MS) return { kind: 'threeHours', fromMs: startMs };
+  if (toMs - after.timeMs >= PROVISIONAL_SPAN_MS) {
+    return { kind: 'provisional', fromMs: after.timeMs };
+  }
+  return toMs - before?.timeMs <= DAY_MS
+    ? { kind: 'sinceLastLook', fromMs: before.timeMs }
+    : { kind: null, fromMs: after.timeMs };
+}
+
+/** What leaves room for doubt about the weather since `fromMs`. */
+function causeOf({ curve, minute, blindTimeMs }, fromMs) {
+  if (minute.gps && climbedHpa(curve, minute) > LONG_CLIMB_HPA) return 'climb';
+  return blindTimeMs > fromMs ? 'noGps' : 'moving';
+}
+
+/**
+ * The weather's change over the last 3 hours, or what there is in their place, as a distribution.
+ * `aheadHpa` is the weather's change from the estimate's minute to `toMs`.
+ */
+export function recentChange(estimate, toMs, aheadHpa) {
+  const { kind, fromMs } = spanOf(estimate, toMs);
+  const [terms, plus] = changeTerms(estimate.curve, fromMs);
+  const distribution = distributionOf(estimate.hypotheses, terms, plus + aheadHpa);
   return {
-    fromMs: from.timeMs,
-    toMs,
-    changeHpa: from.changeHpa,
-    errorHpa: Math.sqrt(from.variance),
-    missingS: Math.ceil((from.timeMs - startMs) / SECOND_MS),
+    kind,
+    cause: causeOf(estimate, fromMs),
+    distribution,
+    shown: toShown(distribution.range(), estimate.spot, fromMs, toMs),
+  };
+}
+
+const toTenths = (hpa, round = Math.round) => round(hpa * 10) / 10 + 0;
+
+const toShown = ([lowHpa, changeHpa, highHpa], place, fromMs, toMs) => ({
+  changeHpa: toTenths(changeHpa),
+  lowHpa: toTenths(lowHpa, Math.floor),
+  highHpa: toTenths(highHpa, Math.ceil),
+  tideHpa: toTenths(tideChangeHpa(place, fromMs, toMs)),
+  fromMs,
+  toMs,
+});
+
+/** The changes over 12 and 24 hours, and how far the pressure is below its high of two days. */
+export function longChanges({ curve, hypotheses, minute, spot, arrivalTimeMs }) {
+  const hours = since([...curve.hours, { ...curve, ...curve.knots[0] }], arrivalTimeMs);
+  const [lowHpa, nowHpa, highHpa] = distributionOf(
+    hypotheses,
+    sumOf(WEATHER),
+    curve.baseHpa,
+  ).range();
+
+  function over(spanMs) {
+    const offMs = ({ timeMs }) => Math.abs(minute.startMs - spanMs - timeMs);
+    const from = least(hours, offMs);
+    if (!from || offMs(from) > SPAN_SLACK * spanMs) return null;
+    const range = [
+      lowHpa - (curve.belowHpa - from.belowHpa),
+      nowHpa,
+      highHpa + (curve.aboveHpa - from.aboveHpa),
+    ].map((hpa) => hpa - from.baseHpa);
+    return toShown(range, spot, from.timeMs, minute.startMs);
+  }
+
+  const highestHpa = max(hours, ({ baseHpa }) => baseHpa);
+  return {
+    change12h: over(DAY_MS / 2),
+    change24h: over(DAY_MS),
+    belowHighHpa: hours.length ? toTenths(Math.max(0, highestHpa - nowHpa)) : null,
   };
 }
