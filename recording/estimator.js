@@ -1,5 +1,10 @@
-import { addSample, copyPipeline, createPipeline, endPipeline } from './conditioning/pipeline.js';
-import { isTime } from './conditioning/time/rows.js';
+import {
+  copyPipeline,
+  createPipeline,
+  endPipeline,
+  feedPipeline,
+} from './conditioning/pipeline.js';
+import { entryOf, isTime } from './conditioning/time/rows.js';
 import { createLiveFigures } from './liveFigures.js';
 import { addRows, copyTally, createTally, statsOf } from './tally.js';
 
@@ -41,7 +46,7 @@ export function createEstimator(checkpoint, trim) {
     const { stats, sparkline, isTooShort, durationS } = stopped.tally;
     const { distanceM = 0, ascentM = null, descentM = null } = stats ? statsOf(stopped.tally) : {};
     const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
-    const altitudes = sparkline.means;
+    const altitudes = sparkline.extremes;
     return { distanceM, ascentM, descentM, altitudes, isTooShort, durationS, paceMps };
   });
 
@@ -55,15 +60,16 @@ export function createEstimator(checkpoint, trim) {
     beginSegment(startMs) {
       endSegment(null);
       state.segment += 1;
-      state.pipeline = createPipeline(Math.round(startMs));
+      state.pipeline = createPipeline(isTime(startMs) ? Math.round(startMs) : 0);
     },
     endSegment,
 
     add(sample) {
       if (!isTime(sample.timeMs)) return;
-      const rows = addSample(state.pipeline, sample);
+      const entry = entryOf(sample);
+      const rows = feedPipeline(state.pipeline, entry);
       if (rows.length || state.tally.segment) tallyRows(state, { rows }, settled);
-      liveFigures.add(sample);
+      liveFigures.add(entry);
     },
 
     /** The `{ points, heights }` that have become final since the last call. */

@@ -1,87 +1,103 @@
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
+import { NEVER_MS } from './conditioning/window.js';
 import { MAX_SPEED_MS, POINT_SPACING_M } from './limits.js';
+import { SIGNAL_LOST_MS } from './signal.js';
 
 // About a centimetre. Rounding first means that storage and export change no statistic.
 const DEGREE_STEPS = 1e7;
-// A later place is taken instead of the first one 3 m on if that keeps this much more of the path.
-const TIP_GAIN_M = 0.1;
-// Heights without a position are kept this often, once no fix has come for twice as long.
+// Places closer together than this are as good as each other, which bounds the search.
+const ALIKE_M = 0.5;
+// The start of a rest and the end of a gap are worth this much length, for the speeds they carry.
+const LANDMARK_M = 1;
+// Heights without a position are kept this often while the signal is lost.
 const HEIGHT_INTERVAL_MS = 5 * SECOND_MS;
 
 // Adding 0 turns −0 into the 0 that comes back from storage.
 const rounded = (value, steps) => (value === null ? null : Math.round(value * steps) / steps + 0);
 
-const placeOf = ({ timeMs, lat, lon, altM, speedMps }) => ({
-  timeMs,
-  lat: rounded(lat, DEGREE_STEPS),
-  lon: rounded(lon, DEGREE_STEPS),
-  altM: rounded(altM, 100),
-  speedMps,
-});
-
+/** Sideways or in height, whichever is more. */
 function spacingM(from, to) {
   const riseM = from.altM === null || to.altM === null ? 0 : Math.abs(to.altM - from.altM);
   const sidewaysM = from.lat === to.lat && from.lon === to.lon ? 0 : haversineM(from, to);
   return riseM > sidewaysM ? riseM : sidewaysM;
 }
 
-/** The index of the first place after `index` that lies `spanM` from it, or the count of places. */
-function reach(places, index, spanM) {
-  let next = index + 1;
-  while (next < places.length && spacingM(places[index], places[next]) < spanM) next++;
-  return next;
-}
-
-/** Of the places within 3 m of `first`, the one that keeps most of a turn, a stop or an end. */
-function tipOf(places, last, first) {
-  const end = reach(places, first, POINT_SPACING_M);
-  if (end === first + 1) return first;
-  const beyond = places[reach(places, end - 1, POINT_SPACING_M)];
-  const lengthVia = (place) => spacingM(last, place) + (beyond ? spacingM(place, beyond) : 0);
-  let [tip, longestM] = [first, lengthVia(places[first]) + TIP_GAIN_M];
-  for (let index = first + 1; index < end; index++) {
-    const place = places[index];
-    if (spacingM(last, place) < POINT_SPACING_M) continue;
-    if (place.speedMps === 0 && places[index - 1].speedMps > 0) return index;
-    const lengthM = lengthVia(place);
-    if (lengthM > longestM) [tip, longestM] = [index, lengthM];
-  }
-  return tip;
-}
-
-function settle(rows, { to, state }) {
-  let { last, fixMs, heightMs } = state ?? { last: null, fixMs: null, heightMs: null };
-  const fixes = rows.filter(({ isFix }) => isFix);
-  const places = fixes.map(placeOf);
-  const settled = [];
-  let index = -1;
-  for (const { isFix, timeMs, altM } of rows.slice(0, to)) {
-    if (!isFix) {
-      const isDue = (thenMs, spanMs) => thenMs === null || timeMs - thenMs >= spanMs;
-      if (altM === null || timeMs <= last?.timeMs) continue;
-      if (!isDue(fixMs, 2 * HEIGHT_INTERVAL_MS) || !isDue(heightMs, HEIGHT_INTERVAL_MS)) continue;
-      heightMs = timeMs;
-      settled.push({ timeMs, altM: rounded(altM, 100) });
-      continue;
+/** The places that could follow the point `last`, after that point itself. */
+function candidatesOf(fixes, last) {
+  const candidates = last ? [{ point: last, bonusM: 0 }] : [];
+  fixes.forEach((fix, index) => {
+    const point = {
+      timeMs: fix.timeMs,
+      lat: rounded(fix.lat, DEGREE_STEPS),
+      lon: rounded(fix.lon, DEGREE_STEPS),
+      altM: rounded(fix.altM, 100),
+      speedMs: fix.speedMps > MAX_SPEED_MS ? null : rounded(fix.speedMps, 100),
+      accuracyM: rounded(fix.accuracyM, 10),
+    };
+    const before = fixes[index - 1] ?? fix;
+    const isLandmark = fix.speedMps ? fix.timeMs - before.timeMs > SIGNAL_LOST_MS : before.speedMps;
+    const previous = candidates[candidates.length - 1];
+    if (isLandmark || !previous || spacingM(previous.point, point) >= ALIKE_M) {
+      candidates.push({ point, bonusM: isLandmark ? LANDMARK_M : 0 });
     }
-    index++;
-    fixMs = timeMs;
-    if (last && (timeMs <= last.timeMs || spacingM(last, places[index]) < POINT_SPACING_M))
-      continue;
-    const tip = last ? tipOf(places, last, index) : index;
-    last = places[tip];
-    const untilNext = places.slice(tip, reach(places, tip, POINT_SPACING_M));
-    const beginsRest = untilNext.some(({ speedMps }) => speedMps === 0);
-    const { speedMps, ...place } = last;
-    settled.push({
-      ...place,
-      speedMs: speedMps > MAX_SPEED_MS ? null : beginsRest ? 0 : rounded(speedMps, 100),
-      accuracyM: rounded(fixes[tip].accuracyM, 10),
-    });
+  });
+  return candidates;
+}
+
+/**
+ * The longest chain of candidates 3 m or more apart, from the first one on. Taking each place that
+ * is 3 m from the one before would cut the tip off every turn. No chain is longer than the path.
+ */
+function longestChain(candidates) {
+  const lengthsM = [0];
+  const links = [-1];
+  let best = 0;
+  for (let index = 1; index < candidates.length; index++) {
+    const { point, bonusM } = candidates[index];
+    lengthsM[index] = -Infinity;
+    for (let before = index - 1; before >= 0; before--) {
+      if (lengthsM[before] < 0) continue;
+      const legM = spacingM(candidates[before].point, point);
+      if (legM >= POINT_SPACING_M && lengthsM[before] + legM + bonusM > lengthsM[index]) {
+        lengthsM[index] = lengthsM[before] + legM + bonusM;
+        links[index] = before;
+      }
+      // A longer leg has room for a point between its ends.
+      if (legM >= 2 * POINT_SPACING_M) break;
+    }
+    if (lengthsM[index] > lengthsM[best]) best = index;
+  }
+  const chain = [];
+  for (let index = best; index >= 0; index = links[index]) chain.push(candidates[index].point);
+  return chain.reverse();
+}
+
+function settle(allRows, { to, state }) {
+  let { last, fixMs, heightMs } = state ?? { last: null, fixMs: NEVER_MS, heightMs: NEVER_MS };
+  const rows = allRows.filter(({ timeMs }) => !(timeMs <= last?.timeMs));
+  const candidates = candidatesOf(
+    rows.filter(({ isFix }) => isFix),
+    last,
+  );
+  const chain = candidates.length ? longestChain(candidates).slice(last ? 1 : 0) : [];
+  // The first point past the step is settled too, since the choice of those before rests on it.
+  const stepEndMs = allRows[to - 1].timeMs;
+  const untilMs = chain.find(({ timeMs }) => timeMs >= stepEndMs)?.timeMs ?? stepEndMs;
+
+  const settled = [];
+  let next = 0;
+  for (const { isFix, timeMs, altM } of rows) {
+    if (timeMs > untilMs) break;
+    if (isFix) fixMs = timeMs;
+    if (timeMs === chain[next]?.timeMs) settled.push((last = chain[next++]));
+    const isDue = timeMs - fixMs > SIGNAL_LOST_MS && timeMs - heightMs >= HEIGHT_INTERVAL_MS;
+    if (!isDue || altM === null) continue;
+    heightMs = timeMs;
+    settled.push({ timeMs, altM: rounded(altM, 100) });
   }
   return { settled, state: { last, fixMs, heightMs } };
 }
 
 /** Settles into points and, where there are no fixes, heights with no `lat`. */
-export const POINTS = { behind: 0, step: 120, ahead: 40, settle };
+export const POINTS = { behind: 0, step: 120, ahead: 30, settle };

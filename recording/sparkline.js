@@ -1,17 +1,25 @@
-// More values than this would be finer than the line that draws them.
-const MOST_VALUES = 120;
+// More stretches than this would be finer than the line that draws them.
+const MOST_STRETCHES = 60;
 
-/** The `means` of equal stretches of a series of any length. Stretches double when they run out. */
-export const createSparkline = () => ({ means: [], stretch: 1, sum: 0, count: 0 });
+/**
+ * The lowest and highest value of equal stretches of a series of any length, in their order, so
+ * that no summit is averaged away. Stretches double when they run out.
+ */
+export const createSparkline = () => ({ extremes: [], stretch: 1, count: 0 });
+
+function extremesOf(values) {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return values.indexOf(low) <= values.indexOf(high) ? [low, high] : [high, low];
+}
 
 export function addToSparkline(sparkline, value) {
   if (value === null) return;
-  sparkline.sum += value;
-  if (++sparkline.count < sparkline.stretch) return;
-  const { means, sum, count } = sparkline;
-  means.push(sum / count);
-  Object.assign(sparkline, { sum: 0, count: 0 });
-  if (means.length < MOST_VALUES) return;
-  sparkline.means = means.flatMap((mean, at) => (at % 2 ? [] : (mean + means[at + 1]) / 2));
-  sparkline.stretch *= 2;
+  if (sparkline.count === MOST_STRETCHES * sparkline.stretch) {
+    sparkline.extremes = sparkline.extremes.flatMap((_, at, all) =>
+      at % 4 ? [] : extremesOf(all.slice(at, at + 4)),
+    );
+    sparkline.stretch *= 2;
+  }
+  const unfinished = sparkline.count++ % sparkline.stretch ? sparkline.extremes.splice(-2) : [];
+  sparkline.extremes.push(...extremesOf([...unfinished, value]));
 }

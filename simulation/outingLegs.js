@@ -4,8 +4,10 @@ import { carryPhone } from './outingPhone.js';
 const START = { lat: 47.3, lon: 11.4, altM: 800 };
 
 /** The true course along legs of `{ durationS, speedMs, headingDeg, riseM }`, a second at a time. */
-function* legRoute(legs, origin) {
-  let { altM, ...place } = { ...START, ...origin };
+export function* legRoute(legs, origin) {
+  const start = { ...START, ...origin };
+  let place = { lat: start.lat, lon: start.lon };
+  let { altM } = start;
   for (const [index, leg] of legs.entries()) {
     const { durationS, speedMs = 0, headingDeg = 60, riseM = 0 } = leg;
     if (index === 0) yield { ...place, altM, speedMs, headingDeg };
@@ -34,3 +36,7 @@ export const asSegment = (samples) => ({
   endMs: samples.at(-1).timeMs,
   samples,
 });
+
+/** `count` legs that turn by 150° from each to the next, as on switchbacks. */
+export const zigzag = ({ count, ...leg }) =>
+  Array.from({ length: count }, (_, index) => ({ ...leg, headingDeg: index % 2 ? 75 : 285 }));

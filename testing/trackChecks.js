@@ -1,8 +1,20 @@
 import * as fc from 'fast-check';
-import { buildTrack } from '../recording/buildTrack.js';
+import { createEstimator } from '../recording/estimator.js';
 import { asSegment, outingAlong } from '../simulation/outingLegs.js';
 
-export const statsOf = async (samples) => (await buildTrack([asSegment(samples)]))?.stats;
+/** `{ points, heights, stats }` from segments of `{ startMs, endMs, samples }`; null if too short. */
+export function trackOf(segments, trim) {
+  const estimator = createEstimator(null, trim);
+  for (const { startMs, endMs, samples } of segments) {
+    estimator.beginSegment(startMs);
+    for (const sample of samples) estimator.add(sample);
+    estimator.endSegment(endMs);
+  }
+  const stats = estimator.stats();
+  return stats && { ...estimator.takeSettled(), stats };
+}
+
+export const statsOf = (samples) => trackOf([asSegment(samples)])?.stats;
 
 /** Each wanted value is exact, or `[value, tolerance]`. A failure shows every stat that is off. */
 export function expectStats(stats, wanted) {
@@ -16,7 +28,10 @@ export function expectStats(stats, wanted) {
 
 /** Holds a property over inputs that are the same on every run. */
 export const forAll = (arbitraries, check, numRuns = 40) =>
-  fc.assert(fc.asyncProperty(...arbitraries, check), { seed: 3, numRuns });
+  fc.assert(
+    fc.asyncProperty(...arbitraries, async (...values) => check(...values)),
+    { seed: 3, numRuns },
+  );
 
 export const WALK = outingAlong([{ durationS: 500, speedMs: 1.6 }]);
 export const WALK_STATS = {

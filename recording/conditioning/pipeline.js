@@ -1,6 +1,6 @@
 import { HEIGHT_WINDOW, estimateHeights } from './height/heights.js';
 import { MOTION } from './motion/motion.js';
-import { ROWS, entryOf } from './time/rows.js';
+import { ROWS } from './time/rows.js';
 import { addEntry, copyTimeline, createTimeline, endTimeline } from './time/timeline.js';
 import { copyWindow, createWindow, slide } from './window.js';
 
@@ -42,9 +42,9 @@ export const copyPipeline = ({ timeline, windows }) => ({
 const through = ({ windows }, entries, isEnd) =>
   STAGES.reduce((rows, stage, index) => slide(windows[index], stage, rows, isEnd), entries);
 
-/** Gives the rows that this sample makes final. */
-export const addSample = (pipeline, sample) =>
-  through(pipeline, addEntry(pipeline.timeline, entryOf(sample)), false);
+/** Gives the rows that this entry makes final. */
+export const feedPipeline = (pipeline, entry) =>
+  through(pipeline, addEntry(pipeline.timeline, entry), false);
 
 /** Gives all the remaining rows, and the segment's end on their clock. */
 export function endPipeline(pipeline, stopMs) {

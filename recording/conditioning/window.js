@@ -2,6 +2,9 @@
 // of context either side: `settle(rows, { from, to, state })` gives `{ settled, state }`, and changes
 // nothing that it is handed.
 
+// Before any time, and unlike −Infinity it survives JSON.
+export const NEVER_MS = Number.MIN_SAFE_INTEGER;
+
 export const createWindow = () => ({ rows: [], from: 0, state: null });
 
 export const copyWindow = (window) => ({ ...window, rows: window.rows.slice() });

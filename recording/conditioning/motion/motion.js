@@ -1,6 +1,7 @@
 import { haversineM } from '../../../utils/geo.js';
 import { SECOND_MS } from '../../../utils/time.js';
 import { SILENCE_S } from '../../limits.js';
+import { SIGNAL_LOST_MS } from '../../signal.js';
 import { measureVelocity } from './measurement.js';
 import { tracePath } from './path.js';
 import { heldSpeedsMps } from './speeds.js';
@@ -10,74 +11,90 @@ import { withoutStrays } from './strays.js';
 import { smoothVelocity } from './velocity.js';
 
 // A phone at rest seems to move this far, or this many times its accuracy if that is more.
+// A farther move across a gap, or too slow to see, was real.
 const DRIFT = { leastM: 15, perAccuracy: 2 };
 
-function cutAtSilences(fixes) {
-  const runs = [];
-  fixes.forEach((fix, index) => {
-    if (fix.timeMs - fixes[index - 1]?.timeMs <= SILENCE_S * SECOND_MS) runs.at(-1).push(fix);
-    else runs.push([fix]);
-  });
-  return runs;
+// A lost signal is a gap sooner where fixes had been coming this many times as often.
+const GAP_INTERVALS = 3;
+// Fewer fixes than this show nothing of their noise, and are taken as they come.
+const LEAST_FIXES = 4;
+
+function cutAtGaps(fixes) {
+  const starts = [0];
+  for (let index = 1, beforeMs = 0; index < fixes.length; index++) {
+    const intervalMs = fixes[index].timeMs - fixes[index - 1].timeMs;
+    const isLost = intervalMs > SIGNAL_LOST_MS && beforeMs && intervalMs > GAP_INTERVALS * beforeMs;
+    if (isLost || intervalMs > SILENCE_S * SECOND_MS) starts.push(index);
+    beforeMs = intervalMs;
+  }
+  return starts.map((start, index) => fixes.slice(start, starts[index + 1]));
 }
 
-/** Where each fix of an unbroken run really was, its speed, and whether it was travelled to. */
-function estimateRun(fixes) {
-  if (fixes.length < 2) return [{ fix: fixes[0], place: fixes[0], speedMps: 0, isMoving: false }];
+/** For a run's fixes between two times: the true place, the speed, and if it was travelled to. */
+function estimateRun(fixes, fromMs, toMs) {
+  const isWanted = ({ timeMs }) => timeMs >= fromMs && timeMs <= toMs;
+  const wanted = fixes.filter(isWanted);
+  if (fixes.length < LEAST_FIXES) return wanted.map((fix) => ({ fix, place: fix, speedMps: 0 }));
   const steps = stepsOf(fixes);
   const measured = measureVelocity(fixes, steps);
   const velocity = smoothVelocity(measured, steps);
-  const isMoving = findMoving(measured, velocity, steps, fixes);
-  const speedsMps = heldSpeedsMps(measured, velocity, isMoving, steps);
-  return tracePath(fixes, steps, measured, velocity, isMoving).map((place, index) => ({
-    fix: fixes[index],
+  const isMoving = findMoving(fixes, steps, measured, velocity);
+  const speedsMps = heldSpeedsMps(steps, measured, velocity, isMoving);
+  const placeAt = tracePath(fixes, steps, { velocity, isMoving, trust: measured.trust });
+  const first = fixes.indexOf(wanted[0]);
+  return wanted.map((fix, offset) => {
+    const index = first + offset;
+    const speedMps = (isMoving[index + 1] ?? isMoving[index]) ? speedsMps[index] : 0;
+    return { fix, place: placeAt(index), speedMps, isMoving: index > 0 && isMoving[index] };
+  });
+}
+
+/** The traveller's progress at the next fix. At rest they stay exactly where they were. */
+function advance(last, { fix: { timeMs, accuracyM }, place, speedMps, isMoving }) {
+  if (!last) return { timeMs, place, placedMs: timeMs, speedMps, alongM: 0, movingS: 0 };
+  const stepM = haversineM(last.place, place);
+  const driftM = Math.max(DRIFT.leastM, DRIFT.perAccuracy * accuracyM);
+  if (!isMoving && stepM <= driftM) return { ...last, timeMs, speedMps, movingS: 0 };
+
+  // A move that only just outgrew the drift has built up since the last one.
+  const stepMs = timeMs - (isMoving || stepM > 2 * driftM ? last.timeMs : last.placedMs);
+  const stepS = stepMs / SECOND_MS;
+  return {
+    timeMs,
     place,
-    speedMps: (isMoving[index + 1] ?? isMoving[index]) ? speedsMps[index] : 0,
-    isMoving: index > 0 && isMoving[index],
-    isFirst: index === 0,
-  }));
+    placedMs: timeMs,
+    speedMps: !isMoving && stepMs > SIGNAL_LOST_MS ? stepM / stepS : speedMps,
+    alongM: last.alongM + stepM,
+    movingS: isMoving ? stepS : Math.min(stepS, stepM / SLOWEST_TRAVEL_MPS),
+  };
 }
 
 function settle(rows, { from, to, state }) {
-  const estimates = cutAtSilences(rows.filter(({ isFix }) => isFix))
+  const estimates = cutAtGaps(rows.filter(({ isFix }) => isFix))
     .flatMap(withoutStrays)
-    .flatMap(cutAtSilences)
-    .flatMap(estimateRun)
-    .filter(({ fix }) => fix.timeMs >= rows[from].timeMs);
-  let last = state;
+    .flatMap(cutAtGaps)
+    .flatMap((fixes) => estimateRun(fixes, rows[from].timeMs, rows[to - 1].timeMs));
+  let progress = state;
   let next = 0;
   const settled = rows.slice(from, to).map((row) => {
-    const { timeMs, gpsAltM, accuracyM, altAccuracyM, pressureHpa } = row;
     const isFix = estimates[next]?.fix === row;
-    const made = {
-      timeMs,
+    if (isFix) progress = advance(progress, estimates[next++]);
+    return {
+      timeMs: row.timeMs,
       isFix,
-      lat: null,
-      lon: null,
-      gpsAltM,
-      accuracyM,
-      altAccuracyM,
-      pressureHpa,
-      alongM: last?.alongM ?? 0,
-      speedMps: null,
-      movingS: 0,
+      lat: isFix ? progress.place.lat : null,
+      lon: isFix ? progress.place.lon : null,
+      speedMps: isFix ? progress.speedMps : null,
+      movingS: isFix ? progress.movingS : 0,
+      alongM: progress?.alongM ?? 0,
+      gpsAltM: row.gpsAltM,
+      accuracyM: row.accuracyM,
+      altAccuracyM: row.altAccuracyM,
+      pressureHpa: row.pressureHpa,
     };
-    if (!isFix) return made;
-    const { place, speedMps, isMoving } = estimates[next++];
-    const stepM = last ? haversineM(last, place) : 0;
-    const stepS = last ? (timeMs - last.timeMs) / SECOND_MS : 0;
-    const driftM = Math.max(DRIFT.leastM, DRIFT.perAccuracy * accuracyM);
-    const hasMoved = !last || isMoving || stepM > driftM;
-    made.lat = (hasMoved ? place : last).lat;
-    made.lon = (hasMoved ? place : last).lon;
-    made.speedMps = stepS > SILENCE_S && hasMoved ? stepM / stepS : speedMps;
-    if (hasMoved) {
-      made.alongM += stepM;
-      made.movingS = isMoving ? stepS : Math.min(stepS, stepM / SLOWEST_TRAVEL_MPS);
-    }
-    return (last = made);
   });
-  return { settled, state: last };
+  return { settled, state: progress };
 }
 
+// Two minutes either side is as far as a stray can last, and as the smoothing reaches.
 export const MOTION = { behind: 120, step: 240, ahead: 120, settle };

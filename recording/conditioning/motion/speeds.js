@@ -1,27 +1,52 @@
-import { clamp } from '../../../utils/clamp.js';
-import { medianAround, randomWalkSmoother } from './series.js';
+import { randomWalkSmoother } from './series.js';
 
-export function heldSpeedsMps(measured, velocity, isMoving, { intervalsS }) {
-  const { speedsMps } = velocity;
-  const rawMps = speedsMps.map((speedMps, i) => {
-    if (!isMoving[i] && !isMoving[i + 1]) return 0;
-    const reportedMps = measured.reportedMps[i] * measured.scale[i];
-    const isCredible = reportedMps && Math.abs(reportedMps - speedMps) < 0.3 * speedMps + 1;
-    return isCredible ? reportedMps : speedMps;
+// A reported speed is used while it is this close to the path's.
+const AGREEMENT = { share: 0.3, marginMps: 1 };
+// A scale error much smaller than this is more likely the positions' error than the speeds'.
+const PLAIN_SCALE_ERROR = 0.1;
+// A speed counts once it is held for 8 m either side: a blip at a walk lasts as long as a real
+// sprint does. Speeds worked out from positions are rougher, and must be held the longest.
+const HELD = { distanceM: 8, longestS: 3 };
+// A held speed has this variance, and truly changes by about this share in a second.
+const PACE = { variance: 0.03, changeShare: 0.05 };
+
+/** The median of the values within `reach` of one. At the ends the window leans inwards. */
+function medianAround(values, index, reach) {
+  const first = Math.max(0, Math.min(index - reach, values.length - 2 * reach - 1));
+  const count = Math.min(values.length, 2 * reach + 1);
+  const sorted = values.slice(first, first + count);
+  // An insertion sort: Array.sort costs ten times as much on Hermes.
+  for (let next = 1; next < count; next++) {
+    const value = sorted[next];
+    let place = next;
+    for (; place > 0 && sorted[place - 1] > value; place--) sorted[place] = sorted[place - 1];
+    sorted[place] = value;
+  }
+  return sorted[(count - 1) >> 1];
+}
+
+/** The speed at each fix: the reported one where it is credible, and the path's otherwise. */
+export function heldSpeedsMps({ intervalsS }, { reportedMps, scales }, { speedsMps }, isMoving) {
+  const rawMps = speedsMps.map((pathMps, index) => {
+    if (!isMoving[index] && !isMoving[index + 1]) return 0;
+    const error = scales ? scales[index] - 1 : 0;
+    const believed = (error * error) / (error * error + PLAIN_SCALE_ERROR * PLAIN_SCALE_ERROR);
+    const scaledMps = reportedMps[index] * (1 + believed * error);
+    const agrees = Math.abs(scaledMps - pathMps) < AGREEMENT.share * pathMps + AGREEMENT.marginMps;
+    return scaledMps && agrees ? scaledMps : pathMps;
   });
-  const heldMps = rawMps.map((speedMps, i) => {
-    const paceMps = Math.min(speedMps, rawMps[i - 4] ?? speedMps, rawMps[i + 4] ?? speedMps);
-    return (
-      speedMps &&
-      medianAround(
-        rawMps,
-        i,
-        Math.max(1, Math.floor(clamp(10 / paceMps, 1, 4) / intervalsS[i] + 0.3)),
-      )
-    );
+  const heldMps = rawMps.map((speedMps, index) => {
+    if (!speedMps) return 0;
+    const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
+    const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3);
+    return medianAround(rawMps, index, reach || 1);
   });
-  return randomWalkSmoother(
-    measured.variance.map((v) => Math.min(v, 0.1)),
-    intervalsS.map((dt, i) => (0.05 * Math.max(heldMps[i], heldMps[i - 1] ?? 0, 0.1)) ** 2 * dt),
-  )(heldMps);
+  const smooth = randomWalkSmoother(
+    heldMps.map(() => PACE.variance),
+    heldMps.map((speedMps, index) => {
+      const changeMps = PACE.changeShare * Math.max(speedMps, heldMps[index - 1] ?? 0);
+      return changeMps * changeMps * intervalsS[index];
+    }),
+  );
+  return smooth(heldMps);
 }

@@ -1,31 +1,62 @@
-import { clamp } from '../../../utils/clamp.js';
-import { averager, lengthOf } from './series.js';
+import { lengthOf, randomWalkSmoother } from './series.js';
 
+// Slower than the slowest scramble, and faster than a phone drifts under open sky.
 export const SLOWEST_TRAVEL_MPS = 0.15;
+// Receivers smooth their positions, which hides how far they wander. Their accuracy hints at it,
+// though it is never better than its floor.
+const ACCURACY = { wanderShare: 0.07, floorM: 5 };
+// A slow course changes by this much in a second, so the noisier the fixes, the longer it is judged.
+const COURSE_CHANGE_MPS = 0.035;
+// These three are multiples of a second's wander. Noise alone seems to gain ground at the first.
+// Above the second, any velocity is travel, even round in circles. The third is the price of
+// setting off or stopping: a rare run of noise gains no more.
+const PER_WANDER = { drift: 0.4, plainTravel: 2, switchPrice: 10 };
+// A phone that gives speeds gives next to none below about this pace.
+const SAYS_STILL = { belowMps: 0.1, paceMps: 0.3 };
 
-export function findMoving(measured, velocity, { intervalsS }, fixes) {
-  const { density, reportedMps } = measured;
-  const course = averager(intervalsS, 8);
-  const east = course(measured.eastMps);
-  const north = course(measured.northMps);
-  const reportsSpeed = reportedMps.some(Boolean);
-  const pricesM = density.map((value, i) => Math.max(5, 12 * Math.sqrt(value)));
-  let leadM = -pricesM[0];
-  const leadsM = intervalsS.map((intervalS, i) => {
-    const noiseMps = Math.sqrt(density[i]);
-    const courseMps = lengthOf(east[i], north[i]);
+/** The metres that each step gains along the course, beyond what drift alone would give. */
+function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
+  const smooth = randomWalkSmoother(
+    wanderM.map((metres, index) => (metres * metres) / intervalsS[index]),
+    intervalsS.map((intervalS) => COURSE_CHANGE_MPS * COURSE_CHANGE_MPS * intervalS),
+  );
+  const [courseEast, courseNorth] = [smooth(velocity.eastMps), smooth(velocity.northMps)];
+  const givesSpeeds = reportedMps.some(Boolean);
+  return courseEast.map((east, index) => {
+    const north = courseNorth[index];
     const alongMps =
-      courseMps && (velocity.eastMps[i] * east[i] + velocity.northMps[i] * north[i]) / courseMps;
-    const gainMps = Math.max(alongMps, velocity.speedsMps[i] - 2 * noiseMps);
-    const saysStill = reportsSpeed && reportedMps[i] !== null && reportedMps[i] < 0.1;
-    const driftMps = Math.max(SLOWEST_TRAVEL_MPS, 0.5 * noiseMps) + (saysStill ? 0.4 : 0);
-    if (i > 0) leadM = clamp(leadM, -pricesM[i], pricesM[i]) + (gainMps - driftMps) * intervalS;
+      (velocity.eastMps[index] * east + velocity.northMps[index] * north) / lengthOf(east, north);
+    const plainMps = velocity.speedsMps[index] - PER_WANDER.plainTravel * wanderM[index];
+    const saysStill = givesSpeeds && (reportedMps[index] ?? Infinity) < SAYS_STILL.belowMps;
+    const driftMps =
+      Math.max(SLOWEST_TRAVEL_MPS, PER_WANDER.drift * wanderM[index]) +
+      (saysStill ? SAYS_STILL.paceMps : 0);
+    return (Math.max(alongMps || 0, plainMps) - driftMps) * intervalsS[index];
+  });
+}
+
+/**
+ * Whether each step was travelled or stood through. Setting off and stopping each have a price in
+ * metres, and the Viterbi algorithm finds the stretches of travel that gain the most in all.
+ */
+export function findMoving(fixes, { intervalsS }, measured, velocity) {
+  const wanderM = fixes.map(({ accuracyM }, index) => {
+    const hintedM = ACCURACY.wanderShare * Math.max(ACCURACY.floorM, accuracyM);
+    const hinted = (1 - measured.shares[index]) * hintedM * hintedM;
+    return Math.sqrt(Math.max(measured.wander[index], hinted));
+  });
+  // How far the best story that ends moving is ahead of the best that ends standing.
+  let leadM = -PER_WANDER.switchPrice * wanderM[0];
+  const leadsM = gainsM(measured, velocity, intervalsS, wanderM).map((gainM, index) => {
+    const priceM = PER_WANDER.switchPrice * wanderM[index];
+    if (index) leadM = gainM + (leadM > priceM ? priceM : leadM < -priceM ? -priceM : leadM);
     return leadM;
   });
   const isMoving = leadsM.map(() => leadM > 0);
-  for (let i = leadsM.length - 2; i >= 0; i--) {
-    const isSettled = i > 0 && Math.abs(leadsM[i]) > pricesM[i + 1];
-    isMoving[i] = isSettled ? leadsM[i] > 0 : isMoving[i + 1];
+  for (let index = leadsM.length - 2; index >= 0; index--) {
+    const priceM = PER_WANDER.switchPrice * wanderM[index + 1];
+    const isSettled = index > 0 && Math.abs(leadsM[index]) > priceM;
+    isMoving[index] = isSettled ? leadsM[index] > 0 : isMoving[index + 1];
   }
   return isMoving;
 }

@@ -14,7 +14,9 @@ const LONGEST_SNAP_M = 150;
 /** The median of the four nearest rates, which one jump out and one jump back leave untouched. */
 function expectedRate(rates, index) {
   const first = clamp(index - 2, 1, rates.length - 5);
-  let [sum, low, high] = [0, Infinity, -Infinity];
+  let sum = 0;
+  let low = Infinity;
+  let high = -Infinity;
   for (let near = first; near < first + 5; near++) {
     if (near === index) continue;
     const rate = rates[near];
@@ -31,15 +33,22 @@ function cutAtJumps(fixes) {
   const pieces = [{ fixes: [fixes[0]], eastM: 0, northM: 0, lengthM: 0, spanS: intervalsS[0] }];
   for (let index = 1; index < fixes.length; index++) {
     const spanS = intervalsS[index];
-    const eastM = (eastMps[index] - expectedRate(eastMps, index)) * spanS;
-    const northM = (northMps[index] - expectedRate(northMps, index)) * spanS;
-    if (lengthOf(eastM, northM) > SCATTER_M + (ACCELERATION_MPS2 * spanS * spanS) / 2) {
-      pieces.push({ fixes: [fixes[index]], eastM, northM, lengthM: 0, spanS });
-      continue;
+    const allowedM = SCATTER_M + (ACCELERATION_MPS2 * spanS * spanS) / 2;
+    const east = eastMps[index];
+    const north = northMps[index];
+    // Nearly every step carries on from the one before, and needs no closer look.
+    const changeMps = lengthOf(east - eastMps[index - 1], north - northMps[index - 1]);
+    if (index === 1 || changeMps * spanS > SCATTER_M) {
+      const eastM = (east - expectedRate(eastMps, index)) * spanS;
+      const northM = (north - expectedRate(northMps, index)) * spanS;
+      if (lengthOf(eastM, northM) > allowedM) {
+        pieces.push({ fixes: [fixes[index]], eastM, northM, lengthM: 0, spanS });
+        continue;
+      }
     }
     const piece = pieces[pieces.length - 1];
     piece.fixes.push(fixes[index]);
-    piece.lengthM += lengthOf(eastMps[index], northMps[index]) * spanS;
+    piece.lengthM += lengthOf(east, north) * spanS;
     piece.spanS += spanS;
   }
   return pieces;

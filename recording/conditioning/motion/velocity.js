@@ -1,31 +1,39 @@
-import { averager, lengthOf, randomWalkSmoother } from './series.js';
+import { averager, lengthOf, randomWalkSmoother, squareOf } from './series.js';
 
+// A first, light smoothing shows where the velocity really changes.
+const ROUGH_MEMORY_S = 2;
+// Any course may bend by this many radians in a second.
 const TURN_RAD = 0.15;
-const PACE_CHANGE_MPS = 0.05;
+// Smoothing understates a change, so the next pass allows for more than was seen.
+const SEEN_CHANGE_WEIGHT = 2;
+// A reading's variance is at least this share of its squared residual, which disarms outliers.
+const RESIDUAL_SHARE = 0.3;
 
+/** One pass of reweighted smoothing: hard where the last estimate is steady, light where it turns. */
+function refine({ eastMps, northMps }, measured, intervalsS) {
+  const change = intervalsS.map((intervalS, index) => {
+    const east = eastMps[index];
+    const north = northMps[index];
+    const seen = index && squareOf(east - eastMps[index - 1], north - northMps[index - 1]);
+    return TURN_RAD * TURN_RAD * squareOf(east, north) * intervalS + SEEN_CHANGE_WEIGHT * seen;
+  });
+  const noise = measured.variances.map((variance, index) => {
+    const east = measured.eastMps[index] - eastMps[index];
+    const north = measured.northMps[index] - northMps[index];
+    return Math.max(variance, RESIDUAL_SHARE * squareOf(east, north));
+  });
+  return smoothed(measured, randomWalkSmoother(noise, change));
+}
+
+const smoothed = ({ eastMps, northMps }, smooth) => ({
+  eastMps: smooth(eastMps),
+  northMps: smooth(northMps),
+});
+
+/** The true velocity over each step. The second reweighting sharpens the turns that the first found. */
 export function smoothVelocity(measured, { intervalsS }) {
-  const rough = averager(intervalsS, 2);
-  let eastMps = rough(measured.eastMps);
-  let northMps = rough(measured.northMps);
-  let noise, change;
-  for (let pass = 0; pass < 2; pass++) {
-    noise = intervalsS.slice();
-    change = intervalsS.slice();
-    for (let i = 0; i < intervalsS.length; i++) {
-      const east = eastMps[i];
-      const north = northMps[i];
-      const before = i && i - 1;
-      const square = east * east + north * north;
-      const seen = (east - eastMps[before]) ** 2 + (north - northMps[before]) ** 2;
-      change[i] = (PACE_CHANGE_MPS ** 2 + TURN_RAD ** 2 * square) * intervalsS[i] + 2 * seen;
-      const residual = (measured.eastMps[i] - east) ** 2 + (measured.northMps[i] - north) ** 2;
-      noise[i] = Math.max(measured.variance[i], 0.1 * residual);
-    }
-    const smooth = randomWalkSmoother(noise, change);
-    eastMps = smooth(measured.eastMps);
-    northMps = smooth(measured.northMps);
-  }
-  const speedsMps = eastMps.map((east, i) => lengthOf(east, northMps[i]));
-  const variance = noise.map((value, i) => Math.sqrt(value * Math.min(value, change[i])) / 2);
-  return { eastMps, northMps, speedsMps, variance, noise };
+  const rough = smoothed(measured, averager(intervalsS, ROUGH_MEMORY_S));
+  const { eastMps, northMps } = refine(refine(rough, measured, intervalsS), measured, intervalsS);
+  const speedsMps = eastMps.map((east, index) => lengthOf(east, northMps[index]));
+  return { eastMps, northMps, speedsMps };
 }

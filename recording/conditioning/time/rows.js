@@ -2,17 +2,21 @@ import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.
 import { wrapLongitude } from '../../../utils/geo.js';
 import { MAX_SPEED_MS } from '../../limits.js';
 import { hasPosition, isUsableFix } from '../../sample.js';
+import { NEVER_MS } from '../window.js';
 
 // Thousands of years from now, and still far from the last moment that a Date can hold.
 const FARTHEST_TIME_MS = 1e14;
-// Points are sampled every second. Half of that leaves room for an uneven beat.
-const SHORTEST_INTERVAL_MS = 500;
+// As good as no fix, and still safe to square.
+const WORST_ACCURACY_M = 1e5;
+// Points are sampled every second. This leaves room for an uneven beat.
+const SHORTEST_INTERVAL_MS = 750;
 // A pressure belongs to a fix that is this close in time.
 const SAME_MOMENT_MS = 1200;
 
 export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
 
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
+const accuracyOf = (metres) => (metres > 0 ? Math.min(metres, WORST_ACCURACY_M) : null);
 
 /** The sample with null for each value that is missing or impossible. */
 export function entryOf(sample) {
@@ -26,33 +30,30 @@ export function entryOf(sample) {
     reportedMps: sample.speedMs === 0 ? 0 : positive(sample.speedMs, MAX_SPEED_MS),
     // Android reports an unknown heading or accuracy as exactly 0.
     headingDeg: positive(sample.headingDeg, 360),
-    accuracyM: positive(sample.accuracyM, Number.MAX_VALUE),
-    altAccuracyM: positive(sample.altAccuracyM, Number.MAX_VALUE),
+    accuracyM: accuracyOf(sample.accuracyM),
+    altAccuracyM: accuracyOf(sample.altAccuracyM),
     gpsAltM: hasFix ? screenGpsHeightM(sample) : null,
     pressureHpa: screenPressureHpa(sample),
   };
 }
 
-/** About a row a second: each fix with the pressure of its moment, and pressures where no fix is. */
-function settle(entries, { from, to, state }) {
-  let { rowMs, fixMs, pressure } = state ?? { rowMs: null, fixMs: null, pressure: null };
-  const isSince = (thenMs, timeMs, spanMs) => thenMs !== null && timeMs - thenMs < spanMs;
+/** About a row a second: a usable fix, else a weak one, else a pressure. Each has the pressure. */
+function settle(entries, { state }) {
+  const lastMs = state?.lastMs.slice() ?? [NEVER_MS, NEVER_MS, NEVER_MS];
+  let pressure = state?.pressure ?? null;
   const settled = [];
-  for (let index = from; index < to; index++) {
-    const entry = entries[index];
-    const { timeMs, isFix } = entry;
+  for (const entry of entries) {
+    const { timeMs } = entry;
+    const rank = entry.hasFix + entry.isFix;
     if (entry.pressureHpa !== null) pressure = entry;
-    const isSpare = isFix
-      ? timeMs === rowMs || isSince(fixMs, timeMs, SHORTEST_INTERVAL_MS)
-      : isSince(fixMs, timeMs, SAME_MOMENT_MS) ||
-        isSince(rowMs, timeMs, entry.hasFix ? 1 : 2 * SHORTEST_INTERVAL_MS - 100);
+    const isSpare =
+      timeMs - lastMs[rank] < SHORTEST_INTERVAL_MS || timeMs - lastMs[rank + 1] < SAME_MOMENT_MS;
     if (isSpare) continue;
-    rowMs = timeMs;
-    if (isFix) fixMs = timeMs;
-    const borrows = pressure !== entry && isSince(pressure?.timeMs ?? null, timeMs, SAME_MOMENT_MS);
+    lastMs.fill(timeMs, 0, rank + 1);
+    const borrows = pressure !== entry && timeMs - pressure?.timeMs < SAME_MOMENT_MS;
     settled.push(borrows ? { ...entry, pressureHpa: pressure.pressureHpa } : entry);
   }
-  return { settled, state: { rowMs, fixMs, pressure } };
+  return { settled, state: { lastMs, pressure } };
 }
 
 export const ROWS = { behind: 0, step: 30, ahead: 0, settle };

@@ -1,0 +1,98 @@
+import { clamp } from '../../../utils/clamp.js';
+import { RADIANS_PER_DEGREE } from '../../../utils/geo.js';
+import { roughnessOf, typicalSquares } from './noise.js';
+import { averager, lengthOf, squareOf } from './series.js';
+
+// A receiver's speed bias and noise change only with the kind of travel.
+const MEMORY_S = 120;
+// Long enough for most noise to cancel, and short enough to follow a winding path.
+const COURSE_MEMORY_S = 3;
+// This share of the positions' variance outlasts that, and would lengthen the path.
+const SURVIVING_NOISE = 0.1;
+// One phone's walking speeds run a third low. Further off than this, they are simply false.
+const SCALES = { low: 0.7, high: 1.6 };
+// A step that differs from its Doppler by more than any scale error and noise is the position's fault.
+const RESIDUAL = { share: 0.4, deviations: 3 };
+// Doppler errors last a few seconds, so their variance is larger than their roughness shows.
+const VARIANCE_PER_ROUGHNESS = 3;
+// A lasting residual of this many step variances is the Doppler's fault, as with a stuck heading.
+const EXPLAINED_RESIDUAL = 4;
+
+/**
+ * What the reported speeds must be multiplied by to match the positions: the ratio of the two
+ * courses' speeds. Smoothing takes out most of the noise, and shortens both alike in a turn.
+ */
+function scalesOf(doppler, steps, { weights, variances, average }) {
+  const northMps = steps.northMps.slice();
+  const eastMps = doppler.eastMps.map((east, index) => {
+    const north = doppler.northMps[index];
+    const eastResidual = steps.eastMps[index] - east;
+    const northResidual = northMps[index] - north;
+    const limitMps =
+      RESIDUAL.share * lengthOf(east, north) + RESIDUAL.deviations * Math.sqrt(variances[index]);
+    const kept = Math.min(1, limitMps / lengthOf(eastResidual, northResidual));
+    northMps[index] = north + kept * northResidual;
+    return east + kept * eastResidual;
+  });
+  const smooth = averager(steps.intervalsS, COURSE_MEMORY_S, weights);
+  const courseSquares = (velocity) => {
+    const courseNorth = smooth(velocity.northMps);
+    return average(
+      smooth(velocity.eastMps).map((east, index) => squareOf(east, courseNorth[index])),
+    );
+  };
+  const claimed = courseSquares(doppler);
+  return courseSquares({ eastMps, northMps }).map((square, index) => {
+    const seen = Math.max(0, square - SURVIVING_NOISE * variances[index]);
+    return clamp(Math.sqrt(seen / claimed[index]) || 1, SCALES.low, SCALES.high);
+  });
+}
+
+/** The mean of the velocities at each step's ends, lengthened to the chord of a steady turn. */
+function overSteps(atEast, atNorth, speedsMps) {
+  const northMps = atNorth.slice();
+  const eastMps = atEast.map((_, index) => {
+    const other = index ? index - 1 : 1;
+    const east = (atEast[index] + atEast[other]) / 2;
+    const north = (atNorth[index] + atNorth[other]) / 2;
+    const stretch = (1 + (speedsMps[index] + speedsMps[other]) / lengthOf(east, north)) / 3;
+    northMps[index] = north * stretch || 0;
+    return east * stretch || 0;
+  });
+  return { eastMps, northMps };
+}
+
+/**
+ * The velocity over each step by reported speed and heading, brought to the positions' scale, and
+ * its variance, which is Infinity where they are missing. Null if they all are.
+ */
+export function dopplerOf(fixes, steps, { reportedMps, variances, trust }) {
+  const along = (axis) =>
+    fixes.map(({ headingDeg }, index) => {
+      const speedMps = headingDeg && reportedMps[index];
+      return speedMps ? speedMps * axis(headingDeg * RADIANS_PER_DEGREE) : NaN;
+    });
+  const [atEast, atNorth] = [along(Math.sin), along(Math.cos)];
+  const roughness = roughnessOf(atEast, atNorth);
+  const raw = overSteps(atEast, atNorth, reportedMps);
+  const weights = roughness.map((square, index) =>
+    square >= 0 && (raw.eastMps[index] || raw.northMps[index]) ? trust[index] : 0,
+  );
+  if (!weights.some(Boolean)) return null;
+
+  const average = averager(steps.intervalsS, MEMORY_S, weights);
+  const scales = scalesOf(raw, steps, { weights, variances, average });
+  const eastMps = raw.eastMps.map((value, index) => value * scales[index]);
+  const northMps = raw.northMps.map((value, index) => value * scales[index]);
+  const residuals = typicalSquares(
+    average,
+    eastMps.map((east, index) =>
+      squareOf(east - steps.eastMps[index], northMps[index] - steps.northMps[index]),
+    ),
+  );
+  const ownVariances = typicalSquares(average, roughness).map((square, index) => {
+    const unexplained = Math.max(0, residuals[index] - EXPLAINED_RESIDUAL * variances[index]);
+    return weights[index] ? VARIANCE_PER_ROUGHNESS * (square + unexplained) : Infinity;
+  });
+  return { eastMps, northMps, variances: ownVariances, scales };
+}
