@@ -1,27 +1,30 @@
 import {
   AlertsCard,
   AltimeterCard,
+  DemoScenesCard,
   EmptyState,
+  ExportHistoryButton,
   HistoryCard,
+  LogNotices,
   Page,
   PressureCard,
-  ProblemNotice,
-  TendencyCard,
+  VerdictCard,
 } from '../components/index.js';
-import { MOTION_PROBLEM, useIsMissing, useIsMotionRefused } from '../hooks/index.js';
+import { useIsMissing } from '../hooks/index.js';
 import { NOT_AVAILABLE } from '../utils/format.js';
 
 export function BarometerScreen() {
-  const isRefused = useIsMotionRefused();
   if (useIsMissing('pressure')) return <EmptyState icon="cloud-off" text={NOT_AVAILABLE} />;
   return (
     <Page>
-      {isRefused && <ProblemNotice {...MOTION_PROBLEM} />}
-      <PressureCard />
-      <TendencyCard />
+      <LogNotices />
+      <VerdictCard />
       <HistoryCard />
       <AltimeterCard />
+      <PressureCard />
       <AlertsCard />
+      <ExportHistoryButton />
+      <DemoScenesCard />
     </Page>
   );
 }

@@ -1,3 +1,3 @@
 import { services } from '../services/index.js';
 
-export const { calibrate, resetCalibration, dismissAlert } = services.weather;
+export const { calibrate, resetCalibration, dismissAlert, answerQuestion } = services.weather;

@@ -22,9 +22,3 @@ export const useIsTaskUnavailable = () =>
 /** 'granted', 'askable' or 'denied'; null for the first instant. */
 export const useNotificationAccess = () =>
   useStore(services.notificationAccess.state, ({ access }) => access);
-
-export const MOTION_PROBLEM = {
-  message: 'Motion & Fitness permission needed',
-  action: 'Open Settings',
-  fix: openSettings,
-};

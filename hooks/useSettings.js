@@ -2,5 +2,3 @@ import { useStore } from 'zustand';
 import { services } from '../services/index.js';
 
 export const useSettings = () => useStore(services.settings.state);
-
-export { changeSettings } from '../commands/index.js';

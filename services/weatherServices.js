@@ -1,15 +1,33 @@
-import { stormWarning } from './stormWarning.js';
+import { createWording } from '../weather/wording.js';
 import { createWeatherLog } from './weatherLog.js';
 
-/** The weather log, with its warnings sent as notifications while the app is off screen. */
+/** The weather log, with its alerts and questions sent as notifications while off screen. */
 export function createWeatherServices({ database, device, settings }) {
-  return createWeatherLog({
+  const { notifications, appState, clock } = device;
+
+  const notify = (id) => async (event) => {
+    if (appState.isOnScreen()) return;
+    const wording = createWording(settings.state.getState(), clock.now());
+    await notifications.show({ id, ...wording[id](event) });
+  };
+
+  const log = createWeatherLog({
     database,
-    now: device.clock.now,
+    now: clock.now,
     alertSettings: settings.state.getState,
-    async onAlert(alert) {
-      if (device.appState.isOnScreen()) return;
-      await device.notifications.show(stormWarning(alert, settings.state.getState()));
-    },
+    onAlert: notify('alert'),
+    onQuestion: notify('question'),
   });
+
+  log.state.subscribe(({ question }, before) => {
+    if (before.question && !question) notifications.dismiss('question').catch(() => {});
+  });
+
+  notifications.onAnswer(async (id, answer) => {
+    await Promise.allSettled([settings.load(), log.open()]);
+    // An old notification must not answer a later question about the calibration.
+    if (log.state.getState().question?.kind !== 'moved') await log.answerQuestion(answer === 'yes');
+  });
+
+  return log;
 }

@@ -9,15 +9,14 @@ import { createRandom } from './random.js';
 const HISTORY_MS = 2 * DAY_MS - HOUR_MS;
 const NIGHT = { fromH: -38, toH: -31 };
 const EARLIER_LOW = { atH: -26, widthH: 6, depthHpa: 8 };
-const STORM = { atH: 2, widthH: 3.5, depthHpa: 17 };
 const LOOK_EVERY_MIN = 30;
 
 export const DEMO_SCENES = {
   hike: { label: 'Hike', low: { atH: 4, widthH: 5, depthHpa: 8 }, outing: mountainOuting },
   rest: { label: 'At rest', low: { atH: 40, widthH: 20, depthHpa: 2 } },
-  storm: { label: 'Storm', low: STORM },
-  // In a hut, with no GPS and a look now and then, the storm could be a climb.
-  question: { label: 'Question', low: STORM, indoorsFromH: -5 },
+  storm: { label: 'Storm', low: { atH: 2, widthH: 3.5, depthHpa: 17 } },
+  // In a hut, with no GPS and a look now and then, a storm could be a climb.
+  question: { label: 'Question', low: { atH: 0.3, widthH: 1.2, depthHpa: 8 }, indoorsFromH: -5 },
 };
 
 const dipHpa = ({ atH, widthH, depthHpa }, hours) => depthHpa / (1 + ((hours - atH) / widthH) ** 2);
@@ -30,16 +29,17 @@ export function demoScene(name, startMs) {
   const random = createRandom(name);
   const hoursAt = (timeMs) => (timeMs - startMs) / HOUR_MS;
   const weatherHpa = (hours) => -dipHpa(EARLIER_LOW, hours) - dipHpa(low, hours);
+  // An outing has its own pressure, which the weather before it has to meet.
+  const baseHpa = toLevelHpa(pressureHpa) - (outing ? weatherHpa(0) : 0);
 
   function atRest(timeMs) {
     const hours = hoursAt(timeMs);
     const fix = { lat, lon, altM: altM + random.normal(2), speedMs: 0, accuracyM: 5 };
-    const levelHpa = toLevelHpa(pressureHpa) + weatherHpa(hours) - weatherHpa(0);
     return {
       ...EMPTY_SAMPLE,
       ...(hours < indoorsFromH && { ...fix, altAccuracyM: 6 }),
       timeMs,
-      pressureHpa: fromLevelHpa(levelHpa) + random.normal(0.01),
+      pressureHpa: fromLevelHpa(baseHpa + weatherHpa(hours)) + random.normal(0.01),
     };
   }
 

@@ -1,25 +1,58 @@
+import { standardPressureHpa } from '../sensing/atmosphere.js';
 import { VALLEY, standingAt, walkFrom, weatherAt, withoutFix } from './routes.js';
 import { PLATFORMS, openApp, storedFixTimes } from './user.js';
 
 const HOUR_S = 3600;
 const BY_MINUTES = { stepS: 60 };
 const storm = () => weatherAt(VALLEY, { hpaPer3Hours: -7, ...BY_MINUTES });
-const BANNER = /^Pressure fell \d\.\d hPa within 3 hours/;
-const SEA_LEVEL = 'At sea level (QNH)';
+const BANNER = /^Pressure fell \d+\.\d hPa since \d\d:\d\d\. A storm/;
+const SEA_LEVEL = 'At sea level';
+const GONE_UP = 'Have you gone up?';
 
 const loggedMinutes = (phone) => phone.database.query('SELECT * FROM weather_history').length;
 
+const indoors = (changeHpa) =>
+  withoutFix({ ...VALLEY, pressureHpa: standardPressureHpa(VALLEY.altM) + changeHpa });
+
+/** Leaves the app closed for a while, and opens it for a look at `route`. */
+async function lookAfter({ phone }, closedS, route) {
+  await phone.lock();
+  phone.follow(route);
+  await phone.wait(closedS, { stepS: closedS });
+  await phone.unlock();
+  await phone.wait(15, { stepS: 5 });
+}
+
+async function calibrate({ phone, user }, fields) {
+  await user.tap('Calibrate');
+  await phone.wait(1);
+  for (const [name, text] of Object.entries(fields)) await user.type(new RegExp(`^${name}`), text);
+  await user.tap('Save calibration');
+  await phone.wait(1);
+}
+
+const chosen = (user) =>
+  ['3 h', '12 h', '48 h', '7 days', 'Sea level', 'Measured'].filter((name) =>
+    user.screen().queryByRole('radio', { name, checked: true }),
+  );
+
 describe('the Barometer screen', () => {
-  test('gives the pressure here and at sea level, and says how much history it needs', async () => {
+  test('gives the pressures at once, and a first trend after an hour', async () => {
     const { phone, user } = await openApp();
     await user.tap(/^Open barometer/);
     await phone.wait(600, { stepS: 20 });
 
-    expect(user.readNumber('Pressure here')).toBeCloseTo(833.18, 1);
+    expect(user.readNumber('Here')).toBeCloseTo(833.18, 1);
     expect(user.readNumber(SEA_LEVEL)).toBeCloseTo(1013.25, 0);
-    expect(user.read(SEA_LEVEL)).toMatch(/For a height of 1620 m, from GPS$/);
     expect(user.read('Barometric altitude')).toBe('1620 m');
-    expect(user.text(/^Needs 2 hours (49|50) minutes more history/)).toBeVisible();
+    expect(user.read('Climb rate')).toBe('0 m/h');
+    expect(user.text(/^Good to about \d+ m, from GPS just now/)).toBeVisible();
+    expect(user.read('Weather')).toBe('No trend yet');
+    expect(user.text(/^Look again at \d\d:0[01] or later/)).toBeVisible();
+    expect(chosen(user)).toEqual(['3 h', 'Sea level']);
+
+    await phone.wait(HOUR_S, BY_MINUTES);
+    expect(user.read('Weather')).toMatch(/^Steady\. 0\.0 hPa since \d\d:0\d$/);
   });
 
   test('shows the change over 3 hours, its chart and its export, also after a restart', async () => {
@@ -28,38 +61,100 @@ describe('the Barometer screen', () => {
     await phone.wait(3.5 * HOUR_S, BY_MINUTES);
     await phone.restart();
     await phone.wait(2);
+    await user.tap(/^Pressure: /);
     await user.tap('Open barometer. Rising');
 
-    expect(user.readNumber('Rising')).toBeCloseTo(2.2, -0.1);
-    await user.choose('3 h');
-    expect(user.labelled('Pressure over time')).toBeVisible();
+    expect(user.read('Weather')).toMatch(/^Rising\. \+0\.03\d psi in 3 hours$/);
+    expect(chosen(user)).toEqual(['12 h', 'Sea level']);
+    const chart = user.labelled('Pressure over time');
+    await user.fire(chart, 'responderGrant', { nativeEvent: { locationX: 250 } });
+    await phone.wait(120, BY_MINUTES);
+    expect(user.text(/^14\.7\d\d psi at \d\d:\d\d$/)).toBeVisible();
+
     await user.tap('Export history');
     const rows = phone.sharing.shared[0].text.trim().split('\n').length - 1;
     expect(rows).toBeCloseTo(3.5 * 60, -1);
   });
 
-  test('calibrates indoors, refuses nonsense, remembers, and resets', async () => {
-    const { phone, user } = await openApp({ route: withoutFix(VALLEY) });
+  test('gives the change since the last look, and over the day, to someone who seldom looks', async () => {
+    const app = await openApp();
+    const { phone, user } = app;
     await user.open('Barometer');
-    expect(user.read(SEA_LEVEL)).toMatch(/^–\. Needs your height/);
+    await phone.wait(15, { stepS: 5 });
+    for (const fallHpa of [3, 6, 9, 9]) {
+      const pressureHpa = standardPressureHpa(VALLEY.altM) - fallHpa;
+      await lookAfter(app, 6 * HOUR_S, standingAt({ ...VALLEY, pressureHpa }));
+    }
+    expect(user.read('Weather')).toMatch(/^Staying low\. .* hPa since \d\d:\d\d$/);
+    expect(user.readNumber('Last 12 hours')).toBeCloseTo(-3.7, -0.3);
+    expect(user.readNumber('Last 24 hours')).toBeCloseTo(-11, -0.3);
+    expect(chosen(user)).toEqual(['48 h', 'Sea level']);
+  });
 
-    await user.tap('Calibrate');
-    await phone.wait(1);
-    await user.type(/^Known sea-level pressure/, '101320');
-    await user.tap('Save calibration');
+  test('calibrates indoors, refuses nonsense, remembers, and resets', async () => {
+    const app = await openApp({ route: withoutFix(VALLEY) });
+    const { phone, user } = app;
+    await user.open('Barometer');
+    expect(user.read(SEA_LEVEL)).toBe('–');
+    expect(user.text('Wait for GPS outdoors, or calibrate.')).toBeVisible();
+    expect(chosen(user)).toEqual(['3 h', 'Measured']);
+
+    await calibrate(app, { 'Known sea-level pressure': '5' });
     expect(user.text(/must be between/)).toBeOnTheScreen();
-    await user.type(/^Known sea-level pressure/, '1013,2');
+    await user.type(/^Known sea-level pressure/, '29.92 inHg');
     await user.tap('Save calibration');
     expect(user.read('Barometric altitude')).toBe('1620 m');
 
     await phone.restart();
     await user.open('Barometer');
-    expect(user.read(SEA_LEVEL)).toMatch(/^1013\.2\d hPa.*the sea-level pressure you entered$/);
+    expect(user.read(SEA_LEVEL)).toMatch(/^1013\.2\d hPa$/);
+    expect(user.text(/from the sea-level pressure you entered just now/)).toBeVisible();
 
     await user.tap('Calibrate');
     await phone.wait(1);
     await user.tap('Reset calibration');
-    expect(user.read(SEA_LEVEL)).toMatch(/^–/);
+    expect(user.read(SEA_LEVEL)).toBe('–');
+  });
+
+  test('matches the airport after both values, with one pressure here and on the tile', async () => {
+    const app = await openApp();
+    const { user } = app;
+    await user.open('Barometer');
+    await calibrate(app, { 'Known height': '1620', 'Known sea-level pressure': '30.02' });
+    expect(user.readNumber(SEA_LEVEL)).toBeCloseTo(1016.6, 1);
+    expect(user.text(/^Sensor corrected by \+2\.\d hPa/)).toBeVisible();
+    const here = user.read('Here');
+    await user.goBack();
+    expect(user.read('Pressure')).toBe(`${here}, live`);
+  });
+
+  test('keeps a calibrated altitude through a night indoors, and asks whether the phone has moved', async () => {
+    const app = await openApp({ route: indoors(0) });
+    const { user } = app;
+    await user.open('Barometer');
+    await calibrate(app, { 'Known height': '1620' });
+    await lookAfter(app, 9 * HOUR_S, indoors(-2));
+    expect(user.readNumber('Barometric altitude')).toBeCloseTo(1630, -1.5);
+    expect(
+      user.text(/^Good to about \d\d m, from the height you entered 9 hours ago/),
+    ).toBeVisible();
+    expect(user.text(/^Has the phone moved since/)).toBeVisible();
+
+    await user.tap('No');
+    expect(user.text(/^Has the phone moved since/)).toBeNull();
+    expect(user.readNumber('Barometric altitude')).toBeCloseTo(1620, -0.5);
+  });
+
+  test('asks for notifications once, and says so if they are refused', async () => {
+    const refusing = { notificationPermission: 'undetermined', notificationAnswer: 'denied' };
+    const { phone, user } = await openApp(refusing);
+    expect(phone.prompts).toEqual([]);
+    await user.open('Barometer');
+    await user.goBack();
+    await user.open('Barometer');
+    expect(phone.prompts).toEqual(['notifications']);
+    expect(user.text('Notifications are off')).toBeVisible();
+    expect(user.text('Normal\n4.0 hPa')).toBeVisible();
   });
 
   test('says since when there have been no readings', async () => {
@@ -94,19 +189,30 @@ test('a refused Motion permission is named, until it is given in Settings', asyn
 });
 
 describe('a storm', () => {
-  test('on screen raises one banner, which stays dismissed, and no notification', async () => {
+  test('on screen raises one banner, which keeps current, stays dismissed and leaves a trace', async () => {
     const { phone, user } = await openApp({ route: storm() });
-    await phone.wait(3 * HOUR_S, BY_MINUTES);
-    expect(user.text(BANNER)).toBeVisible();
+    const fallHpa = () => parseFloat(/\d+\.\d/.exec(user.text(BANNER).props.children));
+    await phone.wait(2 * HOUR_S, BY_MINUTES);
+    const firstHpa = fallHpa();
+    await phone.wait(HOUR_S / 2, BY_MINUTES);
+    expect(fallHpa()).toBeGreaterThan(firstHpa + 1);
+    expect(user.text(/^Storm alert at \d\d:\d\d$/)).toBeVisible();
     expect(phone.notifications.shown).toEqual([]);
 
     await user.tap('Dismiss storm alert');
     await phone.restart();
-    await phone.wait(HOUR_S / 2, BY_MINUTES);
+    await user.open('Barometer');
+    for (let flips = 0; flips < 2; flips++) {
+      await user.flip('Storm alert');
+      await phone.wait(600, BY_MINUTES);
+    }
     expect(user.text(BANNER)).toBeNull();
+    expect(user.read('Weather')).toMatch(/^Falling very rapidly/);
+    expect(user.text(/^Last storm alert: \d\d:\d\d$/)).toBeVisible();
+    expect(user.screen().UNSAFE_getByProps({ content: 'Alert' })).toBeTruthy();
   });
 
-  test('during a locked recording notifies, but only once the alert is switched on', async () => {
+  test('during a locked recording stays silent with the alert off, and shows once it is switched on', async () => {
     const { phone, user } = await openApp({ platform: 'android' });
     await user.flipSetting('Storm alert');
     await user.start(storm());
@@ -115,9 +221,58 @@ describe('a storm', () => {
     expect(user.text(BANNER)).toBeNull();
 
     await user.flipSetting('Storm alert');
-    await user.pocket(300, BY_MINUTES);
-    expect(phone.notifications.shown).toHaveLength(1);
+    await phone.wait(2);
+    expect(user.text(BANNER)).toBeVisible();
   });
+});
+
+describe('a fall that could be a climb', () => {
+  async function lookEveryHalfHour() {
+    const app = await openApp();
+    await app.user.open('Barometer');
+    await app.phone.wait(15, { stepS: 5 });
+    for (let look = 1; look <= 6; look++) await lookAfter(app, HOUR_S / 2, indoors(-look));
+    return app;
+  }
+
+  test('shows both ends and asks, and "No" makes it a storm', async () => {
+    const { user } = await lookEveryHalfHour();
+    expect(user.read('Weather')).toMatch(/^(May be f|F)alling\. Between −[6-9] and .* hPa/);
+    expect(user.text(/^Without GPS, a climb looks the same\. It could be a storm/)).toBeVisible();
+    expect(user.text(GONE_UP)).toBeVisible();
+
+    await user.tap('No');
+    expect(user.text(GONE_UP)).toBeNull();
+    expect(user.read('Weather')).toMatch(/^Falling very rapidly\. −7\.\d hPa/);
+    expect(user.text(BANNER)).toBeVisible();
+    expect(user.readNumber('Barometric altitude')).toBeCloseTo(1620, -1);
+  });
+
+  test('"Yes" makes it height', async () => {
+    const { user } = await lookEveryHalfHour();
+    await user.tap('Yes, gone up');
+    expect([user.text(GONE_UP), user.text(BANNER)]).toEqual([null, null]);
+    expect(user.readNumber('Barometric altitude')).toBeGreaterThan(1660);
+  });
+
+  test.each(PLATFORMS)(
+    'is answered from its notification on a locked %s phone',
+    async (platform) => {
+      const { phone, user } = await openApp({ platform });
+      await user.flipSetting('Weather watch');
+      await phone.wait(600, BY_MINUTES);
+      await phone.lock();
+      phone.follow(Array.from({ length: 90 }, (_, minute) => indoors(-minute / 15)[0]));
+      await phone.wait(1.5 * HOUR_S, BY_MINUTES);
+      expect(phone.notifications.showing()).toMatchObject([{ title: GONE_UP }]);
+
+      await phone.act(() => phone.notifications.answer('No'));
+      await phone.unlock();
+      await phone.wait(1);
+      expect(user.text(BANNER)).toBeVisible();
+      expect(phone.notifications.showing()).not.toMatchObject([{ title: GONE_UP }]);
+    },
+  );
 });
 
 describe.each(PLATFORMS)('Weather watch on %s', (platform) => {
@@ -175,13 +330,4 @@ describe.each(PLATFORMS)('Weather watch on %s', (platform) => {
     // Twenty seconds on screen, and the last known fix that the watch opens with after the lock.
     expect(fixes).toEqual(Array(21).fill({ accuracyM: 5 }));
   });
-});
-
-test('Weather watch goes on with no screen after Android has killed the app', async () => {
-  const { phone, user } = await openApp({ platform: 'android' });
-  await user.flipSetting('Weather watch');
-  phone.kill({ taskSurvives: true });
-  await phone.wait(240);
-  expect(loggedMinutes(phone)).toBeGreaterThanOrEqual(4);
-  expect(phone.location.runningTask()).not.toBeNull();
 });

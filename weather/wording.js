@@ -48,7 +48,7 @@ export function createWording(settings, nowMs) {
 
     alert: (alert) => ({
       title: `Storm alert at ${at(alert.timeMs)}`,
-      body: `${fell(alert)} since ${at(alert.fromMs)}. Strong wind or a storm may be coming.`,
+      body: `${fell(alert)} since ${at(alert.fromMs)}. A storm may be coming.`,
     }),
 
     lastAlert: (alert) => ({

@@ -1,11 +1,18 @@
+import { useEffect } from 'react';
 import {
+  askForNotifications,
+  askForNotificationsOnce,
   changeSettings,
+} from '../../commands/index.js';
+import {
   useIsTaskUnavailable,
   useLocationProblem,
+  useNotificationAccess,
   useSettings,
   useWeather,
 } from '../../hooks/index.js';
-import { formatDateTime } from '../../utils/format.js';
+import { formatDateTime, formatMeasure } from '../../utils/format.js';
+import { STORM_FALL_HPA } from '../../weather/stormAlert.js';
 import { Card } from '../Card.jsx';
 import { Notice } from '../Notice.jsx';
 import { ProblemNotice } from '../ProblemNotice.jsx';
@@ -28,7 +35,7 @@ function WatchStatus() {
     );
   }
   if (problem)
-    return <ProblemNotice {...problem} text="Weather watch uses location to stay awake." />;
+    return <ProblemNotice {...problem} text="Weather watch needs it to follow your height." />;
   return (
     gap && (
       <Typography variant="note" tone="ink">
@@ -38,30 +45,50 @@ function WatchStatus() {
   );
 }
 
+function AlertOptions() {
+  const [settings, access] = [useSettings(), useNotificationAccess()];
+  useEffect(() => {
+    askForNotificationsOnce();
+  }, []);
+  const options = Object.entries(SENSITIVITIES).map(([name, label]) => [
+    name,
+    `${label}\n${formatMeasure('pressureChange', STORM_FALL_HPA[name], settings)}`,
+  ]);
+  return (
+    <>
+      <Typography variant="note">Sensitivity, as a fall within 3 hours</Typography>
+      <Segmented
+        label="Sensitivity"
+        options={Object.fromEntries(options)}
+        value={settings.stormSensitivity}
+        onChange={(value) => changeSettings({ stormSensitivity: value })}
+      />
+      {access && access !== 'granted' && (
+        <ProblemNotice
+          message="Notifications are off"
+          text="Alerts show only while the app is on screen."
+          action="Allow notifications"
+          fix={askForNotifications}
+        />
+      )}
+    </>
+  );
+}
+
 export function AlertsCard() {
-  const { stormAlert, stormSensitivity, weatherWatch } = useSettings();
+  const { stormAlert, weatherWatch } = useSettings();
   return (
     <Card title="Storm warning">
       <SettingSwitch
         name="stormAlert"
         label="Storm alert"
-        hint="Warns when the weather makes the pressure fall fast. Hills do not set it off."
+        hint="Warns of a fast fall, and asks you when it could be a climb."
       />
-      {stormAlert && (
-        <>
-          <Typography>Sensitivity</Typography>
-          <Segmented
-            label="Sensitivity"
-            options={SENSITIVITIES}
-            value={stormSensitivity}
-            onChange={(value) => changeSettings({ stormSensitivity: value })}
-          />
-        </>
-      )}
+      {stormAlert && <AlertOptions />}
       <SettingSwitch
         name="weatherWatch"
         label="Weather watch"
-        hint="Keeps logging and alerting with the screen locked, for a night in a tent. Uses battery."
+        hint="Logs and alerts with the screen locked. Uses battery, and location to follow your height and correct the pressure."
       />
       {weatherWatch && <WatchStatus />}
     </Card>

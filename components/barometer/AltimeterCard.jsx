@@ -1,32 +1,32 @@
 import { useState } from 'react';
-import { useSettings, useWeather } from '../../hooks/index.js';
-import { formatChange, formatDateTime, formatMeasure } from '../../utils/format.js';
+import { View } from 'react-native';
+import { useSettings, useWeather, useWording } from '../../hooks/index.js';
+import { formatChange, formatMeasure } from '../../utils/format.js';
 import { Card } from '../Card.jsx';
-import { FigureRow } from '../Figure.jsx';
+import { Figure } from '../Figure.jsx';
 import { PillButton } from '../PillButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { CalibrationSheet } from './CalibrationSheet.jsx';
+import { Question } from './Question.jsx';
 
 function AltimeterFigures() {
-  const settings = useSettings();
-  const { altitudeM, heightErrorM, climbRateMs, calibration } = useWeather();
-  const notes = [
-    altitudeM !== null &&
-      `Good to about ${formatMeasure('altitude', Math.max(1, heightErrorM), settings)}.`,
-    calibration ? `Calibrated ${formatDateTime(calibration.timeMs)}.` : 'Kept calibrated from GPS.',
-    calibration?.offsetHpa &&
-      `Sensor corrected by ${formatChange('pressureChange', calibration.offsetHpa, settings)}.`,
-  ];
+  const [weather, settings, wording] = [useWeather(), useSettings(), useWording()];
   return (
     <>
-      <FigureRow
-        inColumns
-        figures={{
-          'Barometric altitude': formatMeasure('altitude', altitudeM, settings),
-          'Climb rate': formatChange('verticalRate', climbRateMs, settings),
-        }}
-      />
-      <Typography variant="note">{notes.filter(Boolean).join(' ')}</Typography>
+      <View className="flex-row flex-wrap gap-2">
+        <Figure
+          label="Barometric altitude"
+          variant="figure"
+          className="min-w-[48%]"
+          value={formatMeasure('altitude', weather.altitudeM, settings)}
+        />
+        <Figure
+          label="Climb rate"
+          value={formatChange('verticalRate', weather.climbRateMps, settings)}
+        />
+      </View>
+      <Typography variant="note">{wording.altitude(weather)}</Typography>
+      {weather.question?.kind === 'moved' && <Question question={weather.question} />}
     </>
   );
 }

@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import {
-  calibrate,
-  resetCalibration,
-  toast,
-  useDraft,
-  useSettings,
-  useWeather,
-} from '../../hooks/index.js';
+import { calibrate, resetCalibration, toast } from '../../commands/index.js';
+import { useDraft, useSettings, useWeather } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
 import { parseKnownHeight, parseSeaLevelPressure } from '../../weather/calibrationInput.js';
 import { Notice } from '../Notice.jsx';
@@ -58,7 +52,8 @@ function CalibrationForm({ onDone }) {
   return (
     <>
       <Typography variant="note">
-        Enter either one. Both together also correct the sensor itself.
+        Either one sets the altitude. Matching an airport’s pressure takes both, which also corrects
+        the sensor.
       </Typography>
       <TextField
         {...height.props}
@@ -68,7 +63,7 @@ function CalibrationForm({ onDone }) {
       <TextField
         {...pressure.props}
         keyboardType="decimal-pad"
-        hint="QNH, from a nearby airport or weather station"
+        hint="An airport’s QNH, such as 1013 or 30.02"
         error={isSubmitted ? pressure.error : null}
       />
       {refusal && <Notice title="Not calibrated" text={refusal} />}

@@ -1,15 +1,20 @@
 import { scaleTime } from 'd3-scale';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useState } from 'react';
-import { useExport, usePressureHistory, useSettings } from '../../hooks/index.js';
-import { formatDateTime } from '../../utils/format.js';
+import { useMemo, useState } from 'react';
+import {
+  useMinuteMs,
+  usePressureHistory,
+  useSettings,
+  useWeather,
+  useWording,
+} from '../../hooks/index.js';
 import { DAY_MS, HOUR_MS } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
 import { Card } from '../Card.jsx';
 import { LineChart } from '../LineChart.jsx';
+import { Message } from '../Message.jsx';
 import { Pending } from '../Pending.jsx';
-import { PillButton } from '../PillButton.jsx';
 import { Segmented } from '../Segmented.jsx';
 import { Typography } from '../Typography.jsx';
 
@@ -19,11 +24,14 @@ const SPANS = {
   [2 * DAY_MS]: '48 h',
   [7 * DAY_MS]: '7 days',
 };
+const SPANS_MS = Object.keys(SPANS).map(Number);
 const KINDS = { seaLevel: 'Sea level', measured: 'Measured' };
+const TITLES = { seaLevel: 'Pressure at sea level', measured: 'Measured pressure' };
 const EMPTY = {
   seaLevel: 'No sea-level pressure in this period. It needs a height, from GPS or calibration.',
   measured: 'No readings in this period. Pressure is logged while the app runs.',
 };
+// So that the noise of a calm day does not look like weather.
 const MIN_RANGE_HPA = 3;
 
 function clockAxis({ fromMs, toMs }) {
@@ -32,7 +40,6 @@ function clockAxis({ fromMs, toMs }) {
   const isWeek = toMs - fromMs > 2 * DAY_MS;
   const dayFormat = isWeek ? 'EEEEEE' : 'EEE';
   return {
-    title: 'Local time',
     domain,
     ticks: (count) =>
       scaleTime()
@@ -45,38 +52,63 @@ function clockAxis({ fromMs, toMs }) {
 
 function HistoryChart({ spanMs, kind }) {
   const { data, ...loading } = usePressureHistory(spanMs, kind);
-  const unit = unitOf('pressure', useSettings());
+  const [lastAlert, wording] = [useWeather('lastAlert'), useWording()];
+  const unit = unitOf('pressureChange', useSettings());
+  const runs = useMemo(
+    () =>
+      data?.runs.map((run) =>
+        run.map(({ timeMs, pressureHpa }) => ({ x: timeMs, y: unit.fromCanonical(pressureHpa) })),
+      ),
+    [data, unit],
+  );
   if (!data) return <Pending what="the history" {...loading} />;
-  if (data.runs.length === 0) return <Typography tone="muted">{EMPTY[kind]}</Typography>;
-  const toPoint = ({ timeMs, pressureHpa }) => ({ x: timeMs, y: unit.fromCanonical(pressureHpa) });
+  if (runs.length === 0) return <Typography tone="muted">{EMPTY[kind]}</Typography>;
   return (
     <LineChart
       label="Pressure over time"
-      runs={data.runs.map((run) => run.map(toPoint))}
+      runs={runs}
       xAxis={clockAxis(data)}
-      yTitle={`Pressure (${unit.symbol})`}
+      yTitle={`${TITLES[kind]} (${unit.symbol})`}
       minYRange={unit.fromCanonical(MIN_RANGE_HPA)}
       color="brand"
-      describe={({ x, y }) => `${y.toFixed(unit.decimals)} ${unit.symbol} on ${formatDateTime(x)}`}
+      events={lastAlert?.timeMs >= data.fromMs ? [{ x: lastAlert.timeMs, label: 'Alert' }] : []}
+      describe={({ x, y }) => `${y.toFixed(unit.decimals)} ${unit.symbol} at ${wording.at(x)}`}
     />
   );
 }
 
+function LastAlert() {
+  const [lastAlert, alert, wording] = [useWeather('lastAlert'), useWeather('alert'), useWording()];
+  if (!lastAlert || alert) return null;
+  const { title, body } = wording.lastAlert(lastAlert);
+  return <Message icon="cloud-lightning" title={title} text={body} />;
+}
+
 export function HistoryCard() {
-  const [span, setSpan] = useState(String(2 * DAY_MS));
-  const [kind, setKind] = useState('seaLevel');
-  const { run, running } = useExport();
+  const [chosen, setChosen] = useState({});
+  const [nowMs, fromMs] = [useMinuteMs(), useWeather('historyFromMs')];
+  const hasHeight = useWeather('heightSource') !== null;
+  const {
+    span = String(
+      SPANS_MS.find((spanMs) => spanMs >= nowMs - (fromMs ?? nowMs)) ?? SPANS_MS.at(-1),
+    ),
+    kind = hasHeight ? 'seaLevel' : 'measured',
+  } = chosen;
   return (
-    <Card title="History">
-      <Segmented label="Period" options={SPANS} value={span} onChange={setSpan} />
+    <Card>
       <HistoryChart spanMs={Number(span)} kind={kind} />
-      <Segmented label="Pressure shown" options={KINDS} value={kind} onChange={setKind} />
-      <PillButton
-        label="Export history"
-        icon="share"
-        look="soft"
-        isBusy={running !== null}
-        onPress={() => run('pressureHistory')}
+      <LastAlert />
+      <Segmented
+        label="Period"
+        options={SPANS}
+        value={span}
+        onChange={(value) => setChosen({ ...chosen, span: value })}
+      />
+      <Segmented
+        label="Pressure shown"
+        options={KINDS}
+        value={kind}
+        onChange={(value) => setChosen({ ...chosen, kind: value })}
       />
     </Card>
   );

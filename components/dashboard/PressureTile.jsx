@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsMissing, useMotionProblem, useWeather } from '../../hooks/index.js';
-import { Icon } from '../Icon.jsx';
+import { useIsMissing, useMotionProblem, useVerdict, useWeather } from '../../hooks/index.js';
 import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
-import { TrendArrow } from '../barometer/TrendArrow.jsx';
+import { VerdictIcon } from '../barometer/VerdictIcon.jsx';
 import { BlockedTile } from './BlockedTile.jsx';
 import { Tile } from './Tile.jsx';
 
 function BarometerLink() {
   const navigation = useNavigation();
-  const tendency = useWeather('tendency');
+  const verdict = useVerdict();
   return (
     <Tappable
       role="button"
-      aria-label={tendency ? `Open barometer. ${tendency.words}` : 'Open barometer'}
+      aria-label={verdict ? `Open barometer. ${verdict.words}` : 'Open barometer'}
       onPress={() => navigation.navigate('Barometer')}
       className="max-w-[40%] items-center justify-center bg-brand-tint px-3 active:bg-brand-soft"
     >
-      {tendency ? <TrendArrow tendency={tendency} size={32} /> : <Icon name="cloud" size={32} />}
+      <VerdictIcon verdict={verdict} size={32} />
       <Typography variant="caption" tone="heading" maxFontSizeMultiplier={1.2}>
         Barometer ›
       </Typography>
