@@ -14,6 +14,7 @@ import {
   observe,
   smooth,
 } from '../../../sensing/kalman.js';
+import { clamp } from '../../../utils/clamp.js';
 import { HOUR_MS, SECOND_MS } from '../../../utils/time.js';
 import { GPS_HEIGHT, HEIGHT, advance, stepOf } from './profile.js';
 
@@ -34,14 +35,17 @@ const UNKNOWN_M = 1e4;
 // A barometer quieter than this is followed up any tower. A noisier one is smoothed as GPS is, and
 // more stiffly, since between the two no hill is in doubt.
 const NOISY = { fromM: 1, gradeShare: 0.4 };
-// Against a barometer, even GPS heights that look smooth are metres off. They also trail a climb,
-// and the smoother they are the longer: by `lagS` where their error is 1 m.
-const AGAINST_BAROMETER = { leastErrorM: 3, lagS: 30 };
+// Against a barometer, even GPS heights that look smooth are this far off.
+const LEAST_GPS_ERROR_M = 3;
+// Phones smooth bumps out of their GPS heights, and wind puts them into the pressure. So only
+// climbs beyond this, up or down, tell of the air. What they tell is applied to the bumps too.
+const BUMP_M = 20;
 
 export const NEW_PROFILE = {
   filter: createFilter([UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS]),
   barometerM: null,
   previous: null,
+  bumpM: 0,
 };
 
 function advanceOffset(filter, elapsedS, riseM) {
@@ -59,10 +63,11 @@ function advanceOffset(filter, elapsedS, riseM) {
 function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
   const { elapsedS, runM, gps, barometer } = knot;
   const isQuiet = barometer?.noiseM < NOISY.fromM;
-  const riseM = isQuiet ? barometer.altM - (barometerM ?? barometer.altM) : 0;
+  const offM = barometer ? barometer.altM - (barometerM ?? barometer.altM) : 0;
+  const bumpM = clamp(offM, -BUMP_M, BUMP_M);
+  const riseM = isQuiet ? offM - bumpM : 0;
   if (barometer) {
-    const lagM = previous ? (AGAINST_BAROMETER.lagS / errorM) * (riseM / elapsedS) : 0;
-    errorM = Math.hypot(Math.max(AGAINST_BAROMETER.leastErrorM, errorM), lagM);
+    errorM = Math.max(LEAST_GPS_ERROR_M, errorM);
     grade *= NOISY.gradeShare;
   }
   advance(filter, stepOf(elapsedS, runM), grade, errorM);
@@ -75,8 +80,9 @@ function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
   if (barometer) observe(filter, PRESSURE_HEIGHT, barometer.altM, barometer.noiseM ** 2);
   if (gps) observe(filter, GPS_HEIGHT, gps.altM, (gps.noiseM + gps.biasM) ** 2);
   return {
-    barometerM: isQuiet ? barometer.altM : (barometerM ?? barometer?.altM ?? null),
+    barometerM: barometerM === null ? (barometer?.altM ?? null) : barometerM + riseM,
     previous: barometer,
+    bumpM,
   };
 }
 
@@ -86,12 +92,18 @@ function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
  */
 export function smoothHeights({ filter, ...memory }, knots, settledCount, terrain) {
   const smoother = createSmoother(filter);
-  const join = estimate(smoother, TRUE_HEIGHT);
+  const join = estimate(smoother, [
+    [HEIGHT, 1],
+    [AIR, -memory.bumpM],
+  ]);
   let profile;
   const heights = knots.map((knot, at) => {
     memory = takeKnot(smoother, memory, knot, terrain);
     if (at === settledCount - 1) profile = { ...memory, filter: copyFilter(smoother) };
-    return estimate(smoother, TRUE_HEIGHT);
+    return estimate(smoother, [
+      [HEIGHT, 1],
+      [AIR, -memory.bumpM],
+    ]);
   });
   smooth(smoother);
   return { heightsM: heights.map(({ mean }) => mean), joinM: join.mean, profile };

@@ -8,8 +8,8 @@ import { GPS_HEIGHT, advance, stepOf } from './profile.js';
 
 // Grade per metre of error: from a flat street among towers to a cliff path under open sky.
 const RATIOS = range(7).map((step) => 0.0004 * 3.3 ** step);
-// Land and reception are like those of the last half hour or so of travel.
-const MEMORY_S = 1500;
+// Land and reception are like those of the last ten minutes or so.
+const MEMORY_S = 600;
 // What is believed before the data speak: gently rolling land, and a usual phone.
 const USUAL = { grade: 0.03, withinFactor: 3, errorM: 3, worthKnots: 2 };
 // No phone is better than this.
@@ -63,16 +63,16 @@ export function judgeTerrain(before, knots) {
     if (runM) paceMps += (speedMps - paceMps) / Math.min(count + 1, UNDER_WAY.paceKnots);
     const isEvidence = speedMps > UNDER_WAY.share * paceMps && gps.biasM < LEAST_ERROR_M;
     const kept = Math.exp(-elapsedS / MEMORY_S);
-    if (isEvidence) count = kept * count + 1;
+    const weight = isEvidence ? 1 : 0;
+    count = kept * count + weight;
     const noise = (gps.noiseM + gps.biasM) / before.errorM;
     const step = stepOf(elapsedS, runM);
     for (let at = 0; at < rivals.length; at++) {
       const rival = rivals[at];
       advance(rival.filter, step, RATIOS[at], 1);
       const seen = observe(rival.filter, GPS_HEIGHT, gps.altM, noise ** 2);
-      if (!isEvidence) continue;
-      rival.squares = kept * rival.squares + seen.innovation ** 2 / seen.variance;
-      rival.logs = kept * rival.logs + Math.log(seen.variance);
+      rival.squares = kept * rival.squares + (weight * seen.innovation ** 2) / seen.variance;
+      rival.logs = kept * rival.logs + weight * Math.log(seen.variance);
     }
     last = { timeS, alongM };
   }
