@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import {
   DeleteTrackDialog,
@@ -21,6 +21,8 @@ function TrackDetail({ track, navigation }) {
   const settings = useSettings();
   const { data: overview, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
+  // The cards are out of sight at first, so the path does not wait for them.
+  const showsCards = useDeferredValue(true, false);
   const close = () => setOverlay(null);
 
   const top = (
@@ -44,7 +46,7 @@ function TrackDetail({ track, navigation }) {
     <Page top={top}>
       <GapNotice track={track} />
       <SlopesCard uphill={overview?.uphill} downhill={overview?.downhill} />
-      <TrackStats track={track} />
+      {showsCards && <TrackStats track={track} />}
       <View className="flex-row flex-wrap gap-3">
         <PillButton
           label="Export"

@@ -11,8 +11,10 @@ export const useTracks = () => useLoaded(library.list, useRevision());
 /** One track, null if it is gone. Opening it also retries a missing place name. */
 export function useTrack(id) {
   const find = useCallback(() => library.find(id), [id]);
-  useEffect(() => void library.namePlace(id), [id]);
-  return useLoaded(find, useRevision());
+  const loaded = useLoaded(find, useRevision());
+  const isUnnamed = loaded.data?.placeName === null;
+  useEffect(() => void (isUnnamed && library.namePlace(id)), [id, isUnnamed]);
+  return loaded;
 }
 
 /** The overview of the track as it was first given: a new name does not load it again. */

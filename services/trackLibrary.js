@@ -35,7 +35,6 @@ export function createTrackLibrary({ tracks, places }) {
     async trim(track, part, onProgress) {
       const isDone = await tracks.trim(track, part, onProgress);
       announceChange();
-      namePlace(track.id);
       return isDone;
     },
 

@@ -53,6 +53,7 @@ test('a forgotten Stop is trimmed off, in the list too, and can be restored', as
   await phone.wait(1);
   expectTheWalk();
   expect(user.text('Trimmed from 2:00.')).toBeVisible();
+  expect(user.text(/^Zermatt/)).toBeVisible();
 
   await phone.restart();
   await user.open('Tracks');
