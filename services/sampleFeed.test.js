@@ -8,14 +8,10 @@ async function writesFor(events, batchMs) {
   const add = (rows) =>
     writes.push(rows.map(({ lat, timeMs, pressureHpa }) => [lat && timeMs, pressureHpa]));
   const feed = createSampleFeed({ recorder: { add }, weather: { add() {} } });
-  const options = { isForTrack: true, batchMs };
   for (const event of events) {
     await (Array.isArray(event)
-      ? feed.addFixes(
-          event.map((timeMs) => ({ lat: 46, at: at(timeMs) })),
-          options,
-        )
-      : feed.addPressure({ at: at(event), value: event }, options));
+      ? feed.addFixes(event.map((timeMs) => ({ lat: 46, at: at(timeMs) })))
+      : feed.addPressure({ at: at(event), value: event }, batchMs));
   }
   return writes;
 }
