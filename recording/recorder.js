@@ -42,8 +42,8 @@ export function createRecorder(options) {
     recording: { add, tick, pause, save: stop, rollOver },
     // The app is off screen, and may not record there.
     paused: { unpause, save: stop },
-    // An unfinished track waits for the user.
-    interrupted: { resume, save, discard },
+    // An unfinished track waits for the user. A failed save may have left samples to write.
+    interrupted: { resume, save, discard, tick: write },
     saving: {},
   };
 

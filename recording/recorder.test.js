@@ -359,6 +359,16 @@ describe('a full disk', () => {
   });
 });
 
+test('fixes that a failed save left in memory are written once there is room', async () => {
+  const phone = await recordingRig(10);
+  await phone.fillDisk();
+  await phone.ride(300);
+  await expect(phone.recorder.save()).rejects.toBeDefined();
+  await phone.freeDisk();
+  await phone.recorder.tick();
+  await phone.expectEveryFixStoredOnce();
+});
+
 describe('a locked database', () => {
   const lock = async (path) => {
     const other = connect(path);

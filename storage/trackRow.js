@@ -36,10 +36,10 @@ export const columnsOfStats = (stats) => ({
 export const wholeColumnsOf = (track) =>
   pick(track.whole ?? track, [...STATS, 'startedAt', 'endedAt', 'placeName']);
 
-/** A row of `tracks` as the app knows it. A trimmed track's `whole` is the untrimmed one. */
-export function toTrack(row) {
-  const track = { ...row, hasDiscardedSpeeds: Boolean(row.hasDiscardedSpeeds) };
-  for (const name of JSON_COLUMNS) track[name] = JSON.parse(row[name]);
+/** Turns a row of `tracks`, in place, into a track. A trimmed track's `whole` is the untrimmed one. */
+export function toTrack(track) {
+  track.hasDiscardedSpeeds = Boolean(track.hasDiscardedSpeeds);
+  for (const name of JSON_COLUMNS) track[name] &&= JSON.parse(track[name]);
   track.whole &&= { ...track, ...track.whole, trim: null, whole: null };
   return track;
 }
