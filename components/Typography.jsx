@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 const VARIANTS = {
@@ -24,7 +25,12 @@ const TONES = {
 // Readings are large already, and would not fit a small phone at twice the size.
 const MAX_SCALE = { reading: 1.3, figure: 1.5 };
 
-export function Typography({ variant = 'body', tone, className = '', ...props }) {
+export const Typography = memo(function Typography({
+  variant = 'body',
+  tone,
+  className = '',
+  ...props
+}) {
   const [font, usualTone] = VARIANTS[variant];
   return (
     <Text
@@ -33,4 +39,4 @@ export function Typography({ variant = 'body', tone, className = '', ...props })
       {...props}
     />
   );
-}
+});

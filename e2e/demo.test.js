@@ -14,6 +14,7 @@ import {
 } from './helpers.js';
 
 const install = serveForTests('demo');
+const SMALL_PHONE = { width: 360, height: 640 };
 
 async function launch(context, options) {
   const user = await install(context, options);
@@ -59,13 +60,12 @@ test('3, 9: a five-minute track is saved, exported, and still listed after a rel
 });
 
 test('on a small phone a recording fits, and a double tap is one tap', async (t) => {
-  const viewport = { width: 360, height: 640 };
-  const user = await launch(t, { viewport });
+  const user = await launch(t, { viewport: SMALL_PHONE });
   await doubleTap(user, 'Start');
   await user.recordFor(30);
   for (const label of ['Time', 'Distance', 'Ascent', 'Descent', 'Altitude', 'Speed', 'Pressure']) {
     const { y, height } = await user.page.locator(`[aria-label^="${label}: "]`).boundingBox();
-    assert.ok(y + height <= viewport.height, label);
+    assert.ok(y + height <= SMALL_PHONE.height, label);
   }
 
   await doubleTap(user, 'Menu');
@@ -151,12 +151,12 @@ test('7: the pressure tile switches to psi', async (t) => {
 });
 
 test('the barometer has history, reads out under the finger, and calibrates', async (t) => {
-  const user = await launch(t);
+  const user = await launch(t, { query: '?scene=rest' });
   await user.openFromMenu('Barometer');
-  await user.page.getByText(/^Falling/).waitFor();
+  await user.page.getByLabel(/^Weather: .* in 3 hours$/).waitFor();
   await user.page.getByLabel('Pressure over time').hover();
   await user.page.mouse.down();
-  await user.page.getByText(/^\d+\.\d\d hPa on /).waitFor();
+  await user.page.getByText(/^\d+\.\d hPa at /).waitFor();
   await user.page.mouse.up();
   await assertAccessible(user, 'Barometer');
   assert.ok((await download(user, 'Export history')).text.split('\n').length > 1000);
@@ -168,10 +168,31 @@ test('the barometer has history, reads out under the finger, and calibrates', as
   await user.page.getByRole('dialog').getByRole('alert').waitFor();
   await assertAccessible(user, 'Calibration');
   await field.fill('1013,2');
-  await user.tap('Save calibration');
-  await user.see('Calibrated');
-  const seaLevelHpa = parseFloat(await figure(user, 'At sea level (QNH)'));
+  await seeToast(user, 'Calibrated', () => user.tap('Save calibration'));
+  const seaLevelHpa = parseFloat(await figure(user, 'At sea level'));
   assert.ok(Math.abs(seaLevelHpa - 1013.2) < 0.5, `${seaLevelHpa} hPa`);
+});
+
+test('a storm is announced, and its alert can be dismissed', async (t) => {
+  const user = await launch(t, { query: '?scene=storm&speed=1', viewport: SMALL_PHONE });
+  await user.button('Dismiss storm alert').waitFor();
+  await assertAccessible(user, 'Storm on the Dashboard');
+  await user.openFromMenu('Barometer');
+  await user.page.getByLabel(/^Weather: Falling/).waitFor();
+  await assertAccessible(user, 'Storm');
+  await user.tap('Dismiss storm alert');
+  await user.page.getByText(/^Last storm alert/).waitFor();
+  await assertAccessible(user, 'After a storm alert');
+});
+
+test('a fall that could be a climb is asked about, and "No" makes it weather', async (t) => {
+  const user = await install(t, { query: '?scene=question&speed=1', viewport: SMALL_PHONE });
+  await user.tap('Continue');
+  await user.openFromMenu('Barometer');
+  await user.see('Have you gone up?');
+  await assertAccessible(user, 'Question');
+  await user.tap('No');
+  await user.page.getByLabel(/^Weather: Falling/).waitFor();
 });
 
 test('the other screens are accessible on a small phone', async (t) => {

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { openSettings } from '../commands/index.js';
 import { services } from '../services/index.js';
-import { isFresh } from '../services/readings.js';
+import { isFresh } from '../services/latestReadings.js';
 
 const { state } = services.readings;
 
@@ -25,8 +25,6 @@ export const useSignal = () => useStore(state, ({ signal }) => signal);
 /** The same for Start, which forgets a good signal sooner. */
 export const useStartSignal = () => useStore(state, ({ startSignal }) => startSignal);
 
-export const useIsMotionRefused = () => useReading('pressure', (reading) => reading?.isRefused);
-
 const MOTION_PROBLEM = {
   message: 'Motion & Fitness permission needed',
   action: 'Open Settings',
@@ -34,4 +32,5 @@ const MOTION_PROBLEM = {
 };
 
 /** On iOS the barometer is behind a permission. Undefined unless that was refused. */
-export const useMotionProblem = () => (useIsMotionRefused() ? MOTION_PROBLEM : undefined);
+export const useMotionProblem = () =>
+  useReading('pressure', (reading) => (reading?.isRefused ? MOTION_PROBLEM : undefined));

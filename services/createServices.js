@@ -3,7 +3,7 @@ import { openStorage } from '../storage/openStorage.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
 import { createPermissions } from './permissions.js';
-import { createReadings } from './readings.js';
+import { createReadings } from './latestReadings.js';
 import { createSettings } from './settings.js';
 import { watchStorage } from './storageWatch.js';
 import { createTrackServices } from './trackServices.js';

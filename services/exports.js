@@ -5,7 +5,7 @@ import {
   trackCsv,
   trackGpx,
 } from '../export/index.js';
-import { isFresh } from './readings.js';
+import { isFresh } from './latestReadings.js';
 
 const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
 

@@ -36,6 +36,20 @@ describe('export', () => {
     expect(phone.sharing.shared[0].text).toMatch(/\nGPS signal lost: .*\nPressure: 833/);
   });
 
+  test('the readings have the corrected pressure, as the tile does', async () => {
+    const { phone, user } = await openApp();
+    const rawHpa = user.readNumber('Pressure');
+    const { calibrate } = require('../commands/index.js');
+    await phone.act(() => void calibrate({ knownAltM: VALLEY.altM, knownSeaLevelHpa: 1016 }));
+    await user.open('Export');
+    await user.tap('Share current readings');
+    await phone.wait(1);
+    expect(user.readNumber('Pressure')).toBeGreaterThan(rawHpa + 2);
+    expect(phone.sharing.shared[0].text).toContain(
+      `Pressure: ${user.read('Pressure').split(',')[0]}`,
+    );
+  });
+
   test('one of two tracks of one name, and all tracks, come out as CSV', async () => {
     const { phone, user } = await openApp();
     for (const durationS of [60, 20]) {

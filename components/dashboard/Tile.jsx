@@ -1,9 +1,19 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useReadout } from '../../hooks/index.js';
 import { Icon } from '../Icon.jsx';
 import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
+
+const Title = memo(function Title({ title, isSmall, isFresh }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Typography variant={isSmall ? 'label' : 'heading'}>{title}</Typography>
+      <FreshnessDot isFresh={isFresh} />
+    </View>
+  );
+});
 
 /** A reading on a card. A small one has no room for its icon. Other props are `useReadout`'s. */
 export function Tile({ icon, isSmall, aside, ...source }) {
@@ -12,10 +22,7 @@ export function Tile({ icon, isSmall, aside, ...source }) {
     <View className={`flex-row overflow-hidden rounded-lg bg-page ${isSmall ? 'flex-1' : ''}`}>
       <Tappable {...control} className="flex-1 flex-row px-4 py-2 active:bg-line">
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Typography variant={isSmall ? 'label' : 'heading'}>{source.title}</Typography>
-            <FreshnessDot isFresh={isFresh} />
-          </View>
+          <Title title={source.title} isSmall={isSmall} isFresh={isFresh} />
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Typography
               variant={isSmall || aside ? 'figure' : 'reading'}
@@ -26,7 +33,11 @@ export function Tile({ icon, isSmall, aside, ...source }) {
             <Typography variant={isSmall ? 'note' : 'body'} tone="muted">
               {symbol}
             </Typography>
-            {source.note && !isSmall && <Typography variant="note"> {source.note}</Typography>}
+            {source.note && !isSmall && (
+              <Typography variant="note" className="pl-1">
+                {source.note}
+              </Typography>
+            )}
           </View>
           {source.note && isSmall && <Typography variant="caption">{source.note}</Typography>}
         </View>

@@ -21,7 +21,7 @@ export function TopBar() {
       <StatusBar style={useIsFocused() ? 'light' : 'dark'} />
       {isDemo && (
         <Typography variant="caption" tone="ink" className="bg-caution text-center">
-          Demo: simulated sensors, 10× speed
+          Demo: simulated sensors and time
         </Typography>
       )}
       <View className="w-full max-w-xl flex-row items-center gap-2 self-center py-2 pl-4 pr-2">
