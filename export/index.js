@@ -2,4 +2,4 @@
 // by piece, once, so that no track is ever held in memory whole.
 export { allTracksCsv, pressureHistoryCsv, trackCsv } from './csv.js';
 export { trackGpx } from './gpx.js';
-export { snapshotText } from './snapshot.js';
+export { snapshotText } from './snapshotText.js';

@@ -8,6 +8,7 @@ const app = await startBrowserApp('demo');
 try {
   const { page, tap, see, back, openFromMenu, recordFor } = await app.install({
     deviceScaleFactor: 1.5,
+    query: '?speed=25',
   });
   async function shoot(name) {
     await page.mouse.move(0, 0);
@@ -25,6 +26,8 @@ try {
   await tap('Stop and save');
   await see('Zermatt');
   await shoot('track');
+  await back();
+  await shoot('home');
 } finally {
   await app.stop();
 }
