@@ -148,10 +148,3 @@ export function trackStatsOf(running, durationS) {
     pointCount: state.pointCount,
   };
 }
-
-/** The figures of points that are all at hand. */
-export function trackStats(points, { startedAtMs, durationS }) {
-  const state = createTrackStats(startedAtMs);
-  for (const point of points) addPoint(state, point);
-  return trackStatsOf(state, durationS);
-}

@@ -36,14 +36,6 @@ export const reduceLevelHpa = (levelHpa, altM) => levelHpa - toLevelHpa(standard
 /** Near enough at any height for sizing errors and thresholds. */
 export const LEVEL_HPA_PER_M = SEA_LEVEL_HPA / (EXPONENT * COLUMN_HEIGHT_M);
 
-// Everest's summit has 314 hPa, and the Dead Sea's shore up to about 1,085.
-const POSSIBLE_HPA = { low: 250, high: 1150 };
-
-export const isPossiblePressure = (pressureHpa) =>
-  Number.isFinite(pressureHpa) &&
-  pressureHpa >= POSSIBLE_HPA.low &&
-  pressureHpa <= POSSIBLE_HPA.high;
-
 /** Air 12 K warmer or colder than standard stretches or shrinks every climb by this share. */
 export const AIR_SCALE_DEVIATION = 0.04;
 

@@ -5,13 +5,13 @@ import { greatest } from 'd3-array';
 
 // The fastest climb on foot, and the steepest slope that anything faster than a walker takes.
 const STEEPEST = { climbMps: 0.45, grade: 0.7, walkingMps: 1 };
-// A leap stands clear of the noise. One that stops fading is waited out for as long as a brisk
-// walker would take to climb it. A longer steep climb than this is a balloon's or a lift's.
-const LEAP = { leastM: 10, perError: 1.5, patienceMps: 0.3, longestS: 60 };
+// A leap stands clear of the noise, and is over once it has stopped fading for a while. A steep
+// climb that goes on for longer than `longestS` is a balloon's or a lift's.
+const LEAP = { leastM: 15, patienceS: 240, longestS: 60 };
 // A receiver is cold after a silence, and its heights then run to the truth within minutes.
-const COLD = { afterS: 120, longestS: 160, usualM: 20 };
-// The tail is as large as the blunder, and fades in a share of the time that the blunder lasted.
-const TAIL = { leastS: 15, share: 0.3 };
+const COLD = { afterS: 120, longestS: 180 };
+// The longer a blunder lasted, the more of it may be left, and the more slowly that fades.
+const TAIL = { leastS: 15, share: 0.3, sizeMps: 1.4 };
 
 /** By how much the change of height between two knots is more than is possible. */
 function excessM(from, to) {
@@ -21,48 +21,52 @@ function excessM(from, to) {
 }
 
 function coldStart(first, knots) {
-  const ahead = knots.filter(({ gps, timeS }) => gps && timeS >= first.timeS);
-  const settled = greatest(ahead, (knot) => excessM(first, knot));
-  const warm = settled.timeS - first.timeS > COLD.longestS ? first : settled;
-  const sizeM = COLD.usualM + Math.abs(warm.gps.altM - first.gps.altM);
-  return { sinceS: first.timeS, untilS: warm.timeS, sizeM, sign: 0 };
+  const { timeS: sinceS } = first;
+  const isEarly = ({ timeS }) => timeS - sinceS < COLD.longestS;
+  let ahead = knots.filter(
+    (knot) => knot.gps?.biasM === 0 && knot.timeS >= sinceS && isEarly(knot),
+  );
+  for (let warm = first; ;) {
+    const next = greatest(ahead, (knot) => excessM(warm, knot));
+    if (next === warm) return { sinceS, untilS: warm.timeS, sign: 0 };
+    // Still going when any receiver would be warm, so it is no cold start.
+    if (!isEarly({ timeS: next.timeS + TAIL.leastS })) return { sinceS, untilS: sinceS, sign: 0 };
+    warm = next;
+    ahead = ahead.slice(ahead.indexOf(warm));
+  }
 }
 
 /** `calm` is the knot from which the heights have been changing impossibly fast, or else this one. */
-function followBlunder(before, { timeS, gps }, calm, errorM) {
+function followBlunder(before, { timeS, gps }, calm) {
   let { blunder } = before;
   const steepM = gps.altM - calm.gps.altM;
-  const isSoaring = steepM !== 0 && before.timeS - calm.seenS > LEAP.longestS;
+  const isSoaring = steepM !== 0 && before.timeS - calm.timeS > LEAP.longestS;
   if (before.timeS >= blunder.untilS) {
-    if (isSoaring || Math.abs(steepM) < LEAP.leastM + LEAP.perError * errorM) return blunder;
-    blunder = { sinceS: timeS, sizeM: 0, fromM: calm.gps.altM, sign: Math.sign(steepM) };
+    if (isSoaring || Math.abs(steepM) < LEAP.leastM) return blunder;
+    blunder = { sinceS: timeS, offM: 0, fromM: calm.gps.altM, sign: Math.sign(steepM) };
   }
   if (!blunder.sign) return blunder;
   const offM = blunder.sign * (gps.altM - blunder.fromM);
-  const isGrowing = calm.seenS < blunder.sinceS && offM > blunder.sizeM;
-  if (isGrowing && isSoaring) return { ...blunder, untilS: timeS, sizeM: 0 };
+  const isGrowing = calm.timeS < blunder.sinceS && offM > blunder.offM;
+  if (isGrowing && isSoaring) return { ...blunder, sinceS: timeS, untilS: timeS };
   if (!isGrowing && offM >= blunder.offM) return blunder;
-  const untilS = timeS + Math.max(offM / LEAP.patienceMps, steepM ? 1 : 0);
-  return { ...blunder, offM, untilS, sizeM: Math.max(blunder.sizeM, offM) };
+  // Back at the old height, it is over with the first step that is possible.
+  const untilS = timeS + (offM > 0 ? LEAP.patienceS : steepM ? 1 : 0);
+  return { ...blunder, offM, untilS };
 }
 
 /** What is known of the receiver after this knot, which has a GPS height and is among `knots`. */
-export function followReceiver(before, knot, knots, errorM) {
-  const { timeS, gps } = knot;
-  // A repeated height is no news, so the next change has had all that time to come about.
-  const changed = gps.altM === before?.changed.gps.altM ? before.changed : knot;
+export function followReceiver(before, knot, knots) {
+  const { timeS, alongM, gps } = knot;
   const isCold = !before || timeS - before.timeS > COLD.afterS;
-  const calm = isCold || excessM(before.changed, knot) <= 0 ? { seenS: timeS, gps } : before.calm;
-  const blunder = isCold ? coldStart(knot, knots) : followBlunder(before, knot, calm, errorM);
-  return { timeS, changed, calm, blunder };
+  const calm = isCold || excessM(before, knot) <= 0 ? { timeS, gps } : before.calm;
+  const blunder = isCold ? coldStart(knot, knots) : followBlunder(before, knot, calm);
+  return { timeS, alongM, gps, calm, blunder };
 }
 
 /** The knot's GPS height with the bias that it may have, or null if it is a blunder. */
-export function believedGps(
-  { altM, noiseM, biasM },
-  { timeS, blunder: { sinceS, untilS, sizeM } },
-) {
+export function believedGps({ altM, noiseM }, { timeS, blunder: { sinceS, untilS } }) {
   if (timeS < untilS) return null;
   const fadesInS = TAIL.leastS + TAIL.share * (untilS - sinceS);
-  return { altM, noiseM, biasM: biasM + sizeM * Math.exp((untilS - timeS) / fadesInS) };
+  return { altM, noiseM, biasM: TAIL.sizeMps * fadesInS * Math.exp((untilS - timeS) / fadesInS) };
 }

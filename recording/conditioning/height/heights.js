@@ -49,7 +49,7 @@ export function estimateHeights(rows, { from, to, state }) {
   const { last, ...before } = state ?? START;
   const settling = knotsOf(rows, from, to);
   const all = settling.concat(knotsOf(rows, to, rows.length));
-  const screened = withoutFaults(all, before.faults, before.terrain.errorM);
+  const screened = withoutFaults(all, before.faults);
   const terrain = judgeTerrain(before.terrain, screened);
   const trust = judgeBarometer(before.trust, screened, terrain.errorM);
   const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));

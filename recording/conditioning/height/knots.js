@@ -10,7 +10,7 @@ const NOISE_PER_BEND = 1.25 / 1.65;
 // Two sensors that both claimed to be exact could not be reconciled.
 const LEAST_NOISE_M = 0.1;
 // A fix too weak to be a point has errors that last, so its accuracy counts this many times over.
-const WEAK_BIAS_PER_M = 2;
+const WEAK_BIAS_PER_M = 10;
 
 /** The median. It is many times faster than d3's on a handful of values, which is what counts here. */
 export function middleOf(values) {

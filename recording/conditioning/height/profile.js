@@ -43,3 +43,10 @@ export function advance(filter, step, grade, errorM) {
   disturb(filter, step.bend, grade * grade * step.bendVariance);
   assign(filter, GPS_ERROR, step.error, errorM * errorM * step.errorVariance);
 }
+
+/** Takes a step that nothing saw. No grade carries across it, or a long one would make up a peak. */
+export function advanceBlindly(filter, elapsedS, runM, grade, errorM) {
+  advance(filter, stepOf(elapsedS, 0), grade, errorM);
+  assign(filter, GRADE, [[GRADE, 0]], grade * grade);
+  disturb(filter, [[HEIGHT, 1]], 2 * grade * grade * GRADE_MEMORY_M * runM);
+}

@@ -16,7 +16,7 @@ import {
 } from '../../../sensing/kalman.js';
 import { clamp } from '../../../utils/clamp.js';
 import { HOUR_MS, SECOND_MS } from '../../../utils/time.js';
-import { GPS_HEIGHT, HEIGHT, advance, stepOf } from './profile.js';
+import { GPS_HEIGHT, HEIGHT, advance, advanceBlindly, stepOf } from './profile.js';
 
 // The barometer shows HEIGHT + OFFSET. The offset moves at the WEATHER's rate, and by the share of
 // each climb that warm or cold AIR adds. So the barometer gives the shape, and GPS the level.
@@ -40,6 +40,10 @@ const LEAST_GPS_ERROR_M = 3;
 // Phones smooth bumps out of their GPS heights, and wind puts them into the pressure. So only
 // climbs beyond this, up or down, tell of the air. What they tell is applied to the bumps too.
 const BUMP_M = 20;
+// At rest an error stays as it is, so more heights from one spot add little.
+const RESTING_M = 20;
+// A GPS height that may be further off than this shows no slope.
+const BLIND_M = 30;
 
 export const NEW_PROFILE = {
   filter: createFilter([UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS]),
@@ -70,7 +74,8 @@ function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
     errorM = Math.max(LEAST_GPS_ERROR_M, errorM);
     grade *= NOISY.gradeShare;
   }
-  advance(filter, stepOf(elapsedS, runM), grade, errorM);
+  if (barometer || gps?.biasM < BLIND_M) advance(filter, stepOf(elapsedS, runM), grade, errorM);
+  else advanceBlindly(filter, elapsedS, runM, grade, errorM);
   if (barometerM !== null) advanceOffset(filter, elapsedS, riseM);
   // Nothing is known of a barometer that is new, or has been wrong.
   else if (barometer)
@@ -78,7 +83,8 @@ function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
       assign(filter, index, [[index, 0]], NEW_PROFILE.filter.covariance[index][index]);
   if (isQuiet && !(previous?.noiseM >= NOISY.fromM)) disturb(filter, TRUE_HEIGHT, UNKNOWN_M);
   if (barometer) observe(filter, PRESSURE_HEIGHT, barometer.altM, barometer.noiseM ** 2);
-  if (gps) observe(filter, GPS_HEIGHT, gps.altM, (gps.noiseM + gps.biasM) ** 2);
+  const restM = runM || barometer ? 0 : RESTING_M;
+  if (gps) observe(filter, GPS_HEIGHT, gps.altM, (gps.noiseM + gps.biasM + restM) ** 2);
   return {
     barometerM: barometerM === null ? (barometer?.altM ?? null) : barometerM + riseM,
     previous: barometer,
