@@ -19,7 +19,7 @@ import { formatMeasure } from '../utils/format.js';
 
 function TrackDetail({ track, navigation }) {
   const settings = useSettings();
-  const { data: overview, ...loading } = useTrackOverview(track);
+  const { data: overview, sketch, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
   // The cards are out of sight at first, so the path does not wait for them.
   const showsCards = useDeferredValue(true, false);
@@ -32,8 +32,8 @@ function TrackDetail({ track, navigation }) {
         track={track}
         more={{ Descent: formatMeasure('altitude', track.descentM, settings) }}
       />
-      {overview ? (
-        <TrackPath overview={overview} durationS={track.durationS} />
+      {overview || sketch ? (
+        <TrackPath overview={overview ?? sketch} durationS={track.durationS} />
       ) : (
         <View className="h-[240px]">
           <Pending what="the path" {...loading} />

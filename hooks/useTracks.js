@@ -17,8 +17,13 @@ export function useTrack(id) {
   return loaded;
 }
 
-/** The overview of the track as it was first given: a new name does not load it again. */
+/**
+ * The overview of the track as it was first given: a new name does not load it again. A long
+ * track has a `sketch` until then.
+ */
 export function useTrackOverview(track) {
-  const [load] = useState(() => () => library.overview(track));
-  return useLoaded(load);
+  const [sketch, setSketch] = useState(null);
+  const [load] = useState(() => () => library.overview(track, setSketch));
+  const loaded = useLoaded(load);
+  return { ...loaded, sketch: loaded.problem ? null : sketch };
 }

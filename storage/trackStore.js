@@ -26,6 +26,7 @@ export function createTrackStore(database) {
     find: async (id) => (await select('AND id = ?', [id]))[0] ?? null,
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
+    pointsAt: (track, positions) => pointRows.at(database, builtKeyOf(track), positions),
     heightPagesOf: (track) => heightRows.pages(database, builtKeyOf(track)),
     trim: inTurn(createRebuilder(database).trim),
     rename: setColumn('name'),
