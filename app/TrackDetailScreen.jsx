@@ -45,7 +45,7 @@ function TrackDetail({ track, navigation }) {
   return (
     <Page top={top}>
       <GapNotice track={track} />
-      <SlopesCard uphill={overview?.uphill} downhill={overview?.downhill} />
+      <SlopesCard slopes={overview ?? track} />
       {showsCards && <TrackStats track={track} />}
       <View className="flex-row flex-wrap gap-3">
         <PillButton

@@ -10,7 +10,7 @@ import { colors, fonts } from './theme.js';
 import { useSize } from './useSize.js';
 
 const [TOP, BOTTOM, HEIGHT] = [18, 136, 160];
-const RIGHT_MARGIN = 16;
+const RIGHT_MARGIN = 18;
 // Keeps a handle at the chart's start clear of iOS's back swipe.
 const MIN_LEFT_MARGIN = 32;
 const Y_TICKS = 4;

@@ -74,6 +74,7 @@ export async function buildOverview(track, pointPages, heightPages) {
       previous = runs.distance.at(-1);
     }
   }
+  if (!previous) throw new Error('The points of this track were lost to a damaged file.');
   for await (const page of heightPages) {
     for (const [segment, heights] of bySegment(page)) {
       keep(

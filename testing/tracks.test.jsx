@@ -84,6 +84,18 @@ test('a flight with no barometer says that its top speed and its heights are uns
   expect(user.text('Ascent and descent by GPS alone are rough.')).toBeVisible();
 });
 
+test('a track whose points are lost still shows its figures', async () => {
+  const { phone, user } = await openNewTrack();
+  await user.goBack();
+  for (const table of ['points', 'overviews']) {
+    phone.database.query(`DELETE FROM ${table} RETURNING trackKey`);
+  }
+  await user.open('Tracks');
+  await user.tap(/0:40/);
+  expect(user.text('Could not open the path')).toBeVisible();
+  expect(user.read('Duration')).toBe('0:40');
+});
+
 test('a name has 1 to 60 characters, and shows in the list, also after a restart', async () => {
   const { phone, user } = await openNewTrack();
   await user.tap('Rename');

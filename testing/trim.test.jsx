@@ -37,7 +37,7 @@ test('a forgotten Stop is trimmed off, in the list too, and can be restored', as
   expect(parseFloat(whole[2])).toBeGreaterThan(50);
   expect(user.button('Save trim')).toBeDisabled();
 
-  // The chart is 272 dp wide.
+  // The chart is 270 dp wide.
   await drag(user, 'End', -68);
   await user.tap('End earlier');
   await user.tap('Start later');

@@ -13,7 +13,7 @@ const figuresOf = ({ count, distanceM, movingS, verticalM }, settings) => ({
 });
 
 /** The climbs and the runs side by side. A level track has neither. */
-export function SlopesCard({ uphill, downhill }) {
+export function SlopesCard({ slopes: { uphill, downhill } }) {
   const settings = useSettings();
   if (!uphill?.count && !downhill?.count) return null;
   const [up, down] = [figuresOf(uphill, settings), figuresOf(downhill, settings)];
