@@ -14,7 +14,7 @@ const SMALL_SENSORS = [
 ];
 const SENSORS = [{ measure: 'pressure', title: 'Pressure', icon: 'cloud' }, ...SMALL_SENSORS];
 
-const LINE = 'flex-row flex-wrap content-center items-center gap-x-2 px-3';
+const LINE = 'flex-row flex-wrap content-center items-center gap-x-2 px-1.5';
 
 function SensorName({ icon, title }) {
   return (
@@ -32,7 +32,7 @@ function LiveSensor({ measure, title, icon }) {
   const note = isCharging && 'Charging';
   const { number, symbol, isFresh, control } = useReadout({ title, measure, note });
   if (useIsMissing(measure)) return null;
-  const button = control.onPress ? 'min-h-12 rounded-lg bg-backdrop active:bg-brand' : '';
+  const button = control.onPress ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
   return (
     <Tappable {...control} className={`${LINE} ${button}`}>
       <SensorName icon={isCharging ? 'battery-charging' : icon} title={title} />
