@@ -7,8 +7,9 @@ import { averager, lengthOf, squareOf } from './series.js';
 const MEMORY_S = 120;
 // Long enough for most noise to cancel, and short enough to follow a winding path.
 const COURSE_MEMORY_S = 3;
-// This share of the positions' variance outlasts that, and would lengthen the path.
-const SURVIVING_NOISE = 0.1;
+// This share of the positions' variance outlasts that, and would lengthen the path. Under open sky
+// it does so no more than chords of 3 m shorten it, so only the variance beyond is taken off.
+const SURVIVING_NOISE = { share: 0.11, openSkyVariance: 0.15 };
 // One phone's walking speeds run a third low. Further off than this, they are simply false.
 const SCALES = { low: 0.7, high: 1.6 };
 // A step that differs from its Doppler by more than any scale error and noise is the position's fault.
@@ -43,7 +44,8 @@ function scalesOf(doppler, steps, { weights, variances, average }) {
   };
   const claimed = courseSquares(doppler);
   return courseSquares({ eastMps, northMps }).map((square, index) => {
-    const seen = Math.max(0, square - SURVIVING_NOISE * variances[index]);
+    const excess = Math.max(0, variances[index] - SURVIVING_NOISE.openSkyVariance);
+    const seen = Math.max(0, square - SURVIVING_NOISE.share * excess);
     return clamp(Math.sqrt(seen / claimed[index]) || 1, SCALES.low, SCALES.high);
   });
 }

@@ -7,8 +7,8 @@ const PLAIN_SCALE_ERROR = 0.1;
 // A speed counts once it is held for 8 m either side: a blip at a walk lasts as long as a real
 // sprint does. Speeds worked out from positions are rougher, and must be held the longest.
 const HELD = { distanceM: 8, longestS: 3 };
-// A held speed has this variance, and truly changes by about this share in a second.
-const PACE = { variance: 0.03, changeShare: 0.05 };
+// A reported speed has this variance, and truly changes by about this share in a second.
+const PACE = { variance: 0.02, changeShare: 0.05 };
 
 /** The median of the values within `reach` of one. At the ends the window leans inwards. */
 function medianAround(values, index, reach) {
@@ -42,7 +42,7 @@ export function heldSpeedsMps({ intervalsS }, { reportedMps, scales }, { speedsM
     return medianAround(rawMps, index, reach || 1);
   });
   const smooth = randomWalkSmoother(
-    heldMps.map(() => PACE.variance),
+    heldMps.map((_, index) => PACE.variance * (scales ? scales[index] * scales[index] : 1)),
     heldMps.map((speedMps, index) => {
       const changeMps = PACE.changeShare * Math.max(speedMps, heldMps[index - 1] ?? 0);
       return changeMps * changeMps * intervalsS[index];
