@@ -49,7 +49,7 @@ export function measureVelocity(fixes, steps) {
   const northMps = steps.northMps.slice();
   const stepMps = eastMps.map((east, index) => lengthOf(east, northMps[index]));
   const trust = trustIn(fixes);
-  const variances = stepVariances(steps);
+  const variances = stepVariances(fixes, steps);
   const wander = variances.map((variance, index) => variance * intervalsS[index]);
   const reportedMps = fixes.map(({ reportedMps: speedMps }, index) => {
     const seenMps = Math.max(stepMps[index], stepMps[index + 1] ?? 0);

@@ -8,6 +8,8 @@ const LEAST_VARIANCE = 1e-3;
 const MEMORY_S = 45;
 // Indoors, positions wander by up to this much in a second. Anything more is real manoeuvring.
 const MOST_WANDER_M = 2.5;
+// A phone's usual claim among buildings or trees.
+const UNTOLD_ACCURACY_M = 10;
 
 /** The local geometric mean of squared errors, which a few wild ones hardly move. */
 export const typicalSquares = (average, squares) =>
@@ -25,7 +27,12 @@ export function roughnessOf(eastMps, northMps) {
 }
 
 /** The variance of each step's velocity, judged from the data: reported accuracy says little. */
-export const stepVariances = ({ intervalsS, eastMps, northMps }) =>
+export const stepVariances = (fixes, { intervalsS, eastMps, northMps }) =>
   typicalSquares(averager(intervalsS, MEMORY_S), roughnessOf(eastMps, northMps)).map(
-    (variance, index) => Math.min(variance, (MOST_WANDER_M * MOST_WANDER_M) / intervalsS[index]),
+    (variance, index) => {
+      // Between sparse fixes the path is rough in itself, while the errors stay within bounds.
+      const intervalS = intervalsS[index];
+      const mostMps = (fixes[index].accuracyM ?? UNTOLD_ACCURACY_M) / intervalS;
+      return Math.min(variance, mostMps * mostMps, (MOST_WANDER_M * MOST_WANDER_M) / intervalS);
+    },
   );

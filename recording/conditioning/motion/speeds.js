@@ -26,23 +26,34 @@ function medianAround(values, index, reach) {
 }
 
 /** The speed at each fix: the reported one where it is credible, and the path's otherwise. */
-export function heldSpeedsMps({ intervalsS }, { reportedMps, scales }, { speedsMps }, isMoving) {
+export function heldSpeedsMps(
+  { intervalsS },
+  { reportedMps, scales, trust },
+  { speedsMps },
+  isMoving,
+) {
+  const isReported = [];
   const rawMps = speedsMps.map((pathMps, index) => {
     if (!isMoving[index] && !isMoving[index + 1]) return 0;
     const error = scales ? scales[index] - 1 : 0;
     const believed = (error * error) / (error * error + PLAIN_SCALE_ERROR * PLAIN_SCALE_ERROR);
     const scaledMps = reportedMps[index] * (1 + believed * error);
     const agrees = Math.abs(scaledMps - pathMps) < AGREEMENT.share * pathMps + AGREEMENT.marginMps;
-    return scaledMps && agrees ? scaledMps : pathMps;
+    isReported[index] = scaledMps > 0 && agrees;
+    return isReported[index] ? scaledMps : pathMps;
   });
   const heldMps = rawMps.map((speedMps, index) => {
     if (!speedMps) return 0;
-    const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
+    const heldS = isReported[index] ? HELD.distanceM / speedsMps[index] : Infinity;
     const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3);
     return medianAround(rawMps, index, reach || 1);
   });
   const smooth = randomWalkSmoother(
-    heldMps.map((_, index) => PACE.variance * (scales ? scales[index] * scales[index] : 1)),
+    heldMps.map((_, index) => {
+      // Positions that admit to being poor slide home at a false speed, for many seconds on end.
+      const factor = isReported[index] ? (scales?.[index] ?? 1) : 1 / trust[index];
+      return PACE.variance * factor * factor;
+    }),
     heldMps.map((speedMps, index) => {
       const changeMps = PACE.changeShare * Math.max(speedMps, heldMps[index - 1] ?? 0);
       return changeMps * changeMps * intervalsS[index];

@@ -1,4 +1,5 @@
 import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
+import { clamp } from '../../../utils/clamp.js';
 import { wrapLongitude } from '../../../utils/geo.js';
 import { MAX_SPEED_MS } from '../../limits.js';
 import { hasPosition, isUsableFix } from '../../sample.js';
@@ -6,8 +7,8 @@ import { NEVER_MS } from '../window.js';
 
 // Thousands of years from now, and still far from the last moment that a Date can hold.
 const FARTHEST_TIME_MS = 1e14;
-// As good as no fix, and still safe to square.
-const WORST_ACCURACY_M = 1e5;
+// From better than any phone to as good as no fix, and so safe to divide by and to square.
+const ACCURACIES_M = { best: 1, worst: 1e5 };
 // Points are sampled every second. This leaves room for an uneven beat.
 const SHORTEST_INTERVAL_MS = 750;
 // A pressure belongs to a fix that is this close in time.
@@ -16,7 +17,8 @@ const SAME_MOMENT_MS = 1200;
 export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
 
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
-const accuracyOf = (metres) => (metres > 0 ? Math.min(metres, WORST_ACCURACY_M) : null);
+const accuracyOf = (metres) =>
+  metres > 0 ? clamp(metres, ACCURACIES_M.best, ACCURACIES_M.worst) : null;
 
 /** The sample with null for each value that is missing or impossible. */
 export function entryOf(sample) {
