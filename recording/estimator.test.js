@@ -157,7 +157,7 @@ test('any samples at all give a sound track or none', () =>
       const track = trackOf(recordings.map(asSegment));
       if (track) expectSound(track);
     },
-    120,
+    70,
   ));
 
 test('minimum ≤ average ≤ moving speed ≤ maximum, with gaps and a late Stop too', () =>

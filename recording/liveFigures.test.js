@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { mountainOuting } from '../simulation/outing.js';
 import { altered, asSegment, outingAlong } from '../simulation/outingLegs.js';
-import { WALK, expectStats, forAll, trackOf } from '../testing/trackChecks.js';
+import { WALK, expectStats, forAll, trackOf, without } from '../testing/trackChecks.js';
 import { displace } from '../utils/geo.js';
 import { HOUR_MS } from '../utils/time.js';
 import { entryOf } from './conditioning/time/rows.js';
@@ -50,7 +50,6 @@ test('the figures never go back, and end within 2% or 20 m, and 3% or 10 m of as
     8,
   ));
 
-const without = (samples, from, to) => samples.filter((_, second) => second < from || second >= to);
 const north = (byM, from, to) => altered(WALK, (fix) => displace(fix, 0, byM), from, to);
 const ending = (...legs) => [outingAlong(legs, { barometer: true })];
 

@@ -1,9 +1,8 @@
 import { altered, asSegment, outingAlong } from '../simulation/outingLegs.js';
-import { WALK, expectStats, statsOf, trackOf } from '../testing/trackChecks.js';
+import { WALK, expectStats, statsOf, trackOf, without } from '../testing/trackChecks.js';
 import { HOUR_MS, SECOND_MS } from '../utils/time.js';
 
 const START_MS = WALK[0].timeMs;
-const without = (samples, from, to) => samples.filter((_, second) => second < from || second >= to);
 
 describe('a gap', () => {
   test('is told of with its time and the distance bridged', () => {

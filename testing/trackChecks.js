@@ -33,6 +33,11 @@ export const forAll = (arbitraries, check, numRuns = 40) =>
     { seed: 3, numRuns },
   );
 
+/** The samples, less those from index `from` up to `to`. */
+export const without = (samples, from, to) => [...samples.slice(0, from), ...samples.slice(to)];
+
+export const NO_DOPPLER = () => ({ speedMs: null, headingDeg: null });
+
 export const WALK = outingAlong([{ durationS: 500, speedMs: 1.6 }]);
 export const WALK_STATS = {
   distanceM: [800, 7],

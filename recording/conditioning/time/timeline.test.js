@@ -9,6 +9,7 @@ import {
   trackOf,
 } from '../../../testing/trackChecks.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/time.js';
+import { ROWS, entryOf } from './rows.js';
 
 const START_MS = WALK[0].timeMs;
 const END_MS = WALK.at(-1).timeMs;
@@ -131,7 +132,72 @@ describe('late and repeated batches', () => {
   });
 });
 
+describe('a barometer beside the fixes', () => {
+  const pressureAt = ({ timeMs }) => ({
+    timeMs: timeMs + 300,
+    lat: null,
+    lon: null,
+    pressureHpa: 920,
+  });
+
+  test("shows that a step forward is the receiver's alone", () => {
+    const fixes = shifted(WALK, HOUR_MS, 250);
+    const samples = WALK.flatMap((fix, second) => [fixes[second], pressureAt(fix)]);
+    expectStats(statsBetween(START_MS, END_MS, samples), WALK_STATS);
+  });
+
+  test('keeps in step with them when the clock is set back in a tunnel', () => {
+    const samples = WALK.flatMap((fix, second) =>
+      second > 200 && second < 400 ? [pressureAt(fix)] : [fix, pressureAt(fix)],
+    );
+    expectStats(statsOf(shifted(samples, -90 * 1000, 500)), WALK_STATS);
+  });
+
+  test('does not make a fault of fixes that come minutes late', () => {
+    const samples = [
+      ...WALK.slice(0, 100),
+      ...WALK.slice(100, 400).map(pressureAt),
+      ...WALK.slice(100),
+    ];
+    expectStats(statsOf(samples), WALK_STATS);
+  });
+
+  test('gives no more than a row a second, and its pressures to the fixes', () => {
+    const hill = outingAlong([{ durationS: 300, speedMs: 1.6, riseM: 40 }], { barometer: true });
+    const fast = hill.flatMap(({ pressureHpa, ...fix }) => [
+      fix,
+      { ...fix, timeMs: fix.timeMs + 400 },
+      { timeMs: fix.timeMs + 900, lat: null, lon: null, pressureHpa },
+    ]);
+    const { settled } = ROWS.settle(fast.map(entryOf), { state: null });
+    expect(settled.slice(1).map(({ isFix, pressureHpa }) => [isFix, pressureHpa])).toEqual(
+      hill.slice(0, -1).map(({ pressureHpa }) => [true, pressureHpa]),
+    );
+  });
+});
+
 describe('Start and Stop', () => {
+  test('a lone last fix counts if it is far on, or Stop comes after it', () => {
+    const far = [...WALK.slice(0, 300), WALK.at(-1)];
+    expectStats(statsOf(far), { distanceM: [800, 3], durationS: 500 });
+    const near = [...WALK, { ...WALK.at(-1), timeMs: END_MS + HOUR_MS }];
+    expectStats(statsBetween(START_MS, END_MS + HOUR_MS + 500, near), { durationS: 4100.5 });
+  });
+
+  test('a late Stop is on the clock that was set back', () => {
+    const samples = shifted(WALK, -HOUR_MS, 250);
+    expectStats(statsBetween(START_MS, END_MS - HOUR_MS + 10 * MINUTE_MS, samples), {
+      durationS: 1100,
+    });
+  });
+
+  test('sparse fixes are not lone ones', () => {
+    expectStats(statsOf(WALK.filter((_, second) => second % 50 === 0)), {
+      durationS: 500,
+      distanceM: [800, 3],
+    });
+  });
+
   test('a cached fix from before Start is left out', () => {
     const cached = { ...WALK[0], timeMs: START_MS - 5 * MINUTE_MS, lat: WALK[0].lat + 0.004 };
     expectStats(statsBetween(START_MS, END_MS, [cached, ...WALK]), WALK_STATS);

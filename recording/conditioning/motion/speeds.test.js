@@ -1,0 +1,77 @@
+import * as fc from 'fast-check';
+import { altered, outingAlong } from '../../../simulation/outingLegs.js';
+import {
+  NO_DOPPLER,
+  WALK,
+  WALK_STATS,
+  expectStats,
+  forAll,
+  statsOf,
+  without,
+} from '../../../testing/trackChecks.js';
+import { displace } from '../../../utils/geo.js';
+
+describe('speed', () => {
+  test('ignores a spike of any size', () =>
+    forAll(
+      [fc.nat(500), fc.integer({ min: 1, max: 3 }), fc.integer({ min: 2, max: 500 })],
+      (at, count, speedMs) => {
+        expectStats(statsOf(altered(WALK, () => ({ speedMs }), at, at + count)), WALK_STATS);
+      },
+      15,
+    ));
+
+  test('keeps a sprint of a few seconds', () => {
+    const legs = [
+      [100, 5],
+      [1, 7],
+      [1, 9],
+      [5, 11],
+      [1, 9],
+      [1, 7],
+      [100, 5],
+    ].map(([durationS, speedMs]) => ({ durationS, speedMs }));
+    expectStats(statsOf(outingAlong(legs)), { maxSpeedMs: [11, 0.2] });
+  });
+
+  test('ignores the first 10 s for the minimum only', () => {
+    const stats = statsOf(
+      outingAlong([
+        { durationS: 6, speedMs: 2 },
+        { durationS: 200, speedMs: 4 },
+      ]),
+    );
+    expectStats(stats, { minSpeedMs: [4, 0.1], maxSpeedMs: [4, 0.1] });
+  });
+
+  test('is steady for a steady walk, with or without reported speeds', () => {
+    const walk = outingAlong([{ durationS: 600, speedMs: 1.4 }], { noise: 1 });
+    expectStats(statsOf(walk), { maxSpeedMs: [1.4, 0.13] });
+    expectStats(statsOf(altered(walk, NO_DOPPLER)), { maxSpeedMs: [1.4, 0.3] });
+  });
+
+  test('ignores a slide among zeros and slow speeds', () => {
+    const slide = (fix, second) => ({
+      ...displace(fix, 0, 6 * (10 - Math.abs(second - 210))),
+      speedMs: 0,
+    });
+    expectStats(statsOf(altered(WALK, slide, 200, 220)), { maxSpeedMs: [1.6, 0.1] });
+  });
+
+  test('comes from the positions on a ride that has only zeros between two walks', () => {
+    const walk = { durationS: 60, speedMs: 1.4 };
+    const samples = outingAlong([walk, { durationS: 100, speedMs: 15 }, walk]);
+    const stats = statsOf(altered(samples, () => ({ speedMs: 0, headingDeg: 0 }), 58, 163));
+    expectStats(stats, { maxSpeedMs: [15, 0.3], distanceM: [1668, 10] });
+  });
+
+  test('is as reported while the positions run a few percent fast', () => {
+    const drive = outingAlong([
+      { durationS: 200, speedMs: 20.6 },
+      { durationS: 200, speedMs: 5 },
+    ]);
+    expectStats(statsOf(altered(drive, ({ speedMs }) => ({ speedMs: speedMs / 1.03 }))), {
+      maxSpeedMs: [20, 0.1],
+    });
+  });
+});

@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { altered, outingAlong } from '../../../simulation/outingLegs.js';
+import { createRandom } from '../../../simulation/random.js';
+import { NO_DOPPLER, expectStats, forAll, statsOf, without } from '../../../testing/trackChecks.js';
+import { displace } from '../../../utils/geo.js';
+
+const PHONES = {
+  'every value': () => ({}),
+  'no speed': NO_DOPPLER,
+  'no heading': () => ({ headingDeg: null }),
+  'speed and heading always 0': () => ({ speedMs: 0, headingDeg: 0 }),
+};
+const STROLL = { durationS: 200, speedMs: 1.3 };
+
+/** Two strolls, and between them 15 minutes in which the position wanders by `spreadM`. */
+function lunch({ spreadM, smoothingS = 1, ...reported }) {
+  const random = createRandom(spreadM);
+  const [eastM, northM] = [0, 1].map(() => {
+    const wander = random.wander(spreadM, 40);
+    let smoothM = 0;
+    return () => (smoothM += (wander() - smoothM) / smoothingS);
+  });
+  const indoors = (fix) => ({ ...displace(fix, eastM(), northM()), ...NO_DOPPLER(), ...reported });
+  return altered(
+    outingAlong([STROLL, { durationS: 900 }, STROLL], { noise: 1 }),
+    indoors,
+    200,
+    1100,
+  );
+}
+
+describe('standing', () => {
+  test.each(['every value', 'no speed', 'no heading', 'speed and heading always 0'])(
+    'for 20 minutes adds next to nothing with %s',
+    (phone) =>
+      forAll(
+        [fc.nat()],
+        (seed) => {
+          const samples = altered(
+            outingAlong([{ durationS: 1200 }], { seed, noise: 1 }),
+            PHONES[phone],
+          );
+          expect(statsOf(samples)?.distanceM ?? 0).toBeLessThan(15);
+        },
+        2,
+      ),
+  );
+
+  test.each(['every value', 'no speed', 'speed and heading always 0'])(
+    'is told from a scramble at 0.3 m/s with %s',
+    (phone) => {
+      const legs = [
+        { durationS: 400, speedMs: 0.3 },
+        { durationS: 300 },
+        { durationS: 400, speedMs: 0.3, headingDeg: 200 },
+      ];
+      const stats = statsOf(altered(outingAlong(legs, { noise: 1 }), PHONES[phone]));
+      expectStats(stats, { distanceM: [240, 20], movingS: [800, 100] });
+    },
+  );
+
+  test('does not hide a creep too slow to see', () => {
+    const stats = statsOf(outingAlong([{ durationS: 2000, speedMs: 0.05 }]));
+    expectStats(stats, { distanceM: [92, 8], maxSpeedMs: [0.1, 0.06] });
+  });
+
+  test.each([
+    ['rough positions', { spreadM: 10, accuracyM: 20 }],
+    ['rough positions that claim to be good', { spreadM: 6, accuracyM: 5 }],
+    ['smoothed positions', { spreadM: 10, smoothingS: 6, accuracyM: 20 }],
+  ])('indoors adds next to nothing with %s', (_, indoors) => {
+    expectStats(statsOf(lunch(indoors)), { distanceM: [520, 35] });
+  });
+
+  test('is believed of a phone that says so, while its position slips', () => {
+    const slip = (fix, second) => ({
+      ...displace(fix, 0.3 * Math.min(second - 200, 40), 0),
+      speedMs: second <= 260 ? 0 : fix.speedMs,
+    });
+    const samples = outingAlong([STROLL, { durationS: 60 }, STROLL]);
+    expectStats(statsOf(altered(samples, slip, 201)), { movingS: [400, 5] });
+  });
+
+  test('is not what circling is', () => {
+    const turns = Array.from({ length: 320 }, (_, second) => ({
+      durationS: 1,
+      speedMs: 9,
+      headingDeg: 20 * second + 1,
+    }));
+    expectStats(statsOf(outingAlong(turns, { noise: 1 })), { distanceM: [2880, 25], movingS: 320 });
+  });
+
+  test('is not what a slow walk is, whatever accuracy a phone with speeds claims', () => {
+    const samples = outingAlong([{ durationS: 400, speedMs: 0.5 }], { noise: 1 });
+    expectStats(statsOf(altered(samples, () => ({ accuracyM: 25 }))), { movingS: [400, 20] });
+  });
+
+  test('does not stretch over a ride that follows it in a gap', () => {
+    const ride = outingAlong([STROLL, { durationS: 600 }, { durationS: 100, speedMs: 10 }, STROLL]);
+    expectStats(statsOf(without(ride, 801, 900)), { maxSpeedMs: [10, 0.1], movingS: [500, 5] });
+  });
+});
