@@ -1,4 +1,3 @@
-import { clamp } from '../../../utils/clamp.js';
 import { RADIANS_PER_DEGREE } from '../../../utils/geo.js';
 import { roughnessOf, typicalSquares } from './noise.js';
 import { averager, lengthOf, squareOf } from './series.js';
@@ -10,8 +9,8 @@ const COURSE_MEMORY_S = 3;
 // This share of the positions' variance outlasts that, and would lengthen the path. Under open sky
 // it does so no more than chords of 3 m shorten it, so only the variance beyond is taken off.
 const SURVIVING_NOISE = { share: 0.11, openSkyVariance: 0.15 };
-// One phone's walking speeds run a third low. Further off than this, they are simply false.
-const SCALES = { low: 0.7, high: 1.6 };
+// No phone's speeds run lower than this allows. Beyond it the positions are wandering.
+const LARGEST_SCALE = 1.6;
 // A step that differs from its Doppler by more than any scale error and noise is the position's fault.
 const RESIDUAL = { share: 0.4, deviations: 3 };
 // Doppler errors last a few seconds, so their variance is larger than their roughness shows.
@@ -20,8 +19,9 @@ const VARIANCE_PER_ROUGHNESS = 3;
 const EXPLAINED_RESIDUAL = 4;
 
 /**
- * What the reported speeds must be multiplied by to match the positions: the ratio of the two
- * courses' speeds. Smoothing takes out most of the noise, and shortens both alike in a turn.
+ * What the reported speeds must be multiplied by to match the positions, since some phones' run a
+ * quarter low: the ratio of the two courses' speeds. Smoothing takes out most of the noise, and
+ * shortens both alike in a turn.
  */
 function scalesOf(doppler, steps, { weights, variances, average }) {
   const northMps = steps.northMps.slice();
@@ -46,23 +46,17 @@ function scalesOf(doppler, steps, { weights, variances, average }) {
   return courseSquares({ eastMps, northMps }).map((square, index) => {
     const excess = Math.max(0, variances[index] - SURVIVING_NOISE.openSkyVariance);
     const seen = Math.max(0, square - SURVIVING_NOISE.share * excess);
-    return clamp(Math.sqrt(seen / claimed[index]) || 1, SCALES.low, SCALES.high);
+    return Math.min(LARGEST_SCALE, Math.sqrt(seen / claimed[index]) || 0);
   });
 }
 
-/** The mean of the velocities at each step's ends, lengthened to the chord of a steady turn. */
-function overSteps(atEast, atNorth, speedsMps) {
-  const northMps = atNorth.slice();
-  const eastMps = atEast.map((_, index) => {
-    const other = index ? index - 1 : 1;
-    const east = (atEast[index] + atEast[other]) / 2;
-    const north = (atNorth[index] + atNorth[other]) / 2;
-    const stretch = (1 + (speedsMps[index] + speedsMps[other]) / lengthOf(east, north)) / 3;
-    northMps[index] = north * stretch || 0;
-    return east * stretch || 0;
+/** The mean over each step of a parabola through three values, which unlike a line follows a turn. */
+const overSteps = (values) =>
+  values.map((value, index) => {
+    const before = values[index ? index - 1 : 1];
+    const after = values[index + 1] ?? 2 * value - before;
+    return (5 * before + 8 * value - after) / 12 || 0;
   });
-  return { eastMps, northMps };
-}
 
 /**
  * The velocity over each step by reported speed and heading, brought to the positions' scale, and
@@ -76,7 +70,7 @@ export function dopplerOf(fixes, steps, { reportedMps, variances, trust }) {
     });
   const [atEast, atNorth] = [along(Math.sin), along(Math.cos)];
   const roughness = roughnessOf(atEast, atNorth);
-  const raw = overSteps(atEast, atNorth, reportedMps);
+  const raw = { eastMps: overSteps(atEast), northMps: overSteps(atNorth) };
   const weights = roughness.map((square, index) =>
     square >= 0 && (raw.eastMps[index] || raw.northMps[index]) ? trust[index] : 0,
   );

@@ -5,13 +5,13 @@ import { dopplerOf } from './doppler.js';
 import { stepVariances } from './noise.js';
 import { lengthOf } from './series.js';
 
-// One speed contradicts another when it is this many times as high, with a margin and noise on top.
-const OUTRUN = { factor: 2, marginMps: 1, deviations: 2 };
+// One speed contradicts another when it is this many times as high, with noise on top.
+const OUTRUN = { factor: 2, deviations: 2 };
 // Errors that last a few seconds add up along a path as if their variance were this much larger.
 const DOPPLER_PERSISTENCE = 4;
 
 const outruns = (speedMps, otherMps, variance) =>
-  speedMps > OUTRUN.factor * otherMps + OUTRUN.marginMps + OUTRUN.deviations * Math.sqrt(variance);
+  speedMps > OUTRUN.factor * otherMps + OUTRUN.deviations * Math.sqrt(variance);
 
 /** A fix that admits to a worse accuracy than usual is worse still than it admits. */
 function trustIn(fixes) {

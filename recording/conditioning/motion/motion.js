@@ -72,7 +72,6 @@ function advance(last, { fix: { timeMs, accuracyM }, place, speedMps, isMoving }
 function settle(rows, { from, to, state }) {
   const estimates = cutAtGaps(rows.filter(({ isFix }) => isFix))
     .flatMap(withoutStrays)
-    .flatMap(cutAtGaps)
     .flatMap((fixes) => estimateRun(fixes, rows[from].timeMs, rows[to - 1].timeMs));
   let progress = state;
   let next = 0;

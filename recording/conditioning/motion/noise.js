@@ -6,10 +6,10 @@ const ROUGHNESS_PER_VARIANCE = 6.7;
 const LEAST_VARIANCE = 1e-3;
 // Reception changes with the scenery, so it is judged over this long either side.
 const MEMORY_S = 45;
-// Indoors, positions wander by up to this much in a second. Anything more is real manoeuvring.
-const MOST_WANDER_M = 2.5;
-// A phone's usual claim among buildings or trees.
-const UNTOLD_ACCURACY_M = 10;
+// Reported accuracy often sits at a floor that flatters it, or is missing.
+const BEST_ACCURACY_M = 5;
+
+export const errorBoundM = ({ accuracyM }) => Math.max(BEST_ACCURACY_M, accuracyM);
 
 /** The local geometric mean of squared errors, which a few wild ones hardly move. */
 export const typicalSquares = (average, squares) =>
@@ -31,8 +31,7 @@ export const stepVariances = (fixes, { intervalsS, eastMps, northMps }) =>
   typicalSquares(averager(intervalsS, MEMORY_S), roughnessOf(eastMps, northMps)).map(
     (variance, index) => {
       // Between sparse fixes the path is rough in itself, while the errors stay within bounds.
-      const intervalS = intervalsS[index];
-      const mostMps = (fixes[index].accuracyM ?? UNTOLD_ACCURACY_M) / intervalS;
-      return Math.min(variance, mostMps * mostMps, (MOST_WANDER_M * MOST_WANDER_M) / intervalS);
+      const mostMps = errorBoundM(fixes[index]) / intervalsS[index];
+      return Math.min(variance, mostMps * mostMps);
     },
   );

@@ -1,9 +1,7 @@
 import { randomWalkSmoother } from './series.js';
 
-// A reported speed is used while it is this close to the path's.
-const AGREEMENT = { share: 0.3, marginMps: 1 };
 // A scale error much smaller than this is more likely the positions' error than the speeds'.
-const PLAIN_SCALE_ERROR = 0.1;
+const PLAIN_SCALE_ERROR = 0.15;
 // A speed counts once it is held for 8 m either side: a blip at a walk lasts as long as a real
 // sprint does. Speeds worked out from positions are rougher, and must be held the longest.
 const HELD = { distanceM: 8, longestS: 3 };
@@ -25,35 +23,29 @@ function medianAround(values, index, reach) {
   return sorted[(count - 1) >> 1];
 }
 
-/** The speed at each fix: the reported one where it is credible, and the path's otherwise. */
+/** The speed at each fix: the reported one where there is one, and the path's otherwise. */
 export function heldSpeedsMps(
   { intervalsS },
   { reportedMps, scales, trust },
   { speedsMps },
   isMoving,
 ) {
-  const isReported = [];
   const rawMps = speedsMps.map((pathMps, index) => {
     if (!isMoving[index] && !isMoving[index + 1]) return 0;
+    if (!reportedMps[index]) return pathMps;
     const error = scales ? scales[index] - 1 : 0;
     const believed = (error * error) / (error * error + PLAIN_SCALE_ERROR * PLAIN_SCALE_ERROR);
-    const scaledMps = reportedMps[index] * (1 + believed * error);
-    const agrees = Math.abs(scaledMps - pathMps) < AGREEMENT.share * pathMps + AGREEMENT.marginMps;
-    isReported[index] = scaledMps > 0 && agrees;
-    return isReported[index] ? scaledMps : pathMps;
+    return reportedMps[index] * (1 + believed * error);
   });
   const heldMps = rawMps.map((speedMps, index) => {
     if (!speedMps) return 0;
-    const heldS = isReported[index] ? HELD.distanceM / speedsMps[index] : Infinity;
+    const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
     const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3);
     return medianAround(rawMps, index, reach || 1);
   });
   const smooth = randomWalkSmoother(
-    heldMps.map((_, index) => {
-      // Positions that admit to being poor slide home at a false speed, for many seconds on end.
-      const factor = isReported[index] ? (scales?.[index] ?? 1) : 1 / trust[index];
-      return PACE.variance * factor * factor;
-    }),
+    // Positions that admit to being poor slide home at a false speed, for many seconds on end.
+    trust.map((share, index) => PACE.variance / (reportedMps[index] ? 1 : share * share)),
     heldMps.map((speedMps, index) => {
       const changeMps = PACE.changeShare * Math.max(speedMps, heldMps[index - 1] ?? 0);
       return changeMps * changeMps * intervalsS[index];

@@ -7,7 +7,6 @@ import {
   expectStats,
   forAll,
   statsOf,
-  without,
 } from '../../../testing/trackChecks.js';
 import { displace } from '../../../utils/geo.js';
 
@@ -73,5 +72,18 @@ describe('speed', () => {
     expectStats(statsOf(altered(drive, ({ speedMs }) => ({ speedMs: speedMs / 1.03 }))), {
       maxSpeedMs: [20, 0.1],
     });
+  });
+
+  test('ignores false speeds that last, and traces given for "unknown"', () => {
+    expectStats(statsOf(altered(WALK, () => ({ speedMs: 30 }), 200, 230)), WALK_STATS);
+    const traces = altered(WALK, () => ({ speedMs: 0.02, headingDeg: null }));
+    expectStats(statsOf(traces), { ...WALK_STATS, minSpeedMs: [1.6, 0.05] });
+  });
+
+  test('keeps a peak of 3 s on a descent, but only if the phone reports it', () => {
+    const steady = { durationS: 100, speedMs: 12 };
+    const descent = outingAlong([steady, { durationS: 3, speedMs: 15 }, steady]);
+    expectStats(statsOf(descent), { maxSpeedMs: [15, 0.3] });
+    expect(statsOf(altered(descent, NO_DOPPLER)).maxSpeedMs).toBeLessThan(13);
   });
 });

@@ -1,18 +1,18 @@
+import { errorBoundM } from './noise.js';
 import { lengthOf, randomWalkSmoother } from './series.js';
 
 // Slower than the slowest scramble, and faster than a phone drifts under open sky.
 export const SLOWEST_TRAVEL_MPS = 0.15;
-// Receivers smooth their positions, which hides how far they wander. Their accuracy hints at it,
-// though it is never better than its floor.
-const ACCURACY = { wanderShare: 0.07, floorM: 5 };
+// Receivers smooth their positions, which hides how far they wander. Their accuracy hints at it.
+const WANDER_PER_ACCURACY = 0.07;
 // A slow course changes by this much in a second, so the noisier the fixes, the longer it is judged.
 const COURSE_CHANGE_MPS = 0.035;
 // These three are multiples of a second's wander. Noise alone seems to gain ground at the first.
 // Above the second, any velocity is travel, even round in circles. The third is the price of
 // setting off or stopping: a rare run of noise gains no more.
 const PER_WANDER = { drift: 0.4, plainTravel: 2, switchPrice: 10 };
-// A phone that gives speeds gives next to none below about this pace.
-const SAYS_STILL = { belowMps: 0.1, paceMps: 0.3 };
+// A phone that gives speeds gives 0 below about this pace.
+const ZERO_BELOW_MPS = 0.3;
 
 /** The metres that each step gains along the course, beyond what drift alone would give. */
 function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
@@ -27,10 +27,10 @@ function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
     const alongMps =
       (velocity.eastMps[index] * east + velocity.northMps[index] * north) / lengthOf(east, north);
     const plainMps = velocity.speedsMps[index] - PER_WANDER.plainTravel * wanderM[index];
-    const saysStill = givesSpeeds && (reportedMps[index] ?? Infinity) < SAYS_STILL.belowMps;
+    const saysStill = givesSpeeds && reportedMps[index] === 0;
     const driftMps =
       Math.max(SLOWEST_TRAVEL_MPS, PER_WANDER.drift * wanderM[index]) +
-      (saysStill ? SAYS_STILL.paceMps : 0);
+      (saysStill ? ZERO_BELOW_MPS : 0);
     return (Math.max(alongMps || 0, plainMps) - driftMps) * intervalsS[index];
   });
 }
@@ -40,8 +40,8 @@ function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
  * metres, and the Viterbi algorithm finds the stretches of travel that gain the most in all.
  */
 export function findMoving(fixes, { intervalsS }, measured, velocity) {
-  const wanderM = fixes.map(({ accuracyM }, index) => {
-    const hintedM = ACCURACY.wanderShare * Math.max(ACCURACY.floorM, accuracyM);
+  const wanderM = fixes.map((fix, index) => {
+    const hintedM = WANDER_PER_ACCURACY * errorBoundM(fix);
     const hinted = (1 - measured.shares[index]) * hintedM * hintedM;
     return Math.sqrt(Math.max(measured.wander[index], hinted));
   });

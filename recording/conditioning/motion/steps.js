@@ -1,14 +1,5 @@
-import {
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  haversineM,
-  wrapLongitude,
-} from '../../../utils/geo.js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../../utils/geo.js';
 import { SECOND_MS } from '../../../utils/time.js';
-import { lengthOf } from './series.js';
-
-// Beyond this change of longitude (far apart, or by a pole) the ground is not flat enough.
-const FLAT_DEGREES = 0.5;
 
 /**
  * The time and the velocity from each fix's forerunner to it, by position alone. The first fix has
@@ -23,11 +14,9 @@ export function stepsOf(fixes) {
     const lonDeg = wrapLongitude(to.lon - from.lon);
     const eastDeg = lonDeg * Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
     const northDeg = to.lat - from.lat;
-    const isFlat = lonDeg < FLAT_DEGREES && lonDeg > -FLAT_DEGREES;
-    const degreeM = isFlat ? METRES_PER_DEGREE : haversineM(from, to) / lengthOf(eastDeg, northDeg);
     intervalsS.push(intervalS);
-    eastMps.push((eastDeg * degreeM) / intervalS);
-    northMps.push((northDeg * degreeM) / intervalS);
+    eastMps.push((eastDeg * METRES_PER_DEGREE) / intervalS);
+    northMps.push((northDeg * METRES_PER_DEGREE) / intervalS);
   }
   return { intervalsS, eastMps, northMps };
 }

@@ -2,21 +2,19 @@ import { averager, lengthOf, randomWalkSmoother, squareOf } from './series.js';
 
 // A first, light smoothing shows where the velocity really changes.
 const ROUGH_MEMORY_S = 2;
-// Any course may bend by this many radians in a second.
-const TURN_RAD = 0.15;
 // Smoothing understates a change, so the next pass allows for more than was seen.
 const SEEN_CHANGE_WEIGHT = 2;
 // A reading's variance is at least this share of its squared residual, which disarms outliers.
-const RESIDUAL_SHARE = 0.3;
+const RESIDUAL_SHARE = 0.15;
 
 /** One pass of reweighted smoothing: hard where the last estimate is steady, light where it turns. */
-function refine({ eastMps, northMps }, measured, intervalsS) {
-  const change = intervalsS.map((intervalS, index) => {
-    const east = eastMps[index];
-    const north = northMps[index];
-    const seen = index && squareOf(east - eastMps[index - 1], north - northMps[index - 1]);
-    return TURN_RAD * TURN_RAD * squareOf(east, north) * intervalS + SEEN_CHANGE_WEIGHT * seen;
-  });
+function refine({ eastMps, northMps }, measured) {
+  const change = eastMps.map(
+    (east, index) =>
+      index &&
+      SEEN_CHANGE_WEIGHT *
+        squareOf(east - eastMps[index - 1], northMps[index] - northMps[index - 1]),
+  );
   const noise = measured.variances.map((variance, index) => {
     const east = measured.eastMps[index] - eastMps[index];
     const north = measured.northMps[index] - northMps[index];
@@ -33,7 +31,7 @@ const smoothed = ({ eastMps, northMps }, smooth) => ({
 /** The true velocity over each step. The second reweighting sharpens the turns that the first found. */
 export function smoothVelocity(measured, { intervalsS }) {
   const rough = smoothed(measured, averager(intervalsS, ROUGH_MEMORY_S));
-  const { eastMps, northMps } = refine(refine(rough, measured, intervalsS), measured, intervalsS);
+  const { eastMps, northMps } = refine(refine(rough, measured), measured);
   const speedsMps = eastMps.map((east, index) => lengthOf(east, northMps[index]));
   return { eastMps, northMps, speedsMps };
 }

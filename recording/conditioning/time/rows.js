@@ -9,6 +9,8 @@ import { NEVER_MS } from '../window.js';
 const FARTHEST_TIME_MS = 1e14;
 // From better than any phone to as good as no fix, and so safe to divide by and to square.
 const ACCURACIES_M = { best: 1, worst: 1e5 };
+// Some receivers report a trace instead of 0.
+const TRACE_MPS = 0.1;
 // Points are sampled every second. This leaves room for an uneven beat.
 const SHORTEST_INTERVAL_MS = 750;
 // A pressure belongs to a fix that is this close in time.
@@ -17,6 +19,8 @@ const SAME_MOMENT_MS = 1200;
 export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
 
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
+const speedOf = (mps) =>
+  mps !== null && mps >= 0 && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MS);
 const accuracyOf = (metres) =>
   metres > 0 ? clamp(metres, ACCURACIES_M.best, ACCURACIES_M.worst) : null;
 
@@ -29,7 +33,7 @@ export function entryOf(sample) {
     isFix: isUsableFix(sample),
     lat: hasFix ? sample.lat : null,
     lon: hasFix ? wrapLongitude(sample.lon) : null,
-    reportedMps: sample.speedMs === 0 ? 0 : positive(sample.speedMs, MAX_SPEED_MS),
+    reportedMps: speedOf(sample.speedMs),
     // Android reports an unknown heading or accuracy as exactly 0.
     headingDeg: positive(sample.headingDeg, 360),
     accuracyM: accuracyOf(sample.accuracyM),
