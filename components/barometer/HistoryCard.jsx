@@ -2,6 +2,7 @@ import { scaleTime } from 'd3-scale';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import {
   useMinuteMs,
   usePressureHistory,
@@ -87,7 +88,8 @@ function LastAlert() {
 export function HistoryCard() {
   const [chosen, setChosen] = useState({});
   const [nowMs, fromMs] = [useMinuteMs(), useWeather('historyFromMs')];
-  const hasHeight = useWeather('heightSource') !== null;
+  const [gpsMs, calibration] = [useWeather('lastGpsHeightMs'), useWeather('calibration')];
+  const hasHeight = gpsMs !== null || calibration !== null;
   const {
     span = String(
       SPANS_MS.find((spanMs) => spanMs >= nowMs - (fromMs ?? nowMs)) ?? SPANS_MS.at(-1),
@@ -96,7 +98,9 @@ export function HistoryCard() {
   } = chosen;
   return (
     <Card>
-      <HistoryChart spanMs={Number(span)} kind={kind} />
+      <View className="min-h-[182px] justify-center">
+        <HistoryChart spanMs={Number(span)} kind={kind} />
+      </View>
       <LastAlert />
       <Segmented
         label="Period"

@@ -6,6 +6,10 @@ import { FigureRow } from '../Figure.jsx';
 import { Typography } from '../Typography.jsx';
 import { VerdictIcon } from './VerdictIcon.jsx';
 
+const USUAL = { tone: 'heading', fill: 'bg-brand', icon: 'on-dark' };
+const UNSURE = { tone: 'ink', fill: 'bg-caution', icon: 'ink' };
+const WARNING = { tone: 'danger', fill: 'bg-danger', icon: 'on-dark' };
+
 function NoVerdict() {
   const [{ isInCabin, pressureHpa, lastReadingMs, historyNeededS }, wording] = [
     useWeather(),
@@ -34,6 +38,7 @@ function DayChanges() {
 
 export function VerdictCard() {
   const [verdict, tendency, wording] = [useVerdict(), useWeather('tendency'), useWording()];
+  const look = verdict?.isWarning ? WARNING : verdict?.direction === 'unsure' ? UNSURE : USUAL;
   const words = verdict?.words ?? 'No trend yet';
   const figure = tendency && wording.tendency(tendency);
   return (
@@ -45,15 +50,13 @@ export function VerdictCard() {
         className="flex-row items-center gap-3"
       >
         <View className="flex-1">
-          <Typography variant="figure" tone={verdict?.isWarning ? 'danger' : 'heading'}>
+          <Typography variant="figure" tone={look.tone}>
             {words}
           </Typography>
           {figure && <Typography variant="value">{figure}</Typography>}
         </View>
-        <View
-          className={`size-14 items-center justify-center rounded-full ${verdict?.isWarning ? 'bg-danger' : 'bg-brand'}`}
-        >
-          <VerdictIcon verdict={verdict} size={32} color="on-dark" />
+        <View className={`size-14 items-center justify-center rounded-full ${look.fill}`}>
+          <VerdictIcon verdict={verdict} size={32} color={look.icon} />
         </View>
       </View>
       {verdict ? <Typography>{verdict.outlook}</Typography> : <NoVerdict />}
