@@ -5,7 +5,7 @@ import { launchChromium } from './chromium.js';
 
 // Only so that a hang ends: the first page load bundles the app, and the machine may be busy.
 const TIMEOUT_MS = 600_000;
-// The app takes two taps on one spot in less time for one.
+// Two quicker taps on one spot count as one.
 const BETWEEN_TAPS_MS = 550;
 const PHONE_SIZE = { width: 390, height: 844 };
 
