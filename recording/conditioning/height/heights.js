@@ -9,7 +9,7 @@ import { NEW_TERRAIN, judgeTerrain } from './terrain.js';
 export const HEIGHT_WINDOW = { behind: 10, step: 240, ahead: 240 };
 
 // Settled heights cannot be revised, so a better idea of the level is blended in over this long.
-const BLEND_S = 300;
+const BLEND_S = 600;
 // A row this close to a knot with a pressure has its height from the barometer.
 const NEAR_S = 8;
 
@@ -53,7 +53,7 @@ export function estimateHeights(rows, { from, to, state }) {
   const terrain = judgeTerrain(before.terrain, screened);
   const trust = judgeBarometer(before.trust, screened, terrain.errorM);
   const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));
-  const start = trust.isTrusted ? before.profile : { ...before.profile, barometerM: null };
+  const start = trust.isTrusted ? before.profile : { ...before.profile, levelM: null };
   const { heightsM, joinM, profile } = smoothHeights(start, knots, settling.length, terrain);
 
   const line = knots.map(({ timeS, barometer }, at) => {

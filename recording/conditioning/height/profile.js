@@ -20,6 +20,7 @@ export function stepOf(elapsedS, runM) {
   const risePerGradeM = carriedM / (1 + kept);
   const errorKept = Math.exp(-elapsedS / ERROR_MEMORY_S);
   return {
+    runM,
     height: [
       [HEIGHT, 1],
       [GRADE, carriedM],
@@ -45,8 +46,8 @@ export function advance(filter, step, grade, errorM) {
 }
 
 /** Takes a step that nothing saw. No grade carries across it, or a long one would make up a peak. */
-export function advanceBlindly(filter, elapsedS, runM, grade, errorM) {
-  advance(filter, stepOf(elapsedS, 0), grade, errorM);
+export function advanceBlindly(filter, step, grade, errorM) {
+  disturb(filter, [[HEIGHT, 1]], 2 * grade * grade * GRADE_MEMORY_M * step.runM);
   assign(filter, GRADE, [[GRADE, 0]], grade * grade);
-  disturb(filter, [[HEIGHT, 1]], 2 * grade * grade * GRADE_MEMORY_M * runM);
+  assign(filter, GPS_ERROR, step.error, errorM * errorM * step.errorVariance);
 }

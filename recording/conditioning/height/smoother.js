@@ -47,49 +47,56 @@ const BLIND_M = 30;
 
 export const NEW_PROFILE = {
   filter: createFilter([UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS]),
-  barometerM: null,
-  previous: null,
+  levelM: null,
+  wasNoisy: false,
   bumpM: 0,
 };
 
-function advanceOffset(filter, elapsedS, riseM) {
+function advanceOffset(filter, elapsedS, riseM, isFollowed) {
+  // Smoothing shrinks a climb, which must not be put down to the air.
   const terms = [
     [OFFSET, 1],
     [WEATHER, elapsedS],
-    [AIR, riseM],
+    [AIR, isFollowed ? riseM : 0],
   ];
   assign(filter, OFFSET, terms, RIPPLE_M2_PER_S * elapsedS);
   const kept = Math.exp(-elapsedS / HOUR_S / WEATHER_TREND.memoryH);
   assign(filter, WEATHER, [[WEATHER, kept]], WEATHER_MPS ** 2 * (1 - kept * kept));
 }
 
-/** Takes in a knot, given the last quiet `barometerM` and the `previous` knot's barometer. */
-function takeKnot(filter, { barometerM, previous }, knot, { grade, errorM }) {
+/** For a barometer that is new, or has been wrong. */
+function forgetOffset(filter) {
+  for (const index of [OFFSET, AIR, WEATHER])
+    assign(filter, index, [[index, 0]], NEW_PROFILE.filter.covariance[index][index]);
+}
+
+function takeBarometer(filter, { levelM, wasNoisy }, { elapsedS, runM, barometer }, terrain) {
+  const { altM, noiseM } = barometer;
+  const isNoisy = noiseM > NOISY.fromM;
+  const isFollowed = !isNoisy && !wasNoisy;
+  const bumpM = clamp(altM - (levelM ?? altM), -BUMP_M, BUMP_M);
+  const errorM = Math.max(LEAST_GPS_ERROR_M, terrain.errorM);
+  advance(filter, stepOf(elapsedS, runM), NOISY.gradeShare * terrain.grade, errorM);
+  if (levelM === null) forgetOffset(filter);
+  else advanceOffset(filter, elapsedS, altM - bumpM - levelM, isFollowed);
+  if (isFollowed) disturb(filter, TRUE_HEIGHT, UNKNOWN_M ** 2);
+  observe(filter, PRESSURE_HEIGHT, altM, noiseM ** 2);
+  return { levelM: altM - bumpM, bumpM, wasNoisy: isNoisy };
+}
+
+/** Gives what to remember of the barometer: its `levelM`, which leaves out the `bumpM` it is on. */
+function takeKnot(filter, memory, knot, terrain) {
   const { elapsedS, runM, gps, barometer } = knot;
-  const isQuiet = barometer?.noiseM < NOISY.fromM;
-  const offM = barometer ? barometer.altM - (barometerM ?? barometer.altM) : 0;
-  const bumpM = clamp(offM, -BUMP_M, BUMP_M);
-  const riseM = isQuiet ? offM - bumpM : 0;
   if (barometer) {
-    errorM = Math.max(LEAST_GPS_ERROR_M, errorM);
-    grade *= NOISY.gradeShare;
+    memory = takeBarometer(filter, memory, knot, terrain);
+  } else {
+    const advanceBy = gps?.biasM < BLIND_M ? advance : advanceBlindly;
+    advanceBy(filter, stepOf(elapsedS, runM), terrain.grade, terrain.errorM);
+    if (memory.levelM !== null) advanceOffset(filter, elapsedS, 0, false);
   }
-  if (barometer || gps?.biasM < BLIND_M) advance(filter, stepOf(elapsedS, runM), grade, errorM);
-  else advanceBlindly(filter, elapsedS, runM, grade, errorM);
-  if (barometerM !== null) advanceOffset(filter, elapsedS, riseM);
-  // Nothing is known of a barometer that is new, or has been wrong.
-  else if (barometer)
-    for (const index of [OFFSET, AIR, WEATHER])
-      assign(filter, index, [[index, 0]], NEW_PROFILE.filter.covariance[index][index]);
-  if (isQuiet && !(previous?.noiseM >= NOISY.fromM)) disturb(filter, TRUE_HEIGHT, UNKNOWN_M);
-  if (barometer) observe(filter, PRESSURE_HEIGHT, barometer.altM, barometer.noiseM ** 2);
   const restM = runM || barometer ? 0 : RESTING_M;
   if (gps) observe(filter, GPS_HEIGHT, gps.altM, (gps.noiseM + gps.biasM + restM) ** 2);
-  return {
-    barometerM: barometerM === null ? (barometer?.altM ?? null) : barometerM + riseM,
-    previous: barometer,
-    bumpM,
-  };
+  return memory;
 }
 
 /**
