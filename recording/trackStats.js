@@ -13,6 +13,8 @@ const WARM_UP_MS = 10 * SECOND_MS;
 const SMALLEST_SLOPE_M = 30;
 // Slower than the slowest scramble, and than the slowest way up a wall.
 const SLOWEST = { travelMps: 0.15, climbMps: 0.02 };
+// A step that took this many times as long as its length needs held a rest.
+const REST_FACTOR = 2;
 
 const REACH = (SMOOTHING_POINTS - 1) / 2;
 
@@ -84,13 +86,12 @@ function takeStep(state, point) {
   const stepM = haversineM(previous, point);
   const stepS = (point.timeMs - previous.timeMs) / SECOND_MS;
   const verticalM = state.verticalSincePointM + verticalToM(state, point.altM);
-  // A step may hold a rest, so it counts for no longer than its length takes at the slower end's speed.
-  const speedMps = Math.min(previous.speedMs || point.speedMs, point.speedMs || previous.speedMs);
+  const speedMps = ((previous.speedMs || point.speedMs) + (point.speedMs || previous.speedMs)) / 2;
   const neededS =
     verticalM > stepM
       ? verticalM / SLOWEST.climbMps
       : stepM / Math.max(SLOWEST.travelMps, speedMps);
-  const movingS = Math.min(stepS, neededS);
+  const movingS = stepS > REST_FACTOR * neededS ? neededS : stepS;
   if (state.window.at(-1)?.unplacedS) placeHeights(state, stepM / stepS, movingS / stepS);
   state.distanceM += stepM;
   state.movingS += movingS;

@@ -88,6 +88,10 @@ describe('uphill and downhill', () => {
     expect(statsOver(rows).uphill.movingS).toBeCloseTo(movingS);
   });
 
+  test('speeds that read a little high make no rest', () => {
+    expect(statsOver(HILL.map((row) => ({ ...row, speedMs: 2.5 }))).uphill.movingS).toBe(195);
+  });
+
   test('the way up a tower is moving time', () => {
     const { uphill } = statsOver(HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })));
     expect(uphill).toMatchObject({ distanceM: 0, movingS: 195 });

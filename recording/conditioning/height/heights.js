@@ -1,3 +1,4 @@
+import { clamp } from '../../../utils/clamp.js';
 import { SECOND_MS } from '../../../utils/time.js';
 import { judgeBarometer } from './barometerTrust.js';
 import { withoutFaults } from './faults.js';
@@ -12,6 +13,9 @@ export const HEIGHT_WINDOW = { behind: 10, step: 240, ahead: 240 };
 const BLEND_S = 600;
 // A row this close to a knot with a pressure has its height from the barometer.
 const NEAR_S = 8;
+// The median over gusts, and the straight lines, cut each crest by this share of its bend over
+// two knots either side. A sharper corner than a road's is left as it is.
+const CREST = { share: 0.09, mostM: 0.5 };
 
 const START = {
   faults: null,
@@ -20,6 +24,11 @@ const START = {
   profile: NEW_PROFILE,
   last: null,
 };
+
+function crestM(heightsM, at) {
+  const bendM = 2 * heightsM[at] - heightsM[at - 2] - heightsM[at + 2] || 0;
+  return clamp(CREST.share * bendM, -CREST.mostM, CREST.mostM);
+}
 
 /** The height and its source at each row, on straight lines through `{ timeS, altM, barometer }`. */
 function atRows(rows, line) {
@@ -53,12 +62,16 @@ export function estimateHeights(rows, { from, to, state }) {
   const terrain = judgeTerrain(before.terrain, screened);
   const trust = judgeBarometer(before.trust, screened, terrain.errorM);
   const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));
-  const start = trust.isTrusted ? before.profile : { ...before.profile, levelM: null };
+  const start = trust.isTrusted ? before.profile : { ...before.profile, levelM: null, bumpM: 0 };
   const { heightsM, joinM, profile } = smoothHeights(start, knots, settling.length, terrain);
 
   const line = knots.map(({ timeS, barometer }, at) => {
     const blendM = last ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S) : 0;
-    return { timeS, barometer, altM: heightsM[at] + blendM };
+    return {
+      timeS,
+      barometer,
+      altM: heightsM[at] + blendM + (barometer ? crestM(heightsM, at) : 0),
+    };
   });
   const end = settling.length - 1;
   const after = { faults: knots[end].faults, terrain, trust, profile, last: line[end] };

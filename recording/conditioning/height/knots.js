@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../utils/time.js';
 // Heights are estimated about every 5 s, and run straight in between. No hill is shorter.
 const KNOT_MS = 4.5 * SECOND_MS;
 // A gust, a pocket or a slammed door is over within this long, so a median either side drops it.
-const GUST_MS = 6.5 * SECOND_MS;
+const GUST_MS = 7.5 * SECOND_MS;
 // White noise has a median second difference of 1.65 deviations, and leaves 1.25 / √n in a median.
 const NOISE_PER_BEND = 1.25 / 1.65;
 // Two sensors that both claimed to be exact could not be reconciled.

@@ -105,18 +105,13 @@ function takeKnot(filter, memory, knot, terrain) {
  */
 export function smoothHeights({ filter, ...memory }, knots, settledCount, terrain) {
   const smoother = createSmoother(filter);
-  const join = estimate(smoother, [
-    [HEIGHT, 1],
-    [AIR, -memory.bumpM],
-  ]);
+  const estimateHeight = () => estimate(smoother, [...TRUE_HEIGHT, [AIR, -memory.bumpM]]);
+  const join = estimateHeight();
   let profile;
   const heights = knots.map((knot, at) => {
     memory = takeKnot(smoother, memory, knot, terrain);
     if (at === settledCount - 1) profile = { ...memory, filter: copyFilter(smoother) };
-    return estimate(smoother, [
-      [HEIGHT, 1],
-      [AIR, -memory.bumpM],
-    ]);
+    return estimateHeight();
   });
   smooth(smoother);
   return { heightsM: heights.map(({ mean }) => mean), joinM: join.mean, profile };
