@@ -26,6 +26,7 @@ export const createTrackStats = (startedAtMs) => ({
   pointCount: 0,
   distanceM: 0,
   movingS: 0,
+  verticalS: 0,
   maxSpeedMs: null,
   minSpeedMs: null,
   maxAltM: null,
@@ -68,8 +69,9 @@ function addToProfile(state, altM, unplacedS) {
   passOn(state, window.length - 1 - REACH);
 }
 
-const verticalToM = ({ window }, altM) =>
-  altM === null || !window.length ? 0 : Math.abs(altM - window.at(-1).altM);
+/** How far the height has got from the last point's, at most. */
+const verticalToM = ({ previous, verticalSincePointM }, altM) =>
+  Math.max(verticalSincePointM, Math.abs((altM ?? NaN) - (previous?.altM ?? NaN)) || 0);
 
 /** Shares out the step that ends a gap among the heights within it, by their time. */
 function placeHeights({ window, slopes: { low, high, up, down } }, speedMps, movingShare) {
@@ -85,7 +87,7 @@ function takeStep(state, point) {
   const { previous } = state;
   const stepM = haversineM(previous, point);
   const stepS = (point.timeMs - previous.timeMs) / SECOND_MS;
-  const verticalM = state.verticalSincePointM + verticalToM(state, point.altM);
+  const verticalM = verticalToM(state, point.altM);
   const speedMps = ((previous.speedMs || point.speedMs) + (point.speedMs || previous.speedMs)) / 2;
   const neededS =
     verticalM > stepM
@@ -95,13 +97,14 @@ function takeStep(state, point) {
   if (state.window.at(-1)?.unplacedS) placeHeights(state, stepM / stepS, movingS / stepS);
   state.distanceM += stepM;
   state.movingS += movingS;
+  if (verticalM > stepM) state.verticalS += movingS;
 }
 
 export function addPoint(state, point) {
   const { timeMs, lat, lon, altM, speedMs } = point;
   enterSegment(state, point.segment);
   if (state.previous) takeStep(state, point);
-  state.previous = { timeMs, lat, lon, speedMs };
+  state.previous = { timeMs, lat, lon, altM, speedMs };
   state.first ??= state.previous;
   state.verticalSincePointM = 0;
   state.pointCount++;
@@ -119,18 +122,22 @@ export function addPoint(state, point) {
 /** A height with no position, in time order with the points. It is left out of the average. */
 export function addHeight(state, { segment, timeMs, altM }) {
   enterSegment(state, segment);
-  state.verticalSincePointM += verticalToM(state, altM);
+  state.verticalSincePointM = verticalToM(state, altM);
   addToProfile(state, altM, (timeMs - (state.previous?.timeMs ?? timeMs)) / SECOND_MS);
 }
 
-/** The figures so far. The state is left as it was. */
-export function trackStatsOf(running, durationS) {
+/**
+ * The figures so far. The state is left as it was. Points show short stops poorly, so the time on
+ * slopes is scaled down to fit the track's `travelS`, its moving time over the ground.
+ */
+export function trackStatsOf(running, durationS, travelS = Infinity) {
   const state = JSON.parse(JSON.stringify(running));
   enterSegment(state, null);
   const { distanceM, minAltM, maxAltM, altCount, climbs, slopes, first } = state;
+  const share = Math.min(1, (travelS + state.verticalS) / state.movingS || 1);
   const ifHeights = (value) => (maxAltM === null ? null : value);
   const slopeFigures = ({ count, distanceM, movingS, verticalM }) =>
-    ifHeights({ count, distanceM, movingS, verticalM });
+    ifHeights({ count, distanceM, movingS: share * movingS, verticalM });
   return {
     distanceM,
     maxSpeedMs: state.maxSpeedMs,

@@ -14,10 +14,10 @@ const rowsOf = (values) =>
   }));
 const add = (state, row) => (row.hasNoFix ? addHeight : addPoint)(state, row);
 
-function statsOver(values) {
+function statsOver(values, travelS) {
   const state = createTrackStats(0);
   for (const row of rowsOf(values)) add(state, row);
-  return trackStatsOf(state, 20);
+  return trackStatsOf(state, 20, travelS);
 }
 const plateaus = (heightsM) => heightsM.flatMap((altM) => Array(5).fill({ altM }));
 
@@ -92,8 +92,16 @@ describe('uphill and downhill', () => {
     expect(statsOver(HILL.map((row) => ({ ...row, speedMs: 2.5 }))).uphill.movingS).toBe(195);
   });
 
+  test("together they take no longer than the track's moving time", () => {
+    const { uphill, downhill } = statsOver(HILL, 240);
+    expect([uphill.movingS, downhill.movingS]).toEqual([156, 84]);
+  });
+
   test('the way up a tower is moving time', () => {
-    const { uphill } = statsOver(HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })));
+    const { uphill } = statsOver(
+      HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })),
+      0,
+    );
     expect(uphill).toMatchObject({ distanceM: 0, movingS: 195 });
   });
 });
