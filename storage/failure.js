@@ -4,7 +4,7 @@ const says = (pattern) => (error) => pattern.test(String(error?.message));
 
 export const isDamage = says(/not a database|malformed/i);
 /** Outside the main file, SQLite reports a full disk as a failure to open or to write. */
-export const mayBeFullDisk = says(/disk is full|no space|disk I\/O error|unable to open/i);
+export const mayBeFullDisk = says(/disk is full|no space|disk I\/O error|(unable to|not) open/i);
 
 /** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
 export function explainFailure(error) {

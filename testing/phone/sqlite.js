@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { greatest } from 'd3-array';
-import { readdirSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { nativeError } from './system.js';
 
@@ -53,6 +53,9 @@ export function createSqlite({ system, folder }) {
       }
       initAsync = () =>
         call(() => {
+          if (system.isDiskFull && !freedPages && !existsSync(this.path)) {
+            return Promise.reject(nativeError('E_SQLITE_OPEN_DATABASE', 'Could not open database'));
+          }
           this.connection = new Sqlite(this.path, { timeout: 0 });
           connections.add(this.connection);
           this.connection.unsafeMode();
@@ -73,23 +76,26 @@ export function createSqlite({ system, folder }) {
     class NativeStatement {
       runAsync = (database, params, blobs, isArray) =>
         call(() => {
+          this.hasFailed = true;
           const entries = Object.entries({ ...params, ...blobs });
           const bound = isArray
             ? entries.map(([, value]) => value)
             : Object.fromEntries(entries.map(([name, value]) => [name.slice(1), value]));
           if (this.prepared.reader) {
-            this.rows = this.prepared.raw().all(bound);
+            [this.rows, this.hasFailed] = [this.prepared.raw().all(bound), false];
             return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
           }
           const { changes, lastInsertRowid } = this.prepared.run(bound);
-          this.rows = [];
+          [this.rows, this.hasFailed] = [[], false];
           return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
         });
       stepAsync = () => call(() => this.rows.shift() ?? null);
       getAllAsync = () => call(() => this.rows.splice(0));
       getColumnNamesAsync = () =>
         call(() => (this.prepared.reader ? this.prepared.columns().map(({ name }) => name) : []));
-      finalizeAsync = () => call(() => {});
+      // A phone repeats the statement's error here. This is the browser's, which names no cause.
+      finalizeAsync = () =>
+        call(() => this.hasFailed && Promise.reject(new Error('Error finalizing statement')));
     }
 
     return {
