@@ -70,7 +70,10 @@ export function createLocationControl({ location, now, onWatchFixes }) {
      */
     apply: (needs) =>
       turns.runExclusive(async () => {
-        await applyTask(needs).catch(() => state.setState({ task: 'unavailable' }));
+        // A recording's task runs on if it could not be started afresh.
+        await applyTask(needs).catch(
+          () => state.getState().task === 'record' || state.setState({ task: 'unavailable' }),
+        );
         const mode = neededWatch(needs);
         if (mode !== watchMode) await watch.want(false);
         watchMode = mode;

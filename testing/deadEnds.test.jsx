@@ -141,6 +141,29 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   });
 });
 
+test('a disk that fills while the app is closed does not keep it from resuming', async () => {
+  const { phone, user } = await recordFor(20);
+  phone.kill();
+  phone.setDiskFull(true);
+  await relaunch(phone);
+  await user.tap('Resume');
+  await phone.wait(20);
+  await user.stopAndSave();
+  expect(user.read('Duration')).toBe('0:40');
+});
+
+test('Android’s refusal to restart a running task does not pause the track at the lock', async () => {
+  const { phone, user } = await recordFor(10, walkFrom(VALLEY), { platform: 'android' });
+  phone.follow(withoutFix(VALLEY));
+  await phone.lock();
+  await phone.wait(20);
+  phone.location.isStartRefused = true;
+  await phone.unlock();
+  phone.follow(walkFrom(VALLEY));
+  await user.pocket(30);
+  expect(user.read('Time')).toBe('1:00');
+});
+
 test('a track ends at the tap on Stop, and says Saving… at once, while writes hang', async () => {
   const { phone, user } = await recordFor(30);
   const resume = phone.database.stallAt(/INTO journal/);

@@ -82,7 +82,8 @@ export function createLocation({
     if (isExpoGo) return 'ERR_LOCATION_UPDATES_UNAVAILABLE';
     if (isAndroid) {
       if (!isGranted() || !options.foregroundService) return 'ERR_LOCATION_BACKGROUND_UNAUTHORIZED';
-      return system.isInFront() ? null : 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED';
+      const isAllowed = system.isInFront() && !location.isStartRefused;
+      return isAllowed ? null : 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED';
     }
     if (!isLocationOn) return 'ERR_LOCATION_SERVICES_DISABLED';
     return isGranted() ? null : 'ERR_DENIED_FOREGROUND_LOCATION_PERMISSION';
@@ -147,6 +148,8 @@ export function createLocation({
   const location = {
     /** Replace to regroup, repeat or hold back the task's fixes: fixes in, batches out. */
     formBatches: (fixes) => [fixes],
+    /** As when Android has paused the screen, and the app has yet to hear of it. */
+    isStartRefused: false,
     /** The options of the running task, or null. */
     runningTask: () => [...tasks.values()][0]?.options ?? null,
     keepsAppAwake: () => canLocate() && [...tasks.values()].some((task) => !isPaused(task)),
