@@ -25,7 +25,7 @@ export function watchStorage({ storage, recorder, notify }) {
       phase === 'recording' && storageWarning({ ...storage.state.getState(), writeError });
     if (warning && warning.title !== notifiedTitle)
       notify({ id: 'storage', ...warning }).catch(() => {});
-    if (warning || phase !== 'recording') notifiedTitle = warning?.title;
+    notifiedTitle = warning?.title;
   }
 
   storage.state.subscribe(check);

@@ -13,6 +13,10 @@ test('each new danger to a recording is notified once, and each Start takes the 
   for (let fix = 0; fix < 3; fix++) recorder.state.setState({ writeError: new Error('No space') });
   expect(titles).toEqual(['Storage is almost full', 'Your track is not being stored']);
 
+  storage.state.setState({ isNearlyFull: false });
+  for (const writeError of [null, new Error('No space')]) recorder.state.setState({ writeError });
+  expect(titles.slice(2)).toEqual(['Your track is not being stored']);
+
   for (const phase of ['saving', 'idle', 'recording']) recorder.state.setState({ phase });
   expect(storage.holdReserve).toHaveBeenCalledTimes(2);
 });
