@@ -49,7 +49,7 @@ export function createRecorder(options) {
 
   const state = createStore(() => ({ phase: 'closed', ...NO_TRACK }));
   const enter = (phase, change) => state.setState({ phase, ...change });
-  const launch = { wokenMs: null, held: [], isAttended: false };
+  const launch = { wokenMs: null, held: null, isAttended: false };
   // For events that wait for storage before they change the phase, and for saves.
   const turns = new Mutex();
   /** The unfinished track: `{ journal, follower, rowsAtTick }`. */
@@ -99,8 +99,9 @@ export function createRecorder(options) {
     state.setState({ writeError });
   }
 
+  /** Only from the first try at storage on: a weather watch may run for days without one. */
   function hold(samples) {
-    for (const sample of samples) launch.held.push(sample);
+    for (const sample of samples) launch.held?.push(sample);
   }
 
   function wake() {
@@ -110,6 +111,7 @@ export function createRecorder(options) {
   }
 
   async function recover() {
+    launch.held ??= [];
     const row = await journals.newestUnfinished();
     const nowMs = launch.wokenMs ?? now();
     const recovery =

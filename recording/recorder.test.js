@@ -402,6 +402,22 @@ describe('a locked database', () => {
     expect(state().phase).toBe('recording');
   });
 
+  test('holds nothing in a runtime that never asks for the journal', async () => {
+    const phone = await recordingRig(10);
+    await phone.launch().wake();
+    await phone.launch().add(numberedFixes(11, 5));
+    await phone.recorder.open();
+    await phone.expectEveryFixStoredOnce();
+  });
+
+  test('leaves no track behind, wherever Start fails', async () => {
+    const phone = createRig();
+    await phone.recorder.open();
+    await phone.failEachCall(phone.recorder.start, async () =>
+      expect(await phone.rows('tracks')).toEqual([]),
+    );
+  });
+
   test.each(['wake', 'open'])(
     'keeps a task’s fixes until %s can read the journal',
     async (next) => {

@@ -7,7 +7,7 @@ import { createSegmentClock } from './recorderClock.js';
 const WRITE_BATCH = 600;
 
 /**
- * The journal of an unfinished track, new or as `store.unfinished` gave it. Changes take effect at
+ * The journal of an unfinished track, new or as `store.find` gave it. Changes take effect at
  * once in memory, and `write` stores them, so that no tap waits for the disk and a failed write
  * loses nothing. A segment's `endMs` is the last moment that it is known to have run. Reading needs
  * no `clocks`.
@@ -30,14 +30,8 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
 
   async function writeBatch() {
     const samples = unwritten.samples.slice(0, WRITE_BATCH);
-    const changed = [...unwritten.segments];
-    key ??= await store.begin({ id, name, startMs: segments[0].startMs });
-    await store.append(
-      key,
-      writtenCount,
-      samples,
-      changed.map(([, segment]) => segment),
-    );
+    const changed = new Map(unwritten.segments);
+    key = await store.append({ key, id, name }, writtenCount, samples, [...changed.values()]);
     writtenCount += unwritten.samples.splice(0, samples.length).length;
     for (const [index, segment] of changed) {
       if (segments[index] === segment) unwritten.segments.delete(index);

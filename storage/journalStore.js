@@ -14,6 +14,11 @@ const writeSegment = (sql, trackKey, { segment, startMs, endMs, isClosed, unatte
     unattendedMs,
   ]);
 
+async function insertTrack(sql, id, name, { startMs }) {
+  const insert = "INSERT INTO tracks (id, name, status, startedAt) VALUES (?, ?, 'recording', ?)";
+  return (await sql.runAsync(insert, [id, name, new Date(startMs).toISOString()])).lastInsertRowId;
+}
+
 /** What is written while a track is being recorded: all that is needed to rebuild it. */
 export function createJournalStore(database) {
   let unsyncedCount = 0;
@@ -33,27 +38,23 @@ export function createJournalStore(database) {
     });
 
   return {
-    /** Returns the new track's key. */
-    begin: ({ id, name, startMs }) =>
-      database.write(async (sql) => {
-        const { lastInsertRowId: trackKey } = await sql.runAsync(
-          "INSERT INTO tracks (id, name, status, startedAt) VALUES (?, ?, 'recording', ?)",
-          [id, name, new Date(startMs).toISOString()],
-        );
-        await writeSegment(sql, trackKey, { segment: 0, startMs, endMs: startMs, isClosed: false });
-        return trackKey;
-      }),
-
-    /** Writes samples from position `first` on, and the segments that have changed. */
-    async append(trackKey, first, samples, segments) {
+    /**
+     * Writes samples from position `first` on, and the segments that have changed. Gives the
+     * track's key, and begins a track that has none.
+     */
+    async append({ key, id, name }, first, samples, segments) {
       const count = unsyncedCount + Math.max(1, samples.length);
-      const isSynced = count >= SAMPLES_PER_SYNC || segments.some(({ isClosed }) => isClosed);
+      const isSynced =
+        !key || count >= SAMPLES_PER_SYNC || segments.some(({ isClosed }) => isClosed);
       async function write(sql) {
+        const trackKey = key ?? (await insertTrack(sql, id, name, segments[0]));
         await journalRows.write(sql, trackKey, first, samples);
         for (const segment of segments) await writeSegment(sql, trackKey, segment);
+        return trackKey;
       }
-      await database.write(write, { isSynced });
+      const trackKey = await database.write(write, { isSynced });
       unsyncedCount = isSynced ? 0 : count;
+      return trackKey;
     },
 
     /** These two give `{ key, id, name, rowCount, segments }`, or null. */

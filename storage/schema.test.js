@@ -6,12 +6,13 @@ import { createJournalStore } from './journalStore.js';
 import { openDatabase } from './schema.js';
 
 const inScratch = scratchFolder();
-const TRACK = { id: 'a', name: 'A walk', startMs: 0 };
+const SEGMENT = { segment: 0, startMs: 0, endMs: 0, isClosed: false };
+const begin = (journal, id = 'a') => journal.append({ id, name: 'A walk' }, 0, [], [SEGMENT]);
 const journalOn = (connection) => createJournalStore(openDatabase(() => connection));
 
 async function writeTrackFile(path, afterwards = '') {
   const connection = openNodeConnection(path);
-  await journalOn(connection).begin(TRACK);
+  await begin(journalOn(connection));
   await connection.execAsync(afterwards);
   await connection.closeAsync();
 }
@@ -31,9 +32,9 @@ test('Start, Stop, a large batch and every tenth fix wait for the disk', async (
   const journal = journalOn(connection);
   const wasSynced = async () =>
     (await connection.getFirstAsync('PRAGMA synchronous')).synchronous === FULL;
-  const trackKey = await journal.begin(TRACK);
+  const key = await begin(journal);
   const append = (count) =>
-    journal.append(trackKey, 0, Array(count).fill({ segment: 0, timeMs: 0 }), []);
+    journal.append({ key }, 0, Array(count).fill({ segment: 0, timeMs: 0 }), []);
   expect(await wasSynced()).toBe(true);
 
   const syncedFixes = [];
@@ -45,7 +46,7 @@ test('Start, Stop, a large batch and every tenth fix wait for the disk', async (
   await append(30);
   expect(await wasSynced()).toBe(true);
   await append(1);
-  await journal.append(trackKey, 0, [], [{ segment: 0, startMs: 0, endMs: 0, isClosed: true }]);
+  await journal.append({ key }, 0, [], [{ ...SEGMENT, isClosed: true }]);
   expect(await wasSynced()).toBe(true);
   await connection.closeAsync();
 });
@@ -77,7 +78,7 @@ test.each([
 
   const connection = openNodeConnection(path);
   const journal = journalOn(connection);
-  for (const job of [journal.newestUnfinished, () => journal.begin({ ...TRACK, id: 'b' })]) {
+  for (const job of [journal.newestUnfinished, () => begin(journal, 'b')]) {
     expect(await job().catch(explainFailure)).toMatch(explanation);
   }
   await connection.closeAsync();
@@ -93,11 +94,11 @@ test('a migration that fails leaves no tables, and the next job tries again', as
       return call();
     }),
   );
-  expect(await journal.begin(TRACK).catch(explainFailure)).toMatch(/Storage is full/);
+  expect(await begin(journal).catch(explainFailure)).toMatch(/Storage is full/);
   expect(await connection.getAllAsync('SELECT name FROM sqlite_schema')).toEqual([]);
 
   hasRoom = true;
-  await journal.begin(TRACK);
+  await begin(journal);
   expect(await journal.newestUnfinished()).toMatchObject({ id: 'a', rowCount: 0 });
 });
 
@@ -105,6 +106,6 @@ test('jobs share one connection, and one that could not be made is tried again',
   const connect = jest.fn(openNodeConnection).mockRejectedValueOnce(new Error('cannot open'));
   const journal = createJournalStore(openDatabase(connect));
   expect(await journal.newestUnfinished().catch(explainFailure)).toMatch(/cannot open/);
-  await Promise.all([journal.begin(TRACK), journal.newestUnfinished()]);
+  await Promise.all([begin(journal), journal.newestUnfinished()]);
   expect(connect).toHaveBeenCalledTimes(2);
 });
