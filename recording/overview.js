@@ -15,7 +15,7 @@ function createRecordedClock({ startedAt, endedAt, durationS, segmentStarts }) {
     zeroMs[segment] = timeMs - (recordedS - segmentStarts[0].recordedS) * SECOND_MS;
   }
   let lastS = null;
-  // Format 1 knows only the pauses' total. Each is taken to last from one point to the next.
+  // Without starts, only the pauses' total is known. Each is taken to last from one point to the next.
   const estimateZeroMs = (timeMs) =>
     lastS === null
       ? Date.parse(startedAt)
@@ -87,7 +87,7 @@ export async function buildOverview(track, pointPages, heightPages) {
 
   const join = (pieces) => thin(inTimeOrder(pieces.flat()));
   const runsOf = (name) => kept[name].map(join).filter((run) => run.length);
-  const { uphill, downhill } = stats ? trackStatsOf(stats, track.durationS) : track;
+  const { uphill, downhill } = stats ? trackStatsOf(stats, track.durationS, track.movingS) : track;
   return {
     // The shape alone would not tell where the user was at a given time on a straight road.
     lines: Array.from(path.lines, ([segment, shape]) =>

@@ -21,7 +21,8 @@ afterEach(() => services.connection.closeAsync());
 
 test('every saved track is there, with its name, stats and points', async () => {
   const found = [];
-  for (const track of await services.library.list()) {
+  for (const { id } of await services.library.list()) {
+    const track = await services.library.find(id);
     const points = [];
     for await (const page of services.library.pagesOf(track)) points.push(...page);
     found.push({ track, points: points.map((point) => POINT_FIELDS.map((name) => point[name])) });
@@ -36,7 +37,7 @@ test('every saved track is there, with its name, stats and points', async () => 
 
 test('a track can be trimmed, and comes back with the figures that it was saved with', async () => {
   const { library } = services;
-  const [, track] = await library.list();
+  const track = await library.find((await library.list())[1].id);
   expect(await library.trim(track, { fromS: 5, toS: track.durationS - 5 })).toBe(true);
   expect((await library.find(track.id)).durationS).toBeCloseTo(track.durationS - 10);
   await library.trim(track, null);
@@ -48,6 +49,22 @@ test('a segment that a kill cut off ends where its track was ended', async () =>
   const select =
     'SELECT total(endMs - startMs) / 1000 AS durationS FROM segments WHERE trackKey = ?';
   expect(await services.connection.getFirstAsync(select, [key])).toEqual({ durationS });
+});
+
+test('a track’s chart runs on the times of its segments, as Trim does', async () => {
+  const [, { id, key }] = await services.library.list();
+  const select = 'SELECT * FROM segments WHERE trackKey = ?';
+  const [first, second] = await services.connection.getAllAsync(select, [key]);
+  expect((await services.library.find(id)).segmentStarts).toEqual([
+    { segment: 0, timeMs: first.startMs, recordedS: 0 },
+    { segment: 1, timeMs: second.startMs, recordedS: (first.endMs - first.startMs) / 1000 },
+  ]);
+});
+
+test('segments whose times a clock change has spoilt are not used for a chart', async () => {
+  await services.connection.execAsync('UPDATE segments SET startMs = startMs - 3600000');
+  const [, { id }] = await services.library.list();
+  expect((await services.library.find(id)).segmentStarts).toBeNull();
 });
 
 test('the unfinished track is offered, and can be saved', async () => {

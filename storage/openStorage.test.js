@@ -42,7 +42,7 @@ async function damagedRig(spoil) {
       'INSERT INTO weather_history (time_ms, pressure_hpa) VALUES (1783148400000, 0.1 + 0.2)',
     ),
   );
-  const [before, saved] = [await everything(rig), await rig.tracks.list()];
+  const [before, saved] = [await everything(rig), await rig.saved()];
   await closeAll();
   spoil(rig.path);
   rig.launch();
@@ -78,7 +78,7 @@ test.each([0.8, 1])(
     const { trackName } = rig.state();
     expect(await rig.database.damage()).toMatchObject({ incompleteTracks: [trackName] });
     expect((await rig.rows('journal')).length).toBeGreaterThan(900 - 70);
-    expect(await rig.tracks.list()).toEqual(saved);
+    expect(await rig.saved()).toEqual(saved);
     const track = await rig.save();
     expect(track.durationS).toBe(300);
     expect(track.distanceM).toBeGreaterThan(1400);
@@ -88,7 +88,7 @@ test.each([0.8, 1])(
 test('tracks whose own rows are lost come back from their journals', async () => {
   const { rig, saved } = await damagedRig(zeroing(rootOf('tracks')));
   const distancesOf = (tracks) => tracks.map((track) => (track.whole ?? track).distanceM);
-  expect(distancesOf(await rig.tracks.list())).toEqual(distancesOf(saved));
+  expect(distancesOf(await rig.saved())).toEqual(distancesOf(saved));
   expect(await rig.database.damage()).toEqual({ ...NOTHING_LOST, hasLostNames: true });
   await rig.recorder.open();
   expect((await rig.save()).durationS).toBe(300);
@@ -97,13 +97,13 @@ test('tracks whose own rows are lost come back from their journals', async () =>
 test('lost segments are made again from the journal', async () => {
   const { rig, saved } = await damagedRig(zeroing(rootOf('segments')));
   await rig.recorder.open();
-  expect(await rig.tracks.list()).toEqual(saved);
+  expect(await rig.saved()).toEqual(saved);
   expect((await rig.save()).durationS).toBe(299);
 });
 
 test('a file that was cut short gives up what is left of it', async () => {
   const { rig, saved } = await damagedRig((path) => truncateSync(path, statSync(path).size - 8192));
-  expect(await rig.tracks.list()).toEqual(saved);
+  expect(await rig.saved()).toEqual(saved);
   expect(await rig.database.damage()).toMatchObject({ hasLostAll: false });
 });
 
@@ -119,7 +119,7 @@ test('recording goes on, file after file, even if nothing can be read', async ()
   }
   await rig.database.dismissDamage();
   rig.launch();
-  expect([(await rig.tracks.list()).length, await rig.database.damage()]).toEqual([1, null]);
+  expect([(await rig.saved()).length, await rig.database.damage()]).toEqual([1, null]);
 });
 
 test('a salvage that fails is begun again, and never taken for complete', async () => {

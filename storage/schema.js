@@ -76,7 +76,15 @@ const MIGRATIONS = [
         AND (lat NOT NULL AND coalesce(accuracyM, 0) <= 30
           OR trackKey IN (SELECT key FROM tracks WHERE status = 'recording'))
       ORDER BY position DESC LIMIT 1), startMs)
-    WHERE endMs IS NULL`,
+    WHERE endMs IS NULL;
+  -- A chart's times, wherever no change of the clock has left the segments at odds with the track.
+  UPDATE tracks SET segmentStarts = (
+    SELECT json_group_array(json_object('segment', segment, 'timeMs', startMs,
+      'recordedS', (untilMs - endMs + startMs) / 1000))
+    FROM (SELECT *, total(endMs - startMs) OVER (ORDER BY segment) AS untilMs
+      FROM segments WHERE trackKey = key)
+    HAVING abs(max(untilMs) / 1000 - durationS) < 5
+      AND abs(max(endMs) / 1000 - unixepoch(endedAt)) < 5)`,
 ];
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.

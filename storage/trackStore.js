@@ -3,6 +3,9 @@ import { createRebuilder } from './rebuild.js';
 import { heightRows, pointRows } from './rowTable.js';
 import { DRAFT_KEY, builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
+const LIST = `SELECT key, id, name, startedAt, placeName, distanceM, durationS, ascentM,
+  trim NOT NULL AS trim FROM tracks WHERE status = 'saved' ORDER BY key DESC`;
+
 /** Saved tracks, with their points and heights. */
 export function createTrackStore(database) {
   // Trims share one draft, and a deletion clears what one may have left there.
@@ -15,15 +18,15 @@ export function createTrackStore(database) {
   const setColumn = (column) => (trackKey, value) =>
     database.write((sql) => updateTrack(sql, trackKey, { [column]: value }));
 
-  async function select(condition, values) {
-    const query = `SELECT * FROM tracks WHERE status = 'saved' ${condition}`;
-    return (await database.read((sql) => sql.getAllAsync(query, values))).map(toTrack);
-  }
-
   return {
-    /** Newest first. */
-    list: () => select('ORDER BY key DESC', []),
-    find: async (id) => (await select('AND id = ?', [id]))[0] ?? null,
+    /** Newest first, with only what a row shows and an export needs. `trim` is 1 or 0. */
+    list: () => database.read((sql) => sql.getAllAsync(LIST)),
+
+    async find(id) {
+      const select = "SELECT * FROM tracks WHERE status = 'saved' AND id = ?";
+      const row = await database.read((sql) => sql.getFirstAsync(select, [id]));
+      return row && toTrack(row);
+    },
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
     pointsAt: (track, positions) => pointRows.at(database, builtKeyOf(track), positions),

@@ -16,7 +16,7 @@ test('only saved tracks are listed, newest first, without reading a point', asyn
   const saved = [await rig.record(20), await rig.record(30)];
   await rig.recorder.start();
   await rig.sql.execAsync('DROP TABLE points; DROP TABLE journal');
-  expect(await rig.tracks.list()).toEqual(saved.reverse());
+  expect(await rig.saved()).toEqual(saved.reverse());
   expect(await rig.tracks.find('track 3')).toBeNull();
   expect(saved[0]).toMatchObject({
     startedAt: '2026-05-01T06:00:20.000Z',
@@ -90,9 +90,9 @@ test('a name is stored as typed', async () => {
 test('a save is all or nothing', async () => {
   const rig = await recordingRig(30);
   const expectNothingSaved = async () =>
-    expect([await rig.tracks.list(), await rig.rows('points')]).toEqual([[], []]);
+    expect([await rig.saved(), await rig.rows('points')]).toEqual([[], []]);
   expect(await rig.failEachCall(rig.recorder.save, expectNothingSaved)).toBeGreaterThan(4);
-  expect(await rig.tracks.list()).toEqual([await createRig().record(30)]);
+  expect(await rig.saved()).toEqual([await createRig().record(30)]);
 });
 
 test('a deletion is all or nothing, and leaves no row of the track and every other row', async () => {
@@ -131,7 +131,7 @@ describe('a trim', () => {
     expect(Math.abs(trimmed.distanceM - 600)).toBeLessThan(15);
     expect(await rig.pointsOf(trimmed)).toHaveLength(trimmed.pointCount);
     expect(await rig.pointsOf(trimmed.whole)).toEqual(wholePoints);
-    expect(await rig.tracks.list()).toEqual([trimmed]);
+    expect(await rig.saved()).toEqual([trimmed]);
     await rig.expectEveryFixStoredOnce();
   });
 
@@ -153,7 +153,7 @@ describe('a trim', () => {
     const rig = createRig();
     const track = await rig.record(30);
     expect(await rig.tracks.trim(track, part)).toBe(false);
-    expect(await rig.tracks.list()).toEqual([track]);
+    expect(await rig.saved()).toEqual([track]);
   });
 
   test('is all or nothing', async () => {
@@ -181,7 +181,7 @@ describe('a trim', () => {
     const track = await rig.record(3000);
     const loseDraft = () => rig.sql.execAsync('DELETE FROM points WHERE trackKey = 0');
     await expect(rig.tracks.trim(track, { fromS: 1, toS: 3000 }, loseDraft)).rejects.toThrow();
-    expect(await rig.tracks.list()).toEqual([track]);
+    expect(await rig.saved()).toEqual([track]);
   });
 
   test('drops the stored overview, and refuses one of an earlier trim', async () => {

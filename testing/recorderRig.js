@@ -69,6 +69,9 @@ export function createRig({ path, maxSamples, open } = {}) {
       return rig.tracks.find((await rig.recorder.save()).trackId);
     },
 
+    /** Every listed track, in full. */
+    saved: async () => Promise.all((await rig.tracks.list()).map(({ id }) => rig.tracks.find(id))),
+
     /** Starts, rides and saves. */
     async record(seconds) {
       await rig.recorder.open();
