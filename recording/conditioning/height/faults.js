@@ -14,7 +14,8 @@ const GAP_REACH_S = 12;
 /** Since when a sensor has given its present value, and where the other one was then. */
 function followRepeats(before, own, other, timeS, driftMps) {
   if (!own) return before;
-  if (own.altM !== before?.altM)
+  // The median of lively readings often repeats too.
+  if (own.altM !== before?.altM || own.noiseM > 0)
     return { altM: own.altM, otherM: other?.altM ?? null, timeS, isStuck: false };
   if (!other || before.isStuck) return before;
   const otherM = before.otherM ?? other.altM;

@@ -11,8 +11,6 @@ export const HEIGHT_WINDOW = { behind: 10, step: 240, ahead: 240 };
 
 // Settled heights cannot be revised, so a better idea of the level is blended in over this long.
 const BLEND_S = 600;
-// A row this close to a knot with a pressure has its height from the barometer.
-const NEAR_S = 8;
 // The median over gusts, and the straight lines, cut each crest by this share of its bend over
 // two knots either side. A sharper corner than a road's is left as it is.
 const CREST = { share: 0.09, mostM: 0.5 };
@@ -39,11 +37,9 @@ function atRows(rows, line) {
     while (next < line.length - 1 && line[next].timeS < timeS) next++;
     const after = line[next];
     const before = line[next - 1] ?? after;
-    const hasBarometer =
-      (before.barometer && timeS - before.timeS < NEAR_S) ||
-      (after.barometer && after.timeS - timeS < NEAR_S);
-    const source = hasBarometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     const share = before === after ? 0 : (timeS - before.timeS) / (after.timeS - before.timeS);
+    const { barometer } = share < 0.5 ? before : after;
+    const source = barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     altsM.push(source && before.altM + share * (after.altM - before.altM));
     return source;
   });

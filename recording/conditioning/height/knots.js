@@ -7,8 +7,6 @@ const KNOT_MS = 4.5 * SECOND_MS;
 const GUST_MS = 7.5 * SECOND_MS;
 // White noise has a median second difference of 1.65 deviations, and leaves 1.25 / √n in a median.
 const NOISE_PER_BEND = 1.25 / 1.65;
-// Two sensors that both claimed to be exact could not be reconciled.
-const LEAST_NOISE_M = 0.1;
 // A fix too weak to be a point has errors that last, so its accuracy counts this many times over.
 const WEAK_BIAS_PER_M = 10;
 
@@ -23,8 +21,7 @@ function noiseOf(heightsM, count) {
   const bendsM = [];
   for (let at = 2; at < heightsM.length; at++)
     bendsM.push(Math.abs(heightsM[at] - 2 * heightsM[at - 1] + heightsM[at - 2]));
-  const bendM = bendsM.length ? middleOf(bendsM) : 0;
-  return Math.max(LEAST_NOISE_M, (NOISE_PER_BEND * bendM) / Math.sqrt(count));
+  return bendsM.length ? (NOISE_PER_BEND * middleOf(bendsM)) / Math.sqrt(count) : 0;
 }
 
 function gpsOf(rows, first, end) {

@@ -11,12 +11,12 @@ const RATIOS = range(7).map((step) => 0.0004 * 3.3 ** step);
 // Land and reception are like those of the last ten minutes or so.
 const MEMORY_S = 600;
 // What is believed before the data speak: gently rolling land, and a usual phone.
-const USUAL = { grade: 0.03, withinFactor: 3, errorM: 3, worthKnots: 2 };
+const USUAL = { grade: 0.03, withinFactor: 3, errorM: 3 };
 // No phone is better than this.
 const LEAST_ERROR_M = 0.5;
 // Phones hold their height as they slow to a stop, which makes their error look like land. So only
 // travel at this share of the recent pace is evidence.
-const UNDER_WAY = { share: 0.5, paceKnots: 30 };
+const UNDER_WAY_SHARE = 0.5;
 // The likeliest profile leaves out each hill it is unsure of. Allowing steeper grades puts that
 // climb back, but only as far as the data show hills at all.
 const RELIEF = { unproven: 0.5, proven: 2.2, halfProofDeviance: 5 };
@@ -34,7 +34,7 @@ export const NEW_TERRAIN = {
 
 function likeliest(rivals, count) {
   const fits = rivals.map(({ squares, logs }, at) => {
-    const variance = (squares + USUAL.worthKnots * USUAL.errorM ** 2) / (count + USUAL.worthKnots);
+    const variance = (squares + USUAL.errorM ** 2) / (count + 1);
     const errorM = Math.max(LEAST_ERROR_M, Math.sqrt(variance));
     const grade = RATIOS[at] * errorM;
     const prior = (Math.log(grade / USUAL.grade) / Math.log(USUAL.withinFactor)) ** 2;
@@ -60,8 +60,8 @@ export function judgeTerrain(before, knots) {
     const elapsedS = last ? timeS - last.timeS : MEMORY_S;
     const runM = last ? Math.max(0, alongM - last.alongM) : 0;
     const speedMps = runM / elapsedS;
-    if (runM) paceMps += (speedMps - paceMps) / Math.min(count + 1, UNDER_WAY.paceKnots);
-    const isEvidence = speedMps > UNDER_WAY.share * paceMps && gps.biasM < LEAST_ERROR_M;
+    if (runM) paceMps += (speedMps - paceMps) / (count + 1);
+    const isEvidence = speedMps > UNDER_WAY_SHARE * paceMps && gps.biasM < LEAST_ERROR_M;
     const kept = Math.exp(-elapsedS / MEMORY_S);
     const weight = isEvidence ? 1 : 0;
     count = kept * count + weight;
