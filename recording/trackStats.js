@@ -12,9 +12,7 @@ const WARM_UP_MS = 10 * SECOND_MS;
 // A smaller hill is part of the climb or the run that it lies on.
 const SMALLEST_SLOPE_M = 30;
 // Slower than the slowest scramble, and than the slowest way up a wall.
-const SLOWEST = { travelMps: 0.15, climbMps: 0.02 };
-// A step that took this many times as long as its length needs held a rest.
-const REST_FACTOR = 2;
+const SLOWEST = { travelMps: 0.15, climbMps: 0.04 };
 
 const REACH = (SMOOTHING_POINTS - 1) / 2;
 
@@ -26,7 +24,6 @@ export const createTrackStats = (startedAtMs) => ({
   pointCount: 0,
   distanceM: 0,
   movingS: 0,
-  verticalS: 0,
   maxSpeedMs: null,
   minSpeedMs: null,
   maxAltM: null,
@@ -55,8 +52,11 @@ function enterSegment(state, segment) {
   for (let back = REACH; back > 0; back--) passOn(state, state.window.length - back);
   endProfile(state.climbs);
   endProfile(state.slopes);
-  // With no point to come, time spent changing height was moving time that covered no distance.
-  placeHeights(state, 0, 1);
+  // With no point to come, the time that a change of height needs is moving time with no distance.
+  const trailingS = state.window.at(-1)?.unplacedS;
+  const movingS = Math.min(trailingS ?? 0, state.verticalSincePointM / SLOWEST.climbMps);
+  if (trailingS) placeHeights(state, 0, movingS / trailingS);
+  state.movingS += movingS;
   Object.assign(state, { segment, previous: null, window: [], verticalSincePointM: 0 });
 }
 
@@ -88,16 +88,19 @@ function takeStep(state, point) {
   const stepM = haversineM(previous, point);
   const stepS = (point.timeMs - previous.timeMs) / SECOND_MS;
   const verticalM = verticalToM(state, point.altM);
-  const speedMps = ((previous.speedMs || point.speedMs) + (point.speedMs || previous.speedMs)) / 2;
+  // A step may hold a rest, so it counts for no longer than its length takes at half the slower
+  // end's speed, or after a rest at the speed it ends with.
+  const speedMps = previous.speedMs
+    ? Math.min(previous.speedMs, point.speedMs || previous.speedMs) / 2
+    : point.speedMs;
   const neededS =
     verticalM > stepM
       ? verticalM / SLOWEST.climbMps
       : stepM / Math.max(SLOWEST.travelMps, speedMps);
-  const movingS = stepS > REST_FACTOR * neededS ? neededS : stepS;
+  const movingS = Math.min(stepS, neededS);
   if (state.window.at(-1)?.unplacedS) placeHeights(state, stepM / stepS, movingS / stepS);
   state.distanceM += stepM;
   state.movingS += movingS;
-  if (verticalM > stepM) state.verticalS += movingS;
 }
 
 export function addPoint(state, point) {
@@ -127,19 +130,20 @@ export function addHeight(state, { segment, timeMs, altM }) {
 }
 
 /**
- * The figures so far. The state is left as it was. Points show short stops poorly, so the time on
- * slopes is scaled down to fit the track's `travelS`, its moving time over the ground.
+ * The figures so far. The state is left as it was. A track that was saved with a moving time of its
+ * own gives `savedMovingS`, and the time on its slopes is made to fit that.
  */
-export function trackStatsOf(running, durationS, travelS = Infinity) {
+export function trackStatsOf(running, durationS, savedMovingS = Infinity) {
   const state = JSON.parse(JSON.stringify(running));
   enterSegment(state, null);
   const { distanceM, minAltM, maxAltM, altCount, climbs, slopes, first } = state;
-  const share = Math.min(1, (travelS + state.verticalS) / state.movingS || 1);
+  const share = Math.min(1, savedMovingS / state.movingS || 0);
   const ifHeights = (value) => (maxAltM === null ? null : value);
   const slopeFigures = ({ count, distanceM, movingS, verticalM }) =>
     ifHeights({ count, distanceM, movingS: share * movingS, verticalM });
   return {
     distanceM,
+    movingS: state.movingS,
     maxSpeedMs: state.maxSpeedMs,
     minSpeedMs: state.minSpeedMs,
     avgSpeedMs: durationS > 0 ? distanceM / durationS : null,

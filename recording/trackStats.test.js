@@ -14,10 +14,10 @@ const rowsOf = (values) =>
   }));
 const add = (state, row) => (row.hasNoFix ? addHeight : addPoint)(state, row);
 
-function statsOver(values, travelS) {
+function statsOver(values, savedMovingS) {
   const state = createTrackStats(0);
   for (const row of rowsOf(values)) add(state, row);
-  return trackStatsOf(state, 20, travelS);
+  return trackStatsOf(state, 20, savedMovingS);
 }
 const plateaus = (heightsM) => heightsM.flatMap((altM) => Array(5).fill({ altM }));
 
@@ -77,7 +77,7 @@ describe('uphill and downhill', () => {
 
   test.each([
     ['marked by a speed of 0', [0, 2], 195],
-    ['not marked', [2, 2], 195],
+    ['not marked', [2, 2], 200],
     ['between points with no speed', [null, null], 190 + 10 / 0.15],
   ])('a rest %s is not moving time', (_, [atRestMps, speedMps], movingS) => {
     const rows = HILL.map((row, at) => ({
@@ -92,16 +92,22 @@ describe('uphill and downhill', () => {
     expect(statsOver(HILL.map((row) => ({ ...row, speedMs: 2.5 }))).uphill.movingS).toBe(195);
   });
 
-  test("together they take no longer than the track's moving time", () => {
+  test('together they fit a moving time that was saved before', () => {
     const { uphill, downhill } = statsOver(HILL, 240);
     expect([uphill.movingS, downhill.movingS]).toEqual([156, 84]);
   });
 
+  test('heights after the last point move for only as long as their change needs', () => {
+    const rows = [0, 0, 1, 2].map((altM, at) => ({
+      altM,
+      timeMs: at < 2 ? 5000 * at : 1e6 * at,
+      hasNoFix: at > 1,
+    }));
+    expect(statsOver(rows).movingS).toBe(5 + 2 / 0.04);
+  });
+
   test('the way up a tower is moving time', () => {
-    const { uphill } = statsOver(
-      HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })),
-      0,
-    );
+    const { uphill } = statsOver(HILL.map((row) => ({ ...row, northM: 0, speedMs: 0 })));
     expect(uphill).toMatchObject({ distanceM: 0, movingS: 195 });
   });
 });
