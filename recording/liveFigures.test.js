@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { mountainOuting } from '../simulation/outing.js';
-import { altered, asSegment, outingAlong } from '../simulation/outingLegs.js';
-import { WALK, expectStats, forAll, trackOf, without } from '../testing/trackChecks.js';
+import { altered, asSegment, outingAlong, zigzag } from '../simulation/outingLegs.js';
+import { NO_DOPPLER, WALK, expectStats, forAll, trackOf, without } from '../testing/trackChecks.js';
 import { displace } from '../utils/geo.js';
 import { HOUR_MS } from '../utils/time.js';
 import { entryOf } from './conditioning/time/rows.js';
@@ -65,6 +65,16 @@ test.each([
   ['a sudden stop', ending({ durationS: 200, speedMs: 4 }, { durationS: 40 })],
   ['a late setting off', ending({ durationS: 452 }, { durationS: 22, speedMs: 4 })],
   ['a late lift', ending({ durationS: 452, speedMs: 1 }, { durationS: 25, riseM: 25 })],
+  [
+    'a late setting off with no speeds',
+    ending({ durationS: 452 }, { durationS: 22, speedMs: 4 }).map((samples) =>
+      altered(samples, NO_DOPPLER),
+    ),
+  ],
+  [
+    'laps of a yard',
+    ending({ durationS: 300, speedMs: 2 }, ...zigzag({ count: 10, durationS: 10, speedMs: 2 })),
+  ],
   ['two segments', [WALK.slice(0, 100), WALK.slice(300)]],
 ])('they do so with %s', (_, recordings) => expectToMatchSaved(recordings));
 
@@ -84,10 +94,10 @@ test('it follows a gap within 5 s', () =>
   ));
 
 test('they tell whether Stop would discard the track', () => {
-  const isTooShort = (samples) => play([samples], 20).at(-1).isTooShort;
+  const isTooShort = (samples) => play([samples]).at(-1).isTooShort;
   expect(isTooShort(altered(WALK, () => ({ accuracyM: 40 })))).toBe(true);
-  expect(isTooShort(outingAlong([{ durationS: 600 }], { noise: 1 }))).toBe(true);
-  expect(isTooShort(WALK.slice(0, 8))).toBe(false);
+  expect(isTooShort(outingAlong([{ durationS: 200 }], { noise: 1 }))).toBe(true);
+  expect(isTooShort(outingAlong([{ durationS: 12 }, { durationS: 9, speedMs: 1.2 }]))).toBe(false);
 });
 
 test('the altitudes span the whole outing', () => {
@@ -99,18 +109,42 @@ test('the altitudes span the whole outing', () => {
   );
 });
 
-test.each([
-  ['a walk', [{ durationS: 1200, speedMs: 1.5 }], 1.5, 1],
-  ['a rest in a city street', [{ durationS: 1200 }], 0, 3],
-  ['a ride that speeds up', [{ durationS: 1200, speedMs: 9 }], 4, 1],
-  ['a long lift', [{ durationS: 1200, speedMs: 4, riseM: 1200 }], 4, 1],
-])('on %s they are worked out about once a minute', (_, legs, paceMps, noise) => {
-  const preview = jest.fn(() => ({ distanceM: 0, ascentM: 3000, descentM: 0, paceMps }));
-  const figures = createLiveFigures(preview);
-  outingAlong(legs, { noise, barometer: true }).forEach((sample, second) => {
+/** How many previews the second ten minutes take, and how far the distance follows the fixes. */
+function follow(samples, figures) {
+  const preview = jest.fn(() => ({
+    distanceM: 0,
+    ascentM: 0,
+    descentM: 0,
+    paceMps: 0,
+    ...figures,
+  }));
+  const live = createLiveFigures(preview);
+  samples.forEach((sample, second) => {
     if (second === 600) preview.mockClear();
-    figures.add(entryOf(sample));
-    figures.read();
+    live.add(entryOf(sample));
+    live.read();
   });
-  expectStats({ previews: preview.mock.calls.length }, { previews: [12, 3] });
+  return { previews: preview.mock.calls.length, distanceM: live.read().distanceM };
+}
+
+const lasting = (leg, noise = 1) =>
+  outingAlong([{ durationS: 1200, ...leg }], { noise, barometer: true });
+const claiming = (accuracyM, samples) => altered(samples, () => ({ ...NO_DOPPLER(), accuracyM }));
+
+test.each([
+  ['a walk', lasting({ speedMs: 1.5 }), { paceMps: 1.5 }],
+  ['a rest', claiming(1, lasting({})), {}],
+  ['a rest indoors', claiming(25, lasting({}, 6)), {}],
+  ['a ride that has sped up', lasting({ speedMs: 9 }), { paceMps: 4 }],
+  ['a lift, late in the day', lasting({ speedMs: 4, riseM: 1200 }), { paceMps: 4, ascentM: 3000 }],
+])('%s takes a preview about once a minute', (_, samples, figures) => {
+  expectStats(follow(samples, figures), { previews: [12, 3] });
+});
+
+test('fixes that outpace the preview bring a new one, though only every 4 s', () => {
+  expectStats(follow(claiming(4, lasting({ speedMs: 30 })), {}), { previews: [150, 1] });
+});
+
+test('jitter at a sudden rest adds little before the next preview', () => {
+  expect(follow(claiming(4, lasting({})), { paceMps: 2 }).distanceM).toBeLessThan(20);
 });

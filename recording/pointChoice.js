@@ -73,24 +73,19 @@ function longestChain(candidates) {
   return chain.reverse();
 }
 
-function settle(allRows, { to, state }) {
+function settle(rows, { to, state }) {
   let { last, fixMs, heightMs } = state ?? { last: null, fixMs: NEVER_MS, heightMs: NEVER_MS };
-  const rows = allRows.filter(({ timeMs }) => !(timeMs <= last?.timeMs));
   const candidates = candidatesOf(
     rows.filter(({ isFix }) => isFix),
     last,
   );
   const chain = candidates.length ? longestChain(candidates).slice(last ? 1 : 0) : [];
-  // The first point past the step is settled too, since the choice of those before rests on it.
-  const stepEndMs = allRows[to - 1].timeMs;
-  const untilMs = chain.find(({ timeMs }) => timeMs >= stepEndMs)?.timeMs ?? stepEndMs;
 
   const settled = [];
   let next = 0;
-  for (const { isFix, timeMs, altM } of rows) {
-    if (timeMs > untilMs) break;
+  for (const { isFix, timeMs, altM } of rows.slice(0, to)) {
     if (isFix) fixMs = timeMs;
-    if (timeMs === chain[next]?.timeMs) settled.push((last = chain[next++]));
+    if (isFix && timeMs === chain[next]?.timeMs) settled.push((last = chain[next++]));
     const isDue = timeMs - fixMs > SIGNAL_LOST_MS && timeMs - heightMs >= HEIGHT_INTERVAL_MS;
     if (!isDue || altM === null) continue;
     heightMs = timeMs;

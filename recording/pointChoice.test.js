@@ -2,6 +2,8 @@ import { pairs } from 'd3-array';
 import { altered, asSegment, outingAlong, zigzag } from '../simulation/outingLegs.js';
 import { WALK, expectStats, statsOf, trackOf } from '../testing/trackChecks.js';
 import { SECOND_MS } from '../utils/time.js';
+import { createWindow, slide } from './conditioning/window.js';
+import { POINTS } from './pointChoice.js';
 
 const partsOf = (samples) => trackOf([asSegment(samples)]);
 const secondOf = ({ timeMs }) => (timeMs - WALK[0].timeMs) / SECOND_MS;
@@ -37,4 +39,13 @@ test('heights are kept every 5 s while the signal is too weak for points', () =>
   const seconds = partsOf(altered(hill, () => ({ accuracyM: 45 }), 201, 400)).heights.map(secondOf);
   expect([seconds[0], seconds.at(-1)]).toEqual([211, 396]);
   expect(new Set(pairs(seconds, (from, to) => to - from))).toEqual(new Set([5]));
+});
+
+test('a turn keeps its tip just after one window has ended', () => {
+  const rows = outingAlong(zigzag({ count: 2, durationS: POINTS.step + 1, speedMs: 1 })).map(
+    (fix) => ({ ...fix, isFix: true, speedMps: 1 }),
+  );
+  const window = createWindow();
+  const points = [...slide(window, POINTS, rows, false), ...slide(window, POINTS, [], true)];
+  expect(points.map(secondOf)).toContain(POINTS.step + 1);
 });

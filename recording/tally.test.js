@@ -13,6 +13,15 @@ describe('a gap', () => {
     expectStats(statsOf(without(WALK, 101, 150)), { gapS: 0, gapM: 0 });
   });
 
+  test('is not worth telling of if it ends near where it began', () => {
+    const pottering = outingAlong([
+      { durationS: 60, speedMs: 1 },
+      { durationS: 300, speedMs: 0.1 },
+      { durationS: 60, speedMs: 1 },
+    ]);
+    expectStats(statsOf(without(pottering, 61, 360)), { gapS: 0, distanceM: [150, 3] });
+  });
+
   test('is a rest if it ends where it began', () => {
     const walk = { durationS: 100, speedMs: 1.5 };
     const lunch = outingAlong([walk, { durationS: 900 }, walk]);

@@ -7,8 +7,10 @@ import {
   expectStats,
   statsOf,
   trackOf,
+  without,
 } from '../../../testing/trackChecks.js';
 import { displace, haversineM } from '../../../utils/geo.js';
+import { MOTION } from './motion.js';
 
 const PHONES = {
   'every value': () => ({}),
@@ -139,5 +141,14 @@ describe('distance', () => {
     const { points, stats } = trackOf([asSegment(samples)]);
     expectStats(stats, { distanceM: [320, 10] });
     expect(points.filter(({ lat }) => lat > 90)).toEqual([]);
+  });
+
+  test('stays on the globe when a walk begins at the pole', () => {
+    const samples = altered(WALK, (_, second) => ({ lat: 90 - Math.max(0, second - 2) * 1.439e-5, lon: 10, headingDeg: 180 }));
+    expect(statsOf(samples).startLat).toBeLessThanOrEqual(90);
+  });
+
+  test('has no false rest where a gap begins just inside a window', () => {
+    expectStats(statsOf(without(WALK, MOTION.step + 3, 300)), { ...WALK_STATS, minSpeedMs: [1.6, 0.01] });
   });
 });

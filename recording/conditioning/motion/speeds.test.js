@@ -80,6 +80,13 @@ describe('speed', () => {
     expectStats(statsOf(traces), { ...WALK_STATS, minSpeedMs: [1.6, 0.05] });
   });
 
+  test('is scaled up to the positions when they are plainly faster', () => {
+    expectStats(statsOf(altered(WALK, () => ({ speedMs: 1.1 }))), {
+      maxSpeedMs: [1.6, 0.06],
+      minSpeedMs: [1.6, 0.06],
+    });
+  });
+
   test('keeps a peak of 3 s on a descent, but only if the phone reports it', () => {
     const steady = { durationS: 100, speedMs: 12 };
     const descent = outingAlong([steady, { durationS: 3, speedMs: 15 }, steady]);

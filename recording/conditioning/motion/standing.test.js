@@ -109,7 +109,7 @@ describe('standing', () => {
   });
 
   test.each([
-    [0.1, () => ({})],
+    [0.14, (fix, second) => displace(fix, 0, second % 2 ? 0.08 : -0.08)],
     [0.18, () => ({ ...NO_DOPPLER(), accuracyM: null })],
   ])('is what a smooth slip of %d m/s is', (speedMs, phone) => {
     const slip = outingAlong([{ durationS: 20 }, { durationS: 70, speedMs }, { durationS: 20 }]);
@@ -127,7 +127,7 @@ describe('standing', () => {
 
   test('adds next to nothing under trees, where speeds err for seconds on end', () => {
     const random = createRandom('trees');
-    const [eastMps, northMps] = [0, 1].map(() => random.wander(0.28, 3));
+    const [eastMps, northMps] = [0, 1].map(() => random.wander(0.28, 4));
     const restless = () => {
       const [east, north] = [eastMps(), northMps()];
       return {
@@ -135,7 +135,7 @@ describe('standing', () => {
         headingDeg: 180 + Math.atan2(east, north) / RADIANS_PER_DEGREE,
       };
     };
-    const rest = altered(outingAlong([{ durationS: 2400 }], { noise: 2.5 }), restless);
+    const rest = altered(outingAlong([{ durationS: 3000 }], { noise: 3 }), restless);
     expect(statsOf(rest)?.distanceM ?? 0).toBeLessThan(15);
   });
 });

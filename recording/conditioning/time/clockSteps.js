@@ -17,7 +17,7 @@ function overruns(timesMs, { placed, intervalMs }, latestMs) {
     if (timeMs > latestMs) return false;
     const place = placeOf(fixes, timeMs);
     const [beforeMs, afterMs] = [fixes[place - 1]?.timeMs, fixes[place]?.timeMs];
-    if (timeMs === beforeMs || afterMs - beforeMs <= HOLE_INTERVALS * intervalMs) return true;
+    if (afterMs - beforeMs <= HOLE_INTERVALS * intervalMs) return true;
   }
   return false;
 }

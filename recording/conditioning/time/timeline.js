@@ -40,12 +40,12 @@ export const copyTimeline = (timeline) => ({
   seen: timeline.seen.slice(),
 });
 
-/** Overlapping batches deliver the same fix again, and some sources give two for one moment. */
+/** Overlapping batches deliver the same fix again. */
 function isRepeat(timeline, { timeMs, lat, lon }) {
   const { seen } = timeline;
   const isOld = timeMs <= timeline.newestStampMs;
   const isSame = (fix) => fix[0] === timeMs && fix[1] === lat && fix[2] === lon;
-  if (isOld && (seen.at(-1)?.[0] === timeMs || seen.some(isSame))) return true;
+  if (isOld && seen.some(isSame)) return true;
   if (!isOld) timeline.newestStampMs = timeMs;
   if (seen.push([timeMs, lat, lon]) > 2 * REMEMBERED) seen.splice(0, REMEMBERED);
   return false;
