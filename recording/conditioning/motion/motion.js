@@ -95,5 +95,5 @@ function settle(rows, { from, to, state }) {
   return { settled, state: progress };
 }
 
-// Two minutes either side is as far as a stray can last, and as the smoothing reaches.
-export const MOTION = { behind: 120, step: 240, ahead: 120, settle };
+// The smoothing reaches about a minute back, and a stray must be seen to end within two.
+export const MOTION = { behind: 60, step: 240, ahead: 120, settle };

@@ -10,6 +10,7 @@ import {
   trackOf,
 } from '../../../testing/trackChecks.js';
 import { displace, haversineM } from '../../../utils/geo.js';
+import { MOTION } from './motion.js';
 
 describe('stray fixes', () => {
   test('are dropped wherever they fall, however far they hop', () =>
@@ -81,6 +82,11 @@ describe('stray fixes', () => {
     expect(Math.max(...points.map((point) => haversineM(point, truthOf(point))))).toBeLessThan(1);
   });
 
+  test('are dropped where one window ends and the next begins', () => {
+    const samples = altered(WALK, (fix) => displace(fix, 0, 46), MOTION.step - 15, MOTION.step + 30);
+    expectStats(statsOf(samples), WALK_STATS);
+  });
+
   test('are believed once they last for over two minutes', () => {
     const walk = outingAlong([{ durationS: 470, speedMs: 1 }]);
     const stats = statsOf(altered(walk, (fix) => displace(fix, 0, 1000), 130, 260));
@@ -123,7 +129,6 @@ describe('stray fixes', () => {
   test.each([
     ['at the start of a few steps', WALK.slice(0, 20), 0, 1, 29],
     ['among fixes 15 s apart', WALK.filter((_, second) => second % 15 === 0), 16, 17, 792],
-    ['where one window ends and the next begins', WALK, 190, 250, 800],
   ])('are dropped %s', (_, samples, from, to, distanceM) => {
     const stats = statsOf(altered(samples, (fix) => displace(fix, 0, 3000), from, to));
     expectStats(stats, { distanceM: [distanceM, 4] });
