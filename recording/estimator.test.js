@@ -52,6 +52,10 @@ function expectSound({ points, heights, stats }) {
     (stats.minAltM <= stats.avgAltM && stats.avgAltM <= stats.maxAltM) || stats.avgAltM === null,
   ).toBe(true);
   expect(stats.movingS).toBeLessThanOrEqual(stats.durationS);
+  for (const name of ['movingS', 'distanceM']) {
+    const onSlopes = sum([stats.uphill, stats.downhill], (slopes) => slopes?.[name]);
+    expect(onSlopes).toBeLessThanOrEqual(stats[name] + 1e-6);
+  }
   expect(stats.maxSpeedMs ?? 0).toBeLessThanOrEqual(150);
   expect(stats.minSpeedMs ?? 0).toBeGreaterThanOrEqual(0);
   const legs = pairs(points).filter(([from, to]) => from.segment === to.segment);
@@ -200,7 +204,9 @@ test('two outings joined have the sum of their distances and climbs, within 3%',
         const total = sum(parts, (part) => part[name]);
         return [total, 0.03 * total];
       };
-      expectStats(statsOf(samples), { distanceM: near('distanceM'), ascentM: near('ascentM') });
+      const joined = trackOf([asSegment(samples)]);
+      expectSound(joined);
+      expectStats(joined.stats, { distanceM: near('distanceM'), ascentM: near('ascentM') });
     },
     6,
   ));

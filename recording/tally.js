@@ -24,7 +24,6 @@ export const createTally = ({ fromS = 0, toS = null }) => ({
   segmentStarts: [],
   endedAtMs: null,
   durationS: 0,
-  movingS: 0,
   gapS: 0,
   gapM: 0,
   heightCounts: { barometer: 0, gps: 0 },
@@ -83,7 +82,6 @@ function countRow(tally, row) {
   addToSparkline(tally.sparkline, row.altM);
   if (!row.isFix) return;
   countGap(tally, row.timeMs, row);
-  if (segment.lastFix) tally.movingS += row.movingS;
   if (row.speedMps > MAX_SPEED_MS) tally.hasDiscardedSpeeds = true;
   segment.lastFix = row;
 }
@@ -130,7 +128,7 @@ function heightSourceOf({ barometer, gps }) {
 export function statsOf(tally) {
   const { segmentStarts, endedAtMs, durationS, gapS, gapM, hasDiscardedSpeeds } = tally;
   const stats = trackStatsOf(tally.stats, durationS);
-  const movingS = Math.min(tally.movingS, durationS);
+  const movingS = Math.min(stats.movingS, durationS);
   // A mean is reached at some moment, even if it was one without a point.
   const movingMps = stats.distanceM / movingS;
   return {

@@ -11,7 +11,7 @@ const HEIGHTS = {
   settle(rows, window) {
     const { altsM, sources, state } = estimateHeights(rows, window);
     const settled = altsM.map((altM, index) => {
-      const { timeMs, isFix, lat, lon, accuracyM, speedMps, movingS } = rows[window.from + index];
+      const { timeMs, isFix, lat, lon, accuracyM, speedMps } = rows[window.from + index];
       return {
         timeMs,
         isFix,
@@ -19,7 +19,6 @@ const HEIGHTS = {
         lon,
         accuracyM,
         speedMps,
-        movingS,
         altM,
         source: sources[index],
       };

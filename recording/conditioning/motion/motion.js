@@ -5,7 +5,7 @@ import { SIGNAL_LOST_MS } from '../../signal.js';
 import { measureVelocity } from './measurement.js';
 import { tracePath } from './path.js';
 import { heldSpeedsMps } from './speeds.js';
-import { SLOWEST_TRAVEL_MPS, findMoving } from './standing.js';
+import { findMoving } from './standing.js';
 import { stepsOf } from './steps.js';
 import { withoutStrays } from './strays.js';
 import { smoothVelocity } from './velocity.js';
@@ -51,21 +51,19 @@ function estimateRun(fixes, fromMs, toMs) {
 
 /** The traveller's progress at the next fix. At rest they stay exactly where they were. */
 function advance(last, { fix: { timeMs, accuracyM }, place, speedMps, isMoving }) {
-  if (!last) return { timeMs, place, placedMs: timeMs, speedMps, alongM: 0, movingS: 0 };
+  if (!last) return { timeMs, place, placedMs: timeMs, speedMps, alongM: 0 };
   const stepM = haversineM(last.place, place);
   const driftM = Math.max(DRIFT.leastM, DRIFT.perAccuracy * accuracyM);
-  if (!isMoving && stepM <= driftM) return { ...last, timeMs, speedMps, movingS: 0 };
+  if (!isMoving && stepM <= driftM) return { ...last, timeMs, speedMps };
 
   // A move that only just outgrew the drift has built up since the last one.
   const stepMs = timeMs - (isMoving || stepM > 2 * driftM ? last.timeMs : last.placedMs);
-  const stepS = stepMs / SECOND_MS;
   return {
     timeMs,
     place,
     placedMs: timeMs,
-    speedMps: !isMoving && stepMs > SIGNAL_LOST_MS ? stepM / stepS : speedMps,
+    speedMps: !isMoving && stepMs > SIGNAL_LOST_MS ? (stepM * SECOND_MS) / stepMs : speedMps,
     alongM: last.alongM + stepM,
-    movingS: isMoving ? stepS : Math.min(stepS, stepM / SLOWEST_TRAVEL_MPS),
   };
 }
 
@@ -84,7 +82,6 @@ function settle(rows, { from, to, state }) {
       lat: isFix ? progress.place.lat : null,
       lon: isFix ? progress.place.lon : null,
       speedMps: isFix ? progress.speedMps : null,
-      movingS: isFix ? progress.movingS : 0,
       alongM: progress?.alongM ?? 0,
       gpsAltM: row.gpsAltM,
       accuracyM: row.accuracyM,

@@ -128,7 +128,7 @@ describe('distance', () => {
     const samples = outingAlong(blocks).filter((_, second) => second % stride === 0);
     expectStats(statsOf(altered(samples, NO_DOPPLER)), {
       distanceM: [20.8 * stride, 0.8 * stride],
-      movingS: 16 * stride,
+      movingS: [16 * stride, 1],
     });
   });
 

@@ -2,7 +2,7 @@ import { errorBoundM } from './noise.js';
 import { lengthOf, randomWalkSmoother } from './series.js';
 
 // Slower than the slowest scramble, and faster than a phone drifts under open sky.
-export const SLOWEST_TRAVEL_MPS = 0.15;
+const SLOWEST_TRAVEL_MPS = 0.15;
 // Receivers smooth their positions, which hides how far they wander. Their accuracy hints at it.
 const WANDER_PER_ACCURACY = 0.07;
 // A slow course changes by this much in a second, so the noisier the fixes, the longer it is judged.

@@ -83,7 +83,12 @@ describe('stray fixes', () => {
   });
 
   test('are dropped where one window ends and the next begins', () => {
-    const samples = altered(WALK, (fix) => displace(fix, 0, 46), MOTION.step - 15, MOTION.step + 30);
+    const samples = altered(
+      WALK,
+      (fix) => displace(fix, 0, 46),
+      MOTION.step - 15,
+      MOTION.step + 30,
+    );
     expectStats(statsOf(samples), WALK_STATS);
   });
 
