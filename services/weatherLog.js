@@ -24,9 +24,9 @@ import { GAP_MS, since } from '../weather/readings.js';
 import { fromSnapshot, toSnapshot } from '../weather/snapshot.js';
 
 const KEPT_MS = 7 * DAY_MS;
-// A look, or a runtime started for one batch, may end at any moment. So a minute with news is
+// A look, or a runtime started for one batch, may end at any moment. So its first minute is
 // estimated and saved again this often, and as soon as it has a fix.
-const NEWS_EVERY_MS = 5 * SECOND_MS;
+const FIRST_MINUTE_EVERY_MS = 5 * SECOND_MS;
 // Otherwise the tendency follows the readings this often. Pressure and altitude follow every one.
 const CHANGE_EVERY_MS = 30 * SECOND_MS;
 
@@ -64,10 +64,8 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
   async function restore() {
     if (restoredMs !== null) return;
     const { snapshot, lastWeatherHpa, ...span } = await store.load();
-    const restored = fromSnapshot(snapshot);
-    barometer = restored?.barometer ?? createBarometer(lastWeatherHpa ?? 0);
-    [view, restoredMs] = [null, now()];
-    unsaved = { ...nothingUnsaved(), curve: restored?.curve ?? [] };
+    barometer = fromSnapshot(snapshot) ?? createBarometer(lastWeatherHpa ?? 0);
+    [view, restoredMs, unsaved] = [null, now(), nothingUnsaved()];
     estimateAfresh();
     state.setState(span);
     refresh();
@@ -108,11 +106,12 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
     if (!open) return refresh();
     const [timeMs, hasFix] = [now(), readings.fixes.length > 0];
     const sinceMs = Math.abs(timeMs - lastUpdate?.timeMs);
-    const isFragile = hasNews(barometer) || timeMs - restoredMs < MINUTE_MS;
+    const isFirstMinute = open.resumed || timeMs - restoredMs < MINUTE_MS;
     const isDue =
       isEdit ||
       open.startMs !== lastUpdate?.startMs ||
-      (isFragile && (hasFix !== lastUpdate.hasFix || sinceMs >= NEWS_EVERY_MS));
+      (hasFix !== lastUpdate.hasFix && (isFirstMinute || hasNews(barometer))) ||
+      (isFirstMinute && sinceMs >= FIRST_MINUTE_EVERY_MS);
     if (!isDue && sinceMs < CHANGE_EVERY_MS) return refresh();
 
     lastUpdate = { timeMs, startMs: open.startMs, hasFix };
@@ -145,9 +144,7 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
   async function seaLevelPoints(fromMs) {
     const shiftHpa = view?.altimeter.curveToSeaLevelHpa ?? null;
     if (shiftHpa === null) return [];
-    const live = chartPoints(view.estimate);
-    const final = [...(await store.curve(fromMs)), ...unsaved.curve];
-    const curve = [...final.filter(({ timeMs }) => timeMs < live[0].timeMs), ...live];
+    const curve = [...(await store.curve(fromMs)), ...unsaved.curve, ...chartPoints(view.estimate)];
     return since(curve, fromMs).map(({ timeMs, weatherHpa }) => ({
       timeMs,
       pressureHpa: fromLevelHpa(weatherHpa + shiftHpa),

@@ -1,12 +1,20 @@
 import { EMPTY_SAMPLE } from '../recording/sample.js';
-import { displace } from '../utils/geo.js';
-import { SECOND_MS } from '../utils/time.js';
+import { RADIANS_PER_DEGREE, displace } from '../utils/geo.js';
+import { HOUR_MS, SECOND_MS } from '../utils/time.js';
 import { SEA_LEVEL_K, standardPressureHpa, SEA_LEVEL_HPA } from '../sensing/atmosphere.js';
-import { tideChangeHpa } from '../weather/tide.js';
 import { createRandom } from './random.js';
 
 const ERROR_MEMORY_S = 80;
 const ERROR_STEP_S = 5;
+// An inland tide at the equator, every two hours from solar midnight. It is on purpose not the
+// app's formula: it is stronger, later and lopsided.
+const TIDE_HPA = [0.8, 0.1, -0.2, 0.7, 1.7, 1.9, 0.6, -1.3, -2.4, -1.8, -0.4, 0.6];
+
+function tideAtHpa({ lat, lon }, timeMs) {
+  const step = (timeMs / HOUR_MS + lon / 15) / 2;
+  const [before, after] = [0, 1].map((next) => TIDE_HPA[(Math.floor(step) + next) % 12]);
+  return (before + (step % 1) * (after - before)) * Math.cos(lat * RADIANS_PER_DEGREE) ** 2;
+}
 
 /**
  * What a phone reports through a day made of legs. A leg lasts `minutes`, and may have:
@@ -36,7 +44,7 @@ export function weatherDay(legs, options = {}) {
   let [timeMs, eastM, weatherHpa] = [startMs, 0, seaLevelHpa];
 
   function sampleNow({ fix = 'good', speedMs = 0 }, altM) {
-    const tideHpa = tideScale * tideChangeHpa(home, startMs, timeMs);
+    const tideHpa = tideScale * (tideAtHpa(home, timeMs) - tideAtHpa(home, startMs));
     const share =
       standardPressureHpa((altM * SEA_LEVEL_K) / (SEA_LEVEL_K + warmerK)) / SEA_LEVEL_HPA;
     const place = displace(home, eastM + errorsM[0], errorsM[1]);

@@ -1,16 +1,17 @@
+import { cross } from 'd3-array';
 import { LEVEL_HPA_PER_M, WEATHER_TREND } from '../sensing/atmosphere.js';
 import { assign, copyFilter, disturb, meanOf, observe } from '../sensing/kalman.js';
 import { cauchyDensity, normalDensity } from './mixture.js';
 import * as model from './model.js';
-import { motionChances, weatherChances } from './regimes.js';
+import { isAtRest, runChances, trendChances } from './regimes.js';
 
-const { AIR, AIR_EXCESS, HEIGHT, KNOWN_DATUM, LEVEL, SLOPE_RATE, TREND_RATE, WEATHER } = model;
+const { AIR, AIR_EXCESS, HEIGHT, KNOWN_DATUM, LEVEL, RUN_RATE, TREND_RATE, WEATHER } = model;
 const { UNKNOWN_HPA, followRate, sumOf } = model;
 
 const SENSOR_NOISE_HPA = 0.03;
-// A front and a slope both hold their pace for hours, so neither wins on smoothness alone.
+// Fronts and runs wander about as much, so neither wins on smoothness alone.
 const FRONT_TREND = { deviationHpaPerH: 1.5, memoryH: 12 };
-const SLOPE_TREND = { deviationHpaPerH: 3, memoryH: 24 };
+const RUN_TREND = { deviationHpaPerH: 3, memoryH: 24 };
 // How much of a gap a squall can fill.
 const SQUALL_H = 0.25;
 // The usual change of height when a phone is taken elsewhere, and in a minute under way.
@@ -21,48 +22,44 @@ const KNOWN_AGEING_HPA2_PER_H = 6 * LEVEL_HPA_PER_M ** 2;
 // An unlikelier hypothesis only goes on as it is, which saves half the work.
 const BRANCHING_WEIGHT = 0.005;
 
-function followWeather(filter, { to, hpaPerH, isAdded }, hours) {
+function followTrend(filter, { to, hpaPerH, isAdded }, hours) {
   if (hpaPerH) assign(filter, TREND_RATE, [[TREND_RATE, isAdded ? 1 : 0]], hpaPerH ** 2);
-  const trend = to === 'front' || to === 'squall' ? FRONT_TREND : WEATHER_TREND;
-  const lastedH = to === 'squall' ? Math.min(hours, SQUALL_H) : hours;
-  followRate(filter, WEATHER, TREND_RATE, lastedH, trend);
+  followRate(filter, WEATHER, TREND_RATE, hours, to === 'front' ? FRONT_TREND : WEATHER_TREND);
 }
 
-function followMotion(filter, { to, hpaPerH = 0 }, hours, riseHpa, excess) {
-  if (hpaPerH || to !== 'slope') assign(filter, SLOPE_RATE, [[SLOPE_RATE, 0]], hpaPerH ** 2);
-  if (to === 'still') return;
-  if (to === 'slope') followRate(filter, HEIGHT, SLOPE_RATE, hours, SLOPE_TREND);
+/** `excess` is the state that takes what warm or cold air adds to a change of height. */
+function followRun(filter, { to, hpaPerH = 0, isNone }, hours, riseHpa, excess) {
+  if (!isNone || to === 'moving') assign(filter, RUN_RATE, [[RUN_RATE, 0]], hpaPerH ** 2);
+  if (to === 'squall') followRate(filter, WEATHER, RUN_RATE, Math.min(hours, SQUALL_H), RUN_TREND);
+  if (isAtRest(to)) return;
+  if (to === 'slope') followRate(filter, HEIGHT, RUN_RATE, hours, RUN_TREND);
   else assign(filter, HEIGHT, sumOf(HEIGHT), UNKNOWN_HPA ** 2, riseHpa);
   assign(filter, excess, [...sumOf(excess), [AIR, riseHpa]]);
   disturb(filter, sumOf(KNOWN_DATUM), KNOWN_AGEING_HPA2_PER_H * hours);
 }
 
-function grow(parent, weather, motion, { hours, levelHpa, hasMoved, isGap }) {
+function grow(parent, trend, run, { hours, levelHpa, hasMoved, isGap }) {
   const filter = copyFilter(parent.filter);
-  followWeather(filter, weather, hours);
+  followTrend(filter, trend, hours);
   const riseHpa = levelHpa - meanOf(filter, LEVEL);
-  followMotion(filter, motion, hours, riseHpa, weather.to === 'masked' ? WEATHER : AIR_EXCESS);
+  followRun(filter, run, hours, riseHpa, trend.to === 'masked' ? WEATHER : AIR_EXCESS);
   const fit = observe(filter, LEVEL, levelHpa, SENSOR_NOISE_HPA ** 2);
-  const moveHpa = parent.motion === 'moving' && !isGap ? STRIDE_HPA : MOVE_HPA;
+  const moveHpa = parent.run === 'moving' && !isGap ? STRIDE_HPA : MOVE_HPA;
   const ifMoving = hasMoved ? 1 : cauchyDensity(riseHpa, moveHpa);
-  const likelihood = motion.to === 'moving' ? ifMoving : normalDensity(fit);
-  return { weather: weather.to, motion: motion.to, filter, fit, likelihood };
+  const weight = parent.weight * (run.to === 'moving' ? ifMoving : normalDensity(fit));
+  return { weight, trend: trend.to, run: run.to, filter, fit };
 }
 
 /** The ways in which a hypothesis may go on, each with the step's pressure taken in and weighed. */
-export function branchesOf(parent, step, roughness) {
-  const branches = [];
-  const motions = motionChances(parent, step);
-  for (const { change: weather, chance } of weatherChances(parent, step, roughness)) {
-    // Two changes at once take a gap to hide in, and a squall can be told only at rest.
-    const mostChanges = parent.weight < BRANCHING_WEIGHT ? 0 : step.isGap ? 2 : 1;
-    for (const { change: motion, chance: motionChance } of motions) {
-      if (!chance || !weather.isNone + !motion.isNone > mostChanges) continue;
-      if (weather.to === 'squall' && !weather.isNone && motion.to !== 'still') continue;
-      const branch = grow(parent, weather, motion, step);
-      branch.weight = parent.weight * chance * motionChance * branch.likelihood;
-      branches.push(branch);
-    }
-  }
-  return branches;
+export function branchesOf(parent, step) {
+  // Two changes at once need a gap to hide in.
+  const mostChanges = parent.weight < BRANCHING_WEIGHT ? 0 : step.isGap ? 2 : 1;
+  return cross(trendChances(parent, step), runChances(parent, step))
+    .filter(([trend, run]) => trend.chance * run.chance > 0)
+    .filter(([trend, run]) => !trend.change.isNone + !run.change.isNone <= mostChanges)
+    .map(([trend, run]) => {
+      const branch = grow(parent, trend.change, run.change, step);
+      branch.weight *= trend.chance * run.chance;
+      return branch;
+    });
 }

@@ -11,6 +11,7 @@ import { condense, normalise } from './mixture.js';
 import { DATUMS, TREND_RATE, createModel, excessKept, passTime, sumOf } from './model.js';
 import { compareWithSpot, nextSpot } from './movement.js';
 import { GAP_MS } from './readings.js';
+import { isAtRest } from './regimes.js';
 import { tideChangeHpa } from './tide.js';
 
 // A Gaussian-sum filter. Each minute every hypothesis branches into what the weather and the phone
@@ -28,9 +29,7 @@ const ELSEWHERE_HPA = 100 * LEVEL_HPA_PER_M;
 
 /** An estimate that knows nothing yet, and whose weather curve starts at `weatherHpa`. */
 export const createEstimate = (minute, weatherHpa) => ({
-  hypotheses: [
-    { weight: 1, weather: 'calm', motion: 'still', filter: createModel(minute.levelHpa) },
-  ],
+  hypotheses: [{ weight: 1, trend: 'calm', run: 'still', filter: createModel(minute.levelHpa) }],
   curve: createCurve(minute, weatherHpa),
   minute,
   spot: null,
@@ -52,13 +51,15 @@ const copyEstimate = (estimate) => ({
   hypotheses: estimate.hypotheses.map((one) => ({ ...one, filter: copyFilter(one.filter) })),
 });
 
-function stepBetween({ minute: last, spot, gps, curve }, minute, cabin) {
+function stepBetween({ minute: last, spot, gps, curve, roughness }, minute, cabin) {
   const elapsedMs = minute.timeMs - last.timeMs;
   return {
     elapsedMs,
     hours: elapsedMs / HOUR_MS,
     isGap: elapsedMs > GAP_MS,
     sinceGpsH: (minute.timeMs - (gps.timeMs ?? minute.timeMs)) / HOUR_MS,
+    // Rough air comes before fronts and squalls.
+    unrest: Math.sqrt(roughness),
     levelHpa: minute.levelHpa,
     climbedHpa: climbedHpa(curve, minute),
     stepHpa: minute.levelHpa - last.levelHpa,
@@ -69,9 +70,9 @@ function stepBetween({ minute: last, spot, gps, curve }, minute, cabin) {
 }
 
 function nextRoughness(roughness, branches, { elapsedMs }) {
-  const excess = sum(branches, ({ weight, motion, fit }) => {
+  const excess = sum(branches, ({ weight, run, fit }) => {
     const squared = Math.min(MAX_SQUARED_DEVIATIONS, fit.innovation ** 2 / fit.variance);
-    return motion === 'moving' ? 0 : weight * (squared - USUAL_SQUARED_DEVIATIONS);
+    return run === 'moving' ? 0 : weight * (squared - USUAL_SQUARED_DEVIATIONS);
   });
   const gain = Math.min(MAX_GAIN, elapsedMs / ROUGHNESS.learningMs);
   const learnt = clamp(roughness * (1 + gain * excess), 1, ROUGHNESS.most);
@@ -79,8 +80,8 @@ function nextRoughness(roughness, branches, { elapsedMs }) {
 }
 
 const weatherStepHpa = (branches, { stepHpa, hours }) =>
-  sum(branches, ({ weight, motion, filter }) =>
-    motion === 'still' ? weight * stepHpa : weight * filter.means[TREND_RATE] * hours,
+  sum(branches, ({ weight, run, filter }) =>
+    isAtRest(run) ? weight * stepHpa : weight * filter.means[TREND_RATE] * hours,
   );
 
 /** The estimate one minute (see summariseMinute) later. The earlier one is left as it was. */
@@ -90,17 +91,18 @@ export function advance(earlier, minute) {
   const estimate = { ...copyEstimate(earlier), minute, cabin };
   const { hypotheses, roughness } = estimate;
   keepKnot(estimate, earlier.minute.levelHpa, minute.startMs);
-  for (const { filter } of hypotheses) passTime(filter, step, roughness);
+  for (const { filter } of hypotheses) passTime(filter, step);
   if (!cabin && (earlier.cabin || hasTravelled(earlier.spot, minute.place))) {
     for (const { filter } of hypotheses) disturb(filter, sumOf(...DATUMS), ELSEWHERE_HPA ** 2);
     estimate.arrivalTimeMs = minute.startMs;
   }
 
-  const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step, roughness)));
+  const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step)));
   if (minute.gps && !cabin) estimate.gps = takeGpsHeight(branches, minute, earlier.gps);
   const hadGps = earlier.minute.gps && minute.gps;
   if (!hadGps && minute.timeMs - earlier.gps.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
-  if (step.elapsedMs) addMinute(estimate.curve, minute.startMs, weatherStepHpa(branches, step));
+  if (step.elapsedMs && !cabin)
+    addMinute(estimate.curve, minute.startMs, weatherStepHpa(branches, step));
   estimate.spot = nextSpot(earlier.spot, minute.place, step.hasMoved);
   estimate.roughness = nextRoughness(roughness, branches, step);
   estimate.airShiftHpa *= excessKept(step.elapsedMs);

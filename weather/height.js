@@ -27,8 +27,9 @@ export function altimeterOf(estimate, calibration) {
   const biased = (setting, biasM) => ({ ...setting, errorM: Math.hypot(setting.errorM, biasM) });
 
   const gps = biased(settingBy('gps', GPS_DATUM), GPS_BIAS_M);
+  const hasGps = estimate.gps.timeMs !== null;
   const known = calibration && settingBy('knownHeight', KNOWN_DATUM);
-  let best = known && known.errorM <= gps.errorM ? known : gps;
+  let best = known && (!hasGps || known.errorM <= gps.errorM) ? known : gps;
   if (best === known && calibration.knownAltM === null) {
     best = biased(
       { ...known, source: 'knownPressure' },
@@ -44,9 +45,7 @@ export function altimeterOf(estimate, calibration) {
     best: usable(best, Boolean(calibration)),
     seaLevelHpa: fromLevelHpa(seaLevelHpa),
     curveToSeaLevelHpa:
-      calibration || estimate.gps.timeMs !== null
-        ? seaLevelHpa - medianOf(WEATHER) - curve.baseHpa
-        : null,
+      calibration || hasGps ? seaLevelHpa - medianOf(WEATHER) - curve.baseHpa : null,
   };
 }
 

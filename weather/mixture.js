@@ -1,14 +1,14 @@
 import { least, sum } from 'd3-array';
 import { devianceOf, meanOf, varianceOf } from '../sensing/kalman.js';
-import { SLOPE_RATE, TREND_RATE, WEATHER } from './model.js';
+import { RUN_RATE, TREND_RATE, WEATHER } from './model.js';
 
-// Rival hypotheses, each `{ weight, weather, motion, filter }`, whose weights add up to 1.
+// Rival hypotheses, each `{ weight, trend, run, filter }`, whose weights add up to 1.
 
 // Hypotheses are told apart by these states, and by no less than these amounts.
 const RESOLUTIONS = [
   [WEATHER, 0.2],
   [TREND_RATE, 0.3],
-  [SLOPE_RATE, 1],
+  [RUN_RATE, 1],
 ];
 // A Bhattacharyya distance. Two equal bells are this far apart at two deviations.
 const DISTINCT = 0.5;
@@ -62,15 +62,13 @@ export function condense(hypotheses) {
   const kept = [];
   for (const one of hypotheses.sort((a, b) => b.weight - a.weight)) {
     if (one.weight < NEGLIGIBLE_WEIGHT) break;
-    const peers = kept.filter((peer) => peer.weather === one.weather && peer.motion === one.motion);
+    const peers = kept.filter((peer) => peer.trend === one.trend && peer.run === one.run);
     const nearest = least(peers, (peer) => distance(peer, one));
     const isFull = kept.length === MAX_HYPOTHESES || peers.length === MAX_PER_REGIME;
     if (nearest && (isFull || distance(nearest, one) < DISTINCT)) merge(nearest, one);
     else if (!isFull) kept.push(one);
   }
-  return normalise(
-    kept.map(({ weight, weather, motion, filter }) => ({ weight, weather, motion, filter })),
-  );
+  return normalise(kept.map(({ weight, trend, run, filter }) => ({ weight, trend, run, filter })));
 }
 
 // The logistic curve at this scale is within 0.01 of the normal distribution.

@@ -9,10 +9,10 @@ import { DAY_MS, HOUR_MS } from '../utils/time.js';
 // WEATHER has no fixed zero. A better idea of the height moves a datum, and so is never weather.
 export const HEIGHT = 0;
 export const WEATHER = 1;
-/** In hPa an hour: the weather's trend without the tide, the waves on it, and a slope's height. */
+/** In hPa an hour: the weather's trend without the tide, the waves on it, and a run (see regimes.js). */
 export const TREND_RATE = 2;
 export const WAVE_RATE = 3;
-export const SLOPE_RATE = 4;
+export const RUN_RATE = 4;
 /** The share by which warm or cold air stretches a climb, and what that has added up to. */
 export const AIR = 5;
 export const AIR_EXCESS = 6;
@@ -30,7 +30,7 @@ export const LEVEL = sumOf(HEIGHT, WEATHER);
 
 // Far beyond any weather: a state this uncertain simply takes the next observation.
 export const UNKNOWN_HPA = 100;
-// Calm air ripples by 0.02 hPa in a minute, in waves of some minutes. Roughness scales both.
+// Calm air ripples by 0.02 hPa in a minute, in waves of some minutes. Unrest scales both.
 const RIPPLE_HPA2_PER_H = 0.025;
 const WAVES = { deviationHpaPerH: 0.5, memoryH: 0.15 };
 // The sea-level figure ignores a day's climbs, and settles on the local air over about a week.
@@ -70,10 +70,10 @@ export function followRate(filter, state, rate, hours, { deviationHpaPerH, memor
 export const excessKept = (elapsedMs) => Math.exp(-elapsedMs / EXCESS_MEMORY_MS);
 
 /** What changes with time alone, in every regime. */
-export function passTime(filter, { elapsedMs, hours, tideHpa }, roughness) {
+export function passTime(filter, { elapsedMs, hours, tideHpa, unrest }) {
   filter.means[WEATHER] += tideHpa;
-  disturb(filter, sumOf(WEATHER), RIPPLE_HPA2_PER_H * roughness * hours);
-  const deviationHpaPerH = WAVES.deviationHpaPerH * Math.sqrt(roughness);
+  disturb(filter, sumOf(WEATHER), RIPPLE_HPA2_PER_H * unrest ** 2 * hours);
+  const deviationHpaPerH = WAVES.deviationHpaPerH * unrest;
   followRate(filter, WEATHER, WAVE_RATE, hours, { ...WAVES, deviationHpaPerH });
   for (const { state, deviation, memoryMs } of WANDERERS) {
     const kept = Math.exp(-elapsedMs / memoryMs);

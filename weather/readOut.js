@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '../utils/time.js';
 import { lastReadingMs, offsetHpaOf } from './barometer.js';
 import { altimeterOf, altitudeAt } from './height.js';
 import { GAP_MS, climbRateMps, currentPressureHpa } from './readings.js';
+import { isAtRest } from './regimes.js';
 import { FORGOTTEN_MS } from './stormAlert.js';
 import { PROVISIONAL_SPAN_MS, longChanges, recentChange } from './tendency.js';
 
@@ -35,7 +36,7 @@ export const viewOf = (estimate, calibration) => ({
 export function latestChange(barometer, estimate) {
   const { minute, hypotheses } = estimate;
   const stepHpa = toLevelHpa(currentPressureHpa(barometer.readings)) - minute.levelHpa;
-  const isWeather = hypotheses[0].motion === 'still' && Math.abs(stepHpa) < LARGEST_RIPPLE_HPA;
+  const isWeather = isAtRest(hypotheses[0].run) && Math.abs(stepHpa) < LARGEST_RIPPLE_HPA;
   return recentChange(estimate, lastReadingMs(barometer), isWeather ? stepHpa : 0);
 }
 

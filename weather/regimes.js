@@ -1,109 +1,111 @@
 import { sum } from 'd3-array';
-import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
-import { AIR } from './model.js';
+import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M, WEATHER_TREND } from '../sensing/atmosphere.js';
+import { AIR, RUN_RATE } from './model.js';
 
-// What the weather and the phone may be doing, and how often each changes to something else.
-// A change with `hpaPerH` draws a new rate of about that size, which `isAdded` to the old or not.
+// A hypothesis is in one regime of each kind. These tables say how often each changes to another,
+// and the size of the new rate of pressure that the change brings.
 
+// The weather's trend. A front adds its rate to the one before.
 const FRONT = { to: 'front', hpaPerH: 2.5, isAdded: true };
-const SQUALL = { to: 'squall', hpaPerH: 15, isAdded: true };
-const WEATHER_CHANGES = {
-  calm: [
-    { ...FRONT, everyH: 24 },
-    { ...SQUALL, everyH: 100 },
-  ],
+const TREND_CHANGES = {
+  calm: [{ ...FRONT, everyH: 24 }],
   front: [
-    { to: 'calm', everyH: 6, hpaPerH: 0.6 },
+    { to: 'calm', everyH: 6, hpaPerH: WEATHER_TREND.deviationHpaPerH },
     { ...FRONT, everyH: 8 },
-    { ...SQUALL, everyH: 20 },
-  ],
-  squall: [
-    { to: 'front', everyH: 0.4, hpaPerH: 2 },
-    { ...SQUALL, everyH: 0.4 },
   ],
 };
 
-// `moving` is any change of height, such as a lift. A `slope` is one so even that it looks like weather.
+// What else moves the pressure. `moving` is any change of height, such as a lift. A `slope` is an
+// even run of height, and a `squall` the same of weather: only their odds tell the two apart.
 const GENTLE = { to: 'slope', hpaPerH: 6 };
 const STEEP = { to: 'slope', hpaPerH: 40 };
-const MOTION_CHANGES = {
+const SQUALL = { to: 'squall', hpaPerH: 15 };
+const RUN_CHANGES = {
   still: [
     { to: 'moving', everyH: 4 },
     { ...GENTLE, everyH: 12 },
     { ...STEEP, everyH: 12 },
+    { ...SQUALL, everyH: 50 },
   ],
   slope: [
     { to: 'still', everyH: 0.7 },
     { to: 'moving', everyH: 2 },
   ],
+  squall: [
+    { to: 'still', everyH: 0.7 },
+    { to: 'moving', everyH: 4 },
+    { ...SQUALL, everyH: 1 },
+  ],
   moving: [
     { to: 'still', everyH: 0.05 },
     { ...GENTLE, everyH: 0.5 },
     { ...STEEP, everyH: 0.5 },
+    { ...SQUALL, everyH: 2 },
   ],
 };
 
 // A phone that GPS finds on the same spot seldom changes floors, and hardly ever is on a slope.
-const WHEN_PARKED = { still: 1, moving: 0.2, slope: 0.04 };
-// Slopes are outdoors, so they grow rare as a phone lies on without a fix.
-const INDOORS = { afterH: 0.5, slopeShare: 0.05 };
-// Whoever went up between two looks is likely to go on, however far apart the looks are.
-const MOST_SLOPES_ENDED_UNSEEN = 0.4;
+const WHEN_PARKED = { still: 1, squall: 1, moving: 0.2, slope: 0.04 };
+// A phone that is watched lying still is seldom about to start up a slope, and less so once it has
+// been without a fix for a while, since slopes are outdoors.
+const SLOPE_SHARE = { indoors: 0.1, outdoors: 0.2, indoorsAfterH: 0.5 };
+// However far apart two looks are, people tend to be back where they were, or still going up.
+const MOST_CHANGED_UNSEEN = { still: 0.5, slope: 0.4 };
 // A climb this high may have been a take-off, after which a cabin's air can drift for hours.
 const TAKE_OFF = { hpa: 900 * LEVEL_HPA_PER_M, pace: 0.1 };
+// A steeper squall ends sooner in proportion, so none adds up to a mountain.
+const STEEP_SQUALL_HPA_PER_H = 6;
 // Until the air's scale is known, an even climb hides any fall that lasts as long as it does.
-// In the `masked` regime, what passes for cold air is weather.
-const MASKING_PER_HPA = 0.015;
-const MOST_MASKING = 0.2;
+// Under a `masked` trend, what passes for cold air is weather. It ends when the climb does.
+const MASKING = { perHpa: 0.025, most: 0.1, endChance: 0.4 };
 const FASTEST_WALK_HPA_PER_H = 1200 * LEVEL_HPA_PER_M;
-const UNMASKING = 0.4;
 
-/** The chances of staying in a regime and of each change, which `expectedOf` counts for the step. */
-function chancesOf(regime, changes, expectedOf, mostChanged = 1) {
-  const expected = changes.map(expectedOf);
+export const isAtRest = (run) => run === 'still' || run === 'squall';
+
+const stay = (regime, chance) => ({ change: { to: regime, isNone: true }, chance });
+
+/** The chances of staying in a regime and of each change, which comes `paceOf` times as often. */
+function chancesOf(regime, changes, hours, paceOf, mostChanged = 1) {
+  const expected = changes.map((change) => (paceOf(change.to) * hours) / change.everyH);
   const total = sum(expected);
   const changed = Math.min(mostChanged, 1 - Math.exp(-total));
   return [
-    { change: { to: regime, isNone: true }, chance: 1 - changed },
+    stay(regime, 1 - changed),
     ...changes.map((change, i) => ({ change, chance: (changed * expected[i]) / (total || 1) })),
   ];
 }
 
-export function weatherChances({ weather, filter }, { hours, hasMoved, stepHpa }, roughness) {
+export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, unrest }) {
   const isWalkingUp = hasMoved && stepHpa < 0 && -stepHpa < FASTEST_WALK_HPA_PER_H * hours;
-  if (weather === 'masked') {
-    const chance = isWalkingUp ? 0 : UNMASKING;
-    return [
-      { change: { to: 'masked', isNone: true }, chance: 1 - chance },
-      { change: { to: 'calm', isNone: true }, chance },
-    ];
+  if (trend === 'masked') {
+    const ended = isWalkingUp ? 0 : MASKING.endChance;
+    return [stay('masked', 1 - ended), stay('calm', ended)];
   }
-  // Rough air comes before fronts and squalls.
-  const pace = weather === 'calm' ? roughness ** 0.5 : 1;
-  const expectedOf = ({ everyH }) => (pace * hours) / everyH;
-  const chances = chancesOf(weather, WEATHER_CHANGES[weather], expectedOf);
-  if (weather !== 'calm' || !isWalkingUp) return chances;
+  const chances = chancesOf(trend, TREND_CHANGES[trend], hours, () =>
+    trend === 'calm' ? unrest : 1,
+  );
+  if (trend !== 'calm' || !isWalkingUp) return chances;
   const unknownAir = filter.covariance[AIR][AIR] / AIR_SCALE_DEVIATION ** 2;
-  const chance =
-    chances[0].chance * Math.min(MOST_MASKING, -stepHpa * MASKING_PER_HPA * unknownAir);
-  chances[0].chance -= chance;
-  return [...chances, { change: { to: 'masked' }, chance }];
+  const masked =
+    chances[0].chance * Math.min(MASKING.most, -stepHpa * MASKING.perHpa * unknownAir ** 2);
+  chances[0].chance -= masked;
+  return [...chances, { change: { to: 'masked' }, chance: masked }];
 }
 
-export function motionChances(
-  { motion },
-  { hours, hasMoved, isParked, isGap, sinceGpsH, climbedHpa },
-) {
-  if (hasMoved) return [{ change: { to: 'moving', isNone: true }, chance: 1 }];
-  const outdoors = INDOORS.slopeShare + Math.exp(-sinceGpsH / INDOORS.afterH);
-  const slopeShare = motion === 'still' && !isGap ? Math.min(1, outdoors) : 1;
-  const mayBeFlying = motion === 'slope' && !isParked && climbedHpa > TAKE_OFF.hpa;
-  const pacedH = hours * (mayBeFlying ? TAKE_OFF.pace : 1);
-  return chancesOf(
-    motion,
-    MOTION_CHANGES[motion],
-    ({ to, everyH }) =>
-      (pacedH / everyH) * (isParked ? WHEN_PARKED[to] : 1) * (to === 'slope' ? slopeShare : 1),
-    motion === 'slope' && isGap && !isParked ? MOST_SLOPES_ENDED_UNSEEN : 1,
-  );
+function runPace({ run, filter }, { isParked, isGap, sinceGpsH, climbedHpa, unrest }, to) {
+  if (to === 'squall') return run === 'squall' ? 1 : unrest;
+  const steepness = Math.abs(filter.means[RUN_RATE]) / STEEP_SQUALL_HPA_PER_H;
+  if (run === 'squall' && to === 'still') return Math.max(1, steepness);
+  if (isParked) return WHEN_PARKED[to];
+  if (run === 'slope' && climbedHpa > TAKE_OFF.hpa) return TAKE_OFF.pace;
+  if (run !== 'still' || to !== 'slope' || isGap) return 1;
+  const { indoors, outdoors, indoorsAfterH } = SLOPE_SHARE;
+  return indoors + outdoors * Math.exp(-sinceGpsH / indoorsAfterH);
+}
+
+export function runChances(hypothesis, step) {
+  if (step.hasMoved) return [stay('moving', 1)];
+  const { run } = hypothesis;
+  const most = step.isGap && !step.isParked ? MOST_CHANGED_UNSEEN[run] : 1;
+  return chancesOf(run, RUN_CHANGES[run], step.hours, (to) => runPace(hypothesis, step, to), most);
 }

@@ -56,23 +56,16 @@ export function toSnapshot(barometer) {
   });
 }
 
-/**
- * The `barometer` in a snapshot, and any points of the weather `curve` that only the snapshot held.
- * Null if there is none, or it doesn't work.
- */
+/** The barometer in a snapshot, or null if there is none or it doesn't work. */
 export function fromSnapshot(text) {
   try {
     const { version, barometer: stored } = JSON.parse(text);
-    const restored =
+    const barometer =
       version === 1
         ? fromVersion1(stored)
-        : {
-            barometer: { ...stored, settled: convert(stored.settled, unpackFilter, unpackMinutes) },
-            curve: [],
-          };
-    const { barometer } = restored;
+        : { ...stored, settled: convert(stored.settled, unpackFilter, unpackMinutes) };
     const { altimeter } = viewOf(currentEstimate(barometer), barometer.calibration);
-    return version <= VERSION && Number.isFinite(altimeter.seaLevelHpa) ? restored : null;
+    return version <= VERSION && Number.isFinite(altimeter.seaLevelHpa) ? barometer : null;
   } catch {
     return null;
   }

@@ -16,8 +16,10 @@ export const FORGOTTEN_MS = 6 * HOUR_MS;
 // is lower, since shelter is far and warm air may be hiding the fall.
 const QUESTIONS = {
   noGps: { kind: 'goneUp', chance: 0.2 },
-  climb: { kind: 'coldAir', chance: 0.05 },
+  climb: { kind: 'coldAir', chance: 0.07 },
 };
+// With a narrower range there is nothing to ask: the alert comes if the fall goes on.
+const NARROW_HPA = 2;
 // A question is withdrawn at this share of that chance.
 const WITHDRAWN_SHARE = 1 / 3;
 // A falling tide raises a question's threshold only by what it has beyond this share of it.
@@ -36,7 +38,6 @@ function judge({ distribution, cause, shown }, sensitivity) {
     isStorm: isSureFall && shareBelow(tideHpa - fallHpa) >= 0.5,
     fallChance: shareBelow(Math.max(0, tideHpa) - EASED_SHARE * fallHpa),
     askShare: chance / enough,
-    isSureFall,
     // Its figure is the fall as it would be if it were a storm's.
     ask: () => ({ kind, fromMs, changeHpa: Math.round(10 * quantile(chance / 2)) / 10 }),
   };
@@ -47,8 +48,8 @@ function judge({ distribution, cause, shown }, sensitivity) {
  * `{ startMs, fallTimeMs, alert, question, isDismissed }`, and has each warning once at most.
  */
 export function followStorm(earlier, change, sensitivity) {
-  const { changeHpa, fromMs, toMs } = change.shown;
-  const { isStorm, fallChance, askShare, isSureFall, ask } = judge(change, sensitivity);
+  const { changeHpa, lowHpa, highHpa, fromMs, toMs } = change.shown;
+  const { isStorm, fallChance, askShare, ask } = judge(change, sensitivity);
   const hasEased =
     change.kind === 'threeHours' &&
     fallChance < UNLIKELY &&
@@ -69,7 +70,9 @@ export function followStorm(earlier, change, sensitivity) {
   }
   if (isStorm) return { ...begun, alert: { timeMs: toMs, changeHpa, fromMs, toMs } };
   if (!episode) {
-    return askShare >= 1 && !isSureFall ? { ...begun, question: { ...ask(), timeMs: toMs } } : null;
+    return askShare >= 1 && highHpa - lowHpa > NARROW_HPA
+      ? { ...begun, question: { ...ask(), timeMs: toMs } }
+      : null;
   }
   if (askShare < WITHDRAWN_SHARE) return { ...episode, question: null };
   return {
