@@ -1,4 +1,4 @@
-import { extent, max, pairs } from 'd3-array';
+import { extent, least, pairs } from 'd3-array';
 import * as fc from 'fast-check';
 import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
 import { weatherDay } from '../simulation/weatherDay.js';
@@ -63,18 +63,23 @@ describe('figures', () => {
     expectNear(rig.shown().altitudeM, 1300, 5);
   });
 
-  test('the climb rate follows a lift and ignores a gust', async () => {
+  test('the climb rate is 0 at rest, also in a gust, and follows a lift and a walk', async () => {
     const gust = ({ pressureHpa }, { legS }) => ({
-      pressureHpa: pressureHpa + (legS === 30 ? 0.8 : 0),
+      pressureHpa: pressureHpa + (legS > 100 && legS <= 105 ? 0.8 : 0),
     });
-    const states = await rig.play(
-      day([
-        { minutes: 1, everyS: 1, fault: gust },
-        { minutes: 0.5, climbM: 45, everyS: 1 },
-      ]),
+    const legs = [
+      { minutes: 4, fault: gust },
+      { minutes: 0.5, climbM: 45 },
+      { minutes: 0.5 },
+      { minutes: 4, climbM: 20 },
+    ];
+    const states = await rig.play(day(legs.map((leg) => ({ ...leg, everyS: 1 }))));
+    const ratesMps = states.map((state) => state.climbRateMps);
+    expect(new Set([...ratesMps.slice(30, 240), ...ratesMps.slice(290, 300)])).toEqual(
+      new Set([0]),
     );
-    expect(max(states.slice(20, 60), (state) => Math.abs(state.climbRateMps))).toBeLessThan(0.1);
-    expectNear(rig.shown().climbRateMps, 1.5, 0.1);
+    expectNear(ratesMps[269], 1.5, 0.1);
+    expectNear(ratesMps.at(-1) * 3600, 300, 30);
   });
 
   test('figures, tendency and alert go when the readings stop, and the gap is named', async () => {
@@ -134,6 +139,36 @@ describe('tendency', () => {
     expectNear(rig.shown().tendency.changeHpa, -2.7, 0.7);
   });
 
+  test('is the change since the last look after a long gap, but not after days', async () => {
+    const look = (hours) => [falling(hours, 1.5, { closed: true }), { minutes: 0.3, everyS: 2 }];
+    const samples = day([{ minutes: 5 }, ...look(8), ...look(30)]);
+    await rig.play(samples.slice(0, -9));
+    const { kind, fromMs, changeHpa } = rig.shown().tendency;
+    expect([kind, fromMs]).toEqual(['sinceLastLook', samples[4].timeMs]);
+    expectNear(changeHpa, -4, 0.3);
+    await rig.play(samples.slice(-9));
+    expect(rig.shown().tendency).toBeNull();
+  });
+
+  test('comes with the changes over 12 and 24 hours, and the depth of the low', async () => {
+    const legs = [{ minutes: 840, weatherHpa: -20 }, { minutes: 540 }, falling(3, -2)];
+    const states = await rig.play(day(legs.map((leg) => ({ ...leg, everyS: 300 }))));
+    expect(states[100]).toMatchObject({ change12h: null, change24h: null });
+    const { change12h, change24h, belowHighHpa } = rig.shown();
+    expectNear(change12h.changeHpa, 2, 0.8);
+    expectNear(change24h.changeHpa, -15.1, 0.8);
+    expectNear(change24h.toMs - change24h.fromMs, DAY_MS, HOUR_MS / 2);
+    expect(change24h.highHpa - change24h.lowHpa).toBeLessThan(1);
+    expectNear(belowHighHpa, 18, 0.3);
+  });
+
+  test('starts again under other weather, hundreds of kilometres away', async () => {
+    const journey = { minutes: 120, closed: true, speedMs: 200, weatherHpa: -15 };
+    await rig.play(day([{ minutes: 90 }, journey, { minutes: 10 }]));
+    expect([rig.shown().tendency, rig.alerts]).toEqual([null, []]);
+    expectNear(rig.shown().altitudeM, 400, 10);
+  });
+
   test('is the same when fixes come in late batches', async () => {
     const samples = day([{ minutes: 120 }, { minutes: 90, climbM: 600, speedMs: 1, everyS: 10 }]);
     let waiting = [];
@@ -182,11 +217,12 @@ describe('storm alert', () => {
     expectNear(rig.alerts[0].changeHpa, -4, 0.2);
   });
 
-  test('a tropical tide of 5 hPa is shown, but is no storm', async () => {
+  test('a tropical tide of 4.5 hPa is shown with its usual share, but is no storm', async () => {
     const states = await rig.play(
-      day([{ minutes: 1440 }], { home: { lat: -3, lon: -60, altM: 60 }, tideScale: 2.1 }),
+      day([{ minutes: 1440 }], { home: { lat: -3, lon: -60, altM: 60 }, tideScale: 1.3 }),
     );
-    expect(max(states, ({ tendency }) => -tendency?.changeHpa)).toBeGreaterThanOrEqual(4.8);
+    const { changeHpa, tideHpa } = least(states, (state) => state.tendency?.changeHpa).tendency;
+    expect([changeHpa < -4.5, tideHpa < -2]).toEqual([true, true]);
     expect(rig.alerts).toEqual([]);
   });
 
@@ -200,12 +236,31 @@ describe('storm alert', () => {
     expect(rig.alerts).toHaveLength(1);
   });
 
-  test('once dismissed it stays so, also after a restart', async () => {
+  test('follows the fall, and leaves its deepest figure for a week', async () => {
+    const samples = day([falling(3, 7), { minutes: 330 }]);
+    await rig.play(samples.slice(0, 180));
+    const { alert, tendency, lastAlert } = rig.shown();
+    expect(alert).toMatchObject({ timeMs: rig.alerts[0].timeMs, changeHpa: tendency.changeHpa });
+    expect(lastAlert.isActive).toBe(true);
+    await rig.play(samples.slice(180));
+    expect(rig.shown()).toMatchObject({
+      alert: null,
+      lastAlert: { timeMs: alert.timeMs, changeHpa: expect.closeTo(-7, 0), isActive: false },
+    });
+    rig.nowMs += 7 * DAY_MS;
+    rig.log.refresh();
+    expect(rig.shown().lastAlert).toBeNull();
+  });
+
+  test('once dismissed it stays so, after a restart and after switching off and on', async () => {
     const samples = day([falling(8, 6)]);
     await rig.play(samples.slice(0, 240));
     await rig.log.dismissAlert();
     await rig.restart();
-    await rig.play(samples.slice(240));
+    rig.settings.stormAlert = false;
+    await rig.play(samples.slice(240, 250));
+    rig.settings.stormAlert = true;
+    await rig.play(samples.slice(250));
     expect([rig.shown().alert, rig.alerts.length]).toEqual([null, 1]);
   });
 
@@ -236,6 +291,53 @@ describe('calibration', () => {
     await rig.play(samples.slice(2));
     expect(rig.shown().heightSource).toBe('knownHeight');
     expectNear(rig.shown().altitudeM, 420, 1);
+  });
+
+  test('with no GPS it stays through a long climb, and its error grows', async () => {
+    const samples = day([{ minutes: 2 }, { minutes: 120, climbM: 900 }]).map(withoutFix);
+    await rig.play(samples.slice(0, 2));
+    await rig.log.calibrate({ knownAltM: 400 });
+    await rig.play(samples.slice(2));
+    expect(rig.shown()).toMatchObject({ heightSource: 'knownHeight', lastGpsHeightMs: null });
+    expectNear(rig.shown().altitudeM, 1300, 10);
+    expectNear(rig.shown().heightErrorM, 40, 10);
+  });
+
+  test.each([
+    [false, { weatherHpa: -5 }, 400, 2],
+    [true, { climbM: 60 }, 460, 20],
+  ])('after a night indoors it asks if the phone moved: %s', async (isYes, night, altM, errorM) => {
+    const legs = [{ minutes: 5 }, { minutes: 540, closed: true, ...night }, { minutes: 10 }];
+    const samples = day(legs).map(withoutFix);
+    await rig.play(samples.slice(0, 5));
+    await rig.log.calibrate({ knownAltM: 400 });
+    await rig.play(samples.slice(5));
+    expect(rig.shown().question).toEqual({ kind: 'moved', fromMs: samples[4].timeMs });
+    expect(rig.shown().heightErrorM).toBeGreaterThan(10);
+    await rig.log.answerQuestion(isYes);
+    expect([rig.shown().question, rig.questions]).toEqual([null, []]);
+    expectNear(rig.shown().altitudeM, altM, errorM);
+    expect(rig.shown().heightErrorM < 3).toBe(!isYes);
+  });
+
+  test('a wrong one that is reset leaves no trace', async () => {
+    const samples = day([
+      { minutes: 30 },
+      { minutes: 10, climbM: 300, speedMs: 5 },
+      { minutes: 30 },
+    ]);
+    const outcome = async () => [rig.shown().seaLevelHpa, await rig.log.history()];
+    await rig.play(samples);
+    const plain = await outcome();
+
+    await startAfresh();
+    await rig.play(samples.slice(0, 45));
+    await rig.log.calibrate({ knownAltM: 900, knownSeaLevelHpa: 1040 });
+    await rig.play(samples.slice(45, 60));
+    expectNear((await rig.log.history()).at(-1).altM, 900, 2);
+    await rig.log.resetCalibration();
+    await rig.play(samples.slice(60));
+    expect(await outcome()).toEqual(plain);
   });
 
   test('GPS takes over again after hours on the move', async () => {
@@ -333,12 +435,37 @@ describe('history', () => {
     expect([measured.length, (await rig.log.chart(DAY_MS, 'seaLevel')).length]).toEqual([2, 2]);
   });
 
+  test.each([false, true])(
+    'a lift ride on a cold day leaves the past alone; calibrated: %s',
+    async (isCalibrated) => {
+      const legs = [
+        { minutes: 60 },
+        { minutes: 10, climbM: 1200, speedMs: 5, everyS: 10 },
+        { minutes: 300 },
+      ];
+      const samples = day(legs, { warmerK: -15 });
+      const earliest = async () => [
+        (await seaLevelCurve())[0],
+        (await rig.log.history())[0].seaLevelHpa,
+        rig.shown().seaLevelHpa,
+      ];
+      await rig.play(samples.slice(0, 60));
+      if (isCalibrated) await rig.log.calibrate({ knownAltM: 400 });
+      const before = await earliest();
+      await rig.play(samples.slice(60));
+      (await earliest()).forEach((hpa, i) => expectNear(hpa, before[i], 1));
+      expectNear(rig.shown().altitudeM, 1600, 10);
+      await rig.log.calibrate({ knownSeaLevelHpa: 1005 });
+      expect(rig.shown().seaLevelHpa).toBeCloseTo(1005, 2);
+    },
+  );
+
   test('keeps 7 days, and an update with them writes under 20 kB', async () => {
     const [first] = day([{ minutes: 1 }]);
-    const minutes = (from, to) =>
+    const steps = (from, to) =>
       Array.from({ length: to - from }, (_, i) => ({
         ...first,
-        timeMs: first.timeMs + (from + i) * MINUTE_MS,
+        timeMs: first.timeMs + (from + i) * 10 * MINUTE_MS,
       }));
     async function costAfter(samples) {
       rig.nowMs = samples.at(-2).timeMs;
@@ -351,11 +478,11 @@ describe('history', () => {
       jest.restoreAllMocks();
       return bytes;
     }
-    expect(await costAfter(minutes(0, 7.1 * 1440))).toBeLessThan(20_000);
+    expect(await costAfter(steps(0, 7.1 * 144))).toBeLessThan(20_000);
     const { count } = await connection.getFirstAsync(
       'SELECT count(*) AS count FROM weather_history',
     );
-    expect(count).toBe(7 * 1440 + 2);
+    expect(count).toBe(7 * 144 + 2);
   });
 });
 

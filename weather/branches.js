@@ -1,5 +1,5 @@
 import { cross } from 'd3-array';
-import { LEVEL_HPA_PER_M, WEATHER_TREND } from '../sensing/atmosphere.js';
+import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { assign, copyFilter, disturb, meanOf, observe } from '../sensing/kalman.js';
 import { cauchyDensity, normalDensity } from './mixture.js';
 import * as model from './model.js';
@@ -9,6 +9,7 @@ const { AIR, AIR_EXCESS, HEIGHT, KNOWN_DATUM, LEVEL, RUN_RATE, TREND_RATE, WEATH
 const { UNKNOWN_HPA, followRate, sumOf } = model;
 
 const SENSOR_NOISE_HPA = 0.03;
+const CALM_TREND = { deviationHpaPerH: 0.3, memoryH: 10 };
 // Fronts and runs wander about as much, so neither wins on smoothness alone.
 const FRONT_TREND = { deviationHpaPerH: 1.5, memoryH: 12 };
 const RUN_TREND = { deviationHpaPerH: 3, memoryH: 24 };
@@ -24,12 +25,19 @@ const BRANCHING_WEIGHT = 0.005;
 
 function followTrend(filter, { to, hpaPerH, isAdded }, hours) {
   if (hpaPerH) assign(filter, TREND_RATE, [[TREND_RATE, isAdded ? 1 : 0]], hpaPerH ** 2);
-  followRate(filter, WEATHER, TREND_RATE, hours, to === 'front' ? FRONT_TREND : WEATHER_TREND);
+  followRate(filter, WEATHER, TREND_RATE, hours, to === 'front' ? FRONT_TREND : CALM_TREND);
 }
 
 /** `excess` is the state that takes what warm or cold air adds to a change of height. */
-function followRun(filter, { to, hpaPerH = 0, isNone }, hours, riseHpa, excess) {
-  if (!isNone || to === 'moving') assign(filter, RUN_RATE, [[RUN_RATE, 0]], hpaPerH ** 2);
+function followRun(
+  filter,
+  { to, hpaPerH = 0, meanHpaPerH, isAdded, isNone },
+  hours,
+  riseHpa,
+  excess,
+) {
+  if (!isNone || to === 'moving')
+    assign(filter, RUN_RATE, [[RUN_RATE, isAdded ? 1 : 0]], hpaPerH ** 2, meanHpaPerH);
   if (to === 'squall') followRate(filter, WEATHER, RUN_RATE, Math.min(hours, SQUALL_H), RUN_TREND);
   if (isAtRest(to)) return;
   if (to === 'slope') followRate(filter, HEIGHT, RUN_RATE, hours, RUN_TREND);

@@ -11,7 +11,7 @@ import { condense, normalise } from './mixture.js';
 import { DATUMS, TREND_RATE, createModel, excessKept, passTime, sumOf } from './model.js';
 import { compareWithSpot, nextSpot } from './movement.js';
 import { GAP_MS } from './readings.js';
-import { isAtRest } from './regimes.js';
+import { isAtRest, storminessOf } from './regimes.js';
 import { tideChangeHpa } from './tide.js';
 
 // A Gaussian-sum filter. Each minute every hypothesis branches into what the weather and the phone
@@ -51,14 +51,15 @@ const copyEstimate = (estimate) => ({
   hypotheses: estimate.hypotheses.map((one) => ({ ...one, filter: copyFilter(one.filter) })),
 });
 
-function stepBetween({ minute: last, spot, gps, curve, roughness }, minute, cabin) {
+function stepBetween(earlier, minute, cabin) {
+  const { minute: last, spot, gps, curve, roughness } = earlier;
   const elapsedMs = minute.timeMs - last.timeMs;
   return {
     elapsedMs,
     hours: elapsedMs / HOUR_MS,
     isGap: elapsedMs > GAP_MS,
     sinceGpsH: (minute.timeMs - (gps.timeMs ?? minute.timeMs)) / HOUR_MS,
-    // Rough air comes before fronts and squalls.
+    storminess: storminessOf(earlier),
     unrest: Math.sqrt(roughness),
     levelHpa: minute.levelHpa,
     climbedHpa: climbedHpa(curve, minute),

@@ -9,6 +9,8 @@ import { GPS_DATUM, GPS_DRIFT, GPS_LAG, UNKNOWN_HPA, reducedLevel, sumOf } from 
 // of a poor fix come from walls and cliffs, and last much longer.
 const ERROR_MEMORY_MS = 90 * SECOND_MS;
 const POOR_FIX_M = 10;
+// A minute's median is off by this share of what each fix claims.
+const MEDIAN_SHARE = 0.75;
 // Now and then a height is off by tens of metres, and then tends to stay so for a while.
 const OUTLIERS = { share: 0.01, scaleHpa: 40 * LEVEL_HPA_PER_M, memoryMs: 10 * MINUTE_MS };
 // GPS that disagrees for longer than it has agreed, or for an hour, resets the height.
@@ -28,7 +30,8 @@ export function takeGpsHeight(hypotheses, { gps, levelHpa, timeMs }, last) {
   ];
   const sinceMs = last.timeMs === null ? Infinity : Math.max(SECOND_MS, timeMs - last.timeMs);
   const memoryMs = ERROR_MEMORY_MS * Math.max(1, gps.errorM / POOR_FIX_M) ** 2;
-  const noise = (gps.errorM * LEVEL_HPA_PER_M) ** 2 / Math.tanh(sinceMs / (2 * memoryMs));
+  const noise =
+    (MEDIAN_SHARE * gps.errorM * LEVEL_HPA_PER_M) ** 2 / Math.tanh(sinceMs / (2 * memoryMs));
   const prior = Math.max(
     OUTLIERS.share,
     last.outlierChance * Math.exp(-sinceMs / OUTLIERS.memoryMs),

@@ -1,4 +1,4 @@
-import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M, WEATHER_TREND } from '../sensing/atmosphere.js';
+import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { assign, createFilter, disturb } from '../sensing/kalman.js';
 import { DAY_MS, HOUR_MS } from '../utils/time.js';
 
@@ -28,11 +28,13 @@ export const sumOf = (...states) => states.map((state) => [state, 1]);
 export const DATUMS = [GPS_DATUM, KNOWN_DATUM];
 export const LEVEL = sumOf(HEIGHT, WEATHER);
 
+/** The size of a trend of which nothing is known yet. */
+export const USUAL_TREND_HPA_PER_H = 0.6;
 // Far beyond any weather: a state this uncertain simply takes the next observation.
 export const UNKNOWN_HPA = 100;
-// Calm air ripples by 0.02 hPa in a minute, in waves of some minutes. Unrest scales both.
+// Calm air ripples by 0.02 hPa in a minute, and in waves of half an hour. Unrest scales both.
 const RIPPLE_HPA2_PER_H = 0.025;
-const WAVES = { deviationHpaPerH: 0.5, memoryH: 0.15 };
+const WAVES = { deviationHpaPerH: 0.3, memoryH: 0.4 };
 // The sea-level figure ignores a day's climbs, and settles on the local air over about a week.
 const EXCESS_MEMORY_MS = 7 * DAY_MS;
 
@@ -48,7 +50,7 @@ export function createModel(levelHpa) {
   const deviations = Array(PAST + 1).fill(0);
   for (const state of [HEIGHT, ...DATUMS]) deviations[state] = UNKNOWN_HPA;
   for (const { state, deviation } of WANDERERS) deviations[state] = deviation;
-  deviations[TREND_RATE] = WEATHER_TREND.deviationHpaPerH;
+  deviations[TREND_RATE] = USUAL_TREND_HPA_PER_H;
   const filter = createFilter(deviations);
   filter.means[HEIGHT] = levelHpa;
   return filter;

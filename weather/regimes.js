@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
-import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M, WEATHER_TREND } from '../sensing/atmosphere.js';
-import { AIR, RUN_RATE } from './model.js';
+import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
+import { AIR, RUN_RATE, USUAL_TREND_HPA_PER_H, WEATHER } from './model.js';
 
 // A hypothesis is in one regime of each kind. These tables say how often each changes to another,
 // and the size of the new rate of pressure that the change brings.
@@ -10,7 +10,7 @@ const FRONT = { to: 'front', hpaPerH: 2.5, isAdded: true };
 const TREND_CHANGES = {
   calm: [{ ...FRONT, everyH: 24 }],
   front: [
-    { to: 'calm', everyH: 6, hpaPerH: WEATHER_TREND.deviationHpaPerH },
+    { to: 'calm', everyH: 6, hpaPerH: USUAL_TREND_HPA_PER_H },
     { ...FRONT, everyH: 8 },
   ],
 };
@@ -20,27 +20,31 @@ const TREND_CHANGES = {
 const GENTLE = { to: 'slope', hpaPerH: 6 };
 const STEEP = { to: 'slope', hpaPerH: 40 };
 const SQUALL = { to: 'squall', hpaPerH: 15 };
+// The sharpest squalls are jumps upwards.
+const JUMP = { ...SQUALL, meanHpaPerH: 35 };
 const RUN_CHANGES = {
   still: [
     { to: 'moving', everyH: 4 },
     { ...GENTLE, everyH: 12 },
-    { ...STEEP, everyH: 12 },
+    { ...STEEP, everyH: 6 },
     { ...SQUALL, everyH: 50 },
+    { ...JUMP, everyH: 300 },
   ],
   slope: [
-    { to: 'still', everyH: 0.7 },
-    { to: 'moving', everyH: 2 },
+    { to: 'still', everyH: 1.2 },
+    { to: 'moving', everyH: 3 },
+    { to: 'slope', hpaPerH: 12, isAdded: true, everyH: 2 },
   ],
   squall: [
-    { to: 'still', everyH: 0.7 },
-    { to: 'moving', everyH: 4 },
-    { ...SQUALL, everyH: 1 },
+    { to: 'still', everyH: 0.9 },
+    { to: 'moving', everyH: 3 },
   ],
   moving: [
     { to: 'still', everyH: 0.05 },
     { ...GENTLE, everyH: 0.5 },
     { ...STEEP, everyH: 0.5 },
-    { ...SQUALL, everyH: 2 },
+    { ...SQUALL, everyH: 3 },
+    { ...JUMP, everyH: 5 },
   ],
 };
 
@@ -48,9 +52,11 @@ const RUN_CHANGES = {
 const WHEN_PARKED = { still: 1, squall: 1, moving: 0.2, slope: 0.04 };
 // A phone that is watched lying still is seldom about to start up a slope, and less so once it has
 // been without a fix for a while, since slopes are outdoors.
-const SLOPE_SHARE = { indoors: 0.1, outdoors: 0.2, indoorsAfterH: 0.5 };
+const SLOPE_SHARE = { indoors: 0.1, outdoors: 0.2, indoorsAfterH: 1 };
 // However far apart two looks are, people tend to be back where they were, or still going up.
 const MOST_CHANGED_UNSEEN = { still: 0.5, slope: 0.4 };
+// Few squalls leave a lasting step between two looks.
+const UNSEEN_SQUALL_SHARE = 0.3;
 // A climb this high may have been a take-off, after which a cabin's air can drift for hours.
 const TAKE_OFF = { hpa: 900 * LEVEL_HPA_PER_M, pace: 0.1 };
 // A steeper squall ends sooner in proportion, so none adds up to a mountain.
@@ -58,9 +64,18 @@ const STEEP_SQUALL_HPA_PER_H = 6;
 // Until the air's scale is known, an even climb hides any fall that lasts as long as it does.
 // Under a `masked` trend, what passes for cold air is weather. It ends when the climb does.
 const MASKING = { perHpa: 0.025, most: 0.1, endChance: 0.4 };
+// Storms breed: beyond this change in the last hours, and in rough air, more of them come.
+const USUAL_CHANGE_HPA = 1.2;
+const MOST_STORMINESS = 10;
 const FASTEST_WALK_HPA_PER_H = 1200 * LEVEL_HPA_PER_M;
 
 export const isAtRest = (run) => run === 'still' || run === 'squall';
+
+/** How many times likelier than usual a front is. It is the same for all, so that it favours none. */
+export function storminessOf({ hypotheses: [{ filter }], roughness }) {
+  const byChange = (filter.means[WEATHER] / USUAL_CHANGE_HPA) ** 2;
+  return Math.min(MOST_STORMINESS, Math.max(Math.sqrt(roughness), byChange));
+}
 
 const stay = (regime, chance) => ({ change: { to: regime, isNone: true }, chance });
 
@@ -75,14 +90,14 @@ function chancesOf(regime, changes, hours, paceOf, mostChanged = 1) {
   ];
 }
 
-export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, unrest }) {
+export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, storminess }) {
   const isWalkingUp = hasMoved && stepHpa < 0 && -stepHpa < FASTEST_WALK_HPA_PER_H * hours;
   if (trend === 'masked') {
     const ended = isWalkingUp ? 0 : MASKING.endChance;
     return [stay('masked', 1 - ended), stay('calm', ended)];
   }
   const chances = chancesOf(trend, TREND_CHANGES[trend], hours, () =>
-    trend === 'calm' ? unrest : 1,
+    trend === 'calm' ? storminess : 1,
   );
   if (trend !== 'calm' || !isWalkingUp) return chances;
   const unknownAir = filter.covariance[AIR][AIR] / AIR_SCALE_DEVIATION ** 2;
@@ -92,13 +107,13 @@ export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, unre
   return [...chances, { change: { to: 'masked' }, chance: masked }];
 }
 
-function runPace({ run, filter }, { isParked, isGap, sinceGpsH, climbedHpa, unrest }, to) {
-  if (to === 'squall') return run === 'squall' ? 1 : unrest;
+function runPace({ run, filter }, { isParked, isGap, sinceGpsH, climbedHpa }, to) {
   const steepness = Math.abs(filter.means[RUN_RATE]) / STEEP_SQUALL_HPA_PER_H;
   if (run === 'squall' && to === 'still') return Math.max(1, steepness);
   if (isParked) return WHEN_PARKED[to];
   if (run === 'slope' && climbedHpa > TAKE_OFF.hpa) return TAKE_OFF.pace;
-  if (run !== 'still' || to !== 'slope' || isGap) return 1;
+  if (isGap) return to === 'squall' ? UNSEEN_SQUALL_SHARE : 1;
+  if (run !== 'still' || to !== 'slope') return 1;
   const { indoors, outdoors, indoorsAfterH } = SLOPE_SHARE;
   return indoors + outdoors * Math.exp(-sinceGpsH / indoorsAfterH);
 }
