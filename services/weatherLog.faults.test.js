@@ -9,10 +9,10 @@ const lagging = (sample, { altM, altAgoM }) => ({ altM: sample.altM - altM + alt
 const squeezed = ({ pressureHpa }, { legS }) => ({
   pressureHpa: pressureHpa + (legS < 40 ? 8 : -8 * Math.exp((40 - legS) / 60)),
 });
-const stroll = (minutes, fix) => [
-  { minutes, climbM: -30, speedMs: 1.2, fix },
-  { minutes: 5, fix },
-  { minutes, climbM: 30, speedMs: -1.2, fix },
+const STROLL = [
+  { minutes: 30, climbM: -30, speedMs: 1.2 },
+  { minutes: 5 },
+  { minutes: 30, climbM: 30, speedMs: -1.2 },
 ];
 
 // The legs climb as the cabin's air does, while GPS follows the aircraft to 11,000 m.
@@ -35,8 +35,7 @@ const FAULTS = [
     ],
   ],
   ['the same drive with no GPS', 'none', [{ minutes: 20, climbM: 800, speedMs: 15, fix: 'none' }]],
-  ['a stroll 30 m down and up again', 'good', stroll(30, 'good')],
-  ['a brisk stroll with no GPS', 'none', stroll(10, 'none')],
+  ['a stroll 30 m down and up again', 'good', STROLL],
   ['a lift with no GPS', 'none', [{ minutes: 1, climbM: 60, fix: 'none' }]],
   ['one flight of stairs', 'coarse', [{ minutes: 0.3, climbM: 3.5, fix: 'coarse' }]],
   [
@@ -89,12 +88,14 @@ async function live(legs, fix, { everyS, ...options }) {
   const day = [rest, ...legs.map((leg) => ({ everyS, ...leg })), rest];
   const states = await rig.play(weatherDay(day, options));
   const bendHpa = max(states, ({ tendency }) => Math.abs(tendency?.changeHpa));
-  return { rig, states, bendHpa };
+  const missHpa = max(states, ({ tendency }) => Math.max(tendency?.lowHpa, -tendency?.highHpa));
+  return { rig, states, bendHpa, missHpa };
 }
 
 test.each(FAULTS)('%s raises no alert and bends no trend', async (_, fix, legs) => {
   for (const phone of PHONES) {
-    const { rig, bendHpa } = await live(legs, fix, phone);
+    const { rig, bendHpa, missHpa } = await live(legs, fix, phone);
+    expect(missHpa).toBeLessThanOrEqual(0.2);
     expect(rig.alerts).toEqual([]);
     expect(bendHpa).toBeLessThanOrEqual(1);
     expect(rig.shown().tendency).not.toBeNull();

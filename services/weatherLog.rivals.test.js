@@ -152,6 +152,10 @@ test.each(
       { warmerK: -14 },
     ],
     [
+      'a brisk stroll down and up with no GPS',
+      [calm(3, INDOORS), ...[-30, 0, 30].map((climbM) => ({ minutes: 10, climbM, ...INDOORS }))],
+    ],
+    [
       'the jump of a squall indoors',
       [
         calm(3, INDOORS),

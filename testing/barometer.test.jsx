@@ -262,7 +262,9 @@ describe('a fall that could be a climb', () => {
       await user.flipSetting('Weather watch');
       await phone.wait(600, BY_MINUTES);
       await phone.lock();
-      phone.follow(Array.from({ length: 90 }, (_, minute) => indoors(-minute / 15)[0]));
+      phone.follow(
+        Array.from({ length: 90 }, (_, minute) => indoors(-Math.min(minute, 60) / 10)[0]),
+      );
       await phone.wait(1.5 * HOUR_S, BY_MINUTES);
       expect(phone.notifications.showing()).toMatchObject([{ title: GONE_UP }]);
 

@@ -38,7 +38,8 @@ export const createEstimate = (minute, weatherHpa) => ({
   gps: NO_GPS,
   // Weather from before this belongs to another place, and is no part of any change.
   arrivalTimeMs: minute.startMs,
-  // The end of the last stretch that had no GPS height.
+  // The ends of the last gap, and of the last stretch that had no GPS height.
+  gapTimeMs: null,
   blindTimeMs: null,
   // What a calibration adds to the sea-level figure: for good, and for the air of that day.
   shiftHpa: 0,
@@ -59,6 +60,7 @@ function stepBetween(earlier, minute, cabin) {
     hours: elapsedMs / HOUR_MS,
     isGap: elapsedMs > GAP_MS,
     sinceGpsH: (minute.timeMs - (gps.timeMs ?? minute.timeMs)) / HOUR_MS,
+    maskedWeight: sum(earlier.hypotheses, ({ trend, weight }) => (trend === 'masked' ? weight : 0)),
     storminess: storminessOf(earlier),
     unrest: Math.sqrt(roughness),
     levelHpa: minute.levelHpa,
@@ -100,6 +102,7 @@ export function advance(earlier, minute) {
 
   const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step)));
   if (minute.gps && !cabin) estimate.gps = takeGpsHeight(branches, minute, earlier.gps);
+  if (step.isGap) estimate.gapTimeMs = minute.startMs;
   const hadGps = earlier.minute.gps && minute.gps;
   if (!hadGps && minute.timeMs - earlier.gps.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
   if (step.elapsedMs && !cabin)

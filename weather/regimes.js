@@ -63,7 +63,7 @@ const TAKE_OFF = { hpa: 900 * LEVEL_HPA_PER_M, pace: 0.1 };
 const STEEP_SQUALL_HPA_PER_H = 6;
 // Until the air's scale is known, an even climb hides any fall that lasts as long as it does.
 // Under a `masked` trend, what passes for cold air is weather. It ends when the climb does.
-const MASKING = { perHpa: 0.025, most: 0.1, endChance: 0.4 };
+const MASKED = { weight: 0.15, endChance: 0.4 };
 // Storms breed: beyond this change in the last hours, and in rough air, more of them come.
 const USUAL_CHANGE_HPA = 1.2;
 const MOST_STORMINESS = 10;
@@ -90,10 +90,13 @@ function chancesOf(regime, changes, hours, paceOf, mostChanged = 1) {
   ];
 }
 
-export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, storminess }) {
+export function trendChances(
+  { trend, filter },
+  { hours, hasMoved, stepHpa, storminess, maskedWeight },
+) {
   const isWalkingUp = hasMoved && stepHpa < 0 && -stepHpa < FASTEST_WALK_HPA_PER_H * hours;
   if (trend === 'masked') {
-    const ended = isWalkingUp ? 0 : MASKING.endChance;
+    const ended = isWalkingUp ? 0 : MASKED.endChance;
     return [stay('masked', 1 - ended), stay('calm', ended)];
   }
   const chances = chancesOf(trend, TREND_CHANGES[trend], hours, () =>
@@ -101,8 +104,7 @@ export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, stor
   );
   if (trend !== 'calm' || !isWalkingUp) return chances;
   const unknownAir = filter.covariance[AIR][AIR] / AIR_SCALE_DEVIATION ** 2;
-  const masked =
-    chances[0].chance * Math.min(MASKING.most, -stepHpa * MASKING.perHpa * unknownAir ** 2);
+  const masked = chances[0].chance * Math.max(0, MASKED.weight * unknownAir ** 2 - maskedWeight);
   chances[0].chance -= masked;
   return [...chances, { change: { to: 'masked' }, chance: masked }];
 }

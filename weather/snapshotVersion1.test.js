@@ -17,7 +17,7 @@ async function openFormat1(edit = () => {}) {
   edit(stored.barometer);
   await connection.runAsync('UPDATE weather_state SET json = ?', [JSON.stringify(stored)]);
   const rig = await createWeatherRig(connection);
-  rig.nowMs = expected.nowMs;
+  rig.nowMs = expected.weather.lastRow.timeMs;
   rig.log.refresh();
   return rig;
 }
@@ -44,7 +44,7 @@ test('an older calibration and the height by GPS are both kept', async () => {
   expect(rig.shown()).toMatchObject({ heightSource: 'knownHeight' });
   expect(Math.abs(rig.shown().altitudeM - 1985)).toBeLessThan(10);
   await rig.log.resetCalibration();
-  expect(rig.shown()).toMatchObject({ heightSource: 'gps', lastGpsHeightMs: lastMs - MINUTE_MS });
+  expect(rig.shown()).toMatchObject({ heightSource: 'gps', lastGpsHeightMs: lastMs });
   expect(Math.abs(rig.shown().altitudeM - 1993)).toBeLessThan(10);
 });
 

@@ -12,12 +12,9 @@ const UNLIKELY = 0.16;
 const SHORTEST_EPISODE_MS = 4 * HOUR_MS;
 // unless nothing has been seen of it for this long.
 export const FORGOTTEN_MS = 6 * HOUR_MS;
-// The chance of a storm that is worth a question. One lift ride stays below it. On a climb the bar
-// is lower, since shelter is far and warm air may be hiding the fall.
-const QUESTIONS = {
-  noGps: { kind: 'goneUp', chance: 0.2 },
-  climb: { kind: 'coldAir', chance: 0.07 },
-};
+const QUESTION_KINDS = { noGps: 'goneUp', climb: 'coldAir' };
+// The chance of a storm that is worth a question. Between looks, one lift ride reaches that.
+const ASKING_CHANCE = { usual: 0.07, goneUpUnseen: 0.2 };
 // With a narrower range there is nothing to ask: the alert comes if the fall goes on.
 const NARROW_HPA = 2;
 // A question is withdrawn at this share of that chance.
@@ -26,18 +23,19 @@ const WITHDRAWN_SHARE = 1 / 3;
 const TIDE_ALLOWANCE = 0.25;
 
 /** The change's chances of being a storm's and of being a fall at all, and the question it poses. */
-function judge({ distribution, cause, shown }, sensitivity) {
+function judge({ distribution, cause, hasGap, shown }, sensitivity) {
   const { fromMs, toMs, tideHpa } = shown;
   // Across a long gap, the fall counts as spread evenly.
   const fallHpa = STORM_FALL_HPA[sensitivity] * Math.max(1, (toMs - fromMs) / TENDENCY_SPAN_MS);
   const { shareBelow, quantile } = distribution;
   const chance = shareBelow(Math.min(0, tideHpa + TIDE_ALLOWANCE * fallHpa) - fallHpa);
-  const { kind, chance: enough = Infinity } = QUESTIONS[cause] ?? {};
+  const kind = QUESTION_KINDS[cause];
+  const enough = cause === 'noGps' && hasGap ? ASKING_CHANCE.goneUpUnseen : ASKING_CHANCE.usual;
   const isSureFall = shareBelow(-EASED_SHARE * fallHpa) >= SURE;
   return {
     isStorm: isSureFall && shareBelow(tideHpa - fallHpa) >= 0.5,
     fallChance: shareBelow(Math.max(0, tideHpa) - EASED_SHARE * fallHpa),
-    askShare: chance / enough,
+    askShare: kind ? chance / enough : 0,
     // Its figure is the fall as it would be if it were a storm's.
     ask: () => ({ kind, fromMs, changeHpa: Math.round(10 * quantile(chance / 2)) / 10 }),
   };

@@ -48,6 +48,7 @@ export function recentChange(estimate, toMs, aheadHpa) {
   return {
     kind,
     cause: causeOf(estimate, fromMs),
+    hasGap: estimate.gapTimeMs > fromMs,
     distribution,
     shown: toShown(distribution.range(), estimate.spot, fromMs, toMs),
   };
