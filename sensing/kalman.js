@@ -8,15 +8,13 @@ export const createFilter = (deviations, means = deviations.map(() => 0)) => ({
   covariance: deviations.map((deviation, row) =>
     deviations.map((_, column) => (row === column ? deviation ** 2 : 0)),
   ),
-  pastStates: [],
   history: null,
 });
 
 /** A copy to go on with, or to store. It keeps no history. */
-export const copyFilter = ({ means, covariance, pastStates }) => ({
+export const copyFilter = ({ means, covariance }) => ({
   means: means.slice(),
   covariance: covariance.map((row) => row.slice()),
-  pastStates: pastStates.map((past) => ({ ...past, covariances: past.covariances.slice() })),
   history: null,
 });
 
@@ -49,14 +47,12 @@ export const varianceOf = (filter, terms) => sumOf(covariancesWith(filter, terms
 
 /** Prediction: replaces one state by `terms`, plus noise of this variance, plus a constant. */
 export function assign(filter, index, terms, variance = 0, plus = 0) {
-  const { means, covariance, pastStates } = filter;
+  const { means, covariance } = filter;
   const row = covariancesWith(filter, terms);
   row[index] = sumOf(row, terms) + variance;
   means[index] = sumOf(means, terms) + plus;
   covariance[index] = row;
   for (let i = 0; i < row.length; i++) covariance[i][index] = row[i];
-  for (let i = 0; i < pastStates.length; i++)
-    pastStates[i].covariances[index] = sumOf(pastStates[i].covariances, terms);
   filter.history?.push({ index, terms });
 }
 
@@ -73,12 +69,9 @@ export const innovationOf = (filter, terms, value, noiseVariance) => ({
   variance: varianceOf(filter, terms) + noiseVariance,
 });
 
-/**
- * Takes an observation of `terms`, and returns its `innovation` and that one's `variance`.
- * `smooth` later sets its `residual`: the value less the smoothed terms.
- */
+/** Takes an observation of `terms`, and returns its `innovation` and that one's `variance`. */
 export function observe(filter, terms, value, noiseVariance) {
-  const { means, covariance, pastStates } = filter;
+  const { means, covariance } = filter;
   const covariances = covariancesWith(filter, terms);
   const size = covariances.length;
   const variance = sumOf(covariances, terms) + noiseVariance;
@@ -89,15 +82,7 @@ export function observe(filter, terms, value, noiseVariance) {
     means[i] += gain * innovation;
     for (let j = 0; j <= i; j++) covariance[j][i] = row[j] -= gain * covariances[j];
   }
-  for (let at = 0; at < pastStates.length; at++) {
-    const past = pastStates[at];
-    const shared = sumOf(past.covariances, terms);
-    const gain = shared / variance;
-    past.mean += gain * innovation;
-    past.variance -= gain * shared;
-    for (let i = 0; i < size; i++) past.covariances[i] -= gain * covariances[i];
-  }
-  const step = { innovation, variance, residual: null, noiseVariance, terms, covariances };
+  const step = { innovation, variance, terms, covariances };
   filter.history?.push(step);
   return step;
 }
@@ -127,7 +112,6 @@ export function smooth({ means, history }) {
         continue;
       }
       amount = (step.innovation - amount) / step.variance;
-      step.residual = amount * step.noiseVariance;
     } else {
       amount = adjoint[step.index];
       adjoint[step.index] = 0;
@@ -135,14 +119,3 @@ export function smooth({ means, history }) {
     for (let i = 0; i < terms.length; i++) adjoint[terms[i][0]] += amount * terms[i][1];
   }
 }
-
-/** Keeps a state's present value in `pastStates`, where later observations go on improving it. */
-export function keepPastState(filter, index, timeMs) {
-  const covariances = filter.covariance[index].slice();
-  const [mean, variance] = [filter.means[index], covariances[index]];
-  filter.pastStates.push({ timeMs, mean, variance, covariances });
-}
-
-/** The variance of a state's change since one of its past values. */
-export const changeVariance = (filter, index, past) =>
-  Math.max(0, filter.covariance[index][index] + past.variance - 2 * past.covariances[index]);

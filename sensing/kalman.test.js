@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import {
   assign,
-  changeVariance,
   copyFilter,
   createFilter,
   createSmoother,
@@ -9,9 +8,9 @@ import {
   disturb,
   estimate,
   innovationOf,
-  keepPastState,
   observe,
   smooth,
+  varianceOf,
 } from './kalman.js';
 
 const PLACE = [[0, 1]];
@@ -29,7 +28,6 @@ test('two observations give their weighted mean', () => {
 
 test('a copy survives JSON, and leaves the original alone', () => {
   const filter = createFilter([1, 1]);
-  keepPastState(filter, 0, 0);
   const stored = JSON.stringify(filter);
   const copy = copyFilter(filter);
   expect(copy).toEqual(JSON.parse(stored));
@@ -37,29 +35,29 @@ test('a copy survives JSON, and leaves the original alone', () => {
   expect(JSON.stringify(filter)).toBe(stored);
 });
 
-test('a random walk changes by the variance put into it', () => {
+test('a random walk gains the variance put into it', () => {
   const filter = createFilter([5]);
-  keepPastState(filter, 0, 0);
   assign(filter, 0, PLACE, 2, 7);
   disturb(filter, [[0, 2]], 1);
   expect(filter.means).toEqual([7]);
-  expect(changeVariance(filter, 0, filter.pastStates[0])).toBeCloseTo(6);
+  expect(varianceOf(filter, PLACE)).toBeCloseTo(25 + 2 + 4);
 });
 
-test('smoothing backwards agrees with improving each past state on the way', () => {
+test('smoothing backwards agrees with carrying each past value along as a state', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({ min: -50, max: 50 }), { minLength: 1 }), (values) => {
-      const smoother = createSmoother(createFilter([100, 10]));
-      const steps = values.map((value, timeMs) => {
+      const smoother = createSmoother(createFilter([100, 10, ...values.map(() => 0)]));
+      const steps = values.map((value, at) => {
         assign(smoother, 0, [...PLACE, ...SPEED]);
         disturb(smoother, [[0, 0.5], ...SPEED], 0.3);
-        keepPastState(smoother, 0, timeMs);
-        return [estimate(smoother, PLACE), observe(smoother, PLACE, value, 4)];
+        assign(smoother, 2 + at, PLACE);
+        const place = estimate(smoother, PLACE);
+        observe(smoother, PLACE, value, 4);
+        return place;
       });
       smooth(smoother);
-      steps.forEach(([{ mean }, { residual }], at) => {
-        expect(mean).toBeCloseTo(smoother.pastStates[at].mean, 6);
-        expect(residual).toBeCloseTo(values[at] - mean, 6);
+      steps.forEach(({ mean }, at) => {
+        expect(mean).toBeCloseTo(smoother.means[2 + at], 6);
       });
     }),
     { seed: 1, numRuns: 30 },

@@ -50,8 +50,7 @@ function followBlunder(before, { timeS, gps }, calm) {
   const isGrowing = calm.timeS < blunder.sinceS && offM > blunder.offM;
   if (isGrowing && isSoaring) return { ...blunder, sinceS: timeS, untilS: timeS };
   if (!isGrowing && offM >= blunder.offM) return blunder;
-  // Back at the old height, it is over with the first step that is possible.
-  const untilS = timeS + (offM > 0 ? LEAP.patienceS : steepM ? 1 : 0);
+  const untilS = timeS + (offM > 0 ? LEAP.patienceS : 0);
   return { ...blunder, offM, untilS };
 }
 

@@ -37,7 +37,8 @@ function atRows(rows, line) {
     while (next < line.length - 1 && line[next].timeS < timeS) next++;
     const after = line[next];
     const before = line[next - 1] ?? after;
-    const share = before === after ? 0 : (timeS - before.timeS) / (after.timeS - before.timeS);
+    const share =
+      before.timeS === after.timeS ? 1 : (timeS - before.timeS) / (after.timeS - before.timeS);
     const { barometer } = share < 0.5 ? before : after;
     const source = barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     altsM.push(source && before.altM + share * (after.altM - before.altM));

@@ -48,7 +48,6 @@ const BLIND_M = 30;
 export const NEW_PROFILE = {
   filter: createFilter([UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS]),
   levelM: null,
-  wasNoisy: false,
   bumpM: 0,
 };
 
@@ -70,10 +69,9 @@ function forgetOffset(filter) {
     assign(filter, index, [[index, 0]], NEW_PROFILE.filter.covariance[index][index]);
 }
 
-function takeBarometer(filter, { levelM, wasNoisy }, { elapsedS, runM, barometer }, terrain) {
+function takeBarometer(filter, { levelM }, { elapsedS, runM, barometer }, terrain) {
   const { altM, noiseM } = barometer;
-  const isNoisy = noiseM > NOISY.fromM;
-  const isFollowed = !isNoisy && !wasNoisy;
+  const isFollowed = noiseM < NOISY.fromM;
   const bumpM = clamp(altM - (levelM ?? altM), -BUMP_M, BUMP_M);
   const errorM = Math.max(LEAST_GPS_ERROR_M, terrain.errorM);
   advance(filter, stepOf(elapsedS, runM), NOISY.gradeShare * terrain.grade, errorM);
@@ -81,7 +79,7 @@ function takeBarometer(filter, { levelM, wasNoisy }, { elapsedS, runM, barometer
   else advanceOffset(filter, elapsedS, altM - bumpM - levelM, isFollowed);
   if (isFollowed) disturb(filter, TRUE_HEIGHT, UNKNOWN_M ** 2);
   observe(filter, PRESSURE_HEIGHT, altM, noiseM ** 2);
-  return { levelM: altM - bumpM, bumpM, wasNoisy: isNoisy };
+  return { levelM: altM - bumpM, bumpM };
 }
 
 /** Gives what to remember of the barometer: its `levelM`, which leaves out the `bumpM` it is on. */
