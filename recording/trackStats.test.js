@@ -127,3 +127,15 @@ test('reading the figures, or storing the state as JSON, changes nothing', () =>
     { seed: 1, numRuns: 40 },
   );
 });
+
+test('uphill and downhill together are never more than the whole', () => {
+  const row = fc.record({ altM: fc.nat(200), speedMs: fc.nat(6), hasNoFix: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 1, maxLength: 40, size: 'max' }), (values) => {
+      const { uphill, downhill, ...whole } = statsOver(values);
+      for (const key of ['distanceM', 'movingS'])
+        expect(uphill[key] + downhill[key]).toBeLessThan(whole[key] + 1e-6);
+    }),
+    { seed: 1 },
+  );
+});
