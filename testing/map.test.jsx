@@ -1,3 +1,4 @@
+import { displace } from '../utils/geo.js';
 import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp, takeComplaints } from './user.js';
 
@@ -45,6 +46,20 @@ test('an Android build with no Maps key draws plain views, and the pin still mov
   await user.record(walkFrom(VALLEY), 20);
   expect(user.labelled('Path of the track')).toBeVisible();
   expect(user.screen().queryByTestId('native-map')).toBeNull();
+});
+
+test('a low plain map keeps the labels of Start and End inside', async () => {
+  const { user } = await openApp({ platform: 'android', hasAndroidMapsKey: false });
+  const northward = Array.from({ length: 30 }, (_, second) =>
+    standingAt({ ...VALLEY, ...displace(VALLEY, 0, 15 * second), speedMs: 15, headingDeg: 0 }),
+  );
+  await user.record(northward.flat(), 25);
+  const layout = { width: 360, height: 128 };
+  await user.fire(user.labelled('Path of the track'), 'layout', { nativeEvent: { layout } });
+  const baselineOf = (children) =>
+    user.screen().UNSAFE_getAllByProps({ children, textAnchor: 'middle' })[0].props.y;
+  expect(baselineOf('Start')).toBeLessThanOrEqual(layout.height);
+  expect(baselineOf('End')).toBeGreaterThan(12);
 });
 
 test.each(PLATFORMS)(

@@ -13,8 +13,8 @@ import { dragView, fitView, project, zoomView } from './mapView.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
-// Keeps a fitted track out from under the buttons.
-const BUTTON_ROOM_PX = 96;
+// Keeps a fitted track out from under the buttons, and its labels inside a low map.
+const ROOM_PX = { buttons: 96, labels: 32 };
 
 function Dot({ at: [cx, cy], color, label, labelOffset }) {
   const text = {
@@ -67,7 +67,11 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
   const lastTouch = useRef(null);
   const unit = unitOf('distance', useSettings());
   const fitted = useMemo(
-    () => fitView(region, { ...size, width: size.width - BUTTON_ROOM_PX }),
+    () =>
+      fitView(region, {
+        width: size.width - ROOM_PX.buttons,
+        height: size.height - ROOM_PX.labels,
+      }),
     [region, size],
   );
   const view = moved?.region === region ? moved.view : fitted;
