@@ -63,7 +63,7 @@ function CalibrationForm({ onDone }) {
       <TextField
         {...pressure.props}
         keyboardType="decimal-pad"
-        hint="An airport’s QNH, such as 1013 or 30.02"
+        hint="An airport’s QNH, such as 1013 hPa or 30.02 inHg"
         error={isSubmitted ? pressure.error : null}
       />
       {refusal && <Notice title="Not calibrated" text={refusal} />}
