@@ -15,6 +15,7 @@ test('a track has its place, markers and chart, and lists newest first', async (
   expect(markers.map(({ props }) => props.title)).toEqual(['Start', 'End']);
   expect(user.labelled('Altitude over time')).toBeVisible();
   expect(user.text('Uphill')).toBeNull();
+  expect(user.text(/^Not recording/)).toBeNull();
 
   await user.goBack();
   await user.record(walkFrom(VALLEY), 20);
@@ -68,6 +69,21 @@ test.each([
   await phone.wait(20);
   await user.stopAndSave();
   expect(user.text(/you may have gone further/)?.props.children ?? null).toEqual(notice);
+});
+
+test('a resumed track says why it is shorter than the time from Start to Stop', async () => {
+  const { phone, user } = await openApp({ platform: 'android' });
+  await user.start(walkFrom(VALLEY));
+  await phone.wait(20);
+  phone.kill();
+  await phone.wait(300, { stepS: 60 });
+  await phone.launch();
+  await user.tap('Resume');
+  await phone.wait(40);
+  const liveKm = user.readNumber('Distance');
+  await user.stopAndSave();
+  expect(user.readNumber('Distance')).toBeCloseTo(liveKm, 1);
+  expect(user.text(/^Not recording for (4:59|5:0\d) in between/)).toBeVisible();
 });
 
 test('a flight with no barometer says that its top speed and its heights are unsure', async () => {

@@ -1,3 +1,4 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo } from 'react';
@@ -18,9 +19,21 @@ const HEIGHT_NOTES = {
 const FigureCard = ({ title, figures, note }) => (
   <Card title={title}>
     <FigureRow inColumns figures={figures} />
-    {note && <Typography variant="note">{note}</Typography>}
+    {Boolean(note) && <Typography variant="note">{note}</Typography>}
   </Card>
 );
+
+/** Why the duration is not the time from Start to Stop. */
+function timeNote({ whole, startedAt, endedAt, durationS }) {
+  const pausedS = differenceInSeconds(endedAt, startedAt) - durationS;
+  return [
+    pausedS >= 1 &&
+      `Not recording for ${formatDuration(pausedS)} in between, which is left out of the figures.`,
+    whole && `Trimmed from ${formatDuration(whole.durationS)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export const TrackStats = memo(function TrackStats({ track }) {
   const settings = useSettings();
@@ -39,7 +52,7 @@ export const TrackStats = memo(function TrackStats({ track }) {
           Started: format(track.startedAt, clockFormat),
           Ended: format(track.endedAt, clockFormat),
         }}
-        note={track.whole && `Trimmed from ${formatDuration(track.whole.durationS)}.`}
+        note={timeNote(track)}
       />
       <FigureCard
         title="Speed"
