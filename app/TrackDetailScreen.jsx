@@ -21,8 +21,9 @@ function TrackDetail({ track, navigation }) {
   const settings = useSettings();
   const { data: overview, sketch, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
-  // The cards are out of sight at first, so the path does not wait for them.
-  const showsCards = useDeferredValue(true, false);
+  const path = overview ?? sketch;
+  // The cards are out of sight at first, so they wait for the path.
+  const showsCards = useDeferredValue(Boolean(path ?? loading.problem));
   const close = () => setOverlay(null);
 
   const top = (
@@ -32,8 +33,8 @@ function TrackDetail({ track, navigation }) {
         track={track}
         more={{ Descent: formatMeasure('altitude', track.descentM, settings) }}
       />
-      {overview || sketch ? (
-        <TrackPath overview={overview ?? sketch} durationS={track.durationS} />
+      {path ? (
+        <TrackPath overview={path} durationS={track.durationS} />
       ) : (
         <View className="h-[240px]">
           <Pending what="the path" {...loading} />
@@ -42,11 +43,12 @@ function TrackDetail({ track, navigation }) {
     </>
   );
 
+  if (!showsCards) return <Page top={top} />;
   return (
     <Page top={top}>
       <GapNotice track={track} />
       <SlopesCard slopes={overview ?? track} />
-      {showsCards && <TrackStats track={track} />}
+      <TrackStats track={track} />
       <View className="flex-row flex-wrap gap-3">
         <PillButton
           label="Export"

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeleteTrackDialog, EmptyState, Pending, TrackRow } from '../components/index.js';
@@ -10,6 +10,8 @@ const FEW_AT_A_TIME = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSiz
 export function TracksScreen({ navigation }) {
   const { data: tracks, ...loading } = useTracks();
   const [toDelete, setToDelete] = useState(null);
+  // The first rows are drawn before their gestures are set up.
+  const canSwipe = useDeferredValue(true, false);
   const { bottom } = useSafeAreaInsets();
   const open = useCallback(
     ({ id }) => navigation.navigate('TrackDetail', { trackId: id }),
@@ -26,7 +28,9 @@ export function TracksScreen({ navigation }) {
         data={tracks}
         {...FEW_AT_A_TIME}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TrackRow track={item} onOpen={open} onDelete={setToDelete} />}
+        renderItem={({ item }) => (
+          <TrackRow track={item} canSwipe={canSwipe} onOpen={open} onDelete={setToDelete} />
+        )}
         contentContainerClassName="w-full max-w-xl gap-3 self-center p-4"
         ListFooterComponent={<View style={{ height: bottom }} />}
       />

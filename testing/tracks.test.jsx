@@ -23,7 +23,7 @@ test('a track has its place, markers and chart, and lists newest first', async (
   await user.open('Tracks');
   const [newer, older] = user.screen().getAllByTestId('track-row');
   expect(newer).toHaveTextContent(/Zermatt.*0:20.*0\.03 km/);
-  expect(older).toHaveTextContent(/Zermatt.*0:40.*0\.06 km/);
+  expect(older).toHaveTextContent(/Zermatt0:40 · 0\.06 km · 0 m up/);
 
   await user.tap(/0:40/);
   await phone.wait(1);

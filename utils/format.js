@@ -30,6 +30,12 @@ export function formatDuration(durationS) {
 
 export const formatDateTime = (time) => format(time, 'd MMM yyyy, HH:mm');
 
+/** When and where a track began, without the date if that is its name. */
+export function formatStart({ name, startedAt, placeName }) {
+  const [date, place] = [formatDateTime(startedAt), placeName ?? UNKNOWN_PLACE];
+  return name === date ? place : `${date} · ${place}`;
+}
+
 /** A time within the last week: "07:30" today, or "Tue 07:30". */
 export const formatRecentTime = (timeMs, nowMs) =>
   format(timeMs, isSameDay(timeMs, nowMs) ? 'HH:mm' : 'EEE HH:mm');

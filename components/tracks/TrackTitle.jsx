@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { renameTrack, storageFailure } from '../../commands/index.js';
 import { MAX_NAME_LENGTH, parseTrackName } from '../../recording/trackName.js';
-import { UNKNOWN_PLACE, formatDateTime } from '../../utils/format.js';
+import { formatStart } from '../../utils/format.js';
 import { IconButton } from '../IconButton.jsx';
 import { PillButton } from '../PillButton.jsx';
 import { Sheet } from '../Sheet.jsx';
@@ -36,7 +36,6 @@ function RenameForm({ track, onRenamed }) {
 /** The track's name, date and place, and the way to rename it. */
 export function TrackTitle({ track }) {
   const [isRenaming, setIsRenaming] = useState(false);
-  const date = formatDateTime(track.startedAt);
   const close = () => setIsRenaming(false);
   return (
     <View className="flex-row items-center bg-card py-2 pl-4 pr-1">
@@ -44,10 +43,7 @@ export function TrackTitle({ track }) {
         <Typography variant="title" role="heading">
           {track.name}
         </Typography>
-        <View className="flex-row flex-wrap gap-x-3">
-          {track.name !== date && <Typography variant="note">{date}</Typography>}
-          <Typography variant="note">{track.placeName ?? UNKNOWN_PLACE}</Typography>
-        </View>
+        <Typography variant="note">{formatStart(track)}</Typography>
       </View>
       <IconButton label="Rename" icon="edit-2" onPress={() => setIsRenaming(true)} />
       {isRenaming && (
