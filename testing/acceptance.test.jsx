@@ -113,11 +113,11 @@ test('10. A swipe deletes one of two tracks, for good', async () => {
   await user.open('Tracks');
   await user.swipeLeft(user.screen().getAllByTestId('track-row')[0]);
   await user.tap('Delete');
-  expect([user.text('0:20'), user.text('0:40')]).toEqual([expect.anything(), null]);
+  expect([user.text(/^0:20 ·/), user.text(/^0:40 ·/)]).toEqual([expect.anything(), null]);
 
   await phone.restart();
   await user.open('Tracks');
-  expect([user.text('0:20'), user.text('0:40')]).toEqual([expect.anything(), null]);
+  expect([user.text(/^0:20 ·/), user.text(/^0:40 ·/)]).toEqual([expect.anything(), null]);
 });
 
 test('11. With location denied, altitude says so and temperature still updates', async () => {
