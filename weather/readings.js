@@ -18,7 +18,7 @@ const KEPT_MS = 5 * MINUTE_MS;
 const CURRENT_PRESSURE_MS = 2.5 * SECOND_MS;
 // A lift shows within seconds, and a walk within a minute. Slower rates are the sensor's noise.
 const FAST_CLIMB = { windowMs: 18 * SECOND_MS, leastMps: 0.2 };
-const SLOW_CLIMB = { windowMs: 90 * SECOND_MS, leastMps: 0.025 };
+const SLOW_CLIMB = { windowMs: 90 * SECOND_MS, leastMps: 0.025, isAveraged: true };
 // The weather watch reads once a minute, give or take.
 export const NEIGHBOUR_MS = 2.5 * MINUTE_MS;
 
@@ -45,12 +45,13 @@ const riseM = (from, to) => standardAltitudeM(to.pressureHpa) - standardAltitude
 
 /** Whether a reading is new and believable. A wild one is remembered as a suspect. */
 export function screenPressure(readings, reading) {
-  if (screenPressureHpa(reading) === null || isCrowded(readings.pressures, reading)) return false;
   const [last, { suspect }] = [readings.pressures.at(-1), readings];
+  const isNew = !last || reading.timeMs - last.timeMs >= MIN_SPACING_MS;
+  if (screenPressureHpa(reading) === null || !isNew) return false;
   readings.suspect = null;
   if (!last) return true;
   const jumpM = Math.abs(riseM(last, reading));
-  const elapsedS = Math.abs(reading.timeMs - last.timeMs) / SECOND_MS;
+  const elapsedS = (reading.timeMs - last.timeMs) / SECOND_MS;
   if (jumpM <= GUST_M + FASTEST_LIFT_MPS * elapsedS) return true;
   if (suspect && Math.abs(riseM(suspect, reading)) < jumpM) return true;
   readings.suspect = reading;
@@ -90,12 +91,13 @@ function centreOf(pressures, from, to) {
 }
 
 /** The rate over a window's thirds if both steps keep it up, which a gust or a stop does not; or 0. */
-function sustainedRateMps(pressures, index, { windowMs, leastMps }) {
+function sustainedRateMps(pressures, index, { windowMs, leastMps, isAveraged }) {
   const count = index + 1 - byTime.left(pressures, pressures[index].timeMs - windowMs);
   const size = Math.max(1, Math.floor(count / 3));
-  const [first, middle, last] = [3, 2, 1].map((back) =>
-    centreOf(pressures, index + 1 - back * size, index + 1 - (back - 1) * size),
-  );
+  const [first, middle, last] = [2, 1, 0].map((back) => {
+    const end = index + 1 - back * size;
+    return centreOf(pressures, end - (isAveraged ? size : 1), end);
+  });
   const rateMps = (from, to) => (riseM(from, to) * SECOND_MS) / (to.timeMs - from.timeMs);
   const [earlier, later] = [rateMps(first, middle), rateMps(middle, last)];
   const isKeptUp = Math.min(earlier, later) > leastMps || Math.max(earlier, later) < -leastMps;
