@@ -14,11 +14,9 @@ import {
   TrackSummary,
   TrackTitle,
 } from '../components/index.js';
-import { useSettings, useTrack, useTrackOverview } from '../hooks/index.js';
-import { formatMeasure } from '../utils/format.js';
+import { useTrack, useTrackOverview } from '../hooks/index.js';
 
 function TrackDetail({ track, navigation }) {
-  const settings = useSettings();
   const { data: overview, sketch, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
   const path = overview ?? sketch;
@@ -29,10 +27,7 @@ function TrackDetail({ track, navigation }) {
   const top = (
     <>
       <TrackTitle track={track} />
-      <TrackSummary
-        track={track}
-        more={{ Descent: formatMeasure('altitude', track.descentM, settings) }}
-      />
+      <TrackSummary track={track} />
       {path ? (
         <TrackPath overview={path} durationS={track.durationS} />
       ) : (

@@ -11,16 +11,14 @@ import {
   TrackSummary,
   TrimHandles,
 } from '../components/index.js';
-import { useSettings, useTrack, useTrackOverview } from '../hooks/index.js';
+import { useTrack, useTrackOverview } from '../hooks/index.js';
 import { previewPart } from '../recording/overviewPart.js';
 import { clamp } from '../utils/clamp.js';
-import { formatMeasure } from '../utils/format.js';
 
 // A step is finer than a finger can drag: some 250 pixels hold the whole track.
 const stepSOf = (durationS) => (durationS < 4 * 3600 ? 10 : 60);
 
 function Trim({ track, onDone }) {
-  const settings = useSettings();
   const { bottom } = useSafeAreaInsets();
   const whole = track.whole ?? track;
   const saved = track.trim ?? { fromS: 0, toS: whole.durationS };
@@ -44,10 +42,7 @@ function Trim({ track, onDone }) {
 
   return (
     <ScrollView contentContainerClassName="grow">
-      <TrackSummary
-        track={preview}
-        more={{ 'Max speed': formatMeasure('speed', preview.maxSpeedMs, settings) }}
-      />
+      <TrackSummary track={preview} showsMaxSpeed />
       <View className="min-h-32 grow">
         <TrackMap lines={preview.lines} fadedLines={overview.lines} />
       </View>

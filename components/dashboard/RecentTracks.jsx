@@ -12,7 +12,7 @@ export function RecentTracks() {
   const navigation = useNavigation();
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
         <Typography variant="title" tone="onDark" role="heading">
           Recent tracks
         </Typography>
@@ -20,7 +20,7 @@ export function RecentTracks() {
           role="button"
           aria-label="All tracks"
           onPress={() => navigation.navigate('Tracks')}
-          className="min-h-12 justify-center pl-4 active:opacity-60"
+          className="min-h-12 justify-center active:opacity-60"
         >
           <Typography variant="label" tone="onDarkMuted">
             All tracks ›
