@@ -59,7 +59,8 @@ const TASK_OPTIONS = {
   record: {
     ...ONCE_A_SECOND,
     ...NEVER_PAUSED,
-    deferredUpdatesInterval: BATCH_MS,
+    // At 0, iOS would hold fixes back until a clock that was set back had caught up.
+    deferredUpdatesInterval: BATCH_MS || Number.MIN_SAFE_INTEGER,
     ...service('Recording your track', 'Open the app to stop.'),
   },
   weather: {

@@ -164,6 +164,14 @@ test('Android’s refusal to restart a running task does not pause the track at 
   expect(user.read('Time')).toBe('1:00');
 });
 
+test('a locked iPhone stores each fix at once after its clock is set back', async () => {
+  const { phone } = await recordFor(10);
+  await phone.lock();
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  await phone.wait(20);
+  expect(new Set(storedFixTimes(phone)).size).toBeGreaterThanOrEqual(30);
+});
+
 test('a track ends at the tap on Stop, and says Saving… at once, while writes hang', async () => {
   const { phone, user } = await recordFor(30);
   const resume = phone.database.stallAt(/INTO journal/);

@@ -114,7 +114,7 @@ export function createLocation({
     deferred.push(...fixesFor(task, fix));
     const heldMs = deferred.at(-1)?.timestamp - (reportedMs ?? deferred[0]?.timestamp);
     const mayDefer = isAndroid ? isHostPaused : !system.isInFront();
-    if (mayDefer && heldMs < (options.deferredUpdatesInterval ?? -Infinity)) return;
+    if (mayDefer && heldMs < (options.deferredUpdatesInterval ?? 0)) return;
     reportDeferred(name, task);
   }
 

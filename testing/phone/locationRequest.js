@@ -34,9 +34,8 @@ export function createLocationRequest({ isAndroid, isTask, options }) {
     terms: { accuracy: LocationAccuracy[accuracy], intervalMs },
 
     take(sample) {
-      const isFiltered =
-        last && (sample.timeMs - last.timeMs < intervalMs || haversineM(last, sample) < distanceM);
-      if (isFiltered) return null;
+      const isEarly = isAndroid && sample.timeMs - last?.timeMs < intervalMs;
+      if (isEarly || (last && haversineM(last, sample) < distanceM)) return null;
       last = sample;
       return {
         coords: {
