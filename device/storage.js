@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import uuid from 'react-native-uuid';
 import { storageName } from './edition';
 
@@ -28,5 +29,8 @@ export async function connect(suffix) {
 }
 
 export const remove = (suffix) => deleteDatabaseAsync(fileName(suffix));
+
+/** A browser's one SQLite worker would store no fix for as long as it took to write a reserve. */
+export const skipsReserve = Platform.OS === 'web';
 
 export const newId = () => uuid.v4();

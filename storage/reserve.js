@@ -8,7 +8,7 @@ const SUFFIX = '-reserve';
  * Space held in a file of its own, since on a full disk nothing can be deleted from a database.
  * SQLite writes it, as it does so off the JavaScript thread.
  */
-export function createReserve({ connect, remove }) {
+export function createReserve({ connect, remove, skipsReserve }) {
   const turns = new Mutex();
   const release = () =>
     remove(SUFFIX).then(
@@ -17,6 +17,7 @@ export function createReserve({ connect, remove }) {
     );
 
   async function fill() {
+    if (skipsReserve) return;
     const connection = await connect(SUFFIX);
     try {
       await connection.execAsync(`PRAGMA synchronous = OFF;
