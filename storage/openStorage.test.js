@@ -1,4 +1,11 @@
-import { existsSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { nodeFiles } from '../scripts/lib/nodeConnection.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import { leafOf, zeroPage } from '../scripts/lib/zeroPage.js';
@@ -101,6 +108,13 @@ test('lost segments are made again from the journal', async () => {
   expect((await rig.save()).durationS).toBe(299);
 });
 
+test('a format 1 file too damaged to migrate still gets an end for each segment', async () => {
+  const rig = createRigOnFiles();
+  copyFileSync('storage/format1/tracks.db', rig.path);
+  zeroPage(rig.path, rootOf('tracks'));
+  expect((await rig.rows('segments')).map(({ endMs }) => endMs)).not.toContain(null);
+});
+
 test('a file that was cut short gives up what is left of it', async () => {
   const { rig, saved } = await damagedRig((path) => truncateSync(path, statSync(path).size - 8192));
   expect(await rig.saved()).toEqual(saved);
@@ -142,6 +156,12 @@ describe('the reserve', () => {
     rig.beforeSql = (text) => text === 'COMMIT' && existsSync(reservePath) && noSpace();
     expect((await rig.record(20)).durationS).toBe(20);
     expect(rig.database.state.getState().isNearlyFull).toBe(true);
+  });
+
+  test('is not written where that would hold up the fixes', async () => {
+    const path = inScratch('tracks');
+    await openStorage({ ...nodeFiles(path), skipsReserve: true }).holdReserve();
+    expect(existsSync(`${path}-reserve`)).toBe(false);
   });
 
   test('that does not fit takes no space, and gives warning', async () => {

@@ -1,6 +1,7 @@
 import { formatDateTime } from '../utils/format.js';
 import { copyReadable, unlessDamaged } from './copyReadable.js';
 import { createRebuilder } from './rebuild.js';
+import { COMPLETE_FORMAT_1_ROWS } from './schema.js';
 import { builtKeyOf, countPoints, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
 
 const WEATHER = ['weather_history', 'weather_state'];
@@ -72,6 +73,8 @@ export async function salvage(damaged, database) {
   const rows = await database.write(async (sql) => {
     if (hasLoss('segments')) await sql.execAsync(FILL_IN_SEGMENTS);
     await fillInTracks(sql);
+    // The damage may have kept the file from being migrated.
+    await sql.execAsync(COMPLETE_FORMAT_1_ROWS);
     return sql.getAllAsync('SELECT * FROM tracks ORDER BY key');
   });
 

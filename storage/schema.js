@@ -1,6 +1,27 @@
 import { createDatabase } from './database.js';
 import { WEATHER_TABLES } from './weatherTables.js';
 
+/** Works out what format 1 did not store. It is part of that format's migration. */
+export const COMPLETE_FORMAT_1_ROWS = `
+  -- A segment that a kill cut off now has an end: the last moment that it is known to have run,
+  -- or in a saved track the last usable fix, where its figures end.
+  UPDATE segments SET endMs = coalesce((
+      SELECT timeMs FROM journal
+      WHERE trackKey = segments.trackKey AND segment = segments.segment
+        AND (lat NOT NULL AND coalesce(accuracyM, 0) <= 30
+          OR trackKey IN (SELECT key FROM tracks WHERE status = 'recording'))
+      ORDER BY position DESC LIMIT 1), startMs)
+    WHERE endMs IS NULL;
+  -- A chart's times, wherever no change of the clock has left the segments at odds with the track.
+  UPDATE tracks SET segmentStarts = (
+    SELECT json_group_array(json_object('segment', segment, 'timeMs', startMs,
+      'recordedS', (untilMs - endMs + startMs) / 1000))
+    FROM (SELECT *, total(endMs - startMs) OVER (ORDER BY segment) AS untilMs
+      FROM segments WHERE trackKey = key)
+    HAVING abs(max(untilMs) / 1000 - durationS) < 5
+      AND abs(max(endMs) / 1000 - unixepoch(endedAt)) < 5)
+    WHERE segmentStarts IS NULL`;
+
 // Entry N turns format N into format N + 1. A released entry is never edited.
 const MIGRATIONS = [
   `CREATE TABLE tracks (
@@ -68,23 +89,7 @@ const MIGRATIONS = [
   );
   CREATE TABLE overviews (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE damage (json TEXT NOT NULL);
-  -- A segment that a kill cut off now has an end: the last moment that it is known to have run,
-  -- or in a saved track the last usable fix, where its figures end.
-  UPDATE segments SET endMs = coalesce((
-      SELECT timeMs FROM journal
-      WHERE trackKey = segments.trackKey AND segment = segments.segment
-        AND (lat NOT NULL AND coalesce(accuracyM, 0) <= 30
-          OR trackKey IN (SELECT key FROM tracks WHERE status = 'recording'))
-      ORDER BY position DESC LIMIT 1), startMs)
-    WHERE endMs IS NULL;
-  -- A chart's times, wherever no change of the clock has left the segments at odds with the track.
-  UPDATE tracks SET segmentStarts = (
-    SELECT json_group_array(json_object('segment', segment, 'timeMs', startMs,
-      'recordedS', (untilMs - endMs + startMs) / 1000))
-    FROM (SELECT *, total(endMs - startMs) OVER (ORDER BY segment) AS untilMs
-      FROM segments WHERE trackKey = key)
-    HAVING abs(max(untilMs) / 1000 - durationS) < 5
-      AND abs(max(endMs) / 1000 - unixepoch(endedAt)) < 5)`,
+  ${COMPLETE_FORMAT_1_ROWS}`,
 ];
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.
