@@ -121,7 +121,7 @@ test('a database that comes from a newer version is named and left untouched', a
   writeFileSync(phone.database.path(), original);
   await phone.launch();
   await user.open('Tracks');
-  expect(user.text('0:20')).toBeVisible();
+  expect(user.text(/^0:20 ·/)).toBeVisible();
 });
 
 test('damaged settings fall back to their defaults, one by one', async () => {
