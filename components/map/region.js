@@ -1,4 +1,4 @@
-import { getBounds } from 'geolib';
+import { extent } from 'd3-array';
 import { clamp } from '../../utils/clamp.js';
 import { wrapLongitude } from '../../utils/geo.js';
 
@@ -18,12 +18,8 @@ export const regionAt = (place, spanDeg) => ({
 /** The region that shows all of `points`, also across the 180th meridian. */
 export function regionAround(points) {
   const [{ lon: firstLon }] = points;
-  const {
-    minLat: south,
-    maxLat: north,
-    minLng: west,
-    maxLng: east,
-  } = getBounds(points.map(({ lat, lon }) => ({ lat, lon: wrapLongitude(lon - firstLon) })));
+  const [south, north] = extent(points, ({ lat }) => lat);
+  const [west, east] = extent(points, ({ lon }) => wrapLongitude(lon - firstLon));
   const span = (sizeDeg, maxDeg) => clamp(sizeDeg * MARGIN_FACTOR, MIN_SPAN_DEG, maxDeg);
   return {
     latitude: (south + north) / 2,
