@@ -8,22 +8,21 @@ const useRevision = () => useStore(library.state, ({ revision }) => revision);
 
 export const useTracks = () => useLoaded(library.list, useRevision());
 
-/** One track, null if it is gone. Opening it also retries a missing place name. */
+/** One track, null if it is gone. */
 export function useTrack(id) {
   const find = useCallback(() => library.find(id), [id]);
-  const loaded = useLoaded(find, useRevision());
-  const isUnnamed = loaded.data?.placeName === null;
-  useEffect(() => void (isUnnamed && library.namePlace(id)), [id, isUnnamed]);
-  return loaded;
+  return useLoaded(find, useRevision());
 }
 
 /**
  * The overview of the track as it was first given: a new name does not load it again. A long
- * track has a `sketch` until then.
+ * track has a `sketch` until then. A missing place name is looked up once there is a path to see.
  */
 export function useTrackOverview(track) {
   const [sketch, setSketch] = useState(null);
   const [load] = useState(() => () => library.overview(track, setSketch));
   const loaded = useLoaded(load);
+  const needsName = track.placeName === null && Boolean(sketch ?? loaded.data ?? loaded.problem);
+  useEffect(() => void (needsName && library.namePlace(track.id)), [track.id, needsName]);
   return { ...loaded, sketch: loaded.problem ? null : sketch };
 }
