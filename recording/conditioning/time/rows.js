@@ -62,4 +62,4 @@ function settle(entries, { state }) {
   return { settled, state: { lastMs, pressure } };
 }
 
-export const ROWS = { behind: 0, step: 30, ahead: 0, settle };
+export const ROWS = { behind: 0, step: 10, ahead: 0, settle };
