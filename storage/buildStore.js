@@ -6,7 +6,7 @@ import {
   columnsOfStats,
   countPoints,
   deleteBuilt,
-  toTrack,
+  readTrack,
   updateTrack,
   wholeColumnsOf,
 } from './trackRow.js';
@@ -22,11 +22,6 @@ async function writeRows(sql, builtKey, { first, ...rows }) {
   }
 }
 
-async function readTrack(sql, trackKey) {
-  const row = await sql.getFirstAsync('SELECT * FROM tracks WHERE key = ?', [trackKey]);
-  return row && toTrack(row);
-}
-
 /** Where a track builder's points, heights, checkpoints and figures go. */
 export function createBuildStore(database) {
   // Another release's estimator may read a checkpoint differently.
@@ -35,8 +30,8 @@ export function createBuildStore(database) {
   /** Does nothing to a track that is gone, or no longer has this status. */
   const writeWhile = (status, trackKey, job, options) =>
     database.write(async (sql) => {
-      const track = await readTrack(sql, trackKey);
-      if (track?.status === status) await job(sql, track);
+      const track = await readTrack(sql, status, 'key', trackKey);
+      if (track) await job(sql, track);
     }, options);
 
   return {

@@ -44,6 +44,13 @@ export function toTrack(track) {
   return track;
 }
 
+/** Null unless a track with this `key` or `id` has this status. */
+export async function readTrack(sql, status, column, value) {
+  const select = `SELECT * FROM tracks WHERE status = ? AND ${column} = ?`;
+  const row = await sql.getFirstAsync(select, [status, value]);
+  return row && toTrack(row);
+}
+
 export function updateTrack(sql, trackKey, columns) {
   const values = Object.entries(columns).map(([name, value = null]) => {
     if (value !== null && JSON_COLUMNS.includes(name)) return JSON.stringify(value);

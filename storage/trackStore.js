@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createRebuilder } from './rebuild.js';
 import { heightRows, pointRows } from './rowTable.js';
-import { DRAFT_KEY, builtKeyOf, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
+import { DRAFT_KEY, builtKeyOf, deleteBuilt, readTrack, updateTrack } from './trackRow.js';
 
 const LIST = `SELECT key, id, name, startedAt, placeName, distanceM, durationS, ascentM,
   trim NOT NULL AS trim FROM tracks WHERE status = 'saved' ORDER BY key DESC`;
@@ -21,12 +21,7 @@ export function createTrackStore(database) {
   return {
     /** Newest first, with only what a row shows and an export needs. `trim` is 1 or 0. */
     list: () => database.read((sql) => sql.getAllAsync(LIST)),
-
-    async find(id) {
-      const select = "SELECT * FROM tracks WHERE status = 'saved' AND id = ?";
-      const row = await database.read((sql) => sql.getFirstAsync(select, [id]));
-      return row && toTrack(row);
-    },
+    find: (id) => database.read((sql) => readTrack(sql, 'saved', 'id', id)),
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
     pointsAt: (track, positions) => pointRows.at(database, builtKeyOf(track), positions),
