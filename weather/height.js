@@ -6,9 +6,9 @@ import { AIR, GPS_DATUM, KNOWN_DATUM, WEATHER, reducedLevel, sumOf } from './mod
 const GPS_BIAS_M = 3;
 // A sensor's usual offset of 1.5 hPa, which a height from sea-level pressure alone inherits.
 const SENSOR_OFFSET_M = 12;
-// 3 hPa of sea-level pressure: a figure less certain than this would mislead, unless it is the
+// 5 hPa of sea-level pressure: a figure less certain than this would mislead, unless it is the
 // user's own calibration.
-const WORST_ERROR_M = 25;
+const WORST_ERROR_M = 40;
 
 /**
  * The altimeter's settings: `gps` by GPS alone, and `best`, which may be the calibration's. Each is
@@ -19,9 +19,8 @@ export function altimeterOf(estimate, calibration) {
   const medianOf = (...states) => distributionOf(hypotheses, sumOf(...states)).median();
   const air = medianOf(AIR);
   function settingBy(source, datum) {
-    const reduced = distributionOf(hypotheses, reducedLevel(datum));
-    const reducedHpa = reduced.median();
-    const errorM = reduced.errorAround(reducedHpa) / LEVEL_HPA_PER_M;
+    const [lowHpa, reducedHpa, highHpa] = distributionOf(hypotheses, reducedLevel(datum)).range();
+    const errorM = Math.max(reducedHpa - lowHpa, highHpa - reducedHpa) / LEVEL_HPA_PER_M;
     return { source, datum, errorM, air, levelHpa: minute.levelHpa, reducedHpa };
   }
   const biased = (setting, biasM) => ({ ...setting, errorM: Math.hypot(setting.errorM, biasM) });

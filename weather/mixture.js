@@ -103,9 +103,7 @@ export function distributionOf(hypotheses, terms, plus = 0) {
     }
     return (low + high) / 2;
   }
-  const errorAround = (value) =>
-    Math.sqrt(sum(bells, (bell) => bell.weight * (bell.deviation ** 2 + (bell.mean - value) ** 2)));
   const median = () => quantile(0.5);
   const range = () => [quantile(RANGE_TAIL), median(), quantile(1 - RANGE_TAIL)];
-  return { shareBelow, quantile, median, range, errorAround };
+  return { shareBelow, quantile, median, range };
 }

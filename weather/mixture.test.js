@@ -35,7 +35,11 @@ test('merging keeps the mean and the spread', () => {
   const number = (min, max) => fc.double({ min, max, noNaN: true });
   const moments = (all) => [
     sum(all, ({ weight, filter }) => weight * filter.means[WEATHER]),
-    weatherOf(all).errorAround(0),
+    sum(
+      all,
+      ({ weight, filter: { means, covariance } }) =>
+        weight * (means[WEATHER] ** 2 + covariance[WEATHER][WEATHER]),
+    ),
   ];
   fc.assert(
     fc.property(

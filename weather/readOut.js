@@ -11,7 +11,7 @@ import { PROVISIONAL_SPAN_MS, longChanges, recentChange } from './tendency.js';
 const ALERT_KEPT_MS = HOUR_MS;
 const LAST_ALERT_KEPT_MS = 7 * DAY_MS;
 // Whether the phone has moved is worth asking once the altitude is this uncertain.
-const ASKING_ERROR_M = 5;
+const ASKING_ERROR_M = 8;
 // A larger step since the estimate's minute may be height, and waits for the next estimate.
 const LARGEST_RIPPLE_HPA = 0.3;
 
