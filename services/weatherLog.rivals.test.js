@@ -123,6 +123,15 @@ test.each([
     'a hut reached with the app closed',
     [calm(3), calm(2, { closed: true, climbM: 1400, speedMs: 10 }), calm(3.1, INDOORS)],
   ],
+  [
+    'a lift ride between quick looks',
+    [
+      ...looks(10, 20, INDOORS),
+      ...looks(1, 20, { ...INDOORS, climbM: 35 }),
+      ...looks(2, 20, INDOORS),
+    ],
+  ],
+  ['a fall in looks from one spot', looks(4, 60).concat(looks(1, 60, { weatherHpa: -1.2 }))],
   ['a fall that is surely small', [calm(3, INDOORS), calm(4, { ...INDOORS, weatherHpa: -4.6 })]],
   [
     'a climb in ordinary air, once on top',
@@ -137,6 +146,10 @@ test.each([
 
 test.each(
   [
+    [
+      'one lift ride between hourly looks',
+      [...looks(4, 60, INDOORS), ...looks(1, 60, { ...INDOORS, climbM: 38 })],
+    ],
     [
       'one lift ride between looks',
       [
@@ -168,6 +181,44 @@ test.each(
   const { alerts, questions, missHpa } = await live(plan, options);
   expect([alerts, questions]).toEqual([[], []]);
   expect(missHpa).toBeLessThan(MISLEADS_HPA);
+});
+
+test.each([
+  ['a jump of 3 hPa in 3 minutes', [{ minutes: 3, weatherHpa: 3, everyS: 10 }, calm(0.2)]],
+  [
+    'a hill whose pace keeps changing',
+    range(18).map((i) => ({ minutes: 4, climbM: [9, 3, 12, 5, 1][i % 5] })),
+  ],
+])('hours after the last fix, %s raises no alert, and its range holds', async (_, legs) => {
+  const { rig, alerts } = await live([calm(3), ...legs].map((leg) => ({ ...leg, ...INDOORS })));
+  const { lowHpa, highHpa } = rig.shown().tendency;
+  const trueHpa = legs[0].weatherHpa ?? 0;
+  expect([alerts, lowHpa - 1 < trueHpa, trueHpa < highHpa + 1]).toEqual([[], true, true]);
+});
+
+test('rough air is followed, and not taken for stairs', async () => {
+  const gusts = range(120).map((i) => ({
+    minutes: 1,
+    weatherHpa: [0.12, -0.22, 0.14, 0.1, -0.19][i % 5],
+  }));
+  const { rig } = await live([calm(1.5), ...gusts].map((leg) => ({ ...leg, ...INDOORS })));
+  expect(rig.shown().tendency.changeHpa).toBeCloseTo(-1.2, 0);
+  expect(widthOf(rig.shown())).toBeLessThan(1.5);
+});
+
+test('a fall that is surely weather asks nothing on its way to the alert', async () => {
+  const { alerts, questions } = await live([
+    calm(2, INDOORS),
+    calm(4, { ...INDOORS, weatherHpa: -6.4 }),
+  ]);
+  expect([alerts.length, questions]).toEqual([1, []]);
+});
+
+test('after a pause in a storm, a steep fall indoors is more of the same', async () => {
+  const legs = [calm(3, { weatherHpa: -11 }), calm(1), calm(1, { weatherHpa: -7.5 })];
+  const { rig } = await live(legs.map((leg) => ({ ...leg, ...INDOORS })));
+  expect(rig.shown().tendency.changeHpa).toBeLessThan(-10);
+  expect(rig.shown().tendency.highHpa).toBeLessThan(-3);
 });
 
 describe('an answer', () => {

@@ -30,7 +30,7 @@ export function takeKnownHeight(estimate, { levelHpa, reducedHpa, seaLevelHpa })
 
 /** Takes in the answer to a question (see stormAlert.js and barometer.js). */
 export function takeAnswer({ curve, hypotheses, minute }, { kind, fromMs, changeHpa, isYes }) {
-  const [terms, plus] = changeTerms(curve, Math.max(fromMs, curve.knots[0].timeMs));
+  const [terms, plus] = changeTerms(curve, fromMs);
   const fallHpa =
     changeHpa ?? minute.levelHpa - curve.knots[byTime.center(curve.knots, fromMs)].levelHpa;
   for (const one of hypotheses) {

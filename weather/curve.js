@@ -70,7 +70,7 @@ function weatherAt({ knots, minutes }, timeMs) {
 
 /** The weather's change from a time to the newest minute, in the same form. */
 export function changeTerms(curve, fromMs) {
-  const [terms, plus] = weatherAt(curve, fromMs);
+  const [terms, plus] = weatherAt(curve, Math.max(fromMs, curve.knots[0].timeMs));
   return [[...sumOf(WEATHER), ...terms.map(([state, weight]) => [state, -weight])], -plus];
 }
 

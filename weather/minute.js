@@ -1,4 +1,4 @@
-import { mean, median } from 'd3-array';
+import { mean, median, sort } from 'd3-array';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
 import { byTime, climbRateMps, since } from './readings.js';
@@ -15,6 +15,8 @@ const HEIGHT_RANGE_M = [-500, 20000];
 // A fix and a pressure belong together if the phone can't have climbed much between them.
 const SAME_MOMENT_MS = 2 * SECOND_MS;
 const PAIRING_ERROR_M = 2;
+// Readings that differ by more than this are not the sensor's noise.
+const GUST_HPA = 0.15;
 // A height that repeats is stuck once the pressure has moved further than weather moves it.
 const STUCK_SLACK_HPA = 0.3;
 const STUCK_HPA_PER_MS = 3 / HOUR_MS;
@@ -22,11 +24,12 @@ const STUCK_HPA_PER_MS = 3 / HOUR_MS;
 const middleBy = (items, valueOf) =>
   items.slice().sort((a, b) => valueOf(a) - valueOf(b))[items.length >> 1];
 
-/** The minute's median. A tie goes to the side of the minute before, which drops a lone gust. */
-function typicalPressure(pressures, previousHpa) {
-  const sorted = pressures.slice().sort((a, b) => a.pressureHpa - b.pressureHpa);
+/** The minute's median. A tie that a gust splits goes to the side of the minute before. */
+function typicalPressureHpa(pressures, previousHpa) {
+  const sorted = sort(pressures.map(({ pressureHpa }) => pressureHpa));
   const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
-  return previousHpa > (low.pressureHpa + high.pressureHpa) / 2 ? high : low;
+  if (high - low < GUST_HPA) return (low + high) / 2;
+  return previousHpa > (low + high) / 2 ? high : low;
 }
 
 function placeOf(fixes) {
@@ -87,7 +90,7 @@ function compareHeights(fixes, pressures, lastRepeat) {
  */
 export function summariseMinute({ pressures, fixes }, startMs, previous) {
   const own = since(pressures, startMs);
-  const { pressureHpa } = typicalPressure(own, previous?.pressureHpa);
+  const pressureHpa = typicalPressureHpa(own, previous?.pressureHpa);
   // A fix far in time from any pressure is a cached one, perhaps from another place.
   const usable = fixes.filter(
     ({ timeMs }) =>

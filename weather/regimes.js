@@ -52,7 +52,7 @@ const RUN_CHANGES = {
 const WHEN_PARKED = { still: 1, squall: 1, moving: 0.2, slope: 0.04 };
 // A phone that is watched lying still is seldom about to start up a slope, and less so once it has
 // been without a fix for a while, since slopes are outdoors.
-const SLOPE_SHARE = { indoors: 0.1, outdoors: 0.2, indoorsAfterH: 1 };
+const SLOPE_SHARE = { indoors: 0.07, outdoors: 0.23, indoorsAfterH: 1 };
 // However far apart two looks are, people tend to be back where they were, or still going up.
 const MOST_CHANGED_UNSEEN = { still: 0.5, slope: 0.4 };
 // Few squalls leave a lasting step between two looks.

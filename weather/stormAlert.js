@@ -6,7 +6,7 @@ export const STORM_FALL_HPA = { low: 5.5, normal: 4, high: 3 };
 // An alert also needs the barometer itself to have surely fallen by this share of the threshold,
 // and an episode lasts until the fall is likely to be less.
 const EASED_SHARE = 0.6;
-const SURE = 0.9;
+const SURE = 0.94;
 const UNLIKELY = 0.16;
 // It also lasts until the fall that began it has left the tendency's 3 hours,
 const SHORTEST_EPISODE_MS = 4 * HOUR_MS;

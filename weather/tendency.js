@@ -43,7 +43,10 @@ function causeOf({ curve, minute, blindTimeMs }, fromMs) {
  */
 export function recentChange(estimate, toMs, aheadHpa) {
   const { kind, fromMs } = spanOf(estimate, toMs);
-  const [terms, plus] = changeTerms(estimate.curve, fromMs);
+  // The curve dates each minute by its start, though its pressure is from the middle.
+  const { timeMs, startMs } = estimate.minute;
+  const earlyMs = kind === 'threeHours' ? timeMs - startMs : 0;
+  const [terms, plus] = changeTerms(estimate.curve, fromMs - earlyMs);
   const distribution = distributionOf(estimate.hypotheses, terms, plus + aheadHpa);
   return {
     kind,
