@@ -112,6 +112,7 @@ describe('the Barometer screen', () => {
 
     await user.tap('Calibrate');
     await phone.wait(1);
+    expect(user.text(/such as 1013 hPa or 30\.02 inHg$/)).toBeOnTheScreen();
     await user.tap('Reset calibration');
     expect(user.read(SEA_LEVEL)).toBe('–');
   });
