@@ -77,7 +77,7 @@ test('the last three tracks are on the Dashboard, with a way to all', async () =
   expect(user.read('Duration')).toBe('0:20');
   await user.goBack();
   await user.tap('All tracks');
-  expect(user.text('0:07')).toBeOnTheScreen();
+  expect(user.text(/^0:07 ·/)).toBeOnTheScreen();
 });
 
 test('a recording shows its time, distance and the state of the signal', async () => {
