@@ -5,6 +5,6 @@ export const POINT_ACCURACY_M = 30;
 // Stored points are at least this far apart.
 export const POINT_SPACING_M = 3;
 // A speed above this is discarded.
-export const MAX_SPEED_MS = 150;
+export const MAX_SPEED_MPS = 150;
 // After this long without a usable fix, nothing is known of the way in between.
 export const SILENCE_S = 30;

@@ -1,7 +1,7 @@
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { NEVER_MS } from './conditioning/window.js';
-import { MAX_SPEED_MS, POINT_SPACING_M } from './limits.js';
+import { MAX_SPEED_MPS, POINT_SPACING_M } from './limits.js';
 import { SIGNAL_LOST_MS } from './signal.js';
 
 // About a centimetre. Rounding first means that storage and export change no statistic.
@@ -32,7 +32,7 @@ function candidatesOf(fixes, last) {
       lat: rounded(fix.lat, DEGREE_STEPS),
       lon: rounded(fix.lon, DEGREE_STEPS),
       altM: rounded(fix.altM, 100),
-      speedMs: fix.speedMps > MAX_SPEED_MS ? null : rounded(fix.speedMps, 100),
+      speedMs: fix.speedMps > MAX_SPEED_MPS ? null : rounded(fix.speedMps, 100),
       accuracyM: rounded(fix.accuracyM, 10),
     };
     const before = fixes[index - 1] ?? fix;

@@ -1,7 +1,7 @@
 import { median, pairs } from 'd3-array';
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
-import { MAX_SPEED_MS } from './limits.js';
+import { MAX_SPEED_MPS } from './limits.js';
 import { SIGNAL_LOST_MS, qualityOf } from './signal.js';
 
 // Over a single second, a walker's step is smaller than the scatter of the positions.
@@ -15,7 +15,7 @@ export function createSpeedometer() {
   let window = [];
 
   return (fix) => {
-    const own = fix.speedMs > MAX_SPEED_MS ? null : fix.speedMs;
+    const own = fix.speedMs > MAX_SPEED_MPS ? null : fix.speedMs;
     if (qualityOf(fix) === 'none') return own;
     const earlier = window.filter((old, index) => {
       const ageMs = apartMs(old, fix);
@@ -27,6 +27,6 @@ export function createSpeedometer() {
     if (first === fix || (own === 0 && haversineM(first, fix) <= fix.accuracyM)) return own;
     // Scatter raises the steps but not the whole, and a single jump the whole but not the steps.
     const speedMps = Math.min(speedBetween(first, fix), median(pairs(window, speedBetween)));
-    return speedMps > MAX_SPEED_MS ? own : speedMps;
+    return speedMps > MAX_SPEED_MPS ? own : speedMps;
   };
 }

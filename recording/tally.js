@@ -1,7 +1,7 @@
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { createWindow, slide } from './conditioning/window.js';
-import { MAX_SPEED_MS } from './limits.js';
+import { MAX_SPEED_MPS } from './limits.js';
 import { POINTS } from './pointChoice.js';
 import { addToSparkline, createSparkline } from './sparkline.js';
 import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
@@ -82,7 +82,7 @@ function countRow(tally, row) {
   addToSparkline(tally.sparkline, row.altM);
   if (!row.isFix) return;
   countGap(tally, row.timeMs, row);
-  if (row.speedMps > MAX_SPEED_MS) tally.hasDiscardedSpeeds = true;
+  if (row.speedMps > MAX_SPEED_MPS) tally.hasDiscardedSpeeds = true;
   segment.lastFix = row;
 }
 
@@ -135,7 +135,7 @@ export function statsOf(tally) {
     ...stats,
     minSpeedMs: stats.minSpeedMs && Math.min(stats.minSpeedMs, stats.avgSpeedMs),
     maxSpeedMs:
-      movingMps <= MAX_SPEED_MS ? Math.max(stats.maxSpeedMs, movingMps) : stats.maxSpeedMs,
+      movingMps <= MAX_SPEED_MPS ? Math.max(stats.maxSpeedMs, movingMps) : stats.maxSpeedMs,
     startedAtMs: segmentStarts[0].timeMs,
     endedAtMs,
     durationS,

@@ -10,7 +10,7 @@ const LAP_M = 6000;
 const SUMMIT_RISE_M = 420;
 const UPHILL = { speedMs: 1, restS: 360 };
 const DOWNHILL = { speedMs: 1.6, restS: 165 };
-const STRIDE_ACCELERATION_MS2 = 0.4;
+const STRIDE_ACCELERATION_MPS2 = 0.4;
 // Even counts make the second half of the lap mirror the first, so that it closes.
 const BENDS = [
   { perLap: 4, swingRad: 0.5 },
@@ -56,10 +56,10 @@ export function* mountainRoute({ seed = 1, durationS = Infinity, origin } = {}) 
       legsDone++;
       restLeftS = leg.restS;
     }
-    const wantedMs = restLeftS-- > 0 ? 0 : leg.speedMs * (1 + paceChange());
+    const wantedMps = restLeftS-- > 0 ? 0 : leg.speedMs * (1 + paceChange());
     speedMs = Math.min(
-      speedMs + STRIDE_ACCELERATION_MS2,
-      Math.max(speedMs - STRIDE_ACCELERATION_MS2, wantedMs),
+      speedMs + STRIDE_ACCELERATION_MPS2,
+      Math.max(speedMs - STRIDE_ACCELERATION_MPS2, wantedMps),
     );
     place = advance(place, speedMs, headingDeg);
     walkedM += speedMs;

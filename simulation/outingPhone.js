@@ -38,17 +38,17 @@ export function* carryPhone(
 
   for (const truth of route) {
     const heading = truth.headingDeg * RADIANS_PER_DEGREE;
-    const eastMs = truth.speedMs * Math.sin(heading) + noise * random.normal(VELOCITY_NOISE_MS);
-    const northMs = truth.speedMs * Math.cos(heading) + noise * random.normal(VELOCITY_NOISE_MS);
+    const eastMps = truth.speedMs * Math.sin(heading) + noise * random.normal(VELOCITY_NOISE_MS);
+    const northMps = truth.speedMs * Math.cos(heading) + noise * random.normal(VELOCITY_NOISE_MS);
     const pressureErrorHpa = biasHpa + noise * random.normal(PRESSURE_NOISE_HPA);
     yield {
       timeMs,
       ...displace(truth, eastErrorM(), northErrorM()),
       altM: truth.altM + heightErrorM(),
-      speedMs: Math.hypot(eastMs, northMs),
+      speedMs: Math.hypot(eastMps, northMps),
       accuracyM: ACCURACY_FLOOR_M * Math.max(1, noise),
       altAccuracyM: ALT_ACCURACY_FLOOR_M * Math.max(1, noise),
-      headingDeg: (Math.atan2(eastMs, northMs) / RADIANS_PER_DEGREE + 360) % 360,
+      headingDeg: (Math.atan2(eastMps, northMps) / RADIANS_PER_DEGREE + 360) % 360,
       pressureHpa: barometer ? standardPressureHpa(truth.altM) + pressureErrorHpa : null,
     };
     timeMs += SECOND_MS;

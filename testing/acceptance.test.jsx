@@ -25,7 +25,7 @@ test('2. A tap turns 100 m into 328 ft, and the choice survives a restart', asyn
 
 test('3. A five-minute walk gives a path, its duration and all its stats', async () => {
   const { user } = await openApp();
-  await user.record(walkFrom(VALLEY, { climbMs: 0.1 }), 300);
+  await user.record(walkFrom(VALLEY, { climbMps: 0.1 }), 300);
 
   expect(user.screen().getByTestId('polyline').props.coordinates.length).toBeGreaterThan(1);
   expect(user.read('Duration')).toBe('5:00');

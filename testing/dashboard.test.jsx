@@ -107,10 +107,10 @@ test('a recording shows its time, distance and the state of the signal', async (
 
 test('a recording shows its ascent and descent, and the scale of its line', async () => {
   const { phone, user } = await openApp();
-  await user.start(walkFrom(VALLEY, { climbMs: 0.5 }));
+  await user.start(walkFrom(VALLEY, { climbMps: 0.5 }));
   await phone.wait(120);
   const top = { ...displace(VALLEY, 180, 0), altM: VALLEY.altM + 60 };
-  phone.follow(walkFrom(top, { climbMs: -0.5 }));
+  phone.follow(walkFrom(top, { climbMps: -0.5 }));
   await phone.wait(60);
   phone.follow([]);
   await phone.wait(30);
@@ -197,5 +197,5 @@ test('only a figure that has changed renders again, and under lock none', async 
   expect(await renderedBy(walkFrom(VALLEY))).toEqual(['Speed', 'Time']);
 
   await phone.lock();
-  expect(await renderedBy(walkFrom(VALLEY, { climbMs: 1 }))).toEqual([]);
+  expect(await renderedBy(walkFrom(VALLEY, { climbMps: 1 }))).toEqual([]);
 });

@@ -116,7 +116,7 @@ test('fixes held while storage refused a woken task are kept when the app opens'
 test.each([5, -5])('a phone clock %d minutes off GPS time bends no track', async (minutes) => {
   const { phone, user } = await openApp({ platform: 'android', clockFastMs: minutes * MINUTE_MS });
   await phone.wait(3);
-  await user.start(walkFrom(VALLEY, { climbMs: 0.2 }));
+  await user.start(walkFrom(VALLEY, { climbMps: 0.2 }));
   await user.pocket(60);
   phone.kill({ taskSurvives: true });
   await phone.wait(80);

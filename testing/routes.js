@@ -22,11 +22,11 @@ export const standingAt = (place) => [sampleAt(place)];
 export const withoutFix = (place) => standingAt({ ...place, lat: null, lon: null });
 
 /** An endless straight walk to the east, a sample a second. */
-export function* walkFrom(place, { climbMs = 0, ...overrides } = {}) {
+export function* walkFrom(place, { climbMps = 0, ...overrides } = {}) {
   for (let second = 0; ; second++) {
     yield sampleAt({
       ...displace(place, WALK_MS * second, 0),
-      altM: place.altM + climbMs * second,
+      altM: place.altM + climbMps * second,
       speedMs: WALK_MS,
       headingDeg: 90,
       ...overrides,

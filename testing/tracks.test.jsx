@@ -32,7 +32,7 @@ test('a track has its place, markers and chart, and lists newest first', async (
 
 test('the chart shows altitude or speed, and its read-out stays and marks the path', async () => {
   const { phone, user } = await openApp();
-  await user.record(walkFrom(VALLEY, { climbMs: 0.5 }), 80);
+  await user.record(walkFrom(VALLEY, { climbMps: 0.5 }), 80);
   const touchMiddle = (chart) =>
     user.fire(user.labelled(chart), 'responderGrant', { nativeEvent: { locationX: 170 } });
   await touchMiddle('Altitude over time');

@@ -33,13 +33,13 @@ function typicalPressureHpa(pressures, previousHpa) {
 }
 
 function placeOf(fixes) {
-  const speedsMs = fixes.map((fix) => fix.speedMs).filter((speedMs) => speedMs !== null);
+  const speedsMps = fixes.map((fix) => fix.speedMs).filter((speedMs) => speedMs !== null);
   // Medians by fix, since longitudes either side of 180° can't be averaged.
   return {
     lat: middleBy(fixes, (fix) => fix.lat).lat,
     lon: middleBy(fixes, (fix) => fix.lon).lon,
     accuracyM: median(fixes.map((fix) => fix.accuracyM ?? USUAL_ACCURACY_M)),
-    speedMs: speedsMs.length ? median(speedsMs) : null,
+    speedMs: speedsMps.length ? median(speedsMps) : null,
   };
 }
 

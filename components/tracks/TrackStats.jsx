@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo } from 'react';
 import { useSettings } from '../../hooks/index.js';
-import { MAX_SPEED_MS } from '../../recording/limits.js';
+import { MAX_SPEED_MPS } from '../../recording/limits.js';
 import { UNKNOWN, formatDuration, formatMeasure } from '../../utils/format.js';
 import { unitOf } from '../../utils/units.js';
 import { Card } from '../Card.jsx';
@@ -60,7 +60,7 @@ export const TrackStats = memo(function TrackStats({ track }) {
           'Moving speed': speed(track.distanceM / track.movingS),
           'Average speed': speed(track.avgSpeedMs),
           'Max speed': track.hasDiscardedSpeeds
-            ? `over ${Math.floor(fromCanonical(MAX_SPEED_MS))} ${symbol}`
+            ? `over ${Math.floor(fromCanonical(MAX_SPEED_MPS))} ${symbol}`
             : speed(track.maxSpeedMs),
           'Min speed': speed(track.minSpeedMs),
         }}

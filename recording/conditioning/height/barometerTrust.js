@@ -1,5 +1,5 @@
 import { AIR_SCALE_DEVIATION } from '../../../sensing/atmosphere.js';
-import { FASTEST_WEATHER_MPS } from './faults.js';
+import { FASTEST_WEATHER_MPS } from './sensorFaults.js';
 import { middleOf } from './knots.js';
 
 // A barometer in a cabin or a dry bag parts from GPS, and stays apart. GPS strays only for minutes.

@@ -1,7 +1,7 @@
 import { clamp } from '../../../utils/clamp.js';
 import { SECOND_MS } from '../../../utils/time.js';
 import { judgeBarometer } from './barometerTrust.js';
-import { withoutFaults } from './faults.js';
+import { withoutFaults } from './sensorFaults.js';
 import { knotsOf } from './knots.js';
 import { NEW_PROFILE, smoothHeights } from './smoother.js';
 import { NEW_TERRAIN, judgeTerrain } from './terrain.js';

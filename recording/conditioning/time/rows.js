@@ -1,7 +1,7 @@
 import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
 import { clamp } from '../../../utils/clamp.js';
 import { wrapLongitude } from '../../../utils/geo.js';
-import { MAX_SPEED_MS } from '../../limits.js';
+import { MAX_SPEED_MPS } from '../../limits.js';
 import { hasPosition, isUsableFix } from '../../sample.js';
 import { NEVER_MS } from '../window.js';
 
@@ -20,7 +20,7 @@ export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST
 
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
 const speedOf = (mps) =>
-  mps !== null && mps >= 0 && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MS);
+  mps !== null && mps >= 0 && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MPS);
 const accuracyOf = (metres) =>
   metres > 0 ? clamp(metres, ACCURACIES_M.best, ACCURACIES_M.worst) : null;
 
