@@ -11,7 +11,7 @@ export const HEIGHT = 0;
 export const WEATHER = 1;
 /** In hPa an hour: the weather's trend without the tide, the waves on it, and a run (see regimes.js). */
 export const TREND_RATE = 2;
-export const WAVE_RATE = 3;
+const WAVE_RATE = 3;
 export const RUN_RATE = 4;
 /** The share by which warm or cold air stretches a climb, and what that has added up to. */
 export const AIR = 5;
