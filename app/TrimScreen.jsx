@@ -14,9 +14,10 @@ import {
 import { useTrack, useTrackOverview } from '../hooks/index.js';
 import { previewPart } from '../recording/overviewPart.js';
 import { clamp } from '../utils/clamp.js';
+import { HOUR_S } from '../utils/time.js';
 
 // A step is finer than a finger can drag: some 250 pixels hold the whole track.
-const stepSOf = (durationS) => (durationS < 4 * 3600 ? 10 : 60);
+const stepSOf = (durationS) => (durationS < 4 * HOUR_S ? 10 : 60);
 
 function Trim({ track, onDone }) {
   const { bottom } = useSafeAreaInsets();

@@ -2,7 +2,7 @@ import { scaleUtc } from 'd3-scale';
 import { useMemo, useState } from 'react';
 import { useSettings } from '../../hooks/index.js';
 import { formatDecimal, formatDuration } from '../../utils/format.js';
-import { SECOND_MS } from '../../utils/time.js';
+import { HOUR_S, SECOND_MS } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
 import { LineChart } from '../LineChart.jsx';
 import { Segmented } from '../Segmented.jsx';
@@ -11,7 +11,6 @@ import { Typography } from '../Typography.jsx';
 const TITLES = { altitude: 'Altitude', speed: 'Speed' };
 // In m and m/s. They keep noise from looking like hills, or like sprints.
 const MIN_RANGES = { altitude: 20, speed: 2 };
-const HOUR_S = 3600;
 
 function elapsedAxis(durationS) {
   const inHours = durationS >= HOUR_S;

@@ -1,7 +1,8 @@
+import { HOUR_S } from '../../../utils/time.js';
 import { believedGps, followReceiver } from './gpsBlunders.js';
 
 /** A violent front: 3.5 hPa in an hour. */
-export const FASTEST_WEATHER_MPS = 30 / 3600;
+export const FASTEST_WEATHER_MPS = 30 / HOUR_S;
 // A sensor that repeats one value is stuck once the other has moved this far, weather aside.
 const MOVED_M = 3;
 // A jump this far beyond the climb either side, unseen by GPS, is a window or a fan.

@@ -15,7 +15,7 @@ import {
   smooth,
 } from '../../../sensing/kalman.js';
 import { clamp } from '../../../utils/clamp.js';
-import { HOUR_MS, SECOND_MS } from '../../../utils/time.js';
+import { HOUR_S } from '../../../utils/time.js';
 import { GPS_HEIGHT, HEIGHT, advance, advanceBlindly, stepOf } from './profile.js';
 
 // The barometer shows HEIGHT + OFFSET. The offset moves at the WEATHER's rate, and by the share of
@@ -27,7 +27,6 @@ const PRESSURE_HEIGHT = [
   [OFFSET, 1],
 ];
 
-const HOUR_S = HOUR_MS / SECOND_MS;
 const WEATHER_MPS = WEATHER_TREND.deviationHpaPerH / LEVEL_HPA_PER_M / HOUR_S;
 const RIPPLE_M2_PER_S = RIPPLE_HPA2_PER_H / LEVEL_HPA_PER_M ** 2 / HOUR_S;
 // A state this uncertain simply takes the next observation.
