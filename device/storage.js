@@ -11,16 +11,25 @@ const fileName = (suffix = '') => `${storageName}${suffix}.db`;
 export async function connect(suffix) {
   // Android's shared connection can be one that a torn-down runtime has already freed.
   const database = await openDatabaseAsync(fileName(suffix), { useNewConnection: true });
+  // Each call into SQLite leaves the JavaScript thread, so a write that worked stays prepared.
+  const prepared = new Map();
   const query =
     (take) =>
     async (sql, values = []) => {
-      const statement = await database.prepareAsync(sql);
-      // The library's shorthands throw finalizing's error instead, which in a browser has no cause.
-      const finalize = () => statement.finalizeAsync().catch(() => {});
-      return statement.executeAsync(values).then(take).finally(finalize);
+      const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+      prepared.delete(sql);
+      try {
+        const result = await statement.executeAsync(values);
+        if (take) return await take(result);
+        prepared.set(sql, statement);
+        return result;
+      } finally {
+        // The library's shorthands throw finalizing's error instead, which in a browser has no cause.
+        if (!prepared.has(sql)) await statement.finalizeAsync().catch(() => {});
+      }
     };
   return {
-    runAsync: query((result) => result),
+    runAsync: query(),
     getFirstAsync: query((result) => result.getFirstAsync()),
     getAllAsync: query((result) => result.getAllAsync()),
     execAsync: (sql) => database.execAsync(sql),

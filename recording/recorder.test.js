@@ -516,3 +516,14 @@ test('the same fixes give the same track however they are batched, awaited or re
   });
   await fc.assert(property, { seed: 41, numRuns: 25 });
 });
+
+test('a second on screen only writes, and reads nothing back', async () => {
+  const rig = await recordingRig(20);
+  await rig.recorder.tick();
+  const statements = [];
+  rig.beforeSql = (text) => statements.push(text);
+  await rig.ride(1);
+  await rig.recorder.tick();
+  expect(rig.state().distanceM).toBeGreaterThan(100);
+  expect(statements.filter((text) => text.startsWith('SELECT'))).toEqual([]);
+});

@@ -5,6 +5,8 @@ import { createSegmentClock } from './recorderClock.js';
 
 // Bounds the cost of each retry, however many samples a full disk has left waiting.
 const WRITE_BATCH = 600;
+// The newest rows stay in memory once written, so that the estimator need not read them back.
+const REMEMBERED_ROWS = 1200;
 
 /**
  * The journal of an unfinished track, new or as `store.find` gave it. Changes take effect at
@@ -14,27 +16,33 @@ const WRITE_BATCH = 600;
  */
 export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store, clocks) {
   const writes = new Mutex();
-  const unwritten = { samples: [], segments: new Map() };
+  const unwrittenSegments = new Map();
+  const newest = [];
   let writtenCount = rowCount;
   let clock = clocks && createSegmentClock(clocks);
 
-  const isWritten = () => !unwritten.samples.length && !unwritten.segments.size;
+  const isWritten = () => writtenCount === rowCount && !unwrittenSegments.size;
+  const newestFrom = (first, count) => {
+    const index = first - (rowCount - newest.length);
+    return newest.slice(index, index + count);
+  };
 
   function setSegment(index, segment) {
     segments[index] = segment;
-    unwritten.segments.set(index, segment);
+    unwrittenSegments.set(index, segment);
   }
 
   const changeSegment = (change) =>
     setSegment(segments.length - 1, { ...segments.at(-1), ...change });
 
   async function writeBatch() {
-    const samples = unwritten.samples.slice(0, WRITE_BATCH);
-    const changed = new Map(unwritten.segments);
+    const samples = newestFrom(writtenCount, WRITE_BATCH);
+    const changed = new Map(unwrittenSegments);
     key = await store.append({ key, id, name }, writtenCount, samples, [...changed.values()]);
-    writtenCount += unwritten.samples.splice(0, samples.length).length;
+    writtenCount += samples.length;
+    newest.splice(0, newest.length - (rowCount - writtenCount) - REMEMBERED_ROWS);
     for (const [index, segment] of changed) {
-      if (segments[index] === segment) unwritten.segments.delete(index);
+      if (segments[index] === segment) unwrittenSegments.delete(index);
     }
   }
 
@@ -43,7 +51,7 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
     name,
     segments,
     key: () => key,
-    rowCount: () => writtenCount + unwritten.samples.length,
+    rowCount: () => rowCount,
     isWritten,
     elapsedS: () => sum(segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs)) / SECOND_MS,
 
@@ -65,8 +73,9 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
     add(samples) {
       const { segment } = segments.at(-1);
       for (const sample of samples) {
-        unwritten.samples.push({ ...sample, timeMs: clock.timeOf(sample), segment });
+        newest.push({ ...sample, timeMs: clock.timeOf(sample), segment });
       }
+      rowCount += samples.length;
     },
 
     write: () =>
@@ -76,12 +85,12 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
 
     /** Like `store.page`, and on into what is not yet written. */
     async page(first, count) {
-      if (first < writtenCount) {
-        const storedCount = writtenCount;
+      const firstRemembered = rowCount - newest.length;
+      if (first < firstRemembered) {
         const { rows, next } = await store.page(key, first, count);
-        return { rows, next: next ?? storedCount };
+        return { rows, next: next ?? firstRemembered };
       }
-      const rows = unwritten.samples.slice(first - writtenCount, first - writtenCount + count);
+      const rows = newestFrom(first, count);
       return { rows, next: first + rows.length };
     },
   };

@@ -6,10 +6,12 @@ export function openNodeConnection(path = ':memory:') {
   const sqlite = new Sqlite(path, { timeout: 0 });
   sqlite.unsafeMode();
   sqlite.pragma('foreign_keys = OFF');
+  const prepared = new Map();
   return {
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, params = []) => {
-      const { changes, lastInsertRowid } = sqlite.prepare(sql).run(params);
+      if (!prepared.has(sql)) prepared.set(sql, sqlite.prepare(sql));
+      const { changes, lastInsertRowid } = prepared.get(sql).run(params);
       return { changes, lastInsertRowId: lastInsertRowid };
     },
     getAllAsync: async (sql, params = []) => sqlite.prepare(sql).all(params),

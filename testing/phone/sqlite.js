@@ -69,7 +69,7 @@ export function createSqlite({ system, folder }) {
           this.connection.exec(unsynced.replace(/zeroblob\(\d+\)/, SMALL_RESERVE));
         });
       prepareAsync = (statement, sql) =>
-        call(() => void (statement.prepared = this.connection.prepare(sql)), sql);
+        call(() => void (statement.prepared = this.connection.prepare(sql)));
       closeAsync = () => call(() => connections.delete(this.connection.close()));
     }
 
@@ -88,7 +88,7 @@ export function createSqlite({ system, folder }) {
           const { changes, lastInsertRowid } = this.prepared.run(bound);
           [this.rows, this.hasFailed] = [[], false];
           return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
-        });
+        }, this.prepared.source);
       stepAsync = () => call(() => this.rows.shift() ?? null);
       getAllAsync = () => call(() => this.rows.splice(0));
       getColumnNamesAsync = () =>
