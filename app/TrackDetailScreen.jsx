@@ -17,19 +17,18 @@ import {
 import { useTrack, useTrackOverview } from '../hooks/index.js';
 
 function TrackDetail({ track, navigation }) {
-  const { data: overview, sketch, ...loading } = useTrackOverview(track);
+  const { data: overview, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
-  const path = overview ?? sketch;
   // The cards are out of sight at first, so they wait for the path.
-  const showsCards = useDeferredValue(Boolean(path ?? loading.problem));
+  const showsCards = useDeferredValue(Boolean(overview ?? loading.problem));
   const close = () => setOverlay(null);
 
   const top = (
     <>
       <TrackTitle track={track} />
       <TrackSummary track={track} />
-      {path ? (
-        <TrackPath overview={path} durationS={track.durationS} />
+      {overview ? (
+        <TrackPath overview={overview} durationS={track.durationS} />
       ) : (
         <View className="h-[240px]">
           <Pending what="the path" {...loading} />
@@ -42,7 +41,7 @@ function TrackDetail({ track, navigation }) {
   return (
     <Page top={top}>
       <GapNotice track={track} />
-      <SlopesCard slopes={overview ?? track} />
+      <SlopesCard slopes={{ ...track, ...overview }} />
       <TrackStats track={track} />
       <View className="flex-row flex-wrap gap-3">
         <PillButton

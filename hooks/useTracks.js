@@ -15,14 +15,13 @@ export function useTrack(id) {
 }
 
 /**
- * The overview of the track as it was first given: a new name does not load it again. A long
- * track has a `sketch` until then. A missing place name is looked up once there is a path to see.
+ * The overview of the track as it was first given: a new name does not load it again. A missing
+ * place name is looked up once there is a path to see.
  */
 export function useTrackOverview(track) {
-  const [sketch, setSketch] = useState(null);
-  const [load] = useState(() => () => library.overview(track, setSketch));
+  const [load] = useState(() => () => library.overview(track));
   const loaded = useLoaded(load);
-  const needsName = track.placeName === null && Boolean(sketch ?? loaded.data ?? loaded.problem);
+  const needsName = track.placeName === null && Boolean(loaded.data ?? loaded.problem);
   useEffect(() => void (needsName && library.namePlace(track.id)), [track.id, needsName]);
-  return { ...loaded, sketch: loaded.problem ? null : sketch };
+  return loaded;
 }

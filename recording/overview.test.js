@@ -2,7 +2,7 @@ import { extent, pairs, range, sum } from 'd3-array';
 import { mountainRoute } from '../simulation/outing.js';
 import { displace, haversineM } from '../utils/geo.js';
 import { HOUR_MS, SECOND_MS } from '../utils/time.js';
-import { buildOverview } from './overview.js';
+import { overviewFromRows } from './overviewFromRows.js';
 import { placeAt, previewPart } from './overviewPart.js';
 
 const HOME = { lat: 46, lon: 7 };
@@ -30,7 +30,7 @@ function overviewOf(points, track, heights = []) {
   const pages = (rows) => range(0, rows.length, 1000).map((from) => rows.slice(from, from + 1000));
   const durationS = points.at(-1).timeMs / SECOND_MS;
   const whole = { startedAt: iso(0), endedAt: iso(durationS), durationS, ...track };
-  return buildOverview(whole, pages(points), pages(heights));
+  return overviewFromRows(whole, pages(points), pages(heights));
 }
 
 test.each([7.75, 179.999])('a long track at %d° keeps its ends, shape and peaks', async (lon) => {

@@ -26,19 +26,15 @@ const simplifyLine = (places, toleranceM) =>
     simplifyPiece(places.slice(from, from + PIECE_POINTS), toleranceM),
   );
 
-/** Takes a path in parts, and holds only the places that give each segment's line its shape. */
-export function createPathThinner() {
-  const lines = new Map();
-  let toleranceM = FINEST_TOLERANCE_M;
-  return {
-    lines,
-    add(segment, places) {
-      lines.set(segment, (lines.get(segment) ?? []).concat(simplifyLine(places, toleranceM)));
-      // A line's two ends always stay, so they do not count.
-      while (sum(lines.values(), ({ length }) => length - 2) > MOST_POINTS) {
-        toleranceM *= TOLERANCE_GROWTH;
-        for (const [key, line] of lines) lines.set(key, simplifyLine(line, toleranceM));
-      }
-    },
-  };
+/** Holds only the places that give each segment's line its shape. */
+export const createPath = () => ({ lines: {}, toleranceM: FINEST_TOLERANCE_M });
+
+export function addToPath(path, segment, places) {
+  const { lines } = path;
+  lines[segment] = (lines[segment] ?? []).concat(simplifyLine(places, path.toleranceM));
+  // A line's two ends always stay, so they do not count.
+  while (sum(Object.values(lines), ({ length }) => length - 2) > MOST_POINTS) {
+    path.toleranceM *= TOLERANCE_GROWTH;
+    for (const key in lines) lines[key] = simplifyLine(lines[key], path.toleranceM);
+  }
 }

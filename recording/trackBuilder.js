@@ -1,5 +1,6 @@
 import { yieldToUi } from '../utils/yieldToUi.js';
 import { createEstimator } from './estimator.js';
+import { addToOverview, createOverviewDraft, overviewOf } from './overview.js';
 
 // The estimator gets through this many rows in a frame or two. Reading the next lets taps in.
 const STEP_ROWS = 120;
@@ -20,6 +21,7 @@ const FIRST_CHECKPOINT = { position: 0, begunCount: 0, counts: { points: 0, heig
 export async function openTrackBuilder(journal, output, part) {
   const checkpoint = (await output.loadCheckpoint()) ?? FIRST_CHECKPOINT;
   const estimator = createEstimator(checkpoint.estimator, part);
+  const overview = checkpoint.overview ?? createOverviewDraft();
   let { position, begunCount, counts } = checkpoint;
   let isInSegment = begunCount > 0;
   let checkpointPosition = position;
@@ -43,6 +45,7 @@ export async function openTrackBuilder(journal, output, part) {
 
   function takeRows() {
     const { points, heights } = estimator.takeSettled();
+    addToOverview(overview, { points, heights });
     unstored = {
       points: unstored.points.concat(points),
       heights: unstored.heights.concat(heights),
@@ -88,6 +91,7 @@ export async function openTrackBuilder(journal, output, part) {
         begunCount,
         counts: next,
         estimator: estimator.checkpoint(),
+        overview,
       });
       [counts, unstored] = [next, { points: [], heights: [] }];
     },
@@ -96,8 +100,10 @@ export async function openTrackBuilder(journal, output, part) {
     async finish() {
       endSegment();
       const stats = estimator.stats();
-      if (stats) await output.finish(takeRows(), stats);
-      return stats !== null;
+      if (!stats) return false;
+      const rows = takeRows();
+      await output.finish(rows, stats, overviewOf(overview, stats.segmentStarts));
+      return true;
     },
   };
 }

@@ -1,9 +1,5 @@
-import { range } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
-import { buildOverview } from '../recording/overview.js';
-
-// A longer track takes over a tenth of a second to thin, so a few of its points stand in meanwhile.
-const SKETCH = { abovePoints: 3000, points: 100 };
+import { overviewFromRows } from '../recording/overviewFromRows.js';
 
 /** Saved tracks, as the screens use them. `state.revision` goes up whenever one changes. */
 export function createTrackLibrary({ tracks, places }) {
@@ -18,18 +14,6 @@ export function createTrackLibrary({ tracks, places }) {
     if (name) await tracks.setPlaceName(track.key, name).then(announceChange, () => {});
   }
 
-  async function sketchOf(track) {
-    const positions = range(SKETCH.points).map((index) =>
-      Math.round((index * (track.pointCount - 1)) / (SKETCH.points - 1)),
-    );
-    const { lines, altitude, speed } = await buildOverview(
-      track,
-      [await tracks.pointsAt(track, positions)],
-      [],
-    );
-    return { lines, altitude, speed };
-  }
-
   return {
     state,
     announceChange,
@@ -38,12 +22,15 @@ export function createTrackLibrary({ tracks, places }) {
     pagesOf: tracks.pagesOf,
     namePlace,
 
-    /** The thinned lines for a track's map and chart. They are worked out once, and then stored. */
-    async overview(track, onSketch) {
+    /** The thinned lines for a track's map and chart. */
+    async overview(track) {
       const stored = await tracks.overviewOf(track);
       if (stored) return stored;
-      if (onSketch && track.pointCount > SKETCH.abovePoints) onSketch(await sketchOf(track));
-      const built = await buildOverview(track, tracks.pagesOf(track), tracks.heightPagesOf(track));
+      const built = await overviewFromRows(
+        track,
+        tracks.pagesOf(track),
+        tracks.heightPagesOf(track),
+      );
       // On a full disk they are worked out again the next time.
       tracks.keepOverview(track, built).catch(() => {});
       return built;

@@ -22,7 +22,10 @@ async function writeRows(sql, builtKey, { first, ...rows }) {
   }
 }
 
-/** Where a track builder's points, heights, checkpoints and figures go. */
+const writeOverview = (sql, builtKey, overview) =>
+  sql.runAsync('REPLACE INTO overviews VALUES (?, ?)', [builtKey, JSON.stringify(overview)]);
+
+/** Where a track builder's points, heights, checkpoints, figures and overview go. */
 export function createBuildStore(database) {
   // Another release's estimator may read a checkpoint differently.
   const stampOf = ({ id }) => `${app.version} ${id}`;
@@ -67,9 +70,10 @@ export function createBuildStore(database) {
         return writeWhile('recording', journal.key(), write, { isSynced: false });
       },
 
-      finish: (rows, stats) =>
+      finish: (rows, stats, overview) =>
         writeWhile('recording', journal.key(), async (sql, { key }) => {
           await writeRows(sql, key, rows);
+          await writeOverview(sql, key, overview);
           await sql.runAsync('DELETE FROM checkpoints WHERE trackKey = ?', [key]);
           await updateTrack(sql, key, { ...columnsOfStats(stats), status: 'saved' });
         }),
@@ -84,7 +88,7 @@ export function createBuildStore(database) {
           isSynced: false,
         }),
 
-      finish: (rows, stats) =>
+      finish: (rows, stats, overview) =>
         writeWhile('saved', trackKey, async (sql, track) => {
           const builtKey = builtKeyOf({ key: trackKey, trim });
           await writeRows(sql, DRAFT_KEY, rows);
@@ -96,6 +100,7 @@ export function createBuildStore(database) {
             const move = `UPDATE ${name} SET trackKey = ? WHERE trackKey = ?`;
             await sql.runAsync(move, [builtKey, DRAFT_KEY]);
           }
+          await writeOverview(sql, builtKey, overview);
           const trimmed = trim && { trim, whole: wholeColumnsOf(track), placeName: null };
           await updateTrack(sql, trackKey, { ...columnsOfStats(stats), ...trimmed });
         }),

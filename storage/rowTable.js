@@ -6,8 +6,8 @@ export const PAGE_ROWS = 1000;
 function rowTable(table, columns) {
   const insert = `REPLACE INTO ${table} (trackKey, position, ${columns})
     SELECT ?, ? + key, ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`;
-  const asJson = `json_group_array(json_object(${columns.map((name) => `'${name}', ${name}`)})) AS json`;
-  const select = `SELECT max(position) + 1 AS next, ${asJson}
+  const select = `SELECT max(position) + 1 AS next,
+      json_group_array(json_object(${columns.map((name) => `'${name}', ${name}`)})) AS json
     FROM (SELECT * FROM ${table} WHERE trackKey = ? AND position >= ? ORDER BY position LIMIT ?)`;
 
   /** Up to `count` rows from position `first` on, and the `next` position: null if there were none. */
@@ -20,13 +20,6 @@ function rowTable(table, columns) {
 
   return {
     page,
-
-    async at(database, trackKey, positions) {
-      const query = `SELECT ${asJson} FROM ${table}
-        WHERE trackKey = ? AND position IN (SELECT value FROM json_each(?))`;
-      const values = [trackKey, JSON.stringify(positions)];
-      return JSON.parse((await database.read((sql) => sql.getFirstAsync(query, values))).json);
-    },
 
     async *pages(database, trackKey) {
       for (let first = 0; ;) {

@@ -24,13 +24,12 @@ export function createTrackStore(database) {
     find: (id) => database.read((sql) => readTrack(sql, 'saved', 'id', id)),
 
     pagesOf: (track) => pointRows.pages(database, builtKeyOf(track)),
-    pointsAt: (track, positions) => pointRows.at(database, builtKeyOf(track), positions),
     heightPagesOf: (track) => heightRows.pages(database, builtKeyOf(track)),
     trim: inTurn(createRebuilder(database).trim),
     rename: setColumn('name'),
     setPlaceName: setColumn('placeName'),
 
-    /** What `keepOverview` was given, or null. */
+    /** Null for a track that was saved without one, or carried over from a damaged file. */
     async overviewOf(track) {
       const row = await database.read((sql) =>
         sql.getFirstAsync('SELECT json FROM overviews WHERE trackKey = ? AND json_valid(json)', [

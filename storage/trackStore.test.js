@@ -101,7 +101,6 @@ test('a deletion is all or nothing, and leaves no row of the track and every oth
   const others = await rig.contents();
   const track = await rig.record(40);
   await rig.tracks.trim(track, { fromS: 5, toS: 30 });
-  await rig.tracks.keepOverview(track, []);
   const before = await rig.contents();
 
   const expectUnchanged = async () => expect(await rig.contents()).toEqual(before);
@@ -109,6 +108,7 @@ test('a deletion is all or nothing, and leaves no row of the track and every oth
     await rig.failEachCall(() => rig.tracks.remove(track.key), expectUnchanged),
   ).toBeGreaterThan(4);
   expect(await rig.contents()).toEqual(others);
+  expect(await rig.rows('overviews')).toMatchObject([{ trackKey: 1 }]);
 });
 
 describe('a trim', () => {
@@ -184,7 +184,7 @@ describe('a trim', () => {
     expect(await rig.saved()).toEqual([track]);
   });
 
-  test('drops the stored overview, and refuses one of an earlier trim', async () => {
+  test('replaces the stored overview, and refuses one of an earlier trim', async () => {
     const rig = createRig();
     const { id } = await rig.record(40);
     const trimTo = async (toS) => {
@@ -196,6 +196,6 @@ describe('a trim', () => {
     expect(await rig.tracks.overviewOf(first)).toEqual(['first']);
     const second = await trimTo(20);
     await rig.tracks.keepOverview(first, ['late']);
-    expect(await rig.tracks.overviewOf(second)).toBeNull();
+    expect((await rig.tracks.overviewOf(second)).lines[0].at(-1).timeS).toBe(20);
   });
 });

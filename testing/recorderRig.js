@@ -15,7 +15,8 @@ export function connect(path) {
   return connections.at(-1);
 }
 
-const TABLES = ['tracks', 'segments', 'journal', 'points', 'heights', 'checkpoints', 'overviews'];
+// Overviews are left out, since one that is missing is made again.
+const TABLES = ['tracks', 'segments', 'journal', 'points', 'heights', 'checkpoints'];
 
 /**
  * A recorder and its storage on a bike ride. `launch` replaces the recorder, as a kill does, and
