@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid';
 import { storageName } from './edition';
 
 export { default as keyValues } from '@react-native-async-storage/async-storage';
+export * from './databaseFiles';
 export const settingsKey = `${storageName}/settings`;
 
 const fileName = (suffix = '') => `${storageName}${suffix}.db`;

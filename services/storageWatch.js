@@ -15,7 +15,7 @@ export function storageWarning({ writeError, isNearlyFull }) {
   };
 }
 
-/** Holds the reserve from each Start on, and sends a notification when storing is at risk. */
+/** Prepares for a full disk and damage at each Start, and notifies when storing is at risk. */
 export function watchStorage({ storage, recorder, notify }) {
   let notifiedTitle;
 
@@ -30,8 +30,10 @@ export function watchStorage({ storage, recorder, notify }) {
 
   storage.state.subscribe(check);
   recorder.state.subscribe(({ phase }, last) => {
-    if (phase === 'recording' && ['idle', 'interrupted'].includes(last.phase))
+    if (phase === 'recording' && ['idle', 'interrupted'].includes(last.phase)) {
       storage.holdReserve();
+      storage.keepFirstPage().catch(() => {});
+    }
     check();
   });
 }

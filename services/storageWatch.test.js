@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { watchStorage } from './storageWatch.js';
 
 test('each new danger to a recording is notified once, and each Start takes the reserve', () => {
-  const storage = { state: createStore(() => ({ isNearlyFull: false })), holdReserve: jest.fn() };
+  const storage = {
+    state: createStore(() => ({ isNearlyFull: false })),
+    holdReserve: jest.fn(),
+    keepFirstPage: async () => {},
+  };
   const recorder = { state: createStore(() => ({ phase: 'idle', writeError: null })) };
   const titles = [];
   watchStorage({ storage, recorder, notify: async ({ title }) => titles.push(title) });

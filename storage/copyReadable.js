@@ -1,4 +1,4 @@
-import { isDamage } from './failure.js';
+import { unlessDamaged } from './failure.js';
 import { PAGE_ROWS } from './rowTable.js';
 
 // A key of two columns is handled as one number. No track has this many rows.
@@ -6,9 +6,9 @@ const ROWS_PER_TRACK = 2 ** 24;
 // Beyond every key, time stamps included, and still exact.
 const KEY_LIMIT = 2 ** 48;
 
-/** Undefined where the file is damaged. */
-export const unlessDamaged = (reading) =>
-  reading.catch((error) => (isDamage(error) ? undefined : Promise.reject(error)));
+// By way of the schema's own table, which fails if that is damaged. The pragma alone gives no rows.
+const COLUMNS = `SELECT info.name, pk FROM sqlite_schema AS own, pragma_table_info(own.name) AS info
+  WHERE own.name = ?`;
 
 /** The first key after `badKey` from which reading works: steps that double, then bisection. */
 async function skipDamage(badKey, isReadable) {
@@ -30,7 +30,7 @@ async function skipDamage(badKey, isReadable) {
  * stretches that it could not, each as `[first, last]` of the key's first column.
  */
 export async function copyReadable(table, damaged, database) {
-  const columns = await unlessDamaged(damaged.getAllAsync(`PRAGMA table_info(${table})`));
+  const columns = await unlessDamaged(damaged.getAllAsync(COLUMNS, [table]));
   if (!columns) return [[-Infinity, Infinity]];
   // The damaged file may be of an earlier format.
   if (!columns.length) return [];

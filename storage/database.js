@@ -32,3 +32,9 @@ export function createDatabase(connection) {
     write: (job, options) => turns.runExclusive(() => transact(job, options)),
   };
 }
+
+/** Runs `job` on a connection of its own to one of the `files`, and closes it. */
+export async function withConnection(files, suffix, job) {
+  const connection = await files.connect(suffix);
+  return job(connection).finally(() => connection.closeAsync());
+}

@@ -6,6 +6,10 @@ export const isDamage = says(/not a database|malformed/i);
 /** Outside the main file, SQLite reports a full disk as a failure to open or to write. */
 export const mayBeFullDisk = says(/disk is full|no space|disk I\/O error|(unable to|not) open/i);
 
+/** Undefined where the file is damaged. */
+export const unlessDamaged = (reading) =>
+  reading.catch((error) => (isDamage(error) ? undefined : Promise.reject(error)));
+
 /** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
 export function explainFailure(error) {
   if (error instanceof NewerFormatError) {

@@ -38,11 +38,12 @@ function createRigOnFiles() {
 }
 
 /** A trimmed track, another, an unfinished one and some weather, and then `spoil(path)`. */
-async function damagedRig(spoil) {
+async function damagedRig(spoil, { hasFirstPageCopy = true } = {}) {
   const rig = createRigOnFiles();
   await rig.tracks.trim(await rig.record(300), { fromS: 20, toS: 250 });
   await rig.tracks.rename((await rig.record(300)).key, `L'Aiguille, "7"`);
   await rig.recorder.start();
+  if (hasFirstPageCopy) await rig.database.keepFirstPage();
   await rig.ride(300);
   await rig.database.write((sql) =>
     sql.execAsync(
@@ -117,8 +118,90 @@ test('a format 1 file too damaged to migrate still gets an end for each segment'
 
 test('a file that was cut short gives up what is left of it', async () => {
   const { rig, saved } = await damagedRig((path) => truncateSync(path, statSync(path).size - 8192));
+  const damagedBytes = readFileSync(rig.path);
   expect(await rig.saved()).toEqual(saved);
+  expect(readFileSync(rig.path).equals(damagedBytes)).toBe(true);
   expect(await rig.database.damage()).toMatchObject({ hasLostAll: false });
+});
+
+describe.each([
+  ['zeroed', 0, 0],
+  ['overwritten', 0, 0x55],
+  ['zeroed behind its header', 100, 0],
+])('a first page that is %s', (_, from, byte) => {
+  const spoil = (path) => writeFileSync(path, readFileSync(path).fill(byte, from, 4096));
+
+  test('comes back from its copy, and nothing is lost', async () => {
+    const { rig, before } = await damagedRig(spoil);
+    expect(await everything(rig)).toEqual(before);
+    expect(await rig.database.damage()).toEqual(NOTHING_LOST);
+  });
+
+  test('with no copy is told of, and the file is kept as it is', async () => {
+    const { rig } = await damagedRig(spoil, { hasFirstPageCopy: false });
+    const damagedBytes = readFileSync(rig.path);
+    await rig.tracks.remove((await rig.record(20)).key);
+    expect(await rig.database.damage()).toMatchObject({ hasLostAll: true });
+    expect(readFileSync(rig.path).equals(damagedBytes)).toBe(true);
+  });
+});
+
+test('the copy of a first page serves however the file has grown and shrunk since', async () => {
+  const rig = createRigOnFiles();
+  await rig.tracks.remove((await rig.record(300)).key);
+  await rig.database.keepFirstPage();
+  await rig.record(600);
+  const before = await everything(rig);
+  // The second time, it is the successor's.
+  for (const suffix of ['', '-2']) {
+    await closeAll();
+    zeroPage(rig.path + suffix, rootOf('sqlite_schema'));
+    rig.launch();
+    expect(await everything(rig)).toEqual(before);
+    await rig.database.keepFirstPage();
+  }
+});
+
+describe.each([
+  ['a leaf', zeroing(leafOf('points', 0.7))],
+  ['its first page', zeroing(rootOf('sqlite_schema'))],
+  ['the list of tracks', zeroing(rootOf('tracks'))],
+  ['its end', (path) => truncateSync(path, statSync(path).size - 8192)],
+])('a file that was kept for damage to %s', (_, spoil) => {
+  test('is emptied when one of its tracks is deleted, and the others stay', async () => {
+    const { rig } = await damagedRig(spoil);
+    await everything(rig);
+    const [newer, older] = await rig.saved();
+    await rig.tracks.remove(newer.key);
+    expect(statSync(rig.path).size).toBe(4096);
+    rig.launch();
+    expect(await rig.saved()).toEqual([older]);
+    await rig.tracks.remove(older.key);
+    expect(await rig.saved()).toEqual([]);
+  });
+});
+
+test('a kept file outlasts the deletion of a later track, and no kept file breaks the series', async () => {
+  const { rig, saved } = await damagedRig(zeroing(leafOf('points', 0.7)));
+  await everything(rig);
+  await rig.recorder.open();
+  await rig.save();
+  const later = await rig.record(20);
+  await closeAll();
+  zeroPage(`${rig.path}-2`, leafOf('points', 0.7));
+  rig.launch();
+  await everything(rig);
+  await rig.tracks.remove(later.key);
+  const isEmptied = (suffix) => statSync(rig.path + suffix).size === 4096;
+  expect(['', '-2'].map(isEmptied)).toEqual([false, true]);
+  rig.launch();
+  expect((await rig.saved()).slice(1)).toEqual(saved);
+});
+
+test('a launch opens one file and no other', async () => {
+  const rig = createRigOnFiles();
+  await rig.saved();
+  expect(connections).toHaveLength(1);
 });
 
 test('recording goes on, file after file, even if nothing can be read', async () => {

@@ -1,5 +1,6 @@
 import { formatDateTime } from '../utils/format.js';
-import { copyReadable, unlessDamaged } from './copyReadable.js';
+import { copyReadable } from './copyReadable.js';
+import { unlessDamaged } from './failure.js';
 import { createRebuilder } from './rebuild.js';
 import { COMPLETE_FORMAT_1_ROWS } from './schema.js';
 import { builtKeyOf, countPoints, deleteBuilt, toTrack, updateTrack } from './trackRow.js';

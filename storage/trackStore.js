@@ -53,12 +53,15 @@ export function createTrackStore(database) {
     },
 
     remove: inTurn((trackKey) =>
-      database.write(async (sql) => {
-        for (const builtKey of [trackKey, -trackKey, DRAFT_KEY]) await deleteBuilt(sql, builtKey);
-        await sql.runAsync('DELETE FROM journal WHERE trackKey = ?', [trackKey]);
-        await sql.runAsync('DELETE FROM segments WHERE trackKey = ?', [trackKey]);
-        await sql.runAsync('DELETE FROM tracks WHERE key = ?', [trackKey]);
-      }),
+      database.write(
+        async (sql) => {
+          for (const builtKey of [trackKey, -trackKey, DRAFT_KEY]) await deleteBuilt(sql, builtKey);
+          await sql.runAsync('DELETE FROM journal WHERE trackKey = ?', [trackKey]);
+          await sql.runAsync('DELETE FROM segments WHERE trackKey = ?', [trackKey]);
+          await sql.runAsync('DELETE FROM tracks WHERE key = ?', [trackKey]);
+        },
+        { deletedKey: trackKey },
+      ),
     ),
   };
 }

@@ -124,6 +124,18 @@ test('a database that comes from a newer version is named and left untouched', a
   expect(user.text(/^0:20 ·/)).toBeVisible();
 });
 
+test('a zeroed first page loses no track', async () => {
+  const { phone, user } = await openApp();
+  await user.record(walkFrom(VALLEY), 20);
+  phone.kill();
+  writeFileSync(phone.database.path(), readFileSync(phone.database.path()).fill(0, 0, 4096));
+  await phone.launch();
+  await phone.wait(1);
+  expect(user.text(/Nothing was lost/)).toBeVisible();
+  await user.open('Tracks');
+  expect(user.text(/^0:20 ·/)).toBeVisible();
+});
+
 test('damaged settings fall back to their defaults, one by one', async () => {
   const { phone, user } = await openApp();
   const [key] = phone.asyncStorage.items.keys();

@@ -1,9 +1,12 @@
+import { closeSync, existsSync, openSync, readFileSync, writeFileSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
 import { nativeError } from './system.js';
 
 const CACHE = 'file:///cache/';
+const DOCUMENTS = 'file:///documents/';
 
-/** expo-file-system's `File`, `Directory` and `Paths`, in memory. */
-export function createFileSystem({ system }) {
+/** expo-file-system's `File`, `Directory` and `Paths`, in memory but for SQLite's own folder. */
+export function createFileSystem({ system, folder }) {
   const folders = new Set([CACHE]);
   const files = new Map();
 
@@ -25,8 +28,25 @@ export function createFileSystem({ system }) {
     }
   }
 
+  const sqliteFile = (path) => ({
+    exists: existsSync(path),
+    create() {
+      if (system.isDiskFull) throw nativeError('ERR_UNABLE_TO_CREATE', 'No space left on device');
+      writeFileSync(path, '', { flag: 'wx' });
+    },
+    open() {
+      const file = openSync(path, 'r+');
+      return {
+        readBytes: (length) => new Uint8Array(readFileSync(file).subarray(0, length)),
+        writeBytes: (bytes) => writeSync(file, bytes),
+        close: () => closeSync(file),
+      };
+    },
+  });
+
   class File {
     constructor(parent, name) {
+      if (parent.uri === DOCUMENTS) return sqliteFile(join(folder, /^SQLite\/(.+)/.exec(name)[1]));
       this.uri = new URL(name, parent.uri).href;
       this.folder = new URL('.', this.uri).href;
     }
@@ -47,6 +67,12 @@ export function createFileSystem({ system }) {
   return {
     /** Text by address. */
     files,
-    modules: () => ({ 'expo-file-system': { Directory, File, Paths: { cache: { uri: CACHE } } } }),
+    modules: () => ({
+      'expo-file-system': {
+        Directory,
+        File,
+        Paths: { cache: { uri: CACHE }, document: { uri: DOCUMENTS } },
+      },
+    }),
   };
 }
