@@ -48,7 +48,7 @@ export function chooseShiftMs(timeline, { shiftMs, latestMs }) {
     hasFix && ownMs <= latestMs && ownMs > Math.max(releasedMs, latestMs - LATE_WINDOW_MS);
   if (isLate && !overruns(timesMs, timeline, latestMs)) return shiftMs;
 
-  const knownMs = [0, ...streams.flatMap((stream) => [stream.shiftMs, stream.formerShiftMs])].find(
+  const knownMs = timeline.shiftsMs.find(
     (byMs) => stampMs + byMs > latestMs && Math.abs(stampMs + byMs - nowMs) <= IN_STEP_MS,
   );
   if (knownMs !== undefined) return knownMs;

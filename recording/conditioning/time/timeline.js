@@ -18,15 +18,15 @@ const ALONE_INTERVALS = 20;
 const TRAVELLED_M = 100;
 
 export function createTimeline(startMs) {
-  const stream = { shiftMs: 0, formerShiftMs: 0, latestMs: startMs - 1 };
+  const stream = { shiftMs: 0, latestMs: startMs - 1 };
   return {
     startMs,
     nowMs: startMs,
     releasedMs: startMs - 1,
     intervalMs: null,
-    lastShiftMs: 0,
+    shiftsMs: [0],
     streams: [stream, stream],
-    newestStampMs: null,
+    newestStampMs: startMs,
     seen: [],
     waiting: [],
     placed: [],
@@ -43,10 +43,9 @@ export const copyTimeline = (timeline) => ({
 /** Overlapping batches deliver the same fix again. */
 function isRepeat(timeline, { timeMs, lat, lon }) {
   const { seen } = timeline;
-  const isOld = timeMs <= timeline.newestStampMs;
   const isSame = (fix) => fix[0] === timeMs && fix[1] === lat && fix[2] === lon;
-  if (isOld && seen.some(isSame)) return true;
-  if (!isOld) timeline.newestStampMs = timeMs;
+  if (timeMs > timeline.newestStampMs) timeline.newestStampMs = timeMs;
+  else if (seen.some(isSame)) return true;
   if (seen.push([timeMs, lat, lon]) > 2 * REMEMBERED) seen.splice(0, REMEMBERED);
   return false;
 }
@@ -87,11 +86,11 @@ function placeNext(timeline, isEnd) {
 
   const shiftMs = isInStep ? stream.shiftMs : chooseShiftMs(timeline, stream);
   const timeMs = entry.timeMs + shiftMs;
-  const formerShiftMs = shiftMs === stream.shiftMs ? stream.formerShiftMs : stream.shiftMs;
-  const moved = { shiftMs, formerShiftMs, latestMs: Math.max(stream.latestMs, timeMs) };
+  const moved = { shiftMs, latestMs: Math.max(stream.latestMs, timeMs) };
   timeline.streams = entry.hasFix ? [timeline.streams[0], moved] : [moved, timeline.streams[1]];
   timeline.nowMs = Math.max(nowMs, timeMs);
-  timeline.lastShiftMs = shiftMs;
+  // A clock that changes tends to come back, and the other stream to follow it.
+  if (shiftMs !== stream.shiftMs) timeline.shiftsMs = [shiftMs, stream.shiftMs, 0];
   if (timeMs >= nowMs) placed.push(shiftMs ? { ...entry, timeMs } : entry);
   else placed.splice(placeOf(placed, timeMs), 0, { ...entry, timeMs });
   waiting.shift();
@@ -130,8 +129,8 @@ export function endTimeline(timeline, stopMs) {
     if (!hasTravelled) return { entries: placed.slice(0, -1), endMs: before.timeMs + intervalMs };
   }
   // Stop is on the phone's clock, which need not be the receiver's.
-  const { nowMs, lastShiftMs } = timeline;
-  const isNear = (timeMs) => Math.abs(timeMs - nowMs) <= LATE_WINDOW_MS;
-  const shiftMs = isNear(stopMs) && !isNear(stopMs + lastShiftMs) ? 0 : lastShiftMs;
+  const { nowMs, shiftsMs } = timeline;
+  const isNear = (byMs) => Math.abs(stopMs + byMs - nowMs) <= LATE_WINDOW_MS;
+  const shiftMs = shiftsMs.find(isNear) ?? shiftsMs[0];
   return { entries: placed, endMs: stopMs === null ? nowMs : Math.max(nowMs, stopMs + shiftMs) };
 }
