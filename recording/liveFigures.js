@@ -6,86 +6,91 @@ import { SILENCE_S } from './limits.js';
 // The live figures are those of the track if it were stopped now. Such a preview costs too much for
 // every fix, so in between the distance follows the fixes, no faster than the known speed.
 
-// A preview lasts for this share of the samples so far, within these times.
-const LASTS = { share: 0.15, longestMs: 60 * SECOND_MS };
-// It ends sooner, though not at once, when the traveller outpaces it or has changed height.
-const OUTPACED = { afterMs: 4 * SECOND_MS, byM: 12, perAccuracy: 2, riseM: 7, riseShare: 0.025 };
+// A preview lasts for this share of the segment so far, and no longer than this.
+const LASTS = { share: 0.25, longestMs: 150 * SECOND_MS };
+// It ends sooner once the height has changed this much, or the fixes have left it this far behind.
+const RISE = { leastM: 7, share: 0.025, smoothing: 0.6 };
+const LAG = { leastM: 12, perAccuracy: 2 };
+// Fixes that run ahead may be strays, and a distance once shown cannot be taken back.
+const JUDGED_AFTER_MS = 5 * SECOND_MS;
 // The fixes are followed in chords this long, in which their jitter adds little.
 const CHORD_MS = 4 * SECOND_MS;
-// The first fixes after Start or a silence are often wrong, and a distance once shown cannot be taken back.
-const FIXES_TO_JUDGE = 6;
+// Below this speed, or this share of the pace, a chord may be nothing but jitter.
+const RESTING = { mps: 0.4, share: 0.5 };
 
-const noSamples = () => ({ firstMs: null, nowMs: null, fix: null, pressureHpa: null, altM: null });
+const isSilence = (from, to) => to.timeMs - from?.timeMs > SILENCE_S * SECOND_MS;
 
-/** By the barometer if there is one. Only its changes matter. */
-const roughHeightM = ({ pressureHpa, altM }) =>
-  pressureHpa ? standardAltitudeM(pressureHpa) : altM;
+function chordM(from, to, paceMps) {
+  const lengthM = haversineM(from, to);
+  const chordS = (to.timeMs - from.timeMs) / SECOND_MS;
+  const reportedMps = Math.min(from.reportedMps, to.reportedMps);
+  const speedMps = reportedMps || lengthM / chordS;
+  const isTravel = chordS > 0 && speedMps > Math.max(RESTING.mps, RESTING.share * paceMps);
+  if (!isTravel || isSilence(from, to)) return 0;
+  return Math.min(lengthM, Math.max(paceMps, reportedMps) * chordS);
+}
 
-/** `preview()` gives the figures if Stop were tapped now, and the pace at the last fix. */
+/** `preview()` gives the figures if Stop were tapped now, and the last pace. */
 export function createLiveFigures(preview) {
-  const shown = { distanceM: null, ascentM: null, descentM: null };
-  let latest = noSamples();
+  const shown = { distanceM: 0, ascentM: null, descentM: null };
+  let latest = {};
   let known = null;
-  let fixesInRun = 0;
-  let isUnjudged = false;
 
-  /** The distance since the preview. */
-  function follow() {
-    const { chordFrom, paceMps } = known;
-    const { fix } = latest;
-    if (!chordFrom) return 0;
-    const chordMs = Math.abs(fix.timeMs - chordFrom.timeMs);
-    const speedMps = Math.min(fix.reportedMps || paceMps, chordFrom.reportedMps || paceMps);
-    const reachM = (Math.max(paceMps, speedMps) * chordMs) / SECOND_MS;
-    const followedM = known.followedM + Math.min(reachM, haversineM(chordFrom, fix));
-    if (chordMs >= CHORD_MS) Object.assign(known, { chordFrom: fix, followedM });
-    return followedM;
+  function follow(fix) {
+    const { previewed, chordFrom = previewed.fix ?? fix, paceMps } = known;
+    known.followedM = known.chordsM + chordM(chordFrom, fix, paceMps);
+    if (Math.abs(fix.timeMs - chordFrom.timeMs) >= CHORD_MS)
+      Object.assign(known, { chordFrom: fix, chordsM: known.followedM });
+    const slackM = Math.max(LAG.leastM, LAG.perAccuracy * fix.accuracyM);
+    if (!previewed.fix || haversineM(previewed.fix, fix) > known.followedM + slackM)
+      known.outpacedAtMs ??= fix.timeMs;
   }
 
-  function isStale(followedM) {
-    const { previewed, ascentM, descentM } = known;
-    const { fix, nowMs } = latest;
-    const sinceMs = Math.abs(nowMs - previewed.nowMs);
-    if (sinceMs > Math.min(LASTS.longestMs, LASTS.share * (previewed.nowMs - previewed.firstMs)))
-      return true;
-    if (sinceMs < OUTPACED.afterMs) return false;
-    const riseM = Math.abs(roughHeightM(latest) - roughHeightM(previewed));
-    if (riseM > Math.max(OUTPACED.riseM, OUTPACED.riseShare * Math.max(ascentM, descentM)))
-      return true;
-    if (!previewed.fix) return fix !== null;
-    const slackM = Math.max(OUTPACED.byM, OUTPACED.perAccuracy * (fix.accuracyM ?? 0));
-    return haversineM(previewed.fix, fix) > followedM + slackM;
+  /** By the barometer if there is one. A hill that has been crossed shows only in the range. */
+  function followHeight({ pressureHpa, gpsAltM }) {
+    latest.hasBarometer ||= pressureHpa !== null;
+    const altM = latest.hasBarometer ? pressureHpa && standardAltitudeM(pressureHpa) : gpsAltM;
+    if (altM === null) return;
+    latest.altM = altM + RISE.smoothing * ((latest.altM ?? altM) - altM);
+    latest.lowM = Math.min(latest.lowM ?? altM, latest.altM);
+    latest.highM = Math.max(latest.highM ?? altM, latest.altM);
+  }
+
+  function isStale() {
+    const { previewed, outpacedAtMs, ascentM, descentM } = known;
+    const sinceMs = Math.abs(latest.timeMs - (outpacedAtMs ?? previewed.timeMs));
+    // Where every fix ends a silence, there is nothing to wait for.
+    if (outpacedAtMs) return sinceMs >= JUDGED_AFTER_MS || latest.silences > 1;
+    const lastsMs = Math.min(LASTS.longestMs, LASTS.share * (previewed.timeMs - previewed.firstMs));
+    const hasRisen =
+      latest.highM - latest.lowM > Math.max(RISE.leastM, RISE.share * Math.max(ascentM, descentM));
+    return !(sinceMs <= lastsMs) || (hasRisen && sinceMs >= JUDGED_AFTER_MS);
   }
 
   return {
     /** For the start or end of a segment. */
     reset() {
-      [latest, known, fixesInRun, isUnjudged] = [noSamples(), null, 0, false];
+      [latest, known] = [{}, null];
     },
 
     add(entry) {
-      const { timeMs } = entry;
-      latest.nowMs = timeMs;
-      latest.firstMs ??= timeMs;
-      latest.pressureHpa = entry.pressureHpa ?? latest.pressureHpa;
+      latest.timeMs = entry.timeMs;
+      latest.firstMs ??= entry.timeMs;
+      followHeight(entry);
       if (!entry.isFix) return;
-      latest.altM = entry.gpsAltM ?? latest.altM;
-      const endsSilence = !(timeMs - latest.fix?.timeMs <= SILENCE_S * SECOND_MS);
-      // Where every fix ends a silence, there is nothing to wait for.
-      if (endsSilence) isUnjudged = fixesInRun !== 1;
-      fixesInRun = endsSilence ? 1 : fixesInRun + 1;
-      if (isUnjudged && fixesInRun === FIXES_TO_JUDGE) [isUnjudged, known] = [false, null];
+      latest.silences = isSilence(latest.fix, entry) ? latest.silences + 1 : 0;
       latest.fix = entry;
+      if (known) follow(entry);
     },
 
     /** The distance, ascent and descent never go back. */
     read() {
-      if (!known || isStale(follow())) {
-        known = { ...preview(), previewed: { ...latest }, chordFrom: latest.fix, followedM: 0 };
+      if (!known || isStale()) {
+        known = { ...preview(), previewed: { ...latest }, chordsM: 0, followedM: 0 };
+        latest.lowM = latest.highM = latest.altM;
       }
-      const { distanceM, ascentM, descentM, altitudes, isTooShort, durationS } = known;
-      if (!isUnjudged) shown.distanceM = Math.max(shown.distanceM, distanceM + follow());
-      shown.distanceM ??= distanceM;
+      const { distanceM, followedM, ascentM, descentM, altitudes, isTooShort, durationS } = known;
+      shown.distanceM = Math.max(shown.distanceM, distanceM + followedM);
       if (ascentM !== null) shown.ascentM = Math.max(shown.ascentM, ascentM);
       if (descentM !== null) shown.descentM = Math.max(shown.descentM, descentM);
       return { ...shown, altitudes, isTooShort, durationS };

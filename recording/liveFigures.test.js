@@ -51,6 +51,8 @@ test('the figures never go back, and end within 2% or 20 m, and 3% or 10 m of as
   ));
 
 const north = (byM, from, to) => altered(WALK, (fix) => displace(fix, 0, byM), from, to);
+const DESCENT = outingAlong([{ durationS: 220, speedMs: 14, headingDeg: 90 }]);
+const BUMPS = [6, -12, 6].map((riseM) => ({ durationS: 3 * Math.abs(riseM), speedMs: 5, riseM }));
 const ending = (...legs) => [outingAlong(legs, { barometer: true })];
 
 test.each([
@@ -58,12 +60,14 @@ test.each([
   ['a far first fix', [north(5000, 0, 1)]],
   ['a first fix a street away', [north(150, 0, 1)]],
   ['a stray after a gap', [without(north(3000, 300, 301), 200, 300)]],
+  ['a hop on a descent', [altered(DESCENT, (fix) => displace(fix, 45, 0), 200, 204)]],
   ['a clock set back', [altered(WALK, ({ timeMs }) => ({ timeMs: timeMs - HOUR_MS }), 200)]],
   ['every fix twice', [WALK.flatMap((fix) => [fix, fix])]],
   ['a fix every 10 s', [WALK.filter((_, second) => second % 10 === 0)]],
   ['a fix every 50 s', [WALK.filter((_, second) => second % 50 === 0)]],
   ['a sudden stop', ending({ durationS: 200, speedMs: 4 }, { durationS: 40 })],
   ['a late setting off', ending({ durationS: 452 }, { durationS: 22, speedMs: 4 })],
+  ['late bumps', ending({ durationS: 900, speedMs: 5 }, ...BUMPS, ...BUMPS, ...BUMPS)],
   ['a late lift', ending({ durationS: 452, speedMs: 1 }, { durationS: 25, riseM: 25 })],
   [
     'a late setting off with no speeds',
@@ -137,12 +141,12 @@ test.each([
   ['a rest indoors', claiming(25, lasting({}, 6)), {}],
   ['a ride that has sped up', lasting({ speedMs: 9 }), { paceMps: 4 }],
   ['a lift, late in the day', lasting({ speedMs: 4, riseM: 1200 }), { paceMps: 4, ascentM: 3000 }],
-])('%s takes a preview about once a minute', (_, samples, figures) => {
-  expectStats(follow(samples, figures), { previews: [12, 3] });
+])('%s takes a preview only every few minutes', (_, samples, figures) => {
+  expectStats(follow(samples, figures), { previews: [6, 2] });
 });
 
-test('fixes that outpace the preview bring a new one, though only every 4 s', () => {
-  expectStats(follow(claiming(4, lasting({ speedMs: 30 })), {}), { previews: [150, 1] });
+test('fixes that outpace the preview bring a new one, though only every 6 s', () => {
+  expectStats(follow(claiming(4, lasting({ speedMs: 30 })), {}), { previews: [100, 1] });
 });
 
 test('jitter at a sudden rest adds little before the next preview', () => {
