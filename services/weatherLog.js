@@ -151,14 +151,17 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
     }));
   }
 
+  const correctedHpa = (sensorHpa) => sensorHpa + offsetHpaOf(barometer);
+
   function corrected(rows) {
-    for (const row of rows) row.pressureHpa += offsetHpaOf(barometer);
+    for (const row of rows) row.pressureHpa = correctedHpa(row.pressureHpa);
     return rows;
   }
 
   return {
     state,
     refresh,
+    correctedHpa,
     open: () => turns.runExclusive(restore),
     add: (samples) => run(() => takeIn(samples, now()), false),
     calibrate: (known) => edit(() => calibrate(barometer, known, now())),
