@@ -9,13 +9,13 @@ const FORMATS = ['.,', ',.'].map(([mark, otherMark]) => ({
 
 /**
  * What a number as people write it means with each decimal mark that fits, the point first:
- * "1,620" gives `[{ mark: '.', value: 1620 }, { mark: ',', value: 1.62 }]`.
+ * "1,620" gives `[{ format: '.', value: 1620 }, { format: ',', value: 1.62 }]`.
  */
 export function numberMeanings(text) {
   const plain = text.normalize('NFKC').replace(/[−–—]/g, '-');
   return FORMATS.flatMap(({ mark, pattern }) => {
     const [fits, sign, whole, fraction = '', exponent = ''] = pattern.exec(plain) ?? [];
     const value = fits && Number(`${sign}${whole.replace(/\D/g, '')}.${fraction}${exponent}`);
-    return Number.isFinite(value) ? { mark, value } : [];
+    return Number.isFinite(value) ? { format: mark, value } : [];
   });
 }

@@ -15,7 +15,7 @@ export async function eachFile(paths, resultOf) {
     try {
       console.log(JSON.stringify({ file, ...(await resultOf(file)) }));
     } catch (error) {
-      fail(`${file}: ${error.message}`);
+      fail(`${file}: ${error.message.replace(`${error.code}: `, '')}`);
     }
   }
 }

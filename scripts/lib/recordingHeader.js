@@ -1,10 +1,8 @@
 import Papa from 'papaparse';
 import { CSV_HEADERS } from '../../export/csvColumns.js';
 
-const DELIMITERS = [',', ';', '\t', '|'];
 // Room for a title and notes, while a file that is no recording is still refused at once.
-const MAX_LINES_TO_HEADER = 50;
-const MAX_HEADER_LENGTH = 2000;
+const MAX_CHARACTERS_TO_HEADER = 10_000;
 
 // Each field also answers to its own name, and to its header in the app's CSV. A column that
 // `resembles` a missing field probably holds it, in a unit that can't be known.
@@ -22,45 +20,37 @@ const FIELDS = {
   trackNumber: {},
 };
 
-const simplify = (name) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
-
-const FIELD_BY_NAME = new Map(
-  Object.entries(FIELDS).flatMap(([field, { aliases = [] }]) =>
-    [field, CSV_HEADERS[field] ?? field, ...aliases].map((name) => [simplify(name), field]),
-  ),
-);
+const simplify = (name) => name?.toLowerCase().replace(/[\s\p{P}\p{S}]/gu, '');
+const namesOf = (field) =>
+  [field, CSV_HEADERS[field], ...(FIELDS[field].aliases ?? [])].map(simplify);
+const fieldOf = (name) =>
+  Object.keys(FIELDS).find((field) => namesOf(field).includes(simplify(name)));
 
 function checkColumns(names, fields) {
-  const repeated = names.find((_, at) => fields[at] && fields.indexOf(fields[at]) < at);
-  if (repeated) throw new Error(`the column "${repeated}" repeats an earlier one`);
-
-  for (const [field, { resembles }] of Object.entries(FIELDS)) {
-    const lookalike = names.find((name, at) => !fields[at] && resembles?.test(simplify(name)));
-    if (lookalike && !fields.includes(field)) {
-      throw new Error(`the column "${lookalike}" is not known; convert it and name it ${field}`);
-    }
+  for (const [at, name] of names.entries()) {
+    if (fields[at] && fields.indexOf(fields[at]) < at)
+      throw new Error(`the column "${name}" repeats an earlier one`);
+    const isMeant = (field) =>
+      !fields.includes(field) && FIELDS[field].resembles?.test(simplify(name));
+    const meant = !fields[at] && Object.keys(FIELDS).find(isMeant);
+    if (meant)
+      throw new Error(`the column "${name}" is not known; convert it and name it ${meant}`);
   }
   if (!fields.includes('timeMs')) throw new Error('the header has no time column, t');
-  if (fields.includes('lat') !== fields.includes('lon')) {
-    throw new Error('the header needs both lat and lon');
-  }
-  if (!fields.includes('lat') && !fields.includes('pressureHpa')) {
-    throw new Error('the header needs lat and lon, or pressureHpa');
+  if (!['lat', 'pressureHpa'].some((field) => fields.includes(field))) {
+    throw new Error('the header needs both lat and lon, or pressureHpa');
   }
 }
 
 /** The first line that names two known columns. `fields` is undefined for a column to ignore. */
 export function findHeader(text) {
-  for (const [linesAbove, line] of text.split('\n', MAX_LINES_TO_HEADER).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const [cells = []] = Papa.parse(line.slice(0, MAX_HEADER_LENGTH), { delimiter }).data;
-      const names = cells.map((cell) => cell.trim());
-      const fields = names.map((name) => FIELD_BY_NAME.get(simplify(name)));
-      if (fields.filter(Boolean).length >= 2) {
-        checkColumns(names, fields);
-        return { linesAbove, delimiter, names, fields };
-      }
-    }
+  for (const [linesAbove, line] of text.slice(0, MAX_CHARACTERS_TO_HEADER).split('\n').entries()) {
+    const { data, meta } = Papa.parse(line);
+    const names = data.flat().map((name) => name.trim());
+    const fields = names.map(fieldOf);
+    if (fields.filter(Boolean).length < 2) continue;
+    checkColumns(names, fields);
+    return { linesAbove, delimiter: meta.delimiter, names, fields };
   }
-  throw new Error('found no header such as t,lat,lon or t,pressureHpa; is this a CSV recording?');
+  throw new Error('found no header such as t,lat,lon; the file is not a recording, or not UTF-8');
 }
