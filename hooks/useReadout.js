@@ -1,26 +1,25 @@
 import { changeSettings } from '../commands/index.js';
-import { UNKNOWN, formatNumber } from '../utils/format.js';
+import { formatNumber } from '../utils/format.js';
 import { MEASURES, otherUnit, unitOf } from '../utils/units.js';
 import { useIsFresh, useReading } from './useReadings.js';
 import { useSettings } from './useSettings.js';
 
 /**
- * A reading as the Dashboard shows it, which renders again only when a digit changes. `control`
- * holds the props of a Tappable that reads it out and, if it has two units, switches them.
+ * All about a Dashboard reading but its digits, which change too often to render a whole tile for.
+ * `format` gives those from a reading of its `kind`. `switchUnit` is there if it has two units.
  */
 export function useReadout({ title, note, measure, kind = measure, field = 'value', offset = 0 }) {
   const settings = useSettings();
   const unit = unitOf(measure, settings);
-  const number = useReading(kind, (reading) =>
-    formatNumber((reading?.[field] ?? NaN) + offset, unit),
-  );
-  const isFresh = useIsFresh(kind) && number !== UNKNOWN;
-  const label = [`${title}: ${number} ${unit.symbol}`, note, isFresh ? 'live' : 'not live'];
-  const switching = MEASURES[measure].setting && {
-    role: 'button',
-    accessibilityHint: 'Switches the unit',
-    onPress: () => changeSettings(otherUnit(measure, settings)),
+  const isKnown = useReading(kind, (reading) => Number.isFinite(reading?.[field]));
+  const isFresh = useIsFresh(kind) && isKnown;
+  const remarks = [note, isFresh ? 'live' : 'not live'].filter(Boolean).join(', ');
+  return {
+    kind,
+    isFresh,
+    symbol: unit.symbol,
+    format: (reading) => formatNumber((reading?.[field] ?? NaN) + offset, unit),
+    describe: (digits) => `${title}: ${digits} ${unit.symbol}, ${remarks}`,
+    switchUnit: MEASURES[measure].setting && (() => changeSettings(otherUnit(measure, settings))),
   };
-  const control = { role: 'group', 'aria-label': label.filter(Boolean).join(', '), ...switching };
-  return { number, symbol: unit.symbol, isFresh, control };
 }

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { useIsMissing, useReading, useReadout } from '../../hooks/index.js';
 import { NOT_AVAILABLE } from '../../utils/format.js';
 import { Icon } from '../Icon.jsx';
-import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
+import { Digits, Readout } from './Readout.jsx';
 
 const SMALL_SENSORS = [
   { measure: 'temperature', title: 'Temperature', icon: 'thermometer' },
@@ -30,17 +30,17 @@ function SensorName({ icon, title }) {
 function LiveSensor({ measure, title, icon }) {
   const isCharging = useReading(measure, (reading) => reading?.isCharging);
   const note = isCharging && 'Charging';
-  const { number, symbol, isFresh, control } = useReadout({ title, measure, note });
+  const readout = useReadout({ title, measure, note });
   if (useIsMissing(measure)) return null;
-  const button = control.onPress ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
+  const button = readout.switchUnit ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
   return (
-    <Tappable {...control} className={`${LINE} ${button}`}>
+    <Readout readout={readout} className={`${LINE} ${button}`}>
       <SensorName icon={isCharging ? 'battery-charging' : icon} title={title} />
       <Typography variant="label" tone="onDark">
-        {number} {symbol}
+        <Digits readout={readout} /> {readout.symbol}
       </Typography>
-      <FreshnessDot isOnDark isFresh={isFresh} />
-    </Tappable>
+      <FreshnessDot isOnDark isFresh={readout.isFresh} />
+    </Readout>
   );
 }
 

@@ -1,34 +1,28 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useReadout } from '../../hooks/index.js';
 import { Icon } from '../Icon.jsx';
-import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
-
-const Title = memo(function Title({ title, isSmall, isFresh }) {
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
-      <Typography variant={isSmall ? 'label' : 'heading'}>{title}</Typography>
-      <FreshnessDot isFresh={isFresh} />
-    </View>
-  );
-});
+import { Digits, Readout } from './Readout.jsx';
 
 /** A reading on a card. A small one has no room for its icon. Other props are `useReadout`'s. */
 export function Tile({ icon, isSmall, aside, ...source }) {
-  const { number, symbol, isFresh, control } = useReadout(source);
+  const readout = useReadout(source);
+  const { symbol, isFresh } = readout;
   return (
     <View className={`flex-row overflow-hidden rounded-lg bg-page ${isSmall ? 'flex-1' : ''}`}>
-      <Tappable {...control} className="flex-1 flex-row px-4 py-2 active:bg-line">
+      <Readout readout={readout} className="flex-1 flex-row px-4 py-2 active:bg-line">
         <View className="flex-1">
-          <Title title={source.title} isSmall={isSmall} isFresh={isFresh} />
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Typography variant={isSmall ? 'label' : 'heading'}>{source.title}</Typography>
+            <FreshnessDot isFresh={isFresh} />
+          </View>
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Typography
               variant={isSmall || aside ? 'figure' : 'reading'}
               tone={isFresh ? 'ink' : 'muted'}
             >
-              {number}
+              <Digits readout={readout} />
             </Typography>
             <Typography variant={isSmall ? 'note' : 'body'} tone="muted">
               {symbol}
@@ -46,7 +40,7 @@ export function Tile({ icon, isSmall, aside, ...source }) {
             <Icon name={icon} size={44} />
           </View>
         )}
-      </Tappable>
+      </Readout>
       {aside}
     </View>
   );
