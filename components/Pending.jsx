@@ -4,9 +4,9 @@ import { PillButton } from './PillButton.jsx';
 import { colors } from './theme.js';
 
 /** Stands in for what `useLoaded` has not delivered: a spinner, or why not and a way to retry. */
-export function Pending({ what, problem, retry }) {
+export function Pending({ what, problem, retry, className = 'p-4' }) {
   return (
-    <View className="grow justify-center p-4">
+    <View className={`grow justify-center ${className}`}>
       {problem ? (
         <Notice title={`Could not open ${what}`} text={problem}>
           <PillButton label="Try again" icon="refresh-cw" onPress={retry} />

@@ -10,7 +10,7 @@ import { UnfinishedTrack } from './UnfinishedTrack.jsx';
 function CurrentTrack() {
   const opening = useLoaded(openRecorder);
   const phase = useRecorder((state) => state.phase);
-  if (opening.problem) return <Pending what="your tracks" {...opening} />;
+  if (opening.problem) return <Pending what="your tracks" className="" {...opening} />;
   if (phase === 'interrupted') return <UnfinishedTrack />;
   if (phase === 'idle') return <StartNotice />;
   if (phase === 'closed') return null;

@@ -51,7 +51,7 @@ function ExportChoices({ trackId, onExported }) {
         {...exporting('snapshot')}
       />
       <Typography variant="label">Tracks</Typography>
-      {!tracks && <Pending what="your tracks" {...loading} />}
+      {!tracks && <Pending what="your tracks" className="" {...loading} />}
       {tracks?.length === 0 && (
         <Typography variant="note">Record a track to export it as GPX or CSV.</Typography>
       )}

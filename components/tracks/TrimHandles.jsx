@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Icon } from '../Icon.jsx';
 
 const KNOB_PX = 48;
+// Each knob lies on the kept side of its line, clear of the axis's labels.
+const INWARD_PX = 16;
 
-function Handle({ name, px, top, onMove }) {
+function Handle({ name, px, inwardPx, top, onMove }) {
   const grabOffsetPx = useRef(0);
   function grab({ nativeEvent }) {
     grabOffsetPx.current = px - nativeEvent.pageX;
@@ -15,7 +17,7 @@ function Handle({ name, px, top, onMove }) {
     <View
       testID={`${name} handle`}
       className="absolute touch-none select-none items-center justify-center"
-      style={{ left: px - KNOB_PX / 2, top, width: KNOB_PX, height: KNOB_PX }}
+      style={{ left: px + inwardPx - KNOB_PX / 2, top, width: KNOB_PX, height: KNOB_PX }}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}
@@ -40,8 +42,20 @@ export function TrimHandles({ x, part, onStart, onEnd }) {
     <>
       <View className={`${veil} border-r-2`} style={{ left: left - 1, width: fromPx - left + 2 }} />
       <View className={`${veil} border-l-2`} style={{ left: toPx - 1, width: right - toPx + 2 }} />
-      <Handle name="Start" px={fromPx} top={26} onMove={(px) => onStart(x.invert(px))} />
-      <Handle name="End" px={toPx} top={78} onMove={(px) => onEnd(x.invert(px))} />
+      <Handle
+        name="Start"
+        px={fromPx}
+        inwardPx={INWARD_PX}
+        top={26}
+        onMove={(px) => onStart(x.invert(px))}
+      />
+      <Handle
+        name="End"
+        px={toPx}
+        inwardPx={-INWARD_PX}
+        top={78}
+        onMove={(px) => onEnd(x.invert(px))}
+      />
     </>
   );
 }
