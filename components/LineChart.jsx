@@ -1,15 +1,16 @@
 import { least, pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { area } from 'd3-shape';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Typography } from './Typography.jsx';
 import { labelWidthPx, spacedLabels, valueDomain } from './chartAxes.js';
+import { svgPath } from './svgPath.js';
 import { colors, fonts } from './theme.js';
 import { useSize } from './useSize.js';
 
 const [TOP, BOTTOM, HEIGHT] = [18, 136, 160];
+const USUAL_INSET_PX = 32;
 const RIGHT_MARGIN = 18;
 // Keeps a handle at the chart's start clear of iOS's back swipe.
 const MIN_LEFT_MARGIN = 32;
@@ -22,26 +23,23 @@ const TEXT = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 14 };
 const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 /** The scales, and the lines as SVG paths. */
-function layOut(runs, [fromX, toX], minYRange, width) {
+function layOut(runs, xDomain, minYRange, width) {
   const values = runs.flat().map((point) => point.y);
   const y = scaleLinear(valueDomain(values, minYRange), [BOTTOM, TOP]);
   const yLabel = y.tickFormat(Y_TICKS, 'f');
   const left = Math.max(MIN_LEFT_MARGIN, labelWidthPx(y.ticks(Y_TICKS).map(yLabel)) + 8);
-  const x = scaleLinear([fromX, toX], [left, width - RIGHT_MARGIN]);
-  const toArea = area(
-    (point) => Math.round(10 * x(point.x)) / 10,
-    BOTTOM,
-    (point) => Math.round(10 * y(point.y)) / 10,
-  );
-  const toPath = toArea.lineY1();
+  const x = scaleLinear(xDomain, [left, width - RIGHT_MARGIN]);
+  const [toX, toY] = [(point) => x(point.x), (point) => y(point.y)];
+  const toPath = (points) => svgPath(points, toX, toY);
+  const paths = runs.map(toPath);
   const specks = runs.filter((run) => x(run.at(-1).x) - x(run[0].x) < DOT_PX);
   return {
     x,
     y,
     yLabel,
-    shade: runs.map(toArea).join(''),
-    solid: runs.map(toPath).join(''),
-    dots: specks.map((run) => `${toPath([run[0]]).slice(0, -1)}h0.1`).join(''),
+    shade: runs.map((run, index) => `${paths[index]}V${BOTTOM}H${toX(run[0])}Z`).join(''),
+    solid: paths.join(''),
+    dots: specks.map((run) => `${toPath([run[0]])}h0.1`).join(''),
     dashes: pairs(runs, (before, after) => toPath([before.at(-1), after[0]])).join(''),
   };
 }
@@ -63,7 +61,7 @@ export function LineChart({
   onPick,
   overlay,
 }) {
-  const [{ width }, onLayout] = useSize();
+  const [{ width }, onLayout] = useSize(USUAL_INSET_PX);
   const [pickedX, setPickedX] = useState(null);
   const [fromX, toX] = xAxis.domain;
   const { x, y, yLabel, shade, solid, dots, dashes } = useMemo(

@@ -37,8 +37,8 @@ test('a forgotten Stop is trimmed off, in the list too, and can be restored', as
   expect(parseFloat(whole[2])).toBeGreaterThan(50);
   expect(user.button('Save trim')).toBeDisabled();
 
-  // The chart is 270 dp wide.
-  await drag(user, 'End', -68);
+  // The chart is 278 dp wide.
+  await drag(user, 'End', -70);
   await user.tap('End earlier');
   await user.tap('Start later');
   expect([user.read('Start'), user.read('End')]).toEqual(['0:10', '1:20']);

@@ -1,12 +1,12 @@
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useRecorder, useSettings } from '../../hooks/index.js';
 import { formatMeasure } from '../../utils/format.js';
 import { Typography } from '../Typography.jsx';
 import { valueDomain } from '../chartAxes.js';
+import { svgPath } from '../svgPath.js';
 import { colors } from '../theme.js';
 
 const [WIDTH, HEIGHT, MARGIN] = [240, 40, 2];
@@ -21,7 +21,7 @@ export function Sparkline() {
   );
   const y = scaleLinear(valueDomain(altitudes, LEAST_RANGE_M), [HEIGHT - MARGIN, MARGIN]);
   const x = scaleLinear([0, altitudes.length - 1], [0, WIDTH]);
-  const path = line((_, index) => x(index), y).digits(1)(altitudes);
+  const path = altitudes.length > 0 && svgPath(altitudes, (_, index) => x(index), y);
   return (
     <View
       accessible

@@ -1,5 +1,4 @@
 import { range, tickStep } from 'd3-array';
-import { line } from 'd3-shape';
 import { memo, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
@@ -7,9 +6,10 @@ import { useSettings } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
 import { IconButton } from '../IconButton.jsx';
 import { Typography } from '../Typography.jsx';
+import { svgPath } from '../svgPath.js';
 import { colors, fonts } from '../theme.js';
 import { useSize } from '../useSize.js';
-import { dragView, fitView, project, zoomView } from './mapView.js';
+import { dragView, fitView, projection, zoomView } from './mapView.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
@@ -42,10 +42,10 @@ function Dot({ at: [cx, cy], color, label, labelOffset }) {
 }
 
 const Lines = memo(function Lines({ lines = [], view, size, color }) {
-  const toPath = (points) => line().digits(1)(points.map((place) => project(place, view, size)));
+  const { x, y } = projection(view, size);
   return (
     <Path
-      d={lines.map(toPath).join('')}
+      d={lines.map((places) => svgPath(places, x, y)).join('')}
       fill="none"
       stroke={colors[color]}
       strokeWidth={3}
@@ -75,7 +75,8 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
     [region, size],
   );
   const view = moved?.region === region ? moved.view : fitted;
-  const toScreen = (place) => project(place, view, size);
+  const { x, y } = projection(view, size);
+  const toScreen = (place) => [x(place), y(place)];
   const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
 
   function moveTo(next) {

@@ -34,12 +34,14 @@ export const zoomView = (view, factor) => ({
   metresPerPx: clamp(view.metresPerPx / factor, SCALE_LIMITS.min, SCALE_LIMITS.max),
 });
 
-/** Where a place falls on a view of the given size, as [x, y]. */
-export const project = ({ lat, lon }, view, size) => [
-  size.width / 2 +
-    (wrapLongitude(lon - view.longitude) * metresPerLon(view.latitude)) / view.metresPerPx,
-  size.height / 2 - ((lat - view.latitude) * METRES_PER_DEGREE) / view.metresPerPx,
-];
+/** Where a place falls on a view of the given size: its `x(place)` and `y(place)`. */
+export function projection({ latitude, longitude, metresPerPx }, { width, height }) {
+  const pxPerLon = metresPerLon(latitude) / metresPerPx;
+  return {
+    x: ({ lon }) => width / 2 + wrapLongitude(lon - longitude) * pxPerLon,
+    y: ({ lat }) => height / 2 - ((lat - latitude) * METRES_PER_DEGREE) / metresPerPx,
+  };
+}
 
 /** A view as a native map's camera. Google Maps reads its `zoom`, and Apple Maps its `altitude`. */
 export const toCamera = ({ latitude, longitude, metresPerPx }, size) => ({

@@ -23,6 +23,7 @@ export function createReactNative({ system, sharing }) {
         subscribe(type === 'change' ? appStateListeners : new Set(), listener);
       Object.assign(Linking, { openSettings, sendIntent: openSettings });
       Keyboard.dismiss = () => (reactNative.keyboard.isOpen &&= reactNative.keyboard.isStuck);
+      ReactNative.Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } });
       Share.share = sharing.shareText;
       // Each use of these is otherwise a `require`, which is slow under Jest.
       for (const name of ['View', 'Text', 'Pressable', 'Platform', 'StyleSheet']) {
