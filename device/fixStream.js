@@ -5,7 +5,8 @@ import { toGpsFix } from './gpsFix.js';
 const PROMPT_MS = 4 * SECOND_MS;
 // A cached fix grows older each time it is repeated; this many equally "old" ones are a clock.
 const STEADY_FIXES = 3;
-const STEADY_WITHIN_MS = SECOND_MS;
+// Fixes that queued behind a busy app come each a second less late.
+const STEADY_WITHIN_MS = SECOND_MS / 2;
 
 /**
  * Turns raw locations into GpsFixes on the app's clock. It drops the cached fixes that a source

@@ -39,6 +39,12 @@ test('batches that all come a minute late keep their times', () => {
   expect(play('task', secondsOffBy(-60, [61, 62, 63, 64]))).toEqual([[1], [2], [3], [4]]);
 });
 
+test('fixes that queued while the app was busy keep their times', () => {
+  const seconds = [1, 2, 3, 4, 5];
+  const deliveries = seconds.map((second) => [12, second]);
+  expect(play('watch', deliveries).flat()).toEqual(seconds);
+});
+
 test.each([
   ['5 minutes fast', -300],
   ['5 minutes slow', 300],
