@@ -93,6 +93,20 @@ test.each([0.8, 1])(
   },
 );
 
+test('an unfinished track whose whole journal is lost keeps its path up to its last checkpoint', async () => {
+  const rig = createRigOnFiles();
+  await rig.recorder.open();
+  await rig.recorder.start();
+  for (let batch = 0; batch < 20; batch++) await rig.ride(100);
+  await closeAll();
+  zeroPage(rig.path, rootOf('journal'));
+  await rig.launch().open();
+  const track = await rig.save();
+  expect(await rig.database.damage()).toMatchObject({ incompleteTracks: [track.name] });
+  // Of 12 km.
+  expect(track.distanceM).toBeGreaterThan(9000);
+});
+
 test('tracks whose own rows are lost come back from their journals', async () => {
   const { rig, saved } = await damagedRig(zeroing(rootOf('tracks')));
   const distancesOf = (tracks) => tracks.map((track) => (track.whole ?? track).distanceM);
