@@ -1,6 +1,20 @@
 import Papa from 'papaparse';
-import { CSV_HEADERS } from './csvColumns.js';
 import { decimalText, fileNameOf, printable, utcText } from './text.js';
+
+/** The header of each field in the CSV files that the app writes and the replay commands read. */
+export const CSV_HEADERS = {
+  timeMs: 'Time (UTC)',
+  lat: 'Latitude (deg)',
+  lon: 'Longitude (deg)',
+  altM: 'Altitude (m)',
+  speedMs: 'Speed (m/s)',
+  accuracyM: 'Accuracy (m)',
+  segment: 'Segment',
+  trackNumber: 'Track number',
+  trackName: 'Track name',
+  pressureHpa: 'Pressure (hPa)',
+  seaLevelHpa: 'Sea-level pressure (hPa)',
+};
 
 // Without it, Excel reads UTF-8 as the local code page and garbles accents.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -22,11 +36,11 @@ const headerOf = (fields) =>
   BYTE_ORDER_MARK + Papa.unparse([fields.map((field) => CSV_HEADERS[field])]) + ROW_END;
 
 /** A row per record: its time, its numbers and `ending`. None of these needs quoting per row. */
-function rowsOf(records, numberFields, ending = '') {
+function rowsOf(records, numberFields, { ending = '', textOf = decimalText }) {
   let csv = '';
   for (const record of records) {
     csv += utcText(record.timeMs);
-    for (const field of numberFields) csv += `,${decimalText(record[field])}`;
+    for (const field of numberFields) csv += `,${textOf(record[field])}`;
     csv += ending + ROW_END;
   }
   return csv;
@@ -40,19 +54,8 @@ async function* trackChunks(tracks, pagesOf) {
       escapeFormulae: FORMULA_START,
     });
     for await (const points of pagesOf(track))
-      yield rowsOf(points, POINT_NUMBERS, `,${trackCells}`);
+      yield rowsOf(points, POINT_NUMBERS, { ending: `,${trackCells}` });
   }
-}
-
-async function* pressureChunks(rows) {
-  const round = (value) => (Number.isFinite(value) ? +value.toFixed(PRESSURE_DECIMALS) : null);
-  const rounded = rows.map(({ timeMs, pressureHpa, seaLevelHpa, altM }) => ({
-    timeMs,
-    pressureHpa: round(pressureHpa),
-    seaLevelHpa: round(seaLevelHpa),
-    altM: round(altM),
-  }));
-  yield headerOf(['timeMs', ...PRESSURE_NUMBERS]) + rowsOf(rounded, PRESSURE_NUMBERS);
 }
 
 export const trackCsv = (track, pagesOf) => csvDocument(track.name, trackChunks([track], pagesOf));
@@ -60,4 +63,8 @@ export const trackCsv = (track, pagesOf) => csvDocument(track.name, trackChunks(
 export const allTracksCsv = (tracks, pagesOf) =>
   csvDocument('All tracks', trackChunks(tracks, pagesOf));
 
-export const pressureHistoryCsv = (rows) => csvDocument('Pressure history', pressureChunks(rows));
+export function pressureHistoryCsv(rows) {
+  const textOf = (value) => decimalText(value && Number(value.toFixed(PRESSURE_DECIMALS)));
+  const header = headerOf(['timeMs', ...PRESSURE_NUMBERS]);
+  return csvDocument('Pressure history', [header + rowsOf(rows, PRESSURE_NUMBERS, { textOf })]);
+}

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { CSV_HEADERS } from '../../export/csvColumns.js';
+import { CSV_HEADERS } from '../../export/csv.js';
 
 // Room for a title and notes, while a file that is no recording is still refused at once.
 const MAX_CHARACTERS_TO_HEADER = 10_000;
