@@ -2,7 +2,7 @@ import { appState } from '../device/index.js';
 import { services } from '../services/index.js';
 import { toast } from './toast.js';
 
-const { permissions, notificationAccess } = services;
+const { permissions } = services;
 
 export const { askForLocation, askForNotificationsOnce } = permissions;
 
@@ -14,6 +14,6 @@ export const openLocationSwitch = opening(appState.openLocationSwitch);
 
 /** The system's prompt, or its Settings once it will not ask again. */
 export const askForNotifications = () =>
-  notificationAccess.state.getState().access === 'denied'
+  permissions.state.getState().notifications === 'denied'
     ? openSettings()
     : permissions.askForNotifications();

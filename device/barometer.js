@@ -17,12 +17,8 @@ const isMotionRefused = async () =>
   Platform.OS === 'ios' && (await Pedometer.getPermissionsAsync()).status === 'denied';
 
 export async function subscribe(onReading) {
-  const isFitted = await Barometer.isAvailableAsync();
-  const isRefused = isFitted && (await isMotionRefused());
-  if (!isFitted || isRefused) {
-    onReading(unavailable('pressure', { isRefused }));
-    return () => {};
-  }
+  if (!(await Barometer.isAvailableAsync())) return unavailable('pressure', onReading);
+  if (await isMotionRefused()) return unavailable('pressure', onReading, { isRefused: true });
   Barometer.setUpdateInterval(MIN_INTERVAL_MS);
   const subscription = Barometer.addListener(({ pressure }) => {
     if (pressure > 0) onReading(toReading('pressure', pressure));

@@ -2,10 +2,7 @@ import { LightSensor } from 'expo-sensors';
 import { poll, toReading, unavailable } from './sensorReading.js';
 
 export async function subscribe(onReading) {
-  if (!(await LightSensor.isAvailableAsync())) {
-    onReading(unavailable('light'));
-    return () => {};
-  }
+  if (!(await LightSensor.isAvailableAsync())) return unavailable('light', onReading);
   let lux = null;
   // Any interval would drop the last event of a quick change, and leave a wrong value standing.
   LightSensor.setUpdateInterval(0);

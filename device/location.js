@@ -24,17 +24,12 @@ const offsetRestored = keyValues.getItem(OFFSET_KEY).then(
   () => {},
 );
 
-const ONCE_A_SECOND = {
-  accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: SECOND_MS,
-  distanceInterval: 0,
-};
-
+const { BestForNavigation, High, Balanced } = Location.Accuracy;
 // iOS ignores the interval.
-const ONCE_A_MINUTE = {
-  accuracy: Location.Accuracy.High,
-  timeInterval: MINUTE_MS,
-  distanceInterval: 0,
+const every = (timeInterval, accuracy) => ({ timeInterval, accuracy, distanceInterval: 0 });
+const WATCH_OPTIONS = {
+  position: every(SECOND_MS, BestForNavigation),
+  height: every(MINUTE_MS, High),
 };
 
 /**
@@ -43,32 +38,24 @@ const ONCE_A_MINUTE = {
  */
 export const BATCH_MS = IS_ANDROID ? 5 * SECOND_MS : 0;
 
-const WATCH_OPTIONS = { position: ONCE_A_SECOND, height: ONCE_A_MINUTE };
-
-const NEVER_PAUSED = {
+const inBackground = (notificationTitle, notificationBody) => ({
   activityType: Location.ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
-};
-
-const service = (notificationTitle, notificationBody) => ({
   foregroundService: { notificationTitle, notificationBody, killServiceOnDestroy: false },
 });
 
 const TASK_OPTIONS = {
   record: {
-    ...ONCE_A_SECOND,
-    ...NEVER_PAUSED,
+    ...WATCH_OPTIONS.position,
     // At 0, iOS would hold fixes back until a clock that was set back had caught up.
     deferredUpdatesInterval: BATCH_MS || Number.MIN_SAFE_INTEGER,
-    ...service('Recording your track', 'Open the app to stop.'),
+    ...inBackground('Recording your track', 'Open the app to stop.'),
   },
   weather: {
-    ...ONCE_A_MINUTE,
     // With no interval, High would run an iPhone's GPS all night. Android's Balanced needs a network.
-    ...(!IS_ANDROID && { accuracy: Location.Accuracy.Balanced }),
-    ...NEVER_PAUSED,
-    ...service('Watching the weather', 'Following your height, to correct the pressure.'),
+    ...every(MINUTE_MS, IS_ANDROID ? High : Balanced),
+    ...inBackground('Watching the weather', 'Following your height, to correct the pressure.'),
   },
 };
 

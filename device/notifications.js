@@ -1,15 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 
+// Only Android has channels. On iOS the library ignores them.
 const CHANNEL = 'storm';
-
-async function createChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Alerts',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
+const CHANNEL_OPTIONS = { name: 'Alerts', importance: Notifications.AndroidImportance.HIGH };
+const createChannel = () => Notifications.setNotificationChannelAsync(CHANNEL, CHANNEL_OPTIONS);
 
 /** 'granted', 'askable' or 'denied'. */
 export async function access() {
@@ -47,7 +41,7 @@ export async function show({ id, title, body, answers }) {
       interruptionLevel: 'timeSensitive',
       ...(answers && { categoryIdentifier: id }),
     },
-    trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    trigger: { channelId: CHANNEL },
   });
 }
 

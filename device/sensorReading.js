@@ -9,20 +9,18 @@ export const toReading = (kind, value, details) => ({
   ...details,
 });
 
-export const unavailable = (kind, details) =>
-  toReading(kind, null, { available: false, ...details });
+/** Says once that a sensor is missing. Like any subscription, it gives a function to stop it. */
+export function unavailable(kind, onReading, details) {
+  onReading(toReading(kind, null, { available: false, ...details }));
+  return () => {};
+}
 
 /** For sensors that report only a change: reads now and once a second, until stopped. */
 export function poll(read, onReading) {
-  let isRunning = true;
   async function report() {
     const reading = await read();
-    if (reading && isRunning) onReading(reading);
+    if (reading) onReading(reading);
   }
-  const stopTimer = everySecond(report);
   report();
-  return () => {
-    isRunning = false;
-    stopTimer();
-  };
+  return everySecond(report);
 }

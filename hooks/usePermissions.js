@@ -14,11 +14,11 @@ const PROBLEMS = {
 
 /** What stands between the app and GPS, and how to fix it; undefined if nothing does. */
 export const useLocationProblem = () =>
-  useStore(services.location.state, ({ access }) => PROBLEMS[access]);
+  useStore(services.permissions.state, ({ location }) => PROBLEMS[location]);
 
 export const useIsTaskUnavailable = () =>
   useStore(services.location.state, ({ task }) => task === 'unavailable');
 
 /** 'granted', 'askable' or 'denied'; null for the first instant. */
 export const useNotificationAccess = () =>
-  useStore(services.notificationAccess.state, ({ access }) => access);
+  useStore(services.permissions.state, ({ notifications }) => notifications);

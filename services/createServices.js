@@ -2,7 +2,6 @@ import { placeNamer } from '../places/placeNamer.js';
 import { openStorage } from '../storage/openStorage.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
-import { createPermissions } from './permissions.js';
 import { createReadings } from './latestReadings.js';
 import { createSettings } from './settings.js';
 import { watchStorage } from './storageWatch.js';
@@ -26,7 +25,6 @@ export function createServices(device) {
   watchStorage({ storage: database, recorder, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });
-  const { location, notificationAccess } = hardware;
 
   let loading;
   const load = () => (loading ??= Promise.all([settings.load(), weather.open().catch(() => {})]));
@@ -41,9 +39,8 @@ export function createServices(device) {
     library,
     places,
     weather,
-    location,
-    notificationAccess,
-    permissions: createPermissions({ device, settings, location, notificationAccess }),
+    location: hardware.location,
+    permissions: hardware.permissions,
     exports: createExports({ ...device, now, settings, readings, library, places, weather }),
     attachScreens: hardware.attachScreens,
     needGps: hardware.needGps,

@@ -28,7 +28,6 @@ export function createExports({ share, now, settings, readings, library, places,
       const current = (name) => (isFresh(latest[name], timeMs) ? latest[name] : null);
       const kinds = SENSORS.filter((kind) => latest[kind]?.available || latest[kind]?.isRefused);
       const values = Object.fromEntries(kinds.map((kind) => [kind, current(kind)?.value]));
-      if (values.pressure) values.pressure += weather.state.getState().calibration?.offsetHpa ?? 0;
       const fix = current('fix');
       const placeName = fix && (await places.nameTrack(fix.lat, fix.lon));
       const snapshot = { timeMs, fix, hadFix: Boolean(latest.fix), values, placeName };

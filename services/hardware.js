@@ -1,6 +1,6 @@
 import { createBarometerFeed } from './barometerFeed.js';
 import { createLocationControl } from './locationControl.js';
-import { createNotificationAccess } from './permissions.js';
+import { createPermissions } from './permissions.js';
 import { createSampleFeed } from './sampleFeed.js';
 import { createSwitchable } from './switchable.js';
 
@@ -22,13 +22,13 @@ export function createHardware({ device, settings, readings, recorder, weather }
   }
 
   async function onPressure(reading) {
-    readings.addReading(reading);
-    const batchMs = isOnScreen() ? 0 : device.location.BATCH_MS;
-    if (reading.available) await feed.addPressure(reading, batchMs);
+    if (!reading.available) return readings.addReading(reading);
+    readings.addReading({ ...reading, value: weather.correctedHpa(reading.value) });
+    await feed.addPressure(reading, isOnScreen() ? 0 : device.location.BATCH_MS);
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
-  const notificationAccess = createNotificationAccess(device.notifications);
+  const permissions = createPermissions({ device, settings, whenTaskIsSet: location.settled });
   const barometer = createBarometerFeed({
     barometer: device.barometer,
     now,
@@ -59,9 +59,9 @@ export function createHardware({ device, settings, readings, recorder, weather }
     await Promise.all([
       location.apply({
         taskMode: taskMode(),
-        isOnScreen: isInUse,
+        canStart: isInUse && permissions.isGranted('location'),
         screenNeed: isRecording ? 'position' : (gpsNeeds.sheet ?? gpsNeeds.screen),
-        canNotify: notificationAccess.isGranted(),
+        canNotify: permissions.isGranted('notifications'),
         mayBeStalled,
       }),
       barometer.want(isInUse || ['record', 'weather'].includes(taskMode())),
@@ -75,7 +75,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     recorder.tick();
     weather.refresh();
     // Quick settings can switch location without the app ever leaving the screen.
-    if (!readings.hasFresh('fix')) await location.refreshAccess();
+    if (!readings.hasFresh('fix')) await permissions.refresh('location');
     await Promise.all([apply(), barometer.revive()]);
   }
 
@@ -94,7 +94,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     pauseWhileAway();
     readings.tick();
     recorder.tick();
-    if (isOnScreen()) await Promise.all([location.refreshAccess(), notificationAccess.refresh()]);
+    if (isOnScreen()) await Promise.all(['location', 'notifications'].map(permissions.refresh));
     await apply({ mayBeStalled: isOnScreen() });
     // Back on screen, the user may have allowed or refused Motion. Off it, the task renews a
     // silent barometer, but under a roof the task gets no fix and never runs.
@@ -106,13 +106,13 @@ export function createHardware({ device, settings, readings, recorder, weather }
 
   settings.state.subscribe(() => rootCount > 0 && apply());
   recorder.state.subscribe((next, last) => next.phase !== last.phase && apply());
-  location.state.subscribe(
-    (next, last) => next.access !== last.access && apply({ mayBeStalled: true }),
+  permissions.state.subscribe(
+    (next, last) => next.location !== last.location && apply({ mayBeStalled: true }),
   );
 
   return {
     location,
-    notificationAccess,
+    permissions,
 
     needGps(needs) {
       Object.assign(gpsNeeds, needs);

@@ -1,36 +1,36 @@
 import { createStore } from 'zustand/vanilla';
 
-/** Whether the app may notify: `state.access` is 'granted', 'askable' or 'denied', once known. */
-export function createNotificationAccess(notifications) {
-  const state = createStore(() => ({ access: null }));
-  return {
-    state,
-    isGranted: () => state.getState().access === 'granted',
-    async refresh() {
-      state.setState({ access: await notifications.access().catch(() => 'denied') });
-    },
-  };
-}
+/**
+ * What the app may use: `state` holds the `access()` of the device's `location` and `notifications`,
+ * once known. It asks for what a feature needs when the user turns to it. A refusal blocks nothing.
+ */
+export function createPermissions({ device, settings, whenTaskIsSet }) {
+  const state = createStore(() => ({ location: null, notifications: null }));
+  const isGranted = (name) => state.getState()[name] === 'granted';
 
-/** Asks for what a feature needs, at the moment the user turns to it. A refusal blocks nothing. */
-export function createPermissions({ device, settings, location, notificationAccess }) {
-  async function askForLocation() {
-    await device.location.requestAccess().catch(() => {});
-    await location.refreshAccess();
+  async function refresh(name) {
+    state.setState({ [name]: await device[name].access().catch(() => 'denied') });
   }
 
-  /** Resolves to whether they are allowed. */
+  /** Resolves to whether it is allowed. */
+  async function askFor(name) {
+    await device[name].requestAccess().catch(() => {});
+    await refresh(name);
+    return isGranted(name);
+  }
+
   async function askForNotifications() {
     settings.change({ notificationPromptSeen: true }).catch(() => {});
     // A prompt pauses the app, and Android starts no service for a paused app.
-    await location.settled();
-    await device.notifications.requestAccess().catch(() => {});
-    await notificationAccess.refresh();
-    return notificationAccess.isGranted();
+    await whenTaskIsSet();
+    return askFor('notifications');
   }
 
   return {
-    askForLocation,
+    state,
+    isGranted,
+    refresh,
+    askForLocation: () => askFor('location'),
     askForNotifications,
 
     async askForNotificationsOnce() {
@@ -39,7 +39,7 @@ export function createPermissions({ device, settings, location, notificationAcce
 
     /** For what runs under a locked screen. Resolves to whether it can notify. */
     async askForTask() {
-      if (location.state.getState().access !== 'granted') await askForLocation();
+      if (!isGranted('location')) await askFor('location');
       return askForNotifications();
     },
   };

@@ -1,27 +1,25 @@
 import { Mutex } from 'async-mutex';
 
 /**
- * Something that runs only while it is wanted. `start` resolves to a function that stops it.
- * Changes take turns, so a slow start is never overtaken by its stop. A start that fails leaves
- * it off, and the next `want(true)` tries again.
+ * Something that runs only while it is wanted, in the mode that `want` was last given. `start(mode)`
+ * resolves to a function that stops it. Changes take turns, so a slow start is never overtaken by
+ * its stop. A start that fails leaves it off, and the next `want` tries again.
  */
 export function createSwitchable(start) {
   const turns = new Mutex();
-  let stop = null;
+  let running = null;
 
-  async function turnOff() {
-    const running = stop;
-    stop = null;
-    await running?.();
-  }
-
-  async function turnOn() {
-    stop ??= await start();
+  async function restart(mode) {
+    const stop = running?.stop;
+    running = null;
+    await stop?.();
+    if (mode) running = { mode, stop: await start(mode) };
   }
 
   const inTurn = (job) => turns.runExclusive(job).catch(() => {});
   return {
-    want: (isWanted) => inTurn(isWanted ? turnOn : turnOff),
-    renew: () => inTurn(() => stop && turnOff().then(turnOn)),
+    isOn: () => running !== null,
+    want: (mode) => inTurn(() => mode !== running?.mode && restart(mode)),
+    renew: () => inTurn(() => restart(running?.mode)),
   };
 }

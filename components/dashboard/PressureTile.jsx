@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsMissing, useMotionProblem, useVerdict, useWeather } from '../../hooks/index.js';
+import { useIsMissing, useMotionProblem, useVerdict } from '../../hooks/index.js';
 import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { VerdictIcon } from '../barometer/VerdictIcon.jsx';
@@ -27,8 +27,7 @@ function BarometerLink() {
 export function PressureTile() {
   const problem = useMotionProblem();
   const isMissing = useIsMissing('pressure');
-  const offsetHpa = useWeather('calibration')?.offsetHpa ?? 0;
   if (problem) return <BlockedTile title="Pressure" {...problem} />;
   if (isMissing) return null;
-  return <Tile title="Pressure" measure="pressure" offset={offsetHpa} aside={<BarometerLink />} />;
+  return <Tile title="Pressure" measure="pressure" aside={<BarometerLink />} />;
 }
