@@ -160,6 +160,17 @@ describe.each([
   });
 });
 
+test('a file whose first page is back can be used, should its salvage fail', async () => {
+  const { rig, saved } = await damagedRig(zeroing(rootOf('sqlite_schema')));
+  rig.beforeSql = (text) => /INTO damage/.test(text) && Promise.reject(new Error('It failed'));
+  await expect(rig.saved()).rejects.toThrow('It failed');
+  await rig.recorder.open();
+  const resumed = await rig.save();
+  const later = await rig.record(300);
+  expect(await rig.saved()).toEqual([later, resumed, ...saved]);
+  expect(existsSync(`${rig.path}-2`)).toBe(false);
+});
+
 test('the copy of a first page serves however the file has grown and shrunk since', async () => {
   const rig = createRigOnFiles();
   await rig.tracks.remove((await rig.record(300)).key);
