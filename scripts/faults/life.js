@@ -58,8 +58,8 @@ const recorder = createRecorder({
   builds: {
     ofRecording: (journal) => ({
       ...builds.ofRecording(journal),
-      async finish(rows, stats) {
-        await builds.ofRecording(journal).finish(rows, stats);
+      async finish(...built) {
+        await builds.ofRecording(journal).finish(...built);
         report({ saved: journal.key(), end: 'rollingOver' });
       },
     }),
