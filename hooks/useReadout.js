@@ -8,7 +8,7 @@ import { useSettings } from './useSettings.js';
  * All about a Dashboard reading but its digits, which change too often to render a whole tile for.
  * `format` gives those from a reading of its `kind`. `switchUnit` is there if it has two units.
  */
-export function useReadout({ title, note, measure, kind = measure, field = 'value', offset = 0 }) {
+export function useReadout({ title, note, measure, kind = measure, field = 'value' }) {
   const settings = useSettings();
   const unit = unitOf(measure, settings);
   const isKnown = useReading(kind, (reading) => Number.isFinite(reading?.[field]));
@@ -18,7 +18,7 @@ export function useReadout({ title, note, measure, kind = measure, field = 'valu
     kind,
     isFresh,
     symbol: unit.symbol,
-    format: (reading) => formatNumber((reading?.[field] ?? NaN) + offset, unit),
+    format: (reading) => formatNumber(reading?.[field], unit),
     describe: (digits) => `${title}: ${digits} ${unit.symbol}, ${remarks}`,
     switchUnit: MEASURES[measure].setting && (() => changeSettings(otherUnit(measure, settings))),
   };
