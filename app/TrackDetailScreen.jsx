@@ -20,7 +20,7 @@ function TrackDetail({ track, navigation }) {
   const { data: overview, ...loading } = useTrackOverview(track);
   const [overlay, setOverlay] = useState(null);
   // The cards are out of sight at first, so they wait for the path.
-  const showsCards = useDeferredValue(Boolean(overview ?? loading.problem));
+  const showsCards = useDeferredValue(Boolean(overview ?? loading.problem), false);
   const close = () => setOverlay(null);
 
   const top = (

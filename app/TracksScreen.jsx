@@ -1,22 +1,19 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeleteTrackDialog, EmptyState, Pending, TrackRow } from '../components/index.js';
-import { useTracks } from '../hooks/index.js';
+import { useOpenTrack, useTracks } from '../hooks/index.js';
 
 // A row that can be swiped is slow to make, and the list's defaults make 21 screens of them.
 const FEW_AT_A_TIME = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
 
-export function TracksScreen({ navigation }) {
+export function TracksScreen() {
   const { data: tracks, ...loading } = useTracks();
   const [toDelete, setToDelete] = useState(null);
   // The first rows are drawn before their gestures are set up.
   const canSwipe = useDeferredValue(true, false);
   const { bottom } = useSafeAreaInsets();
-  const open = useCallback(
-    ({ id }) => navigation.navigate('TrackDetail', { trackId: id }),
-    [navigation],
-  );
+  const open = useOpenTrack();
 
   if (!tracks) return <Pending what="your tracks" {...loading} />;
   if (tracks.length === 0) {

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { toast, toastFailure } from '../commands/index.js';
 import { services } from '../services/index.js';
 import { storageWarning } from '../services/storageWatch.js';
 import { explainFailure } from '../storage/failure.js';
 import { useLoaded } from './useLoaded.js';
+import { useOpenTrack } from './useTracks.js';
 
 const { recorder, library, storage } = services;
 
@@ -26,14 +26,14 @@ export function useDamage() {
 
 /** A function that saves the track and opens it. */
 export function useSaveTrack() {
-  const navigation = useNavigation();
+  const openTrack = useOpenTrack();
   return async () => {
     try {
       const result = await recorder.save();
       if (!result) return;
       if (!result.trackId) return toast('Track too short');
       library.announceChange();
-      navigation.navigate('TrackDetail', { trackId: result.trackId });
+      await openTrack({ id: result.trackId });
     } catch (error) {
       toastFailure('Not saved yet. Your track is kept.', explainFailure(error));
     }

@@ -1,17 +1,34 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { services } from '../services/index.js';
-import { useLoaded } from './useLoaded.js';
+import { preload, useLoaded } from './useLoaded.js';
 
 const { library } = services;
 const useRevision = () => useStore(library.state, ({ revision }) => revision);
 
 export const useTracks = () => useLoaded(library.list, useRevision());
 
+// The screens of one track share its `load`, and so what that last gave.
+let last = {};
+function loadOf(id) {
+  if (last.id !== id) last = { id, load: () => library.findWithOverview(id) };
+  return last.load;
+}
+
 /** One track, null if it is gone. */
 export function useTrack(id) {
-  const find = useCallback(() => library.find(id), [id]);
-  return useLoaded(find, useRevision());
+  const load = useMemo(() => loadOf(id), [id]);
+  return useLoaded(load, useRevision());
+}
+
+/** A function that shows a track. It reads the track first, so that its screen is drawn only once. */
+export function useOpenTrack() {
+  const navigation = useNavigation();
+  return useCallback(
+    ({ id }) => preload(loadOf(id)).then(() => navigation.navigate('TrackDetail', { trackId: id })),
+    [navigation],
+  );
 }
 
 /**
@@ -19,9 +36,10 @@ export function useTrack(id) {
  * place name is looked up once there is a path to see.
  */
 export function useTrackOverview(track) {
-  const [load] = useState(() => () => library.overview(track));
-  const loaded = useLoaded(load);
-  const needsName = track.placeName === null && Boolean(loaded.data ?? loaded.problem);
+  const [first] = useState(track);
+  const load = useCallback(async () => first.overview ?? library.overview(first), [first]);
+  const { data = first.overview, ...loading } = useLoaded(load);
+  const needsName = track.placeName === null && Boolean(data ?? loading.problem);
   useEffect(() => void (needsName && library.namePlace(track.id)), [track.id, needsName]);
-  return loaded;
+  return { data, ...loading };
 }

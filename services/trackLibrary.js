@@ -22,6 +22,12 @@ export function createTrackLibrary({ tracks, places }) {
     pagesOf: tracks.pagesOf,
     namePlace,
 
+    /** With its `overview` if that is stored, and otherwise null in its place. */
+    async findWithOverview(id) {
+      const track = await tracks.find(id);
+      return track && { ...track, overview: await tracks.overviewOf(track) };
+    },
+
     /** The thinned lines for a track's map and chart. */
     async overview(track) {
       const stored = await tracks.overviewOf(track);

@@ -206,3 +206,18 @@ test('units chosen in Settings apply to tiles and tracks, and a tile changes Set
   await user.tap(/0:40/);
   expect([user.read('Distance'), user.read('Max altitude')]).toEqual(['0.04 mi', '5315 ft']);
 });
+
+test('a tap on a track waits a moment for it, and then opens its screen without it', async () => {
+  const { phone, user } = await openNewTrack();
+  await user.goBack();
+  await user.record(walkFrom(VALLEY), 20);
+  await user.goBack();
+  const resume = phone.database.stallAt(/FROM overviews/);
+  await user.tap(/0\.06 km/);
+  expect(user.labelled('Opening the track')).toBeNull();
+  await phone.wait(1);
+  expect(user.labelled('Opening the track')).toBeVisible();
+  await phone.act(resume);
+  await phone.wait(1);
+  expect(user.read('Duration')).toBe('0:40');
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useTracks } from '../../hooks/index.js';
+import { useOpenTrack, useTracks } from '../../hooks/index.js';
 import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { TrackLink } from '../tracks/TrackLink.jsx';
@@ -10,6 +10,7 @@ const SHOWN = 3;
 export function RecentTracks() {
   const { data: tracks } = useTracks();
   const navigation = useNavigation();
+  const open = useOpenTrack();
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-4">
@@ -33,12 +34,7 @@ export function RecentTracks() {
         </Typography>
       )}
       {tracks?.slice(0, SHOWN).map((track) => (
-        <TrackLink
-          key={track.id}
-          isOnDark
-          track={track}
-          onPress={() => navigation.navigate('TrackDetail', { trackId: track.id })}
-        />
+        <TrackLink key={track.id} isOnDark track={track} onPress={() => open(track)} />
       ))}
     </View>
   );
