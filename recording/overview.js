@@ -25,11 +25,14 @@ const altitudeRun = (rows) =>
 function addRun(draft, name, segment, run) {
   if (!run.length) return;
   const runs = draft.runs[name];
-  runs[segment] = inTimeOrder((runs[segment] ?? []).concat(run));
+  runs[segment] = thinRun(inTimeOrder((runs[segment] ?? []).concat(run)), draft.spanMs);
   const coveredMs = sum(Object.values(runs), (points) => points.at(-1).x - points[0].x);
+  if (coveredMs <= draft.spanMs) return;
   // A doubled span joins whole slices, so that thinning again loses no extreme.
   while (draft.spanMs < coveredMs) draft.spanMs *= 2;
-  for (const key in runs) runs[key] = thinRun(runs[key], draft.spanMs);
+  for (const series of Object.values(draft.runs)) {
+    for (const key in series) series[key] = thinRun(series[key], draft.spanMs);
+  }
 }
 
 function addPoints(draft, segment, points) {

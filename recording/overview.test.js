@@ -2,6 +2,7 @@ import { extent, pairs, range, sum } from 'd3-array';
 import { mountainRoute } from '../simulation/outing.js';
 import { displace, haversineM } from '../utils/geo.js';
 import { HOUR_MS, SECOND_MS } from '../utils/time.js';
+import { addToOverview, createOverviewDraft } from './overview.js';
 import { overviewFromRows } from './overviewFromRows.js';
 import { placeAt, previewPart } from './overviewPart.js';
 
@@ -47,6 +48,19 @@ test.each([7.75, 179.999])('a long track at %d° keeps its ends, shape and peaks
   expect(altitude.flat().length).toBeLessThanOrEqual(604);
   expect(extent(altitude.flat(), ({ y }) => y)).toEqual([5, 5000]);
   expect(extent(speed.flat(), ({ y }) => y)).toEqual([0, 40]);
+});
+
+test('a draft stays small however long the ride, and goes on the same from JSON', () => {
+  let [draft, restored] = [createOverviewDraft(), createOverviewDraft()];
+  const points = hike(60000);
+  for (const from of range(0, points.length, 600)) {
+    for (const each of [draft, restored])
+      addToOverview(each, { points: points.slice(from, from + 600) });
+    const json = JSON.stringify(restored);
+    expect(json.length).toBeLessThan(250_000);
+    restored = JSON.parse(json);
+  }
+  expect(JSON.stringify(restored)).toBe(JSON.stringify(draft));
 });
 
 test('a track with more segments than the map has room for still opens', async () => {
