@@ -27,15 +27,14 @@ export function addPlace(climbs, place) {
   // Level ground before the first stretch, or after any, is not part of it.
   const isPast = (byM) => byM > 0 || (byM === 0 && !direction);
   if (direction >= 0 && (!climbs.high || isPast(place.altM - climbs.high.altM)))
-    climbs.high = { ...place };
-  if (direction <= 0 && (!climbs.low || isPast(climbs.low.altM - place.altM)))
-    climbs.low = { ...place };
+    climbs.high = place;
+  if (direction <= 0 && (!climbs.low || isPast(climbs.low.altM - place.altM))) climbs.low = place;
   const turnsUp = direction <= 0 && place.altM - climbs.low.altM > thresholdM;
   const turnsDown = direction >= 0 && climbs.high.altM - place.altM > thresholdM;
   if (!turnsUp && !turnsDown) return;
   countStretch(climbs);
   climbs.direction = turnsUp ? 1 : -1;
-  climbs[turnsUp ? 'high' : 'low'] = { ...place };
+  climbs[turnsUp ? 'high' : 'low'] = place;
 }
 
 /** Counts the stretch under way. The next place begins a new profile. */

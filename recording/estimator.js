@@ -1,32 +1,34 @@
-import {
-  copyPipeline,
-  createPipeline,
-  endPipeline,
-  feedPipeline,
-} from './conditioning/pipeline.js';
-import { entryOf, isTime } from './conditioning/time/rows.js';
+import { HEIGHTS } from './conditioning/height/heights.js';
+import { MOTION } from './conditioning/motion/motion.js';
+import { ROWS, entryOf, isTime } from './conditioning/time/rows.js';
+import { addEntry, createTimeline, endTimeline } from './conditioning/time/timeline.js';
+import { createWindow, slide } from './conditioning/window.js';
+import { copyState } from './copyState.js';
 import { createLiveFigures } from './liveFigures.js';
-import { addRows, copyTally, createTally, statsOf } from './tally.js';
+import { addRows, createTally, statsOf } from './tally.js';
 
 const nothingSettled = () => ({ points: [], heights: [] });
 
-const copyOf = ({ segment, pipeline, tally }) => ({
-  segment,
-  pipeline: pipeline && copyPipeline(pipeline),
-  tally: copyTally(tally),
-});
-
-function tallyRows({ segment, pipeline, tally }, part, settled) {
-  addRows(tally, { index: segment, startMs: pipeline.timeline.startMs, ...part }, settled);
+/** Takes a segment's entries, in time order, through every stage. With `endMs` they are its last. */
+function pass({ segment, tally }, { entries, endMs = null }, settled) {
+  const isEnd = endMs !== null;
+  const eachSecond = slide(segment.rows, ROWS, entries, isEnd);
+  const withMotion = slide(segment.motion, MOTION, eachSecond, isEnd);
+  const rows = slide(segment.heights, HEIGHTS, withMotion, isEnd);
+  if (rows.length || isEnd)
+    addRows(tally, { startMs: segment.timeline.startMs, rows, endMs }, settled);
+  return rows;
 }
 
-/** Gives the last of the segment's rows. */
-function close(state, stopMs, settled) {
-  if (!state.pipeline) return [];
-  const end = endPipeline(state.pipeline, isTime(stopMs) ? Math.round(stopMs) : null);
-  tallyRows(state, end, settled);
-  state.pipeline = null;
-  return end.rows;
+/** The live figures of a state that may be used up. */
+function previewOf({ segment, tally }) {
+  const rest = segment && endTimeline(segment.timeline, null);
+  const rows = rest ? pass({ segment, tally }, rest, nothingSettled()) : [];
+  const { distanceM = 0, ascentM = null, descentM = null } = tally.stats ? statsOf(tally) : {};
+  const { isTooShort, durationS } = tally;
+  const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
+  const altitudes = tally.sparkline.map(({ y }) => y);
+  return { distanceM, ascentM, descentM, altitudes, isTooShort, durationS, paceMps };
 }
 
 /**
@@ -35,40 +37,32 @@ function close(state, stopMs, settled) {
  * `trim` is `{ fromS, toS }` in recorded time, and keeps only that part.
  */
 export function createEstimator(checkpoint, trim) {
-  const state = checkpoint
-    ? copyOf(checkpoint)
-    : { segment: -1, pipeline: null, tally: createTally(trim ?? {}) };
+  const state = copyState(checkpoint) ?? { segment: null, tally: createTally(trim ?? {}) };
+  const liveFigures = createLiveFigures(() => previewOf(copyState(state)));
   let settled = nothingSettled();
-
-  const liveFigures = createLiveFigures(() => {
-    const stopped = copyOf(state);
-    const rows = close(stopped, null, nothingSettled());
-    const { stats, sparkline, isTooShort, durationS } = stopped.tally;
-    const { distanceM = 0, ascentM = null, descentM = null } = stats ? statsOf(stopped.tally) : {};
-    const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
-    const altitudes = sparkline.extremes;
-    return { distanceM, ascentM, descentM, altitudes, isTooShort, durationS, paceMps };
-  });
 
   /** With null for a Stop that was never tapped, the segment ends at its last sample. */
   function endSegment(stopMs) {
-    close(state, stopMs, settled);
+    const roundedMs = isTime(stopMs) ? Math.round(stopMs) : null;
+    if (state.segment) pass(state, endTimeline(state.segment.timeline, roundedMs), settled);
+    state.segment = null;
     liveFigures.reset();
   }
 
   return {
     beginSegment(startMs) {
       endSegment(null);
-      state.segment += 1;
-      state.pipeline = createPipeline(isTime(startMs) ? Math.round(startMs) : 0);
+      const timeline = createTimeline(isTime(startMs) ? Math.round(startMs) : 0);
+      const [rows, motion, heights] = [createWindow(), createWindow(), createWindow()];
+      state.segment = { timeline, rows, motion, heights };
     },
     endSegment,
 
     add(sample) {
       if (!isTime(sample.timeMs)) return;
       const entry = entryOf(sample);
-      const rows = feedPipeline(state.pipeline, entry);
-      if (rows.length || state.tally.segment) tallyRows(state, { rows }, settled);
+      const entries = addEntry(state.segment.timeline, entry);
+      if (entries.length) pass(state, { entries }, settled);
       liveFigures.add(entry);
     },
 
@@ -80,7 +74,7 @@ export function createEstimator(checkpoint, trim) {
     },
 
     /** Plain JSON of a bounded size. It leaves out what `takeSettled` has yet to give. */
-    checkpoint: () => copyOf(state),
+    checkpoint: () => copyState(state),
     /** `{ distanceM, ascentM, descentM, altitudes, isTooShort, durationS }` */
     live: liveFigures.read,
     /** Once the last segment has ended. Null for a track that is too short. */

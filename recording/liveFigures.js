@@ -1,4 +1,3 @@
-import { standardAltitudeM } from '../sensing/atmosphere.js';
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { SILENCE_S } from './limits.js';
@@ -47,9 +46,9 @@ export function createLiveFigures(preview) {
   }
 
   /** By the barometer if there is one. A hill that has been crossed shows only in the range. */
-  function followHeight({ pressureHpa, gpsAltM }) {
-    latest.hasBarometer ||= pressureHpa !== null;
-    const altM = latest.hasBarometer ? pressureHpa && standardAltitudeM(pressureHpa) : gpsAltM;
+  function followHeight({ barometerAltM, gpsAltM }) {
+    latest.hasBarometer ||= barometerAltM !== null;
+    const altM = latest.hasBarometer ? barometerAltM : gpsAltM;
     if (altM === null) return;
     latest.altM = altM + RISE.smoothing * ((latest.altM ?? altM) - altM);
     latest.lowM = Math.min(latest.lowM ?? altM, latest.altM);

@@ -95,4 +95,4 @@ function settle(rows, { to, state }) {
 }
 
 /** Settles into points and, where there are no fixes, heights with no `lat`. */
-export const POINTS = { behind: 0, step: 120, ahead: 30, settle };
+export const POINTS = { behind: 0, ahead: 30, settle };

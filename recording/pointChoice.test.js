@@ -42,10 +42,13 @@ test('heights are kept every 5 s while the signal is too weak for points', () =>
 });
 
 test('a turn keeps its tip just after one window has ended', () => {
-  const rows = outingAlong(zigzag({ count: 2, durationS: POINTS.step + 1, speedMs: 1 })).map(
-    (fix) => ({ ...fix, isFix: true, speedMps: 1 }),
-  );
-  const window = createWindow();
-  const points = [...slide(window, POINTS, rows, false), ...slide(window, POINTS, [], true)];
-  expect(points.map(secondOf)).toContain(POINTS.step + 1);
+  const rows = outingAlong(zigzag({ count: 2, durationS: 121, speedMs: 1 })).map((fix) => ({
+    ...fix,
+    isFix: true,
+    speedMps: 1,
+  }));
+  const [window, cut] = [createWindow(), 120 + POINTS.ahead];
+  const early = slide(window, POINTS, rows.slice(0, cut), false);
+  const late = slide(window, POINTS, rows.slice(cut), true);
+  expect([...early, ...late].map(secondOf)).toContain(121);
 });

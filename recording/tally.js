@@ -1,9 +1,9 @@
 import { haversineM } from '../utils/geo.js';
+import { thinRun } from '../utils/thinRun.js';
 import { SECOND_MS } from '../utils/time.js';
 import { createWindow, slide } from './conditioning/window.js';
 import { MAX_SPEED_MPS } from './limits.js';
 import { POINTS } from './pointChoice.js';
-import { addToSparkline, createSparkline } from './sparkline.js';
 import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
 
 // Adds up a track from its segments' conditioned rows, keeping only the part that a trim leaves.
@@ -12,6 +12,8 @@ import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStat
 const GAP = { shortestS: 60, shortestM: 50 };
 // A sensor that gave a smaller share of the heights is not named as their source.
 const LEAST_SOURCE_SHARE = 0.05;
+// More slices would be finer than the line that draws them.
+const SPARKLINE_SLICES = 64;
 
 export const createTally = ({ fromS = 0, toS = null }) => ({
   trim: {
@@ -20,6 +22,7 @@ export const createTally = ({ fromS = 0, toS = null }) => ({
   },
   recordedMs: 0,
   clockMs: null,
+  segmentCount: 0,
   segment: null,
   segmentStarts: [],
   endedAtMs: null,
@@ -30,21 +33,15 @@ export const createTally = ({ fromS = 0, toS = null }) => ({
   hasDiscardedSpeeds: false,
   isTooShort: true,
   stats: null,
-  sparkline: createSparkline(),
+  sparkline: [],
 });
 
-export function copyTally({ segment, ...rest }) {
-  const copy = JSON.parse(JSON.stringify(rest));
-  const points = segment && { ...segment.points, rows: segment.points.rows.slice() };
-  return { ...copy, segment: segment && { ...segment, points } };
-}
-
-function openSegment({ trim, recordedMs, clockMs }, { index, startMs }) {
+function openSegment({ trim, recordedMs, clockMs, segmentCount }, startMs) {
   // The clock may have been set back while the app was closed.
   const shiftMs = clockMs === null ? 0 : Math.max(0, clockMs + 1 - startMs);
   const skippedMs = Math.max(0, trim.fromMs - recordedMs);
   return {
-    index,
+    index: segmentCount,
     shiftMs,
     fromMs: startMs + skippedMs,
     toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + trim.toMs - recordedMs,
@@ -76,26 +73,33 @@ function countGap(tally, timeMs, fix) {
   tally.gapM += gapM ?? 0;
 }
 
-function countRow(tally, row) {
-  const { segment } = tally;
-  if (row.source) tally.heightCounts[row.source]++;
-  addToSparkline(tally.sparkline, row.altM);
-  if (!row.isFix) return;
-  countGap(tally, row.timeMs, row);
-  if (row.speedMps > MAX_SPEED_MPS) tally.hasDiscardedSpeeds = true;
-  segment.lastFix = row;
+function countRows(tally, rows) {
+  const { segment, heightCounts, sparkline } = tally;
+  let x = heightCounts.barometer + heightCounts.gps;
+  for (const row of rows) {
+    if (row.source) {
+      heightCounts[row.source]++;
+      sparkline.push({ x: x++, y: row.altM });
+    }
+    if (!row.isFix) continue;
+    countGap(tally, row.timeMs, row);
+    if (row.speedMps > MAX_SPEED_MPS) tally.hasDiscardedSpeeds = true;
+    segment.lastFix = row;
+  }
+  // The span doubles, so that each new slice is made of whole old ones.
+  tally.sparkline = thinRun(sparkline, 2 ** Math.ceil(Math.log2(x)), SPARKLINE_SLICES);
 }
 
 /**
- * Takes in the next rows of the segment `{ index, startMs }`, and with `endMs` closes it. The points
- * and heights that become final are added to `settled`.
+ * Takes in the next rows of the segment that began at `startMs`, and with `endMs` closes it. The
+ * points and heights that become final are added to `settled`.
  */
-export function addRows(tally, { index, startMs, rows, endMs = null }, settled) {
-  const segment = (tally.segment ??= openSegment(tally, { index, startMs }));
-  const { fromMs, toMs, shiftMs } = segment;
+export function addRows(tally, { startMs, rows, endMs }, settled) {
+  const segment = (tally.segment ??= openSegment(tally, startMs));
+  const { index, fromMs, toMs, shiftMs } = segment;
   const kept = rows.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
   if (kept.length) keepSegment(tally);
-  for (const row of kept) countRow(tally, row);
+  countRows(tally, kept);
 
   for (const place of slide(segment.points, POINTS, kept, endMs !== null)) {
     const placed = { ...place, timeMs: place.timeMs + shiftMs, segment: index };
@@ -115,6 +119,7 @@ export function addRows(tally, { index, startMs, rows, endMs = null }, settled) 
   }
   tally.recordedMs += endMs - startMs;
   tally.clockMs = endMs + shiftMs;
+  tally.segmentCount++;
   tally.segment = null;
 }
 

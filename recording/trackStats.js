@@ -2,6 +2,7 @@ import { clamp } from '../utils/clamp.js';
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
 import { addPlace, createClimbs, endProfile } from './climbs.js';
+import { copyState } from './copyState.js';
 
 // The spec's formulas, over a stream of points and of barometer heights that have no position.
 // The state is plain JSON of a fixed size. Nothing counts between segments.
@@ -42,7 +43,8 @@ function passOn({ window, climbs, slopes }, index) {
   const reach = Math.min(index, window.length - 1 - index);
   let sumM = 0;
   for (let near = index - reach; near <= index + reach; near++) sumM += window[near].altM;
-  const place = { ...window[index], altM: sumM / (2 * reach + 1) };
+  const { distanceM, movingS, unplacedS } = window[index];
+  const place = { altM: sumM / (2 * reach + 1), distanceM, movingS, unplacedS };
   addPlace(climbs, place);
   addPlace(slopes, place);
 }
@@ -74,13 +76,16 @@ const verticalToM = ({ previous, verticalSincePointM }, altM) =>
   Math.max(verticalSincePointM, Math.abs((altM ?? NaN) - (previous?.altM ?? NaN)) || 0);
 
 /** Shares out the step that ends a gap among the heights within it, by their time. */
-function placeHeights({ window, slopes: { low, high, up, down } }, speedMps, movingShare) {
-  for (const place of [...window, low, high, up, down]) {
-    if (!place?.unplacedS) continue;
-    place.distanceM += place.unplacedS * speedMps;
-    place.movingS += place.unplacedS * movingShare;
-    place.unplacedS = 0;
-  }
+function placeHeights(state, speedMps, movingShare) {
+  const { window, slopes } = state;
+  const placed = (place) => ({
+    ...place,
+    distanceM: place.distanceM + place.unplacedS * speedMps,
+    movingS: place.movingS + place.unplacedS * movingShare,
+    unplacedS: 0,
+  });
+  state.window = window.map(placed);
+  for (const key of ['low', 'high', 'up', 'down']) slopes[key] &&= placed(slopes[key]);
 }
 
 function takeStep(state, point) {
@@ -104,11 +109,11 @@ function takeStep(state, point) {
 }
 
 export function addPoint(state, point) {
-  const { timeMs, lat, lon, altM, speedMs } = point;
+  const { timeMs, altM, speedMs } = point;
   enterSegment(state, point.segment);
   if (state.previous) takeStep(state, point);
-  state.previous = { timeMs, lat, lon, altM, speedMs };
-  state.first ??= state.previous;
+  state.previous = point;
+  state.first ??= point;
   state.verticalSincePointM = 0;
   state.pointCount++;
   if (speedMs !== null) {
@@ -134,7 +139,7 @@ export function addHeight(state, { segment, timeMs, altM }) {
  * own gives `savedMovingS`, and the time on its slopes is made to fit that.
  */
 export function trackStatsOf(running, durationS, savedMovingS = Infinity) {
-  const state = JSON.parse(JSON.stringify(running));
+  const state = copyState(running);
   enterSegment(state, null);
   const { distanceM, minAltM, maxAltM, altCount, climbs, slopes, first } = state;
   const share = Math.min(1, savedMovingS / state.movingS || 0);

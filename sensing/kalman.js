@@ -56,6 +56,15 @@ export function assign(filter, index, terms, variance = 0, plus = 0) {
   filter.history?.push({ index, terms });
 }
 
+/** Prediction: keeps this share of a state, and fills up with noise to a lasting deviation. */
+export function fade({ means, covariance, history }, index, kept, deviation) {
+  const row = covariance[index];
+  for (let i = 0; i < row.length; i++) covariance[i][index] = row[i] *= kept;
+  row[index] = row[index] * kept + deviation * deviation * (1 - kept * kept);
+  means[index] *= kept;
+  history?.push({ index, terms: [[index, kept]] });
+}
+
 /** Prediction: adds one random amount of this variance to the states in `terms`, by their weights. */
 export function disturb({ covariance }, terms, variance) {
   for (let i = 0; i < terms.length; i++)

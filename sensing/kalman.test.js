@@ -7,6 +7,7 @@ import {
   devianceOf,
   disturb,
   estimate,
+  fade,
   innovationOf,
   observe,
   smooth,
@@ -43,6 +44,12 @@ test('a random walk gains the variance put into it', () => {
   expect(varianceOf(filter, PLACE)).toBeCloseTo(25 + 2 + 4);
 });
 
+test('a state that fades tends to its lasting deviation', () => {
+  const filter = createFilter([5], [8]);
+  fade(filter, 0, 0.5, 2);
+  expect(filter).toMatchObject({ means: [4], covariance: [[25 / 4 + 3]] });
+});
+
 test('smoothing backwards agrees with carrying each past value along as a state', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({ min: -50, max: 50 }), { minLength: 1 }), (values) => {
@@ -50,6 +57,7 @@ test('smoothing backwards agrees with carrying each past value along as a state'
       const steps = values.map((value, at) => {
         assign(smoother, 0, [...PLACE, ...SPEED]);
         disturb(smoother, [[0, 0.5], ...SPEED], 0.3);
+        fade(smoother, 1, 0.9, 2);
         assign(smoother, 2 + at, PLACE);
         const place = estimate(smoother, PLACE);
         observe(smoother, PLACE, value, 4);

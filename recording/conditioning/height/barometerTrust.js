@@ -1,6 +1,6 @@
 import { AIR_SCALE_DEVIATION } from '../../../sensing/atmosphere.js';
+import { medianOf } from '../median.js';
 import { FASTEST_WEATHER_MPS } from './sensorFaults.js';
-import { middleOf } from './knots.js';
 
 // A barometer in a cabin or a dry bag parts from GPS, and stays apart. GPS strays only for minutes.
 
@@ -13,8 +13,8 @@ const PROOF = { durationS: 1800, climbPerLimit: 2 };
 
 const summaryOf = (knots) => ({
   timeS: knots[knots.length >> 1].timeS,
-  altM: middleOf(knots.map(({ barometer }) => barometer.altM)),
-  excessM: middleOf(knots.map(({ gps, barometer }) => gps.altM - barometer.altM)),
+  altM: medianOf(knots.map(({ barometer }) => barometer.altM)),
+  excessM: medianOf(knots.map(({ gps, barometer }) => gps.altM - barometer.altM)),
 });
 
 /** Whether the barometer `isTrusted` over these knots, and how the sensors stood when last judged. */

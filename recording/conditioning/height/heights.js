@@ -6,9 +6,6 @@ import { knotsOf } from './knots.js';
 import { NEW_PROFILE, smoothHeights } from './smoother.js';
 import { NEW_TERRAIN, judgeTerrain } from './terrain.js';
 
-/** In rows. Four minutes of looking ahead outlast a GPS error and a cold start. */
-export const HEIGHT_WINDOW = { behind: 10, step: 240, ahead: 240 };
-
 // Settled heights cannot be revised, so a better idea of the level is blended in over this long.
 const BLEND_S = 600;
 // The median over gusts, and the straight lines, cut each crest by this share of its bend over
@@ -28,11 +25,10 @@ function crestM(heightsM, at) {
   return clamp(CREST.share * bendM, -CREST.mostM, CREST.mostM);
 }
 
-/** The height and its source at each row, on straight lines through `{ timeS, altM, barometer }`. */
-function atRows(rows, line) {
+/** The rows with a height and its source, on straight lines through `{ timeS, altM, barometer }`. */
+function withHeights(rows, line, hasLevel) {
   let next = Math.min(1, line.length - 1);
-  const altsM = [];
-  const sources = rows.map(({ timeMs, isFix, gpsAltM }) => {
+  return rows.map(({ timeMs, isFix, lat, lon, accuracyM, speedMps, gpsAltM }) => {
     const timeS = timeMs / SECOND_MS;
     while (next < line.length - 1 && line[next].timeS < timeS) next++;
     const after = line[next];
@@ -40,18 +36,14 @@ function atRows(rows, line) {
     const share =
       before.timeS === after.timeS ? 1 : (timeS - before.timeS) / (after.timeS - before.timeS);
     const { barometer } = share < 0.5 ? before : after;
-    const source = barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
-    altsM.push(source && before.altM + share * (after.altM - before.altM));
-    return source;
+    const sensor = barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
+    const source = hasLevel ? sensor : null;
+    const altM = source && before.altM + share * (after.altM - before.altM);
+    return { timeMs, isFix, lat, lon, accuracyM, speedMps, altM, source };
   });
-  return { altsM, sources };
 }
 
-/**
- * `altsM` and `sources` ('barometer', 'gps' or null) for the rows `from` up to `to`, and the `state`
- * for the next window. The rows have their motion. Nothing that is handed in is changed.
- */
-export function estimateHeights(rows, { from, to, state }) {
+function settle(rows, { from, to, state }) {
   const { last, ...before } = state ?? START;
   const settling = knotsOf(rows, from, to);
   const all = settling.concat(knotsOf(rows, to, rows.length));
@@ -64,18 +56,23 @@ export function estimateHeights(rows, { from, to, state }) {
 
   const line = knots.map(({ timeS, barometer }, at) => {
     const blendM = last ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S) : 0;
-    return {
-      timeS,
-      barometer,
-      altM: heightsM[at] + blendM + (barometer ? crestM(heightsM, at) : 0),
-    };
+    const altM = heightsM[at] + blendM + (barometer ? crestM(heightsM, at) : 0);
+    return { timeS, altM, barometer };
   });
   const end = settling.length - 1;
-  const after = { faults: knots[end].faults, terrain, trust, profile, last: line[end] };
   // Until GPS has given a height, a pressure has no level to go by.
-  if (!terrain.last) {
-    const unknown = Array(to - from).fill(null);
-    return { altsM: unknown, sources: unknown, state: { ...after, last: null } };
-  }
-  return { ...atRows(rows.slice(from, to), last ? [last, ...line] : line), state: after };
+  const hasLevel = terrain.last !== null;
+  return {
+    settled: withHeights(rows.slice(from, to), last ? [last, ...line] : line, hasLevel),
+    state: {
+      faults: knots[end].faults,
+      terrain,
+      trust,
+      profile,
+      last: hasLevel ? line[end] : null,
+    },
+  };
 }
+
+// Four minutes of looking ahead outlast a GPS error and a cold start.
+export const HEIGHTS = { behind: 10, ahead: 240, settle };

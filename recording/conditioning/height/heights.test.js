@@ -5,7 +5,7 @@ import { altered, asSegment, outingAlong } from '../../../simulation/outingLegs.
 import { createRandom } from '../../../simulation/random.js';
 import { WALK, expectStats, forAll, statsOf, trackOf } from '../../../testing/trackChecks.js';
 import { clamp } from '../../../utils/clamp.js';
-import { estimateHeights } from './heights.js';
+import { HEIGHTS } from './heights.js';
 
 const at =
   (speedMs) =>
@@ -391,7 +391,7 @@ test('any rows give finite heights, and a state that survives JSON', () => {
     waitMs: fc.constantFrom(0, 500, 1000, 1000, 7000, 1e9),
     runM: fc.constantFrom(0, 1, 30, 1e7),
     gpsAltM: maybe(-1000, 50000),
-    pressureHpa: maybe(250, 1150),
+    barometerAltM: maybe(-1100, 10400),
     accuracyM: maybe(1, 5000),
     speedMps: maybe(0, 300),
   });
@@ -406,13 +406,13 @@ test('any rows give finite heights, and a state that survives JSON', () => {
         isFix: row.speedMps !== null,
       }));
       const half = rows.length >> 1;
-      const first = estimateHeights(rows, { from: 0, to: half, state: null });
+      const first = HEIGHTS.settle(rows, { from: 0, to: half, state: null });
       const [rest, restored] = [first.state, JSON.parse(JSON.stringify(first.state))].map(
-        (state) => estimateHeights(rows, { from: half, to: rows.length, state }).altsM,
+        (state) => HEIGHTS.settle(rows, { from: half, to: rows.length, state }).settled,
       );
       expect(restored).toEqual(rest);
       expect(
-        [...first.altsM, ...rest].filter((altM) => altM !== null && !Number.isFinite(altM)),
+        [...first.settled, ...rest].filter(({ altM }) => altM !== null && !Number.isFinite(altM)),
       ).toEqual([]);
     },
     200,

@@ -1,5 +1,5 @@
-import { standardAltitudeM } from '../../../sensing/atmosphere.js';
 import { SECOND_MS } from '../../../utils/time.js';
+import { medianOf } from '../median.js';
 
 // Heights are estimated about every 5 s, and run straight in between. No hill is shorter.
 const KNOT_MS = 4.5 * SECOND_MS;
@@ -10,18 +10,12 @@ const NOISE_PER_BEND = 1.25 / 1.65;
 // A fix too weak to be a point has errors that last, so its accuracy counts this many times over.
 const WEAK_BIAS_PER_M = 10;
 
-/** The median. It is many times faster than d3's on a handful of values, which is what counts here. */
-export function middleOf(values) {
-  const sorted = new Float64Array(values).sort();
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}
-
 /** The white noise that a median of `count` of these heights has. */
 function noiseOf(heightsM, count) {
   const bendsM = [];
   for (let at = 2; at < heightsM.length; at++)
     bendsM.push(Math.abs(heightsM[at] - 2 * heightsM[at - 1] + heightsM[at - 2]));
-  return bendsM.length ? (NOISE_PER_BEND * middleOf(bendsM)) / Math.sqrt(count) : 0;
+  return bendsM.length ? (NOISE_PER_BEND * medianOf(bendsM)) / Math.sqrt(count) : 0;
 }
 
 function gpsOf(rows, first, end) {
@@ -34,7 +28,7 @@ function gpsOf(rows, first, end) {
     if (!isFix) biasM = WEAK_BIAS_PER_M * accuracyM;
   }
   if (!heightsM.length) return null;
-  return { altM: middleOf(heightsM), noiseM: noiseOf(heightsM, heightsM.length), biasM };
+  return { altM: medianOf(heightsM), noiseM: noiseOf(heightsM, heightsM.length), biasM };
 }
 
 function barometerOf(rows, first, end, timeMs) {
@@ -46,8 +40,8 @@ function barometerOf(rows, first, end, timeMs) {
   }
   const heightsM = [];
   for (let at = first; at < end; at++)
-    if (rows[at].pressureHpa !== null) heightsM.push(standardAltitudeM(rows[at].pressureHpa));
-  return heightsM.length ? { altM: middleOf(heightsM), noiseM: noiseOf(heightsM, count) } : null;
+    if (rows[at].barometerAltM !== null) heightsM.push(rows[at].barometerAltM);
+  return heightsM.length ? { altM: medianOf(heightsM), noiseM: noiseOf(heightsM, count) } : null;
 }
 
 /**

@@ -11,12 +11,13 @@ import {
   createSmoother,
   disturb,
   estimate,
+  fade,
   observe,
   smooth,
 } from '../../../sensing/kalman.js';
 import { clamp } from '../../../utils/clamp.js';
 import { HOUR_S } from '../../../utils/time.js';
-import { GPS_HEIGHT, HEIGHT, advance, advanceBlindly, stepOf } from './profile.js';
+import { GPS_HEIGHT, HEIGHT, advance, stepOf } from './profile.js';
 
 // The barometer shows HEIGHT + OFFSET. The offset moves at the WEATHER's rate, and by the share of
 // each climb that warm or cold AIR adds. So the barometer gives the shape, and GPS the level.
@@ -44,11 +45,8 @@ const RESTING_M = 20;
 // A GPS height that may be further off than this shows no slope.
 const BLIND_M = 30;
 
-export const NEW_PROFILE = {
-  filter: createFilter([UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS]),
-  levelM: null,
-  bumpM: 0,
-};
+const FIRST_DEVIATIONS = [UNKNOWN_M, 0.1, 5, UNKNOWN_M, AIR_SCALE_DEVIATION, WEATHER_MPS];
+export const NEW_PROFILE = { filter: createFilter(FIRST_DEVIATIONS), levelM: null, bumpM: 0 };
 
 function advanceOffset(filter, elapsedS, riseM, isFollowed) {
   // Smoothing shrinks a climb, which must not be put down to the air.
@@ -58,14 +56,7 @@ function advanceOffset(filter, elapsedS, riseM, isFollowed) {
     [AIR, isFollowed ? riseM : 0],
   ];
   assign(filter, OFFSET, terms, RIPPLE_M2_PER_S * elapsedS);
-  const kept = Math.exp(-elapsedS / HOUR_S / WEATHER_TREND.memoryH);
-  assign(filter, WEATHER, [[WEATHER, kept]], WEATHER_MPS ** 2 * (1 - kept * kept));
-}
-
-/** For a barometer that is new, or has been wrong. */
-function forgetOffset(filter) {
-  for (const index of [OFFSET, AIR, WEATHER])
-    assign(filter, index, [[index, 0]], NEW_PROFILE.filter.covariance[index][index]);
+  fade(filter, WEATHER, Math.exp(-elapsedS / HOUR_S / WEATHER_TREND.memoryH), WEATHER_MPS);
 }
 
 function takeBarometer(filter, { levelM }, { elapsedS, runM, barometer }, terrain) {
@@ -74,7 +65,9 @@ function takeBarometer(filter, { levelM }, { elapsedS, runM, barometer }, terrai
   const bumpM = clamp(altM - (levelM ?? altM), -BUMP_M, BUMP_M);
   const errorM = Math.max(LEAST_GPS_ERROR_M, terrain.errorM);
   advance(filter, stepOf(elapsedS, runM), NOISY.gradeShare * terrain.grade, errorM);
-  if (levelM === null) forgetOffset(filter);
+  // A barometer that is new, or has been wrong, starts afresh.
+  if (levelM === null)
+    for (const at of [OFFSET, AIR, WEATHER]) fade(filter, at, 0, FIRST_DEVIATIONS[at]);
   else advanceOffset(filter, elapsedS, altM - bumpM - levelM, isFollowed);
   if (isFollowed) disturb(filter, TRUE_HEIGHT, UNKNOWN_M ** 2);
   observe(filter, PRESSURE_HEIGHT, altM, noiseM ** 2);
@@ -87,8 +80,7 @@ function takeKnot(filter, memory, knot, terrain) {
   if (barometer) {
     memory = takeBarometer(filter, memory, knot, terrain);
   } else {
-    const advanceBy = gps?.biasM < BLIND_M ? advance : advanceBlindly;
-    advanceBy(filter, stepOf(elapsedS, runM), terrain.grade, terrain.errorM);
+    advance(filter, stepOf(elapsedS, runM, gps?.biasM < BLIND_M), terrain.grade, terrain.errorM);
     if (memory.levelM !== null) advanceOffset(filter, elapsedS, 0, false);
   }
   const restM = runM || barometer ? 0 : RESTING_M;

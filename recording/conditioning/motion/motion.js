@@ -85,8 +85,7 @@ function settle(rows, { from, to, state }) {
       alongM: progress?.alongM ?? 0,
       gpsAltM: row.gpsAltM,
       accuracyM: row.accuracyM,
-      altAccuracyM: row.altAccuracyM,
-      pressureHpa: row.pressureHpa,
+      barometerAltM: row.barometerAltM,
     };
   });
   return { settled, state: progress };

@@ -1,3 +1,4 @@
+import { standardAltitudeM } from '../../../sensing/atmosphere.js';
 import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
 import { clamp } from '../../../utils/clamp.js';
 import { wrapLongitude } from '../../../utils/geo.js';
@@ -8,7 +9,7 @@ import { NEVER_MS } from '../window.js';
 // Thousands of years from now, and still far from the last moment that a Date can hold.
 const FARTHEST_TIME_MS = 1e14;
 // From better than any phone to as good as no fix, and so safe to divide by and to square.
-const ACCURACIES_M = { best: 1, worst: 1e5 };
+const [BEST_ACCURACY_M, WORST_ACCURACY_M] = [1, 1e5];
 // Some receivers report a trace instead of 0.
 const TRACE_MPS = 0.1;
 // Points are sampled every second. This leaves room for an uneven beat.
@@ -21,12 +22,11 @@ export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
 const speedOf = (mps) =>
   mps !== null && mps >= 0 && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MPS);
-const accuracyOf = (metres) =>
-  metres > 0 ? clamp(metres, ACCURACIES_M.best, ACCURACIES_M.worst) : null;
 
 /** The sample with null for each value that is missing or impossible. */
 export function entryOf(sample) {
   const hasFix = hasPosition(sample);
+  const pressureHpa = screenPressureHpa(sample);
   return {
     timeMs: Math.round(sample.timeMs),
     hasFix,
@@ -36,10 +36,10 @@ export function entryOf(sample) {
     reportedMps: speedOf(sample.speedMs),
     // Android reports an unknown heading or accuracy as exactly 0.
     headingDeg: positive(sample.headingDeg, 360),
-    accuracyM: accuracyOf(sample.accuracyM),
-    altAccuracyM: accuracyOf(sample.altAccuracyM),
+    accuracyM:
+      sample.accuracyM > 0 ? clamp(sample.accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M) : null,
     gpsAltM: hasFix ? screenGpsHeightM(sample) : null,
-    pressureHpa: screenPressureHpa(sample),
+    barometerAltM: pressureHpa && standardAltitudeM(pressureHpa),
   };
 }
 
@@ -51,15 +51,15 @@ function settle(entries, { state }) {
   for (const entry of entries) {
     const { timeMs } = entry;
     const rank = entry.hasFix + entry.isFix;
-    if (entry.pressureHpa !== null) pressure = entry;
+    if (entry.barometerAltM !== null) pressure = entry;
     const isSpare =
       timeMs - lastMs[rank] < SHORTEST_INTERVAL_MS || timeMs - lastMs[rank + 1] < SAME_MOMENT_MS;
     if (isSpare) continue;
     lastMs.fill(timeMs, 0, rank + 1);
     const borrows = pressure !== entry && timeMs - pressure?.timeMs < SAME_MOMENT_MS;
-    settled.push(borrows ? { ...entry, pressureHpa: pressure.pressureHpa } : entry);
+    settled.push(borrows ? { ...entry, barometerAltM: pressure.barometerAltM } : entry);
   }
   return { settled, state: { lastMs, pressure } };
 }
 
-export const ROWS = { behind: 0, step: 10, ahead: 0, settle };
+export const ROWS = { behind: 0, ahead: 0, settle };

@@ -1,3 +1,4 @@
+import { standardAltitudeM } from '../../../sensing/atmosphere.js';
 import { WALK } from '../../../testing/trackChecks.js';
 import { ROWS, entryOf } from './rows.js';
 
@@ -13,10 +14,8 @@ test.each([
     { headingDeg: 0, accuracyM: 0 },
     { headingDeg: null, accuracyM: null, isFix: true },
   ],
-  [
-    { accuracyM: 1e-200, altAccuracyM: 1e300 },
-    { accuracyM: 1, altAccuracyM: 1e5 },
-  ],
+  [{ accuracyM: 1e-200 }, { accuracyM: 1 }],
+  [{ accuracyM: 1e300 }, { accuracyM: 1e5 }],
   [{ accuracyM: 31 }, { hasFix: true, isFix: false }],
 ])('%j is read as %j', (given, read) => {
   expect(entryOf({ ...WALK[0], ...given })).toMatchObject(read);
@@ -34,10 +33,12 @@ test('there is a row a second: each fix with the pressure of its moment, or a pr
     fixAt(9000),
   ];
   const { settled } = ROWS.settle(samples.map(entryOf), { state: null });
-  expect(settled.map(({ timeMs, isFix, pressureHpa }) => [timeMs, isFix, pressureHpa])).toEqual([
-    [0, true, null],
-    [1000, true, 900],
-    [2900, false, 900],
-    [9000, true, null],
-  ]);
+  expect(settled.map(({ timeMs, isFix, barometerAltM }) => [timeMs, isFix, barometerAltM])).toEqual(
+    [
+      [0, true, null],
+      [1000, true, standardAltitudeM(900)],
+      [2900, false, standardAltitudeM(900)],
+      [9000, true, null],
+    ],
+  );
 });

@@ -10,6 +10,8 @@ import { IN_STEP_MS, LATE_WINDOW_MS, chooseShiftMs, placeOf } from './clockSteps
 const LOOK_AHEAD = 300;
 // How many entries are kept open to late fixes, and how many fixes are known again if repeated.
 const REMEMBERED = 600;
+// Entries go on in batches of one size, so that the track does not depend on how they arrived.
+const RELEASED_TOGETHER = 10;
 // Enough entries to tell the usual interval between fixes, and whether the first is alone.
 const FIRST_ENTRIES = 8;
 // An entry at Start or Stop is alone when this many intervals part it from the rest.
@@ -32,13 +34,6 @@ export function createTimeline(startMs) {
     placed: [],
   };
 }
-
-export const copyTimeline = (timeline) => ({
-  ...timeline,
-  waiting: timeline.waiting.slice(),
-  placed: timeline.placed.slice(),
-  seen: timeline.seen.slice(),
-});
 
 /** Overlapping batches deliver the same fix again. */
 function isRepeat(timeline, { timeMs, lat, lon }) {
@@ -74,9 +69,9 @@ function open(timeline) {
 }
 
 function placeNext(timeline, isEnd) {
-  const { waiting, placed, nowMs } = timeline;
+  const { waiting, placed, streams, nowMs } = timeline;
   const [entry] = waiting;
-  const stream = timeline.streams[+entry.hasFix];
+  const stream = streams[+entry.hasFix];
   const ownMs = entry.timeMs + stream.shiftMs;
   const isInStep =
     ownMs >= stream.latestMs &&
@@ -86,8 +81,7 @@ function placeNext(timeline, isEnd) {
 
   const shiftMs = isInStep ? stream.shiftMs : chooseShiftMs(timeline, stream);
   const timeMs = entry.timeMs + shiftMs;
-  const moved = { shiftMs, latestMs: Math.max(stream.latestMs, timeMs) };
-  timeline.streams = entry.hasFix ? [timeline.streams[0], moved] : [moved, timeline.streams[1]];
+  streams[+entry.hasFix] = { shiftMs, latestMs: Math.max(stream.latestMs, timeMs) };
   timeline.nowMs = Math.max(nowMs, timeMs);
   // A clock that changes tends to come back, and the other stream to follow it.
   if (shiftMs !== stream.shiftMs) timeline.shiftsMs = [shiftMs, stream.shiftMs, 0];
@@ -97,7 +91,7 @@ function placeNext(timeline, isEnd) {
   return true;
 }
 
-/** Takes in an entry, and gives the earliest one once no late fix can come before it. */
+/** Takes in an entry, and gives the earliest few once no late fix can come before them. */
 export function addEntry(timeline, entry) {
   if (entry.hasFix && isRepeat(timeline, entry)) return [];
   timeline.waiting.push(entry);
@@ -108,12 +102,11 @@ export function addEntry(timeline, entry) {
   while (timeline.waiting.length && placeNext(timeline, false));
 
   const { placed, streams } = timeline;
-  const count = Math.max(
-    placed.length - REMEMBERED,
-    placeOf(placed, streams[1].latestMs - LATE_WINDOW_MS),
-  );
-  if (count) timeline.releasedMs = placed[count - 1].timeMs;
-  return placed.splice(0, count);
+  const last = placed[RELEASED_TOGETHER - 1];
+  const isFinal = last?.timeMs <= streams[1].latestMs - LATE_WINDOW_MS;
+  if (!isFinal && placed.length < REMEMBERED + RELEASED_TOGETHER) return [];
+  timeline.releasedMs = last.timeMs;
+  return placed.splice(0, RELEASED_TOGETHER);
 }
 
 /** Gives the remaining entries, and the end: Stop on the same clock, or the last entry if null. */
