@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../../utils/geo.js';
 import { roughnessOf, typicalSquares } from './noise.js';
-import { averager, lengthOf, squareOf } from './series.js';
+import { averager } from './randomWalk.js';
+import { blend, byAxis, speedsOf, squareOf, squaresBetween } from './series.js';
 
 // A receiver's speed bias and noise change only with the kind of travel.
 const MEMORY_S = 120;
@@ -24,29 +25,20 @@ const EXPLAINED_RESIDUAL = 4;
  * shortens both alike in a turn.
  */
 function scalesOf(doppler, steps, { weights, variances, average }) {
-  const northMps = steps.northMps.slice();
-  const eastMps = doppler.eastMps.map((east, index) => {
-    const north = doppler.northMps[index];
-    const eastResidual = steps.eastMps[index] - east;
-    const northResidual = northMps[index] - north;
-    const limitMps =
-      RESIDUAL.share * lengthOf(east, north) + RESIDUAL.deviations * Math.sqrt(variances[index]);
-    const kept = Math.min(1, limitMps / lengthOf(eastResidual, northResidual));
-    northMps[index] = north + kept * northResidual;
-    return east + kept * eastResidual;
+  const speedsMps = speedsOf(doppler);
+  const shares = squaresBetween(doppler, steps).map((square, at) => {
+    const mostMps = RESIDUAL.share * speedsMps[at] + RESIDUAL.deviations * Math.sqrt(variances[at]);
+    return Math.min(1, mostMps / Math.sqrt(square));
   });
   const smooth = averager(steps.intervalsS, COURSE_MEMORY_S, weights);
-  const courseSquares = (velocity) => {
-    const courseNorth = smooth(velocity.northMps);
-    return average(
-      smooth(velocity.eastMps).map((east, index) => squareOf(east, courseNorth[index])),
-    );
-  };
-  const claimed = courseSquares(doppler);
-  return courseSquares({ eastMps, northMps }).map((square, index) => {
+  const [claimed, stepped] = [doppler, blend(doppler, steps, shares)].map((velocity) => {
+    const { eastMps, northMps } = byAxis(velocity, smooth);
+    return average(eastMps.map((east, index) => squareOf(east, northMps[index])));
+  });
+  return stepped.map((square, index) => {
     const excess = Math.max(0, variances[index] - SURVIVING_NOISE.openSkyVariance);
     const seen = Math.max(0, square - SURVIVING_NOISE.share * excess);
-    return Math.min(LARGEST_SCALE, Math.sqrt(seen / claimed[index]) || 0);
+    return claimed[index] ? Math.min(LARGEST_SCALE, Math.sqrt(seen / claimed[index])) : 1;
   });
 }
 
@@ -60,7 +52,7 @@ const overSteps = (values) =>
 
 /**
  * The velocity over each step by reported speed and heading, brought to the positions' scale, and
- * its variance, which is Infinity where they are missing. Null if they all are.
+ * its variance, which is Infinity where they are missing.
  */
 export function dopplerOf(fixes, steps, { reportedMps, variances, trust }) {
   const along = (axis) =>
@@ -68,27 +60,20 @@ export function dopplerOf(fixes, steps, { reportedMps, variances, trust }) {
       const speedMps = headingDeg && reportedMps[index];
       return speedMps ? speedMps * axis(headingDeg * RADIANS_PER_DEGREE) : NaN;
     });
-  const [atEast, atNorth] = [along(Math.sin), along(Math.cos)];
-  const roughness = roughnessOf(atEast, atNorth);
-  const raw = { eastMps: overSteps(atEast), northMps: overSteps(atNorth) };
+  const atFixes = { eastMps: along(Math.sin), northMps: along(Math.cos) };
+  const roughness = roughnessOf(atFixes);
+  const raw = byAxis(atFixes, overSteps);
   const weights = roughness.map((square, index) =>
     square >= 0 && (raw.eastMps[index] || raw.northMps[index]) ? trust[index] : 0,
   );
-  if (!weights.some(Boolean)) return null;
 
   const average = averager(steps.intervalsS, MEMORY_S, weights);
   const scales = scalesOf(raw, steps, { weights, variances, average });
-  const eastMps = raw.eastMps.map((value, index) => value * scales[index]);
-  const northMps = raw.northMps.map((value, index) => value * scales[index]);
-  const residuals = typicalSquares(
-    average,
-    eastMps.map((east, index) =>
-      squareOf(east - steps.eastMps[index], northMps[index] - steps.northMps[index]),
-    ),
-  );
+  const scaled = byAxis(raw, (series) => series.map((value, index) => value * scales[index]));
+  const residuals = typicalSquares(average, squaresBetween(scaled, steps));
   const ownVariances = typicalSquares(average, roughness).map((square, index) => {
     const unexplained = Math.max(0, residuals[index] - EXPLAINED_RESIDUAL * variances[index]);
     return weights[index] ? VARIANCE_PER_ROUGHNESS * (square + unexplained) : Infinity;
   });
-  return { eastMps, northMps, variances: ownVariances, scales };
+  return { ...scaled, variances: ownVariances, scales };
 }

@@ -2,7 +2,7 @@ import { altered, outingAlong } from '../../../simulation/outingLegs.js';
 import { expectStats } from '../../../testing/trackChecks.js';
 import { entryOf } from '../time/rows.js';
 import { dopplerOf } from './doppler.js';
-import { stepsOf } from './steps.js';
+import { stepsOf } from './series.js';
 
 function dopplerAlong(samples) {
   const fixes = samples.map(entryOf);

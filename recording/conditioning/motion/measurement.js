@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../../utils/time.js';
 import { SILENCE_S } from '../../limits.js';
 import { dopplerOf } from './doppler.js';
 import { stepVariances } from './noise.js';
-import { lengthOf } from './series.js';
+import { blend, byAxis, speedsOf } from './series.js';
 
 // One speed contradicts another when it is this many times as high, with noise on top.
 const OUTRUN = { factor: 2, deviations: 2 };
@@ -20,23 +20,21 @@ function trustIn(fixes) {
 }
 
 /**
- * The steps that outrun the speeds reported either side. A speed of 0 is no witness, since
+ * Whether each step outruns the speeds reported either side. A speed of 0 is no witness, since
  * Android also gives it for "unknown", so the nearest other speeds speak for a short run of them.
  */
-function slidingSteps(fixes, { stepMps, reportedMps, variances }) {
-  const sliding = [];
+function findSliding(fixes, { stepMps, reportedMps, variances }) {
+  const isSliding = [];
   let before = -1;
   reportedMps.forEach((speedMps, after) => {
     if (!speedMps) return;
-    if (before >= 0 && fixes[after].timeMs - fixes[before].timeMs <= SILENCE_S * SECOND_MS) {
-      const fastestMps = Math.max(speedMps, reportedMps[before]);
-      for (let index = before + 1; index <= after; index++) {
-        if (outruns(stepMps[index], fastestMps, variances[index])) sliding.push(index);
-      }
-    }
+    const fastestMps = Math.max(speedMps, reportedMps[before]);
+    if (fixes[after].timeMs - fixes[before]?.timeMs <= SILENCE_S * SECOND_MS)
+      for (let at = before + 1; at <= after; at++)
+        isSliding[at] = outruns(stepMps[at], fastestMps, variances[at]);
     before = after;
   });
-  return sliding;
+  return isSliding;
 }
 
 /**
@@ -44,42 +42,33 @@ function slidingSteps(fixes, { stepMps, reportedMps, variances }) {
  * variance that its error adds to a path in a second, and `shares` the Doppler's part in it.
  */
 export function measureVelocity(fixes, steps) {
-  const { intervalsS } = steps;
-  const eastMps = steps.eastMps.slice();
-  const northMps = steps.northMps.slice();
-  const stepMps = eastMps.map((east, index) => lengthOf(east, northMps[index]));
+  const stepMps = speedsOf(steps);
   const trust = trustIn(fixes);
-  const variances = stepVariances(fixes, steps);
-  const wander = variances.map((variance, index) => variance * intervalsS[index]);
+  const ofSteps = stepVariances(fixes, steps);
   const reportedMps = fixes.map(({ reportedMps: speedMps }, index) => {
     const seenMps = Math.max(stepMps[index], stepMps[index + 1] ?? 0);
-    return outruns(speedMps, seenMps, variances[index]) ? null : speedMps;
+    return outruns(speedMps, seenMps, ofSteps[index]) ? null : speedMps;
   });
-  const doppler = dopplerOf(fixes, steps, { reportedMps, variances, trust });
-  for (const index of slidingSteps(fixes, { stepMps, reportedMps, variances })) {
-    variances[index] = stepMps[index] ** 2;
-    eastMps[index] = northMps[index] = 0;
-  }
+  const doppler = dopplerOf(fixes, steps, { reportedMps, variances: ofSteps, trust });
+  const isSliding = findSliding(fixes, { stepMps, reportedMps, variances: ofSteps });
+  const stepped = byAxis(steps, (series) => series.map((mps, at) => (isSliding[at] ? 0 : mps)));
 
-  const shares = variances.map((variance, index) => {
-    const dopplerVariance = doppler ? doppler.variances[index] : Infinity;
-    if (dopplerVariance === Infinity) return 0;
-    const share = variance / (variance + dopplerVariance * trust[index]);
-    eastMps[index] += share * (doppler.eastMps[index] - eastMps[index]);
-    northMps[index] += share * (doppler.northMps[index] - northMps[index]);
-    variances[index] = share * dopplerVariance;
-    const dopplerWander = DOPPLER_PERSISTENCE * variances[index] * intervalsS[index];
-    if (dopplerWander < wander[index]) wander[index] = dopplerWander;
-    return share;
+  const [shares, variances, wander] = [[], [], []];
+  steps.intervalsS.forEach((intervalS, at) => {
+    const variance = isSliding[at] ? stepMps[at] * stepMps[at] : ofSteps[at];
+    const ofDoppler = doppler.variances[at];
+    shares[at] = variance / (variance + ofDoppler * trust[at]);
+    variances[at] = shares[at] ? shares[at] * ofDoppler : variance;
+    wander[at] = intervalS * Math.min(ofSteps[at], DOPPLER_PERSISTENCE * variances[at]);
   });
+  const { scales } = doppler;
   return {
-    eastMps,
-    northMps,
+    ...blend(stepped, doppler, shares),
     variances,
     wander,
     shares,
     trust,
     reportedMps,
-    scales: doppler?.scales,
+    scales,
   };
 }

@@ -4,9 +4,9 @@ import { SILENCE_S } from '../../limits.js';
 import { SIGNAL_LOST_MS } from '../../signal.js';
 import { measureVelocity } from './measurement.js';
 import { tracePath } from './path.js';
+import { stepsOf } from './series.js';
 import { heldSpeedsMps } from './speeds.js';
 import { findMoving } from './standing.js';
-import { stepsOf } from './steps.js';
 import { withoutStrays } from './strays.js';
 import { smoothVelocity } from './velocity.js';
 
@@ -39,7 +39,7 @@ function estimateRun(fixes, fromMs, toMs) {
   const measured = measureVelocity(fixes, steps);
   const velocity = smoothVelocity(measured, steps);
   const isMoving = findMoving(fixes, steps, measured, velocity);
-  const speedsMps = heldSpeedsMps(steps, measured, velocity, isMoving);
+  const speedsMps = heldSpeedsMps(steps, measured, velocity.speedsMps, isMoving);
   const placeAt = tracePath(fixes, steps, { velocity, isMoving, trust: measured.trust });
   const first = fixes.indexOf(wanted[0]);
   return wanted.map((fix, offset) => {

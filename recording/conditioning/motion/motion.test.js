@@ -10,7 +10,7 @@ import {
 } from '../../../testing/trackChecks.js';
 import { displace, haversineM } from '../../../utils/geo.js';
 import { tracePath } from './path.js';
-import { stepsOf } from './steps.js';
+import { stepsOf } from './series.js';
 
 const PHONES = {
   'every value': () => ({}),

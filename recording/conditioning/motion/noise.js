@@ -1,4 +1,5 @@
-import { averager, squareOf } from './series.js';
+import { averager } from './randomWalk.js';
+import { squareOf } from './series.js';
 
 // The geometric mean of a squared second difference, over two axes, as a multiple of the variance.
 const ROUGHNESS_PER_VARIANCE = 6.7;
@@ -16,7 +17,7 @@ export const typicalSquares = (average, squares) =>
   average(squares.map((square) => Math.log((square || 0) + LEAST_VARIANCE))).map(Math.exp);
 
 /** How far each velocity lies from between its neighbours, as a variance. NaN if one is missing. */
-export function roughnessOf(eastMps, northMps) {
+export function roughnessOf({ eastMps, northMps }) {
   const last = eastMps.length - 2;
   return eastMps.map((_, index) => {
     const at = index < 2 ? 2 : index > last ? last : index;
@@ -27,11 +28,11 @@ export function roughnessOf(eastMps, northMps) {
 }
 
 /** The variance of each step's velocity, judged from the data: reported accuracy says little. */
-export const stepVariances = (fixes, { intervalsS, eastMps, northMps }) =>
-  typicalSquares(averager(intervalsS, MEMORY_S), roughnessOf(eastMps, northMps)).map(
+export const stepVariances = (fixes, steps) =>
+  typicalSquares(averager(steps.intervalsS, MEMORY_S), roughnessOf(steps)).map(
     (variance, index) => {
       // Between sparse fixes the path is rough in itself, while the errors stay within bounds.
-      const mostMps = errorBoundM(fixes[index]) / intervalsS[index];
+      const mostMps = errorBoundM(fixes[index]) / steps.intervalsS[index];
       return Math.min(variance, mostMps * mostMps);
     },
   );

@@ -1,5 +1,5 @@
 import { displace } from '../../../utils/geo.js';
-import { averager } from './series.js';
+import { averager } from './randomWalk.js';
 
 // Position errors last about this long; over longer times the fixes beat summed velocities.
 const ANCHOR_MEMORY_S = 45;
@@ -9,16 +9,14 @@ const POLAR_LAT = 89.99;
 /** Where each fix really was: the velocities give the path its shape, and the fixes hold it in place. */
 export function tracePath(fixes, steps, { velocity, isMoving, trust }) {
   const anchor = averager(steps.intervalsS, ANCHOR_MEMORY_S, trust);
-  const correctionsM = (smoothMps, steppedMps) => {
+  const [eastM, northM] = ['eastMps', 'northMps'].map((axis) => {
     let aheadM = 0;
-    const aheadsM = steps.intervalsS.map((intervalS, index) => {
-      const travelledMps = isMoving[index] ? smoothMps[index] : 0;
-      return (aheadM += (travelledMps - steppedMps[index]) * intervalS);
+    const aheadsM = steps[axis].map((stepMps, index) => {
+      const travelledMps = isMoving[index] ? velocity[axis][index] : 0;
+      return (aheadM += (travelledMps - stepMps) * steps.intervalsS[index]);
     });
     return anchor(aheadsM).map((lastingM, index) => aheadsM[index] - lastingM);
-  };
-  const eastM = correctionsM(velocity.eastMps, steps.eastMps);
-  const northM = correctionsM(velocity.northMps, steps.northMps);
+  });
   return (index) => {
     const fix = fixes[index];
     const place = displace(fix, eastM[index], northM[index]);

@@ -1,44 +1,47 @@
-// A variance so large that it stands for "unknown", and is still safe to add and divide.
-const UNKNOWN = 1e12;
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../../utils/geo.js';
+import { SECOND_MS } from '../../../utils/time.js';
+
+// A series has a value for each fix, and a velocity is two series: `{ eastMps, northMps }`.
 
 // Math.hypot and ** are several times slower without a JIT.
 export const squareOf = (east, north) => east * east + north * north;
 export const lengthOf = (east, north) => Math.sqrt(east * east + north * north);
 
-/**
- * The Kalman smoother of a random walk, written out for one state because every fix passes through
- * it twenty times. `noise[i]` is the variance of reading i, and `change[i]` that of the true change
- * since the reading before. Returns a function that smooths any series of such readings.
- */
-export function randomWalkSmoother(noise, change) {
-  const count = noise.length;
-  const forward = noise.slice();
-  const backward = noise.slice();
-  for (let index = 0, variance = UNKNOWN; index < count; index++) {
-    const expected = variance + change[index];
-    backward[index] = variance / expected;
-    variance = (forward[index] = expected / (expected + noise[index])) * noise[index];
-  }
-  return (readings) => {
-    const smooth = readings.slice();
-    let value = 0;
-    for (let index = 0; index < count; index++) {
-      smooth[index] = value += forward[index] * (readings[index] - value);
-    }
-    for (let index = count - 1; index > 0; index--) {
-      const filtered = smooth[index - 1];
-      smooth[index - 1] = value = filtered + backward[index] * (value - filtered);
-    }
-    return smooth;
-  };
-}
+export const speedsOf = ({ eastMps, northMps }) =>
+  eastMps.map((east, at) => lengthOf(east, northMps[at]));
 
-/** A smoother that averages over about `memoryS` either side, trusting each value by its weight. */
-export const averager = (intervalsS, memoryS, weights) =>
-  randomWalkSmoother(
-    intervalsS.map((intervalS, index) => {
-      const weight = (weights ? weights[index] : 1) * (intervalS < memoryS ? intervalS : memoryS);
-      return weight > 0 ? 1 / weight : UNKNOWN;
-    }),
-    intervalsS.map((intervalS) => intervalS / (memoryS * memoryS)),
+export const squaresBetween = ({ eastMps, northMps }, to) =>
+  eastMps.map((east, index) =>
+    squareOf(to.eastMps[index] - east, to.northMps[index] - northMps[index]),
   );
+
+/** The velocity that `change(series, axis)` makes of each of this one's two series. */
+export const byAxis = ({ eastMps, northMps }, change) => ({
+  eastMps: change(eastMps, 'eastMps'),
+  northMps: change(northMps, 'northMps'),
+});
+
+/** The velocity that lies these shares of the way from one to another. */
+export const blend = (from, to, shares) =>
+  byAxis(from, (series, axis) => {
+    const target = to[axis];
+    return series.map((value, index) => value + shares[index] * (target[index] - value));
+  });
+
+/**
+ * The time and the velocity from each fix's forerunner to it, by position alone. The first fix has
+ * no forerunner, and repeats the second's step.
+ */
+export function stepsOf(fixes) {
+  const [intervalsS, eastMps, northMps] = [[], [], []];
+  for (let index = 0; index < fixes.length; index++) {
+    const from = fixes[index ? index - 1 : 0];
+    const to = fixes[index || 1];
+    const intervalS = (to.timeMs - from.timeMs) / SECOND_MS;
+    const narrowing = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
+    intervalsS.push(intervalS);
+    eastMps.push((wrapLongitude(to.lon - from.lon) * narrowing * METRES_PER_DEGREE) / intervalS);
+    northMps.push(((to.lat - from.lat) * METRES_PER_DEGREE) / intervalS);
+  }
+  return { intervalsS, eastMps, northMps };
+}

@@ -1,4 +1,5 @@
-import { randomWalkSmoother } from './series.js';
+import { medianOf } from '../median.js';
+import { randomWalkSmoother } from './randomWalk.js';
 
 // A scale error much smaller than this is more likely the positions' error than the speeds'.
 const PLAIN_SCALE_ERROR = 0.15;
@@ -8,40 +9,22 @@ const HELD = { distanceM: 8, longestS: 3 };
 // A reported speed has this variance, and truly changes by about this share in a second.
 const PACE = { variance: 0.02, changeShare: 0.05 };
 
-/** The median of the values within `reach` of one. At the ends the window leans inwards. */
-function medianAround(values, index, reach) {
-  const first = Math.max(0, Math.min(index - reach, values.length - 2 * reach - 1));
-  const count = Math.min(values.length, 2 * reach + 1);
-  const sorted = values.slice(first, first + count);
-  // An insertion sort: Array.sort costs ten times as much on Hermes.
-  for (let next = 1; next < count; next++) {
-    const value = sorted[next];
-    let place = next;
-    for (; place > 0 && sorted[place - 1] > value; place--) sorted[place] = sorted[place - 1];
-    sorted[place] = value;
-  }
-  return sorted[(count - 1) >> 1];
-}
-
 /** The speed at each fix: the reported one where there is one, and the path's otherwise. */
-export function heldSpeedsMps(
-  { intervalsS },
-  { reportedMps, scales, trust },
-  { speedsMps },
-  isMoving,
-) {
+export function heldSpeedsMps({ intervalsS }, { reportedMps, scales, trust }, speedsMps, isMoving) {
   const rawMps = speedsMps.map((pathMps, index) => {
     if (!isMoving[index] && !isMoving[index + 1]) return 0;
     if (!reportedMps[index]) return pathMps;
-    const error = scales ? scales[index] - 1 : 0;
+    const error = scales[index] - 1;
     const believed = (error * error) / (error * error + PLAIN_SCALE_ERROR * PLAIN_SCALE_ERROR);
     return reportedMps[index] * (1 + believed * error);
   });
   const heldMps = rawMps.map((speedMps, index) => {
     if (!speedMps) return 0;
     const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
-    const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3);
-    return medianAround(rawMps, index, reach || 1);
+    const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3) || 1;
+    // At the ends the window leans inwards.
+    const first = Math.max(0, Math.min(index - reach, rawMps.length - 2 * reach - 1));
+    return medianOf(rawMps, first, first + 2 * reach + 1);
   });
   const smooth = randomWalkSmoother(
     // Positions that admit to being poor slide home at a false speed, for many seconds on end.

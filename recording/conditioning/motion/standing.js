@@ -1,5 +1,7 @@
+import { clamp } from '../../../utils/clamp.js';
 import { errorBoundM } from './noise.js';
-import { lengthOf, randomWalkSmoother } from './series.js';
+import { randomWalkSmoother } from './randomWalk.js';
+import { byAxis, lengthOf } from './series.js';
 
 // Slower than the slowest scramble, and faster than a phone drifts under open sky.
 const SLOWEST_TRAVEL_MPS = 0.15;
@@ -20,10 +22,10 @@ function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
     wanderM.map((metres, index) => (metres * metres) / intervalsS[index]),
     intervalsS.map((intervalS) => COURSE_CHANGE_MPS * COURSE_CHANGE_MPS * intervalS),
   );
-  const [courseEast, courseNorth] = [smooth(velocity.eastMps), smooth(velocity.northMps)];
+  const course = byAxis(velocity, smooth);
   const givesSpeeds = reportedMps.some(Boolean);
-  return courseEast.map((east, index) => {
-    const north = courseNorth[index];
+  return course.eastMps.map((east, index) => {
+    const north = course.northMps[index];
     const alongMps =
       (velocity.eastMps[index] * east + velocity.northMps[index] * north) / lengthOf(east, north);
     const plainMps = velocity.speedsMps[index] - PER_WANDER.plainTravel * wanderM[index];
@@ -49,7 +51,7 @@ export function findMoving(fixes, { intervalsS }, measured, velocity) {
   let leadM = -PER_WANDER.switchPrice * wanderM[0];
   const leadsM = gainsM(measured, velocity, intervalsS, wanderM).map((gainM, index) => {
     const priceM = PER_WANDER.switchPrice * wanderM[index];
-    if (index) leadM = gainM + (leadM > priceM ? priceM : leadM < -priceM ? -priceM : leadM);
+    if (index) leadM = gainM + clamp(leadM, -priceM, priceM);
     return leadM;
   });
   const isMoving = leadsM.map(() => leadM > 0);

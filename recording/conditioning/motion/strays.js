@@ -1,6 +1,6 @@
 import { clamp } from '../../../utils/clamp.js';
-import { lengthOf } from './series.js';
-import { stepsOf } from './steps.js';
+import { medianOf } from '../median.js';
+import { lengthOf, stepsOf } from './series.js';
 
 // Honest fixes land within this of where their neighbours point, even under trees.
 const SCATTER_M = 6;
@@ -14,17 +14,7 @@ const LONGEST_SNAP_M = 150;
 /** The median of the four nearest rates, which one jump out and one jump back leave untouched. */
 function expectedRate(rates, index) {
   const first = clamp(index - 2, 1, rates.length - 5);
-  let sum = 0;
-  let low = Infinity;
-  let high = -Infinity;
-  for (let near = first; near < first + 5; near++) {
-    if (near === index) continue;
-    const rate = rates[near];
-    sum += rate;
-    if (rate < low) low = rate;
-    if (rate > high) high = rate;
-  }
-  return (sum - low - high) / 2;
+  return medianOf(rates.slice(first, first + 5).filter((_, near) => first + near !== index));
 }
 
 /** The fixes cut at each jump, every piece with the jump that leads to it. */
@@ -61,7 +51,7 @@ const isStray = (piece, savedM, aroundS) =>
   piece.spanS < Math.min(aroundS, LONGEST_STRAY_S) && savedM > piece.lengthM + SCATTER_M;
 
 function join(before, after) {
-  for (const fix of after.fixes) before.fixes.push(fix);
+  before.fixes = before.fixes.concat(after.fixes);
   before.lengthM += after.lengthM;
   before.spanS += after.spanS;
 }

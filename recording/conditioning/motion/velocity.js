@@ -1,4 +1,5 @@
-import { averager, lengthOf, randomWalkSmoother, squareOf } from './series.js';
+import { averager, randomWalkSmoother } from './randomWalk.js';
+import { byAxis, speedsOf, squareOf, squaresBetween } from './series.js';
 
 // A first, light smoothing shows where the velocity really changes.
 const ROUGH_MEMORY_S = 2;
@@ -8,30 +9,20 @@ const SEEN_CHANGE_WEIGHT = 2;
 const RESIDUAL_SHARE = 0.15;
 
 /** One pass of reweighted smoothing: hard where the last estimate is steady, light where it turns. */
-function refine({ eastMps, northMps }, measured) {
-  const change = eastMps.map(
-    (east, index) =>
-      index &&
-      SEEN_CHANGE_WEIGHT *
-        squareOf(east - eastMps[index - 1], northMps[index] - northMps[index - 1]),
+function refine(velocity, measured) {
+  const { eastMps, northMps } = velocity;
+  const change = eastMps.map((east, at) =>
+    at ? SEEN_CHANGE_WEIGHT * squareOf(east - eastMps[at - 1], northMps[at] - northMps[at - 1]) : 0,
   );
-  const noise = measured.variances.map((variance, index) => {
-    const east = measured.eastMps[index] - eastMps[index];
-    const north = measured.northMps[index] - northMps[index];
-    return Math.max(variance, RESIDUAL_SHARE * squareOf(east, north));
-  });
-  return smoothed(measured, randomWalkSmoother(noise, change));
+  const noise = squaresBetween(velocity, measured).map((square, index) =>
+    Math.max(measured.variances[index], RESIDUAL_SHARE * square),
+  );
+  return byAxis(measured, randomWalkSmoother(noise, change));
 }
-
-const smoothed = ({ eastMps, northMps }, smooth) => ({
-  eastMps: smooth(eastMps),
-  northMps: smooth(northMps),
-});
 
 /** The true velocity over each step. The second reweighting sharpens the turns that the first found. */
 export function smoothVelocity(measured, { intervalsS }) {
-  const rough = smoothed(measured, averager(intervalsS, ROUGH_MEMORY_S));
-  const { eastMps, northMps } = refine(refine(rough, measured), measured);
-  const speedsMps = eastMps.map((east, index) => lengthOf(east, northMps[index]));
-  return { eastMps, northMps, speedsMps };
+  const rough = byAxis(measured, averager(intervalsS, ROUGH_MEMORY_S));
+  const velocity = refine(refine(rough, measured), measured);
+  return { ...velocity, speedsMps: speedsOf(velocity) };
 }
