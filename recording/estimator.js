@@ -24,7 +24,11 @@ function pass({ segment, tally }, { entries, endMs = null }, settled) {
 function previewOf({ segment, tally }) {
   const rest = segment && endTimeline(segment.timeline, null);
   const rows = rest ? pass({ segment, tally }, rest, nothingSettled()) : [];
-  const { distanceM = 0, ascentM = null, descentM = null } = tally.stats ? statsOf(tally) : {};
+  const {
+    distanceM = 0,
+    ascentM = null,
+    descentM = null,
+  } = tally.segmentStarts.length ? statsOf(tally) : {};
   const { isTooShort, durationS } = tally;
   const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
   const altitudes = tally.sparkline.map(({ y }) => y);

@@ -6,9 +6,9 @@ import { SILENCE_S } from './limits.js';
 // every fix, so in between the distance follows the fixes, no faster than the known speed.
 
 // A preview lasts for this share of the segment so far, and no longer than this.
-const LASTS = { share: 0.25, longestMs: 150 * SECOND_MS };
+const LASTS = { share: 0.25, longestMs: 180 * SECOND_MS };
 // It ends sooner once the height has changed this much, or the fixes have left it this far behind.
-const RISE = { leastM: 7, share: 0.025, smoothing: 0.6 };
+const RISE = { leastM: 8, share: 0.025, smoothing: 0.6 };
 const LAG = { leastM: 12, perAccuracy: 2 };
 // Fixes that run ahead may be strays, and a distance once shown cannot be taken back.
 const JUDGED_AFTER_MS = 5 * SECOND_MS;
@@ -61,9 +61,10 @@ export function createLiveFigures(preview) {
     // Where every fix ends a silence, there is nothing to wait for.
     if (outpacedAtMs) return sinceMs >= JUDGED_AFTER_MS || latest.silences > 1;
     const lastsMs = Math.min(LASTS.longestMs, LASTS.share * (previewed.timeMs - previewed.firstMs));
-    const hasRisen =
-      latest.highM - latest.lowM > Math.max(RISE.leastM, RISE.share * Math.max(ascentM, descentM));
-    return !(sinceMs <= lastsMs) || (hasRisen && sinceMs >= JUDGED_AFTER_MS);
+    const mostRiseM = Math.max(RISE.leastM, RISE.share * Math.max(ascentM, descentM));
+    // The two add up, so that the last metres to a summit are not long in showing.
+    const riseShare = sinceMs < JUDGED_AFTER_MS ? 0 : (latest.highM - latest.lowM) / mostRiseM;
+    return !(sinceMs <= lastsMs * (1 - (riseShare || 0)));
   }
 
   return {

@@ -46,20 +46,11 @@ function openSegment({ trim, recordedMs, clockMs, segmentCount }, startMs) {
     fromMs: startMs + skippedMs,
     toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + trim.toMs - recordedMs,
     recordedS: (recordedMs + skippedMs) / SECOND_MS,
-    isKept: false,
+    isEmpty: true,
     lastFix: null,
     pointCount: 0,
     points: createWindow(),
   };
-}
-
-function keepSegment(tally) {
-  const { segment } = tally;
-  if (segment.isKept) return;
-  segment.isKept = true;
-  const timeMs = segment.fromMs + segment.shiftMs;
-  tally.segmentStarts.push({ segment: segment.index, timeMs, recordedS: segment.recordedS });
-  tally.stats ??= createTrackStats(timeMs);
 }
 
 /** Counts the time since the last fix if it was a gap. At Start and Stop there is no `fix`. */
@@ -96,9 +87,12 @@ function countRows(tally, rows) {
  */
 export function addRows(tally, { startMs, rows, endMs }, settled) {
   const segment = (tally.segment ??= openSegment(tally, startMs));
-  const { index, fromMs, toMs, shiftMs } = segment;
+  const { index, fromMs, toMs, shiftMs, recordedS } = segment;
   const kept = rows.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
-  if (kept.length) keepSegment(tally);
+  // The track starts with the first segment that the trim leaves anything of.
+  if (segment.isEmpty && !tally.segmentStarts.length)
+    tally.stats = createTrackStats(fromMs + shiftMs);
+  segment.isEmpty &&= !kept.length;
   countRows(tally, kept);
 
   for (const place of slide(segment.points, POINTS, kept, endMs !== null)) {
@@ -111,8 +105,8 @@ export function addRows(tally, { startMs, rows, endMs }, settled) {
   if (endMs === null) return;
 
   const untilMs = Math.min(endMs, toMs);
-  if (segment.isKept || untilMs > fromMs) {
-    keepSegment(tally);
+  if (!segment.isEmpty || untilMs > fromMs) {
+    tally.segmentStarts.push({ segment: index, timeMs: fromMs + shiftMs, recordedS });
     countGap(tally, untilMs, null);
     tally.durationS += (untilMs - fromMs) / SECOND_MS;
     tally.endedAtMs = untilMs + shiftMs;
