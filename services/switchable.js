@@ -16,10 +16,13 @@ export function createSwitchable(start) {
     if (mode) running = { mode, stop: await start(mode) };
   }
 
+  const isChange = (mode) => (mode || null) !== (running?.mode ?? null);
   const inTurn = (job) => turns.runExclusive(job).catch(() => {});
   return {
     isOn: () => running !== null,
-    want: (mode) => inTurn(() => mode !== running?.mode && restart(mode)),
+    // Every fix asks, and nearly always for what is so already.
+    want: (mode) =>
+      (turns.isLocked() || isChange(mode)) && inTurn(() => isChange(mode) && restart(mode)),
     renew: () => inTurn(() => restart(running?.mode)),
   };
 }
