@@ -7,4 +7,4 @@ export const POINT_SPACING_M = 3;
 // A speed above this is discarded.
 export const MAX_SPEED_MPS = 150;
 // After this long without a usable fix, nothing is known of the way in between.
-export const SILENCE_S = 30;
+export const SILENCE_MS = 30_000;

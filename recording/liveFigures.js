@@ -1,6 +1,6 @@
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
-import { SILENCE_S } from './limits.js';
+import { SILENCE_MS } from './limits.js';
 
 // The live figures are those of the track if it were stopped now. Such a preview costs too much for
 // every fix, so in between the distance follows the fixes, no faster than the known speed.
@@ -17,7 +17,7 @@ const CHORD_MS = 4 * SECOND_MS;
 // Below this speed, or this share of the pace, a chord may be nothing but jitter.
 const RESTING = { mps: 0.4, share: 0.5 };
 
-const isSilence = (from, to) => to.timeMs - from?.timeMs > SILENCE_S * SECOND_MS;
+const isSilence = (from, to) => to.timeMs - from?.timeMs > SILENCE_MS;
 
 function chordM(from, to, paceMps) {
   const lengthM = haversineM(from, to);

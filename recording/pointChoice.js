@@ -1,6 +1,6 @@
 import { haversineM } from '../utils/geo.js';
 import { SECOND_MS } from '../utils/time.js';
-import { NEVER_MS } from './conditioning/window.js';
+import { NEVER_MS, createWindow } from './conditioning/window.js';
 import { MAX_SPEED_MPS, POINT_SPACING_M } from './limits.js';
 import { SIGNAL_LOST_MS } from './signal.js';
 
@@ -24,7 +24,7 @@ function spacingM(from, to) {
 }
 
 /** The places that could follow the point `last`, after that point itself. */
-function candidatesOf(fixes, last) {
+function candidatesOf(fixes, { last, segment }) {
   const candidates = last ? [{ point: last, bonusM: 0 }] : [];
   fixes.forEach((fix, index) => {
     const point = {
@@ -34,6 +34,7 @@ function candidatesOf(fixes, last) {
       altM: rounded(fix.altM, 100),
       speedMs: fix.speedMps > MAX_SPEED_MPS ? null : rounded(fix.speedMps, 100),
       accuracyM: rounded(fix.accuracyM, 10),
+      segment,
     };
     const before = fixes[index - 1] ?? fix;
     const isLandmark = fix.speedMps ? fix.timeMs - before.timeMs > SIGNAL_LOST_MS : before.speedMps;
@@ -74,11 +75,10 @@ function longestChain(candidates) {
 }
 
 function settle(rows, { to, state }) {
-  let { last, fixMs, heightMs } = state ?? { last: null, fixMs: NEVER_MS, heightMs: NEVER_MS };
-  const candidates = candidatesOf(
-    rows.filter(({ isFix }) => isFix),
-    last,
-  );
+  const { segment } = state;
+  let { last, fixMs, heightMs } = state;
+  const fixes = rows.filter(({ isFix }) => isFix);
+  const candidates = candidatesOf(fixes, state);
   const chain = candidates.length ? longestChain(candidates).slice(last ? 1 : 0) : [];
 
   const settled = [];
@@ -89,10 +89,13 @@ function settle(rows, { to, state }) {
     const isDue = timeMs - fixMs > SIGNAL_LOST_MS && timeMs - heightMs >= HEIGHT_INTERVAL_MS;
     if (!isDue || altM === null) continue;
     heightMs = timeMs;
-    settled.push({ timeMs, altM: rounded(altM, 100) });
+    settled.push({ timeMs, altM: rounded(altM, 100), segment });
   }
-  return { settled, state: { last, fixMs, heightMs } };
+  return { settled, state: { segment, last, fixMs, heightMs } };
 }
+
+export const createPointWindow = (segment) =>
+  createWindow({ segment, last: null, fixMs: NEVER_MS, heightMs: NEVER_MS });
 
 /** Settles into points and, where there are no fixes, heights with no `lat`. */
 export const POINTS = { behind: 0, ahead: 30, settle };

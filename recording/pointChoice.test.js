@@ -2,8 +2,8 @@ import { pairs } from 'd3-array';
 import { altered, asSegment, outingAlong, zigzag } from '../simulation/outingLegs.js';
 import { WALK, expectStats, statsOf, trackOf } from '../testing/trackChecks.js';
 import { SECOND_MS } from '../utils/time.js';
-import { createWindow, slide } from './conditioning/window.js';
-import { POINTS } from './pointChoice.js';
+import { slide } from './conditioning/window.js';
+import { POINTS, createPointWindow } from './pointChoice.js';
 
 const partsOf = (samples) => trackOf([asSegment(samples)]);
 const secondOf = ({ timeMs }) => (timeMs - WALK[0].timeMs) / SECOND_MS;
@@ -47,7 +47,7 @@ test('a turn keeps its tip just after one window has ended', () => {
     isFix: true,
     speedMps: 1,
   }));
-  const [window, cut] = [createWindow(), 120 + POINTS.ahead];
+  const [window, cut] = [createPointWindow(0), 120 + POINTS.ahead];
   const early = slide(window, POINTS, rows.slice(0, cut), false);
   const late = slide(window, POINTS, rows.slice(cut), true);
   expect([...early, ...late].map(secondOf)).toContain(121);

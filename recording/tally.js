@@ -1,9 +1,9 @@
 import { haversineM } from '../utils/geo.js';
 import { thinRun } from '../utils/thinRun.js';
 import { SECOND_MS } from '../utils/time.js';
-import { createWindow, slide } from './conditioning/window.js';
+import { slide } from './conditioning/window.js';
 import { MAX_SPEED_MPS } from './limits.js';
-import { POINTS } from './pointChoice.js';
+import { POINTS, createPointWindow } from './pointChoice.js';
 import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
 
 // Adds up a track from its segments' conditioned rows, keeping only the part that a trim leaves.
@@ -43,13 +43,13 @@ function openSegment({ trim, recordedMs, clockMs, segmentCount }, startMs) {
   return {
     index: segmentCount,
     shiftMs,
-    fromMs: startMs + skippedMs,
-    toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + trim.toMs - recordedMs,
+    fromMs: startMs + shiftMs + skippedMs,
+    toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + shiftMs + trim.toMs - recordedMs,
     recordedS: (recordedMs + skippedMs) / SECOND_MS,
     isEmpty: true,
     lastFix: null,
     pointCount: 0,
-    points: createWindow(),
+    points: createPointWindow(segmentCount),
   };
 }
 
@@ -88,28 +88,27 @@ function countRows(tally, rows) {
 export function addRows(tally, { startMs, rows, endMs }, settled) {
   const segment = (tally.segment ??= openSegment(tally, startMs));
   const { index, fromMs, toMs, shiftMs, recordedS } = segment;
-  const kept = rows.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
+  const shifted = shiftMs ? rows.map((row) => ({ ...row, timeMs: row.timeMs + shiftMs })) : rows;
+  const kept = shifted.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
   // The track starts with the first segment that the trim leaves anything of.
-  if (segment.isEmpty && !tally.segmentStarts.length)
-    tally.stats = createTrackStats(fromMs + shiftMs);
+  if (segment.isEmpty && !tally.segmentStarts.length) tally.stats = createTrackStats(fromMs);
   segment.isEmpty &&= !kept.length;
   countRows(tally, kept);
 
   for (const place of slide(segment.points, POINTS, kept, endMs !== null)) {
-    const placed = { ...place, timeMs: place.timeMs + shiftMs, segment: index };
     const isPoint = 'lat' in place;
-    (isPoint ? addPoint : addHeight)(tally.stats, placed);
-    (isPoint ? settled.points : settled.heights).push(placed);
+    (isPoint ? addPoint : addHeight)(tally.stats, place);
+    (isPoint ? settled.points : settled.heights).push(place);
     if (isPoint && ++segment.pointCount > 1) tally.isTooShort = false;
   }
   if (endMs === null) return;
 
-  const untilMs = Math.min(endMs, toMs);
+  const untilMs = Math.min(endMs + shiftMs, toMs);
   if (!segment.isEmpty || untilMs > fromMs) {
-    tally.segmentStarts.push({ segment: index, timeMs: fromMs + shiftMs, recordedS });
+    tally.segmentStarts.push({ segment: index, timeMs: fromMs, recordedS });
     countGap(tally, untilMs, null);
     tally.durationS += (untilMs - fromMs) / SECOND_MS;
-    tally.endedAtMs = untilMs + shiftMs;
+    tally.endedAtMs = untilMs;
   }
   tally.recordedMs += endMs - startMs;
   tally.clockMs = endMs + shiftMs;

@@ -5,7 +5,7 @@
 // Before any time, and unlike −Infinity it survives JSON.
 export const NEVER_MS = Number.MIN_SAFE_INTEGER;
 
-export const createWindow = () => ({ rows: [], from: 0, state: null });
+export const createWindow = (state = null) => ({ rows: [], from: 0, state });
 
 /** Takes in rows, and gives those that have become final, which at the end is all of them. */
 export function slide(window, { behind, step = 1, ahead, settle }, arrived, isEnd) {

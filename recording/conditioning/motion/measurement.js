@@ -1,14 +1,11 @@
 import { median } from 'd3-array';
-import { SECOND_MS } from '../../../utils/time.js';
-import { SILENCE_S } from '../../limits.js';
+import { SILENCE_MS } from '../../limits.js';
 import { dopplerOf } from './doppler.js';
 import { stepVariances } from './noise.js';
 import { blend, byAxis, speedsOf } from './series.js';
 
 // One speed contradicts another when it is this many times as high, with noise on top.
 const OUTRUN = { factor: 2, deviations: 2 };
-// Errors that last a few seconds add up along a path as if their variance were this much larger.
-const DOPPLER_PERSISTENCE = 4;
 
 const outruns = (speedMps, otherMps, variance) =>
   speedMps > OUTRUN.factor * otherMps + OUTRUN.deviations * Math.sqrt(variance);
@@ -29,7 +26,7 @@ function findSliding(fixes, { stepMps, reportedMps, variances }) {
   reportedMps.forEach((speedMps, after) => {
     if (!speedMps) return;
     const fastestMps = Math.max(speedMps, reportedMps[before]);
-    if (fixes[after].timeMs - fixes[before]?.timeMs <= SILENCE_S * SECOND_MS)
+    if (fixes[after].timeMs - fixes[before]?.timeMs <= SILENCE_MS)
       for (let at = before + 1; at <= after; at++)
         isSliding[at] = outruns(stepMps[at], fastestMps, variances[at]);
     before = after;
@@ -38,8 +35,8 @@ function findSliding(fixes, { stepMps, reportedMps, variances }) {
 }
 
 /**
- * The velocity over each step, from positions and Doppler each by its variance. `wander` is the
- * variance that its error adds to a path in a second, and `shares` the Doppler's part in it.
+ * The velocity over each step, from positions and Doppler each by its variance. `shares` are the
+ * Doppler's part in it.
  */
 export function measureVelocity(fixes, steps) {
   const stepMps = speedsOf(steps);
@@ -53,22 +50,11 @@ export function measureVelocity(fixes, steps) {
   const isSliding = findSliding(fixes, { stepMps, reportedMps, variances: ofSteps });
   const stepped = byAxis(steps, (series) => series.map((mps, at) => (isSliding[at] ? 0 : mps)));
 
-  const [shares, variances, wander] = [[], [], []];
-  steps.intervalsS.forEach((intervalS, at) => {
-    const variance = isSliding[at] ? stepMps[at] * stepMps[at] : ofSteps[at];
-    const ofDoppler = doppler.variances[at];
-    shares[at] = variance / (variance + ofDoppler * trust[at]);
-    variances[at] = shares[at] ? shares[at] * ofDoppler : variance;
-    wander[at] = intervalS * Math.min(ofSteps[at], DOPPLER_PERSISTENCE * variances[at]);
-  });
+  const ofStepped = ofSteps.map((variance, at) => (isSliding[at] ? stepMps[at] ** 2 : variance));
+  const shares = ofStepped.map((own, at) => own / (own + doppler.variances[at] * trust[at]));
+  const variances = shares.map((share, at) =>
+    share ? share * doppler.variances[at] : ofStepped[at],
+  );
   const { scales } = doppler;
-  return {
-    ...blend(stepped, doppler, shares),
-    variances,
-    wander,
-    shares,
-    trust,
-    reportedMps,
-    scales,
-  };
+  return { ...blend(stepped, doppler, shares), variances, shares, trust, reportedMps, scales };
 }

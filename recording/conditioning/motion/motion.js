@@ -1,6 +1,6 @@
 import { haversineM } from '../../../utils/geo.js';
 import { SECOND_MS } from '../../../utils/time.js';
-import { SILENCE_S } from '../../limits.js';
+import { SILENCE_MS } from '../../limits.js';
 import { SIGNAL_LOST_MS } from '../../signal.js';
 import { measureVelocity } from './measurement.js';
 import { tracePath } from './path.js';
@@ -24,7 +24,7 @@ function cutAtGaps(fixes) {
   for (let index = 1, beforeMs = 0; index < fixes.length; index++) {
     const intervalMs = fixes[index].timeMs - fixes[index - 1].timeMs;
     const isLost = intervalMs > SIGNAL_LOST_MS && beforeMs && intervalMs > GAP_INTERVALS * beforeMs;
-    if (isLost || intervalMs > SILENCE_S * SECOND_MS) starts.push(index);
+    if (isLost || intervalMs > SILENCE_MS) starts.push(index);
     beforeMs = intervalMs;
   }
   return starts.map((start, index) => fixes.slice(start, starts[index + 1]));
@@ -39,7 +39,7 @@ function estimateRun(fixes, fromMs, toMs) {
   const measured = measureVelocity(fixes, steps);
   const velocity = smoothVelocity(measured, steps);
   const isMoving = findMoving(fixes, steps, measured, velocity);
-  const speedsMps = heldSpeedsMps(steps, measured, velocity.speedsMps, isMoving);
+  const speedsMps = heldSpeedsMps(steps, measured, velocity);
   const placeAt = tracePath(fixes, steps, { velocity, isMoving, trust: measured.trust });
   const first = fixes.indexOf(wanted[0]);
   return wanted.map((fix, offset) => {
@@ -51,20 +51,14 @@ function estimateRun(fixes, fromMs, toMs) {
 
 /** The traveller's progress at the next fix. At rest they stay exactly where they were. */
 function advance(last, { fix: { timeMs, accuracyM }, place, speedMps, isMoving }) {
-  if (!last) return { timeMs, place, placedMs: timeMs, speedMps, alongM: 0 };
+  if (!last) return { timeMs, place, speedMps, alongM: 0 };
   const stepM = haversineM(last.place, place);
   const driftM = Math.max(DRIFT.leastM, DRIFT.perAccuracy * accuracyM);
   if (!isMoving && stepM <= driftM) return { ...last, timeMs, speedMps };
-
-  // A move that only just outgrew the drift has built up since the last one.
-  const stepMs = timeMs - (isMoving || stepM > 2 * driftM ? last.timeMs : last.placedMs);
-  return {
-    timeMs,
-    place,
-    placedMs: timeMs,
-    speedMps: !isMoving && stepMs > SIGNAL_LOST_MS ? (stepM * SECOND_MS) / stepMs : speedMps,
-    alongM: last.alongM + stepM,
-  };
+  const stepMs = timeMs - last.timeMs;
+  const endsGap = !isMoving && stepMs > SIGNAL_LOST_MS;
+  if (endsGap) speedMps = (stepM * SECOND_MS) / stepMs;
+  return { timeMs, place, speedMps, alongM: last.alongM + stepM };
 }
 
 function settle(rows, { from, to, state }) {

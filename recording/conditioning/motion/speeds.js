@@ -10,16 +10,14 @@ const HELD = { distanceM: 8, longestS: 3 };
 const PACE = { variance: 0.02, changeShare: 0.05 };
 
 /** The speed at each fix: the reported one where there is one, and the path's otherwise. */
-export function heldSpeedsMps({ intervalsS }, { reportedMps, scales, trust }, speedsMps, isMoving) {
+export function heldSpeedsMps({ intervalsS }, { reportedMps, scales, trust }, { speedsMps }) {
   const rawMps = speedsMps.map((pathMps, index) => {
-    if (!isMoving[index] && !isMoving[index + 1]) return 0;
     if (!reportedMps[index]) return pathMps;
     const error = scales[index] - 1;
     const believed = (error * error) / (error * error + PLAIN_SCALE_ERROR * PLAIN_SCALE_ERROR);
     return reportedMps[index] * (1 + believed * error);
   });
-  const heldMps = rawMps.map((speedMps, index) => {
-    if (!speedMps) return 0;
+  const heldMps = rawMps.map((_, index) => {
     const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
     const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3) || 1;
     // At the ends the window leans inwards.

@@ -2,8 +2,7 @@ import { standardAltitudeM } from '../../../sensing/atmosphere.js';
 import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
 import { clamp } from '../../../utils/clamp.js';
 import { wrapLongitude } from '../../../utils/geo.js';
-import { MAX_SPEED_MPS } from '../../limits.js';
-import { hasPosition, isUsableFix } from '../../sample.js';
+import { MAX_SPEED_MPS, POINT_ACCURACY_M } from '../../limits.js';
 import { NEVER_MS } from '../window.js';
 
 // Thousands of years from now, and still far from the last moment that a Date can hold.
@@ -25,19 +24,22 @@ const speedOf = (mps) =>
 
 /** The sample with null for each value that is missing or impossible. */
 export function entryOf(sample) {
-  const hasFix = hasPosition(sample);
+  const { lat, lon, accuracyM } = sample;
+  const isOnEarth = lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 360;
+  // A receiver with no position reports 0°, 0°.
+  const hasFix = isOnEarth && (lat !== 0 || lon !== 0);
   const pressureHpa = screenPressureHpa(sample);
   return {
     timeMs: Math.round(sample.timeMs),
     hasFix,
-    isFix: isUsableFix(sample),
-    lat: hasFix ? sample.lat : null,
-    lon: hasFix ? wrapLongitude(sample.lon) : null,
+    // iOS voids a position with a negative accuracy.
+    isFix: hasFix && !(accuracyM > POINT_ACCURACY_M || accuracyM < 0),
+    lat: hasFix ? lat : null,
+    lon: hasFix ? wrapLongitude(lon) : null,
     reportedMps: speedOf(sample.speedMs),
     // Android reports an unknown heading or accuracy as exactly 0.
     headingDeg: positive(sample.headingDeg, 360),
-    accuracyM:
-      sample.accuracyM > 0 ? clamp(sample.accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M) : null,
+    accuracyM: accuracyM > 0 ? clamp(accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M) : null,
     gpsAltM: hasFix ? screenGpsHeightM(sample) : null,
     barometerAltM: pressureHpa && standardAltitudeM(pressureHpa),
   };
