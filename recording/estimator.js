@@ -1,4 +1,5 @@
 import { HEIGHTS } from './conditioning/height/heights.js';
+import { KNOTS } from './conditioning/height/knots.js';
 import { MOTION } from './conditioning/motion/motion.js';
 import { ROWS, entryOf, isTime } from './conditioning/time/rows.js';
 import { addEntry, createTimeline, endTimeline } from './conditioning/time/timeline.js';
@@ -7,14 +8,15 @@ import { copyState } from './copyState.js';
 import { createLiveFigures } from './liveFigures.js';
 import { addRows, createTally, statsOf } from './tally.js';
 
+const STAGES = { rows: ROWS, motion: MOTION, knots: KNOTS, heights: HEIGHTS };
+
 const nothingSettled = () => ({ points: [], heights: [] });
 
 /** Takes a segment's entries, in time order, through every stage. With `endMs` they are its last. */
 function pass({ segment, tally }, { entries, endMs = null }, settled) {
   const isEnd = endMs !== null;
-  const eachSecond = slide(segment.rows, ROWS, entries, isEnd);
-  const withMotion = slide(segment.motion, MOTION, eachSecond, isEnd);
-  const rows = slide(segment.heights, HEIGHTS, withMotion, isEnd);
+  let rows = entries;
+  for (const name in STAGES) rows = slide(segment[name], STAGES[name], rows, isEnd);
   if (rows.length || isEnd)
     addRows(tally, { startMs: segment.timeline.startMs, rows, endMs }, settled);
   return rows;
@@ -56,9 +58,8 @@ export function createEstimator(checkpoint, trim) {
   return {
     beginSegment(startMs) {
       endSegment(null);
-      const timeline = createTimeline(isTime(startMs) ? Math.round(startMs) : 0);
-      const [rows, motion, heights] = [createWindow(), createWindow(), createWindow()];
-      state.segment = { timeline, rows, motion, heights };
+      state.segment = { timeline: createTimeline(isTime(startMs) ? Math.round(startMs) : 0) };
+      for (const name in STAGES) state.segment[name] = createWindow();
     },
     endSegment,
 

@@ -9,7 +9,7 @@ const PARTING = { leastM: 20, perError: 2, perClimb: 3 * AIR_SCALE_DEVIATION };
 // So many times as far is an aircraft, and needs no second look.
 const PLAINLY = 3;
 // Agreement counts once it has lasted this long, or through a climb of so many times the limit.
-const PROOF = { durationS: 1800, climbPerLimit: 2 };
+const PROOF = { durationS: 1200, climbPerLimit: 2 };
 
 const summaryOf = (knots) => ({
   timeS: knots[knots.length >> 1].timeS,

@@ -2,7 +2,6 @@ import { clamp } from '../../../utils/clamp.js';
 import { SECOND_MS } from '../../../utils/time.js';
 import { judgeBarometer } from './barometerTrust.js';
 import { withoutFaults } from './sensorFaults.js';
-import { knotsOf } from './knots.js';
 import { NEW_PROFILE, smoothHeights } from './smoother.js';
 import { NEW_TERRAIN, judgeTerrain } from './terrain.js';
 
@@ -43,36 +42,34 @@ function withHeights(rows, line, hasLevel) {
   });
 }
 
-function settle(rows, { from, to, state }) {
+function settle(all, { to, state }) {
   const { last, ...before } = state ?? START;
-  const settling = knotsOf(rows, from, to);
-  const all = settling.concat(knotsOf(rows, to, rows.length));
   const screened = withoutFaults(all, before.faults);
   const terrain = judgeTerrain(before.terrain, screened);
   const trust = judgeBarometer(before.trust, screened, terrain.errorM);
   const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));
   const start = trust.isTrusted ? before.profile : { ...before.profile, levelM: null, bumpM: 0 };
-  const { heightsM, joinM, profile } = smoothHeights(start, knots, settling.length, terrain);
+  const { heightsM, joinM, profile } = smoothHeights(start, knots, to, terrain);
 
   const line = knots.map(({ timeS, barometer }, at) => {
     const blendM = last ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S) : 0;
     const altM = heightsM[at] + blendM + (barometer ? crestM(heightsM, at) : 0);
     return { timeS, altM, barometer };
   });
-  const end = settling.length - 1;
+  const rows = all.slice(0, to).flatMap((knot) => knot.rows);
   // Until GPS has given a height, a pressure has no level to go by.
   const hasLevel = terrain.last !== null;
   return {
-    settled: withHeights(rows.slice(from, to), last ? [last, ...line] : line, hasLevel),
+    settled: withHeights(rows, last ? [last, ...line] : line, hasLevel),
     state: {
-      faults: knots[end].faults,
+      faults: knots[to - 1].faults,
       terrain,
       trust,
       profile,
-      last: hasLevel ? line[end] : null,
+      last: hasLevel ? line[to - 1] : null,
     },
   };
 }
 
-// Four minutes of looking ahead outlast a GPS error and a cold start.
-export const HEIGHTS = { behind: 10, ahead: 240, settle };
+// Settles knots into rows. Four minutes of looking ahead outlast a GPS error and a cold start.
+export const HEIGHTS = { behind: 0, ahead: 48, settle };

@@ -6,6 +6,7 @@ import { createRandom } from '../../../simulation/random.js';
 import { WALK, expectStats, forAll, statsOf, trackOf } from '../../../testing/trackChecks.js';
 import { clamp } from '../../../utils/clamp.js';
 import { HEIGHTS } from './heights.js';
+import { KNOTS } from './knots.js';
 
 const at =
   (speedMs) =>
@@ -405,10 +406,12 @@ test('any rows give finite heights, and a state that survives JSON', () => {
         alongM: (alongM += runM),
         isFix: row.speedMps !== null,
       }));
-      const half = rows.length >> 1;
-      const first = HEIGHTS.settle(rows, { from: 0, to: half, state: null });
+      const knots = KNOTS.settle(rows, { from: 0, to: rows.length }).settled;
+      const half = knots.length >> 1;
+      fc.pre(half > 0);
+      const first = HEIGHTS.settle(knots, { to: half, state: null });
       const [rest, restored] = [first.state, JSON.parse(JSON.stringify(first.state))].map(
-        (state) => HEIGHTS.settle(rows, { from: half, to: rows.length, state }).settled,
+        (state) => HEIGHTS.settle(knots.slice(half), { to: knots.length - half, state }).settled,
       );
       expect(restored).toEqual(rest);
       expect(

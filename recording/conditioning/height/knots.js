@@ -44,11 +44,7 @@ function barometerOf(rows, first, end, timeMs) {
   return heightsM.length ? { altM: medianOf(heightsM), noiseM: noiseOf(heightsM, count) } : null;
 }
 
-/**
- * Rows `from` up to `to` in groups of a few seconds. Each has a `gps` and a `barometer` height, or
- * null, and a null `speedMps` if it ends without a fix.
- */
-export function knotsOf(rows, from, to) {
+function settle(rows, { from, to }) {
   const knots = [];
   for (let first = from, end = from; first < to; first = end) {
     while (end < to && rows[end].timeMs - rows[first].timeMs < KNOT_MS) end++;
@@ -58,6 +54,7 @@ export function knotsOf(rows, from, to) {
     // The distance across a gap arrives all at once, with the fix that ends it.
     const earliest = rows[first].isFix ? rows[first] : rows[end - 1];
     knots.push({
+      rows: rows.slice(first, end),
       timeS: timeMs / SECOND_MS,
       alongM: (earliest.alongM + rows[end - 1].alongM) / 2,
       speedMps: rows[end - 1].speedMps,
@@ -65,5 +62,11 @@ export function knotsOf(rows, from, to) {
       barometer: barometerOf(rows, first, end, timeMs),
     });
   }
-  return knots;
+  return { settled: knots, state: null };
 }
+
+/**
+ * Groups the `rows` by a few seconds. Each knot has a `gps` and a `barometer` height, or null, and
+ * a null `speedMps` if it ends without a fix.
+ */
+export const KNOTS = { behind: 10, ahead: 10, settle };

@@ -20,8 +20,6 @@ const UNDER_WAY_SHARE = 0.5;
 // The likeliest profile leaves out each hill it is unsure of. Allowing steeper grades puts that
 // climb back, but only as far as the data show hills at all.
 const RELIEF = { unproven: 0.5, proven: 2.2, halfProofDeviance: 5 };
-// A knot this soon after the last one taken is made of the same rows.
-const SAME_KNOT_S = 2;
 
 export const NEW_TERRAIN = {
   last: null,
@@ -56,7 +54,7 @@ export function judgeTerrain(before, knots) {
   const rivals = before.rivals.map((rival) => ({ ...rival, filter: copyFilter(rival.filter) }));
   let { last, count, paceMps } = before;
   for (const { timeS, alongM, gps } of knots) {
-    if (!gps || timeS < last?.timeS + SAME_KNOT_S) continue;
+    if (!gps || timeS <= last?.timeS) continue;
     const elapsedS = last ? timeS - last.timeS : MEMORY_S;
     const runM = last ? Math.max(0, alongM - last.alongM) : 0;
     const speedMps = runM / elapsedS;

@@ -51,14 +51,14 @@ function estimateRun(fixes, fromMs, toMs) {
 
 /** The traveller's progress at the next fix. At rest they stay exactly where they were. */
 function advance(last, { fix: { timeMs, accuracyM }, place, speedMps, isMoving }) {
-  if (!last) return { timeMs, place, speedMps, alongM: 0 };
+  if (!last) return { timeMs, placedMs: timeMs, place, speedMps, alongM: 0 };
   const stepM = haversineM(last.place, place);
   const driftM = Math.max(DRIFT.leastM, DRIFT.perAccuracy * accuracyM);
   if (!isMoving && stepM <= driftM) return { ...last, timeMs, speedMps };
-  const stepMs = timeMs - last.timeMs;
-  const endsGap = !isMoving && stepMs > SIGNAL_LOST_MS;
-  if (endsGap) speedMps = (stepM * SECOND_MS) / stepMs;
-  return { timeMs, place, speedMps, alongM: last.alongM + stepM };
+  // A move that only just outgrew the drift has built up since the last one.
+  const stepMs = timeMs - (stepM > 2 * driftM ? last.timeMs : last.placedMs);
+  if (!isMoving && stepMs > SIGNAL_LOST_MS) speedMps = (stepM * SECOND_MS) / stepMs;
+  return { timeMs, placedMs: timeMs, place, speedMps, alongM: last.alongM + stepM };
 }
 
 function settle(rows, { from, to, state }) {

@@ -22,7 +22,7 @@ export function heldSpeedsMps({ intervalsS }, { reportedMps, scales, trust }, { 
     const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3) || 1;
     // At the ends the window leans inwards.
     const first = Math.max(0, Math.min(index - reach, rawMps.length - 2 * reach - 1));
-    return medianOf(rawMps, first, first + 2 * reach + 1);
+    return medianOf(rawMps.slice(first, first + 2 * reach + 1));
   });
   const smooth = randomWalkSmoother(
     // Positions that admit to being poor slide home at a false speed, for many seconds on end.

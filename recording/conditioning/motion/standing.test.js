@@ -125,6 +125,12 @@ describe('standing', () => {
     expect(statsOf(without(returned, 100, 200))).toBeUndefined();
   });
 
+  test('takes no sprint from fixes indoors that come back just beyond their drift', () => {
+    const rest = altered(outingAlong([STROLL, { durationS: 600 }]), () => ({ accuracyM: 20 }));
+    const returned = altered(rest, (fix) => displace(fix, 50, 0), 512);
+    expectStats(statsOf(without(returned, 500, 512)), { maxSpeedMs: [1.3, 0.1] });
+  });
+
   test('adds next to nothing under trees, where speeds err for seconds on end', () => {
     const random = createRandom('trees');
     const [eastMps, northMps] = [0, 1].map(() => random.wander(0.28, 4));

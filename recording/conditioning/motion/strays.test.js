@@ -92,6 +92,11 @@ describe('stray fixes', () => {
     expectStats(statsOf(samples), WALK_STATS);
   });
 
+  test('are dropped though one of them strays further', () => {
+    const hopped = altered(WALK, (fix) => displace(fix, 0, 400), 200, 240);
+    expectStats(statsOf(altered(hopped, (fix) => displace(fix, 300, 0), 220, 222)), WALK_STATS);
+  });
+
   test('are believed once they last for over two minutes', () => {
     const walk = outingAlong([{ durationS: 470, speedMs: 1 }]);
     const stats = statsOf(altered(walk, (fix) => displace(fix, 0, 1000), 130, 260));
