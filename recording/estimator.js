@@ -44,6 +44,7 @@ function previewOf({ segment, tally }) {
  */
 export function createEstimator(checkpoint, trim) {
   const state = copyState(checkpoint) ?? { segment: null, tally: createTally(trim ?? {}) };
+  if (!state.tally) throw new TypeError('This is not a checkpoint of the estimator.');
   const liveFigures = createLiveFigures(() => previewOf(copyState(state)));
   let settled = nothingSettled();
 

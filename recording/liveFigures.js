@@ -6,7 +6,7 @@ import { SILENCE_MS } from './limits.js';
 // every fix, so in between the distance follows the fixes, no faster than the known speed.
 
 // A preview lasts for this share of the segment so far, and no longer than this.
-const LASTS = { share: 0.25, longestMs: 180 * SECOND_MS };
+const LASTS = { share: 0.25, longestMs: 240 * SECOND_MS };
 // It ends sooner once the height has changed this much, or the fixes have left it this far behind.
 const RISE = { leastM: 8, share: 0.025, smoothing: 0.6 };
 const LAG = { leastM: 12, perAccuracy: 2 };
@@ -14,8 +14,8 @@ const LAG = { leastM: 12, perAccuracy: 2 };
 const JUDGED_AFTER_MS = 5 * SECOND_MS;
 // The fixes are followed in chords this long, in which their jitter adds little.
 const CHORD_MS = 4 * SECOND_MS;
-// Below this speed, or this share of the pace, a chord may be nothing but jitter.
-const RESTING = { mps: 0.4, share: 0.5 };
+// Below this speed or this share of the pace, a chord may be only jitter. Setting off needs more.
+const RESTING = { mps: 0.4, share: 0.5, settingOffMps: 0.8 };
 
 const isSilence = (from, to) => to.timeMs - from?.timeMs > SILENCE_MS;
 
@@ -24,8 +24,8 @@ function chordM(from, to, paceMps) {
   const chordS = (to.timeMs - from.timeMs) / SECOND_MS;
   const reportedMps = Math.min(from.reportedMps, to.reportedMps);
   const speedMps = reportedMps || lengthM / chordS;
-  const isTravel = chordS > 0 && speedMps > Math.max(RESTING.mps, RESTING.share * paceMps);
-  if (!isTravel || isSilence(from, to)) return 0;
+  const leastMps = paceMps ? Math.max(RESTING.mps, RESTING.share * paceMps) : RESTING.settingOffMps;
+  if (chordS <= 0 || speedMps < leastMps || isSilence(from, to)) return 0;
   return Math.min(lengthM, Math.max(paceMps, reportedMps) * chordS);
 }
 

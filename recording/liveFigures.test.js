@@ -162,6 +162,10 @@ test('fixes that outpace the preview bring a new one, though only every 6 s', ()
   expectStats(follow(claiming(4, lasting({ speedMs: 30 })), {}), { previews: [100, 1] });
 });
 
+test('the restless speeds of a rest under trees add next to nothing', () => {
+  expect(follow(lasting({}, 4), {}).distanceM).toBeLessThan(5);
+});
+
 test('jitter at a sudden rest adds little before the next preview', () => {
   expect(follow(claiming(4, lasting({})), { paceMps: 2 }).distanceM).toBeLessThan(20);
 });

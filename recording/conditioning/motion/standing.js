@@ -8,7 +8,7 @@ const SLOWEST_TRAVEL_MPS = 0.15;
 // Receivers smooth their positions, which hides how far they wander. Their accuracy hints at it.
 const WANDER_PER_ACCURACY = 0.07;
 // Errors that last a few seconds add up along a path as if their variance were this much larger.
-const PERSISTENCE = 2;
+const PERSISTENCE = { positions: 2, doppler: 3.5 };
 // A slow course changes by this much in a second, so the noisier the fixes, the longer it is judged.
 const COURSE_CHANGE_MPS = 0.035;
 // These three are multiples of a second's wander. Noise alone seems to gain ground at the first.
@@ -46,8 +46,10 @@ function gainsM({ reportedMps }, velocity, intervalsS, wanderM) {
 export function findMoving(fixes, { intervalsS }, measured, velocity) {
   const wanderM = fixes.map((fix, index) => {
     const hintedM = WANDER_PER_ACCURACY * errorBoundM(fix);
-    const hinted = (1 - measured.shares[index]) * hintedM * hintedM;
-    return Math.sqrt(Math.max(PERSISTENCE * measured.variances[index] * intervalsS[index], hinted));
+    const share = measured.shares[index];
+    const persistence = (1 - share) * PERSISTENCE.positions + share * PERSISTENCE.doppler;
+    const seen = persistence * measured.variances[index] * intervalsS[index];
+    return Math.sqrt(Math.max(seen, (1 - share) * hintedM * hintedM));
   });
   // How far the best story that ends moving is ahead of the best that ends standing.
   let leadM = -PER_WANDER.switchPrice * wanderM[0];
