@@ -24,20 +24,15 @@ function crestM(heightsM, at) {
   return clamp(CREST.share * bendM, -CREST.mostM, CREST.mostM);
 }
 
-/** The rows with a height and its source, on straight lines through `{ timeS, altM, barometer }`. */
-function withHeights(rows, line, hasLevel) {
-  let next = Math.min(1, line.length - 1);
+/** A knot's rows with a height and its source, on straight lines to the knots either side. */
+function withHeights(rows, [before, knot, after], hasLevel) {
   return rows.map(({ timeMs, isFix, lat, lon, accuracyM, speedMps, gpsAltM }) => {
-    const timeS = timeMs / SECOND_MS;
-    while (next < line.length - 1 && line[next].timeS < timeS) next++;
-    const after = line[next];
-    const before = line[next - 1] ?? after;
-    const share =
-      before.timeS === after.timeS ? 1 : (timeS - before.timeS) / (after.timeS - before.timeS);
-    const { barometer } = share < 0.5 ? before : after;
-    const sensor = barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
+    const sinceS = timeMs / SECOND_MS - knot.timeS;
+    const other = (sinceS < 0 ? before : after) ?? before ?? after ?? knot;
+    const riseM = (sinceS * (other.altM - knot.altM)) / (other.timeS - knot.timeS) || 0;
+    const sensor = knot.barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     const source = hasLevel ? sensor : null;
-    const altM = source && before.altM + share * (after.altM - before.altM);
+    const altM = source && knot.altM + riseM;
     return { timeMs, isFix, lat, lon, accuracyM, speedMps, altM, source };
   });
 }
@@ -56,18 +51,16 @@ function settle(all, { to, state }) {
     const altM = heightsM[at] + blendM + (barometer ? crestM(heightsM, at) : 0);
     return { timeS, altM, barometer };
   });
-  const rows = all.slice(0, to).flatMap((knot) => knot.rows);
   // Until GPS has given a height, a pressure has no level to go by.
   const hasLevel = terrain.last !== null;
+  const around = (at) => [line[at - 1] ?? last, line[at], line[at + 1]];
+  const settled = all
+    .slice(0, to)
+    .flatMap(({ rows }, at) => withHeights(rows, around(at), hasLevel));
+  const { faults } = knots[to - 1];
   return {
-    settled: withHeights(rows, last ? [last, ...line] : line, hasLevel),
-    state: {
-      faults: knots[to - 1].faults,
-      terrain,
-      trust,
-      profile,
-      last: hasLevel ? line[to - 1] : null,
-    },
+    settled,
+    state: { faults, terrain, trust, profile, last: hasLevel ? line[to - 1] : null },
   };
 }
 

@@ -67,6 +67,6 @@ function settle(rows, { from, to }) {
 
 /**
  * Groups the `rows` by a few seconds. Each knot has a `gps` and a `barometer` height, or null, and
- * a null `speedMps` if it ends without a fix.
+ * a null `speedMps` if it ends without a fix. Ten rows either side hold a gust.
  */
 export const KNOTS = { behind: 10, ahead: 10, settle };
