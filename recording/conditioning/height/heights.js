@@ -37,14 +37,15 @@ function withHeights(rows, [before, knot, after], hasLevel) {
   });
 }
 
-function settle(all, { to, state }) {
+function settle(batches, { to, state }) {
+  const [all, settling] = [batches.flat(), batches.slice(0, to).flat()];
   const { last, ...before } = state ?? START;
   const screened = withoutFaults(all, before.faults);
   const terrain = judgeTerrain(before.terrain, screened);
   const trust = judgeBarometer(before.trust, screened, terrain.errorM);
   const knots = trust.isTrusted ? screened : screened.map((knot) => ({ ...knot, barometer: null }));
   const start = trust.isTrusted ? before.profile : { ...before.profile, levelM: null, bumpM: 0 };
-  const { heightsM, joinM, profile } = smoothHeights(start, knots, to, terrain);
+  const { heightsM, joinM, profile } = smoothHeights(start, knots, settling.length, terrain);
 
   const line = knots.map(({ timeS, barometer }, at) => {
     const blendM = last ? (last.altM - joinM) * Math.exp((last.timeS - timeS) / BLEND_S) : 0;
@@ -54,15 +55,12 @@ function settle(all, { to, state }) {
   // Until GPS has given a height, a pressure has no level to go by.
   const hasLevel = terrain.last !== null;
   const around = (at) => [line[at - 1] ?? last, line[at], line[at + 1]];
-  const settled = all
-    .slice(0, to)
-    .flatMap(({ rows }, at) => withHeights(rows, around(at), hasLevel));
-  const { faults } = knots[to - 1];
-  return {
-    settled,
-    state: { faults, terrain, trust, profile, last: hasLevel ? line[to - 1] : null },
-  };
+  const settled = settling.flatMap(({ rows }, at) => withHeights(rows, around(at), hasLevel));
+  const end = settling.length - 1;
+  const { faults } = knots[end];
+  return { settled, state: { faults, terrain, trust, profile, last: hasLevel ? line[end] : null } };
 }
 
-// Settles knots into rows. Four minutes of looking ahead outlast a GPS error and a cold start.
-export const HEIGHTS = { behind: 0, ahead: 48, settle };
+// Settles batches of knots into rows. A batch is four minutes or more, and looking ahead by one
+// outlasts a GPS error and a cold start.
+export const HEIGHTS = { behind: 0, ahead: 1, settle };

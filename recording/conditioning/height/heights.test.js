@@ -406,12 +406,12 @@ test('any rows give finite heights, and a state that survives JSON', () => {
         alongM: (alongM += runM),
         isFix: row.speedMps !== null,
       }));
-      const knots = KNOTS.settle(rows, { from: 0, to: rows.length }).settled;
-      const half = knots.length >> 1;
-      fc.pre(half > 0);
-      const first = HEIGHTS.settle(knots, { to: half, state: null });
+      const half = rows.length >> 1;
+      const [early] = KNOTS.settle(rows, { from: 0, to: half }).settled;
+      const [late] = KNOTS.settle(rows, { from: half, to: rows.length }).settled;
+      const first = HEIGHTS.settle([early, late], { to: 1, state: null });
       const [rest, restored] = [first.state, JSON.parse(JSON.stringify(first.state))].map(
-        (state) => HEIGHTS.settle(knots.slice(half), { to: knots.length - half, state }).settled,
+        (state) => HEIGHTS.settle([late], { to: 1, state }).settled,
       );
       expect(restored).toEqual(rest);
       expect(

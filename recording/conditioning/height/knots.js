@@ -62,11 +62,11 @@ function settle(rows, { from, to }) {
       barometer: barometerOf(rows, first, end, timeMs),
     });
   }
-  return { settled: knots, state: null };
+  return { settled: [knots], state: null };
 }
 
 /**
- * Groups the `rows` by a few seconds. Each knot has a `gps` and a `barometer` height, or null, and
- * a null `speedMps` if it ends without a fix. Ten rows either side hold a gust.
+ * Settles into one batch of knots, each the `rows` of a few seconds. A knot has a `gps` and a
+ * `barometer` height, or null, and a null `speedMps` if it ends without a fix. Ten rows hold a gust.
  */
 export const KNOTS = { behind: 10, ahead: 10, settle };
