@@ -328,6 +328,12 @@ describe('a barometer that fails', () => {
     );
   });
 
+  test('takes no climb from the weather that passed while it was silent', () => {
+    const front = barometerOff((second) => second / 280);
+    const silent = during(1200, 7200, { pressureHpa: null });
+    check('', climbs(0, 0, 6), [walking(9000)], { ...BOTH, noise: 0.3 }, front, silent);
+  });
+
   test('gives way to GPS in a dry bag', () =>
     check('', climbs(150, 80, 15), HILL, BOTH, sealed(0, Infinity)));
 
