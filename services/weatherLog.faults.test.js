@@ -9,6 +9,12 @@ const lagging = (sample, { altM, altAgoM }) => ({ altM: sample.altM - altM + alt
 const squeezed = ({ pressureHpa }, { legS }) => ({
   pressureHpa: pressureHpa + (legS < 40 ? 8 : -8 * Math.exp((40 - legS) / 60)),
 });
+const drifting = ({ altM }, { legS }) => ({
+  altM: altM - 35 * Math.sin(legS / 1700),
+  accuracyM: 20,
+  altAccuracyM: 30,
+});
+const WALK = { minutes: 35, speedMs: 1 };
 const STROLL = [
   { minutes: 30, climbM: -30, speedMs: 1.2 },
   { minutes: 5 },
@@ -42,6 +48,21 @@ const FAULTS = [
     'GPS height repeating during a climb',
     'good',
     [{ minutes: 60, climbM: 400, speedMs: 1, fault: () => ({ altM: 402 }) }],
+  ],
+  [
+    'GPS height repeating during a gentle climb',
+    'good',
+    [{ minutes: 90, climbM: 120, speedMs: 1, fault: () => ({ altM: 402 }) }],
+  ],
+  [
+    'GPS height 40 m off for part of a walk',
+    'good',
+    [WALK, { ...WALK, fault: ({ altM }) => ({ altM: altM - 40 }) }, WALK],
+  ],
+  [
+    'a poor GPS height that drifts in a gorge',
+    'good',
+    [WALK, { ...WALK, minutes: 90, fault: drifting }],
   ],
   [
     'GPS height jumping 50 m indoors',

@@ -4,31 +4,28 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { fromLevelHpa } from '../sensing/atmosphere.js';
 import { createWeatherStore } from '../storage/weatherStore.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { chartRuns } from '../weather/chartRuns.js';
+import { moveTimes } from '../weather/clockStep.js';
+import { chartPoints } from '../weather/curve.js';
+import { readOut, viewOf } from '../weather/readOut.js';
 import {
   addSample,
   answer,
   calibrate,
-  createBarometer,
+  correctedHpa,
+  createStation,
   followClock,
-  currentEstimate,
   hasNews,
-  offsetHpaOf,
   openRow,
   watchForStorm,
-} from '../weather/barometer.js';
-import { chartRuns } from '../weather/chartRuns.js';
-import { moveTimes } from '../weather/clockStep.js';
-import { chartPoints, locate } from '../weather/curve.js';
-import { latestChange, readOut, viewOf } from '../weather/readOut.js';
-import { GAP_MS, since } from '../weather/readings.js';
-import { fromSnapshot, toSnapshot } from '../weather/snapshot.js';
+} from '../weather/station.js';
+import { fromStoredState, toStoredState } from '../weather/storedState.js';
+import { GAP_MS, locate, since } from '../weather/timeSeries.js';
 
 const KEPT_MS = 7 * DAY_MS;
 // A look, or a runtime started for one batch, may end at any moment. So its first minute is
 // estimated and saved again this often, and as soon as it has a fix.
-const FIRST_MINUTE_EVERY_MS = 5 * SECOND_MS;
-// Otherwise the tendency follows the readings this often. Pressure and altitude follow every one.
-const CHANGE_EVERY_MS = 30 * SECOND_MS;
+const URGENT_EVERY_MS = 5 * SECOND_MS;
 
 const nothingUnsaved = () => ({ moves: [], rows: [], curve: [], wasReset: false });
 
@@ -36,11 +33,11 @@ const nothingUnsaved = () => ({ moves: [], rows: [], curve: [], wasReset: false 
 export function createWeatherLog({ database, now, alertSettings, onAlert, onQuestion }) {
   const store = createWeatherStore(database);
   const turns = new Mutex();
-  let barometer = createBarometer(0);
-  let [view, change, lastUpdate, restoredMs] = [null, null, null, null];
+  let station = createStation(0);
+  let [view, lastUpdate, restoredMs] = [null, null, null];
   let unsaved = nothingUnsaved();
   const state = createStore(() => ({
-    ...readOut(barometer, view, change, false, 0),
+    ...readOut(station, view, false, 0),
     historyFromMs: null,
     lastLoggedMs: null,
     revision: 0,
@@ -49,34 +46,26 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
 
   function refresh() {
     const shown = state.getState();
-    const next = readOut(barometer, view, change, alertSettings().stormAlert, now());
+    const next = readOut(station, view, alertSettings().stormAlert, now());
     const changed = Object.entries(next).filter(([name, value]) => !shallow(shown[name], value));
     if (changed.length) state.setState(Object.fromEntries(changed));
   }
 
-  function estimateAfresh() {
-    const estimate = currentEstimate(barometer);
-    if (!estimate) return;
-    view = viewOf(estimate, barometer.calibration);
-    change = latestChange(barometer, estimate);
-  }
-
   async function restore() {
     if (restoredMs !== null) return;
-    const { snapshot, lastWeatherHpa, ...span } = await store.load();
-    barometer = fromSnapshot(snapshot) ?? createBarometer(lastWeatherHpa ?? 0);
-    [view, restoredMs, unsaved] = [null, now(), nothingUnsaved()];
-    estimateAfresh();
+    const { storedState, lastWeatherHpa, ...span } = await store.load();
+    station = fromStoredState(storedState) ?? createStation(lastWeatherHpa ?? 0);
+    [view, restoredMs, unsaved] = [station.open && viewOf(station), now(), nothingUnsaved()];
     state.setState(span);
     refresh();
   }
 
   async function save() {
     // Counted from the last closed minute, so that one reading with a wild time deletes nothing.
-    const keepFromMs = (barometer.settled?.minute ?? barometer.open).startMs - KEPT_MS;
-    const rows = [...unsaved.rows, openRow(barometer, view.altimeter)];
+    const keepFromMs = (station.settled?.minute ?? station.open).startMs - KEPT_MS;
+    const rows = [...unsaved.rows, openRow(station, view.altimeter)];
     const write = () =>
-      store.save({ ...unsaved, rows, snapshot: toSnapshot(barometer), keepFromMs });
+      store.save({ ...unsaved, rows, storedState: toStoredState(station), keepFromMs });
     // Stored state that could not be read is not written over.
     const span = restoredMs !== null && (await write().catch(() => null));
     if (span) unsaved = nothingUnsaved();
@@ -85,7 +74,7 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
   }
 
   function takeIn(samples, nowMs) {
-    for (const move of followClock(barometer, nowMs)) {
+    for (const move of followClock(station, nowMs)) {
       const { rows, curve } = moveTimes(unsaved, move);
       unsaved = { ...unsaved, rows, curve, moves: [...unsaved.moves, move] };
     }
@@ -93,34 +82,29 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
       if (!Number.isFinite(sample?.timeMs)) continue;
       // Nothing is measured in the future: that is a wild time, or GPS ahead of the phone's clock.
       const timeMs = Math.floor(Math.min(sample.timeMs, nowMs));
-      const closed = addSample(barometer, { ...sample, timeMs });
+      const closed = addSample(station, { ...sample, timeMs });
       if (!closed) continue;
       unsaved.rows.push(closed.row);
       unsaved.curve.push(...closed.curve);
     }
   }
 
-  /** Brings the figures, the warnings and the database up to date, as far as each is due. */
+  /** Brings the estimate, the warnings and the database up to date, if that is due. */
   async function update(isEdit) {
-    const { open, readings } = barometer;
-    if (!open) return refresh();
+    const { open, readings } = station;
+    if (!open) return;
     const [timeMs, hasFix] = [now(), readings.fixes.length > 0];
-    const sinceMs = Math.abs(timeMs - lastUpdate?.timeMs);
-    const isFirstMinute = open.resumed || timeMs - restoredMs < MINUTE_MS;
-    const isDue =
-      isEdit ||
-      open.startMs !== lastUpdate?.startMs ||
-      (hasFix !== lastUpdate.hasFix && (isFirstMinute || hasNews(barometer))) ||
-      (isFirstMinute && sinceMs >= FIRST_MINUTE_EVERY_MS);
-    if (!isDue && sinceMs < CHANGE_EVERY_MS) return refresh();
+    const isUrgent = hasNews(station) || timeMs - restoredMs < MINUTE_MS;
+    const isStale =
+      hasFix !== lastUpdate?.hasFix || Math.abs(timeMs - lastUpdate.timeMs) >= URGENT_EVERY_MS;
+    if (!isEdit && open.startMs === lastUpdate?.startMs && !(isUrgent && isStale)) return;
 
     lastUpdate = { timeMs, startMs: open.startMs, hasFix };
-    if (isDue) estimateAfresh();
-    else change = latestChange(barometer, view.estimate);
+    view = viewOf(station);
     const { stormAlert, stormSensitivity } = alertSettings();
-    const raised = watchForStorm(barometer, view.estimate, change, stormSensitivity);
+    const raised = watchForStorm(station, view, stormSensitivity);
     refresh();
-    if (isDue || raised.alert || raised.question) await save();
+    await save();
     return stormAlert && raised;
   }
 
@@ -151,37 +135,36 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
     }));
   }
 
-  const correctedHpa = (sensorHpa) => sensorHpa + offsetHpaOf(barometer);
-
   function corrected(rows) {
-    for (const row of rows) row.pressureHpa = correctedHpa(row.pressureHpa);
+    for (const row of rows) row.pressureHpa = correctedHpa(station, row.pressureHpa);
     return rows;
   }
 
   return {
     state,
+    /** Between estimates, the shown figures follow the readings and the clock only by this. */
     refresh,
-    correctedHpa,
+    correctedHpa: (sensorHpa) => correctedHpa(station, sensorHpa),
     open: () => turns.runExclusive(restore),
     add: (samples) => run(() => takeIn(samples, now()), false),
-    calibrate: (known) => edit(() => calibrate(barometer, known, now())),
+    calibrate: (known) => edit(() => calibrate(station, known, now())),
 
     resetCalibration: () =>
       edit(() => {
-        Object.assign(barometer, { calibration: null, nightFromMs: null });
+        Object.assign(station, { calibration: null, nightFromMs: null });
         const rows = unsaved.rows.map((row) => ({ ...row, knownAltM: null }));
         unsaved = { ...unsaved, rows, wasReset: true };
       }),
 
     dismissAlert: () =>
       edit(() => {
-        barometer.episode &&= { ...barometer.episode, isDismissed: true };
+        station.episode &&= { ...station.episode, isDismissed: true };
       }),
 
     answerQuestion: (isYes) =>
       edit(() => {
         const { question } = state.getState();
-        if (question) answer(barometer, question, isYes);
+        if (question) answer(station, question, isYes);
       }),
 
     chart: (spanMs, kind) =>

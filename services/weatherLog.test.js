@@ -1,6 +1,7 @@
 import { extent, least, pairs } from 'd3-array';
 import * as fc from 'fast-check';
 import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { seaLevelPressureHpa } from '../sensing/atmosphere.js';
 import { weatherDay } from '../simulation/weatherDay.js';
 import { createWeatherRig } from '../simulation/weatherRig.js';
 import { createDatabase } from '../storage/database.js';
@@ -61,6 +62,44 @@ describe('figures', () => {
     );
     expect(rig.shown().heightSource).toBe('gps');
     expectNear(rig.shown().altitudeM, 1300, 5);
+  });
+
+  test('the sea-level figure settles on the local air in the weeks after a climb', async () => {
+    const climb = { minutes: 30, climbM: 1200, speedMs: 10 };
+    const weeks = Array(21).fill([{ minutes: 1438, closed: true }, { minutes: 2 }]);
+    const states = await rig.play(day([{ minutes: 20 }, climb, ...weeks.flat()], { warmerK: -15 }));
+    const { seaLevelHpa, pressureHpa } = rig.shown();
+    expectNear(states[49].seaLevelHpa, 1014, 1.5);
+    expectNear(seaLevelHpa, seaLevelPressureHpa(pressureHpa, 1600), 1.5);
+  });
+
+  test('a first GPS height that was far off gives way', async () => {
+    const off = ({ altM }) => ({ altM: altM + 120 });
+    await rig.play(day([{ minutes: 5, fault: off }, { minutes: 20 }]));
+    expectNear(rig.shown().altitudeM, 400, 8);
+  });
+
+  test('a fix just before a look’s first pressure belongs to that look', async () => {
+    const samples = day([
+      { minutes: 5, fix: 'none' },
+      { minutes: 30, closed: true },
+      { minutes: 1 },
+    ]);
+    const last = samples.pop();
+    await rig.play([
+      ...samples,
+      withoutPressure(last),
+      withoutFix({ ...last, timeMs: last.timeMs + 500 }),
+    ]);
+    expect(rig.shown().heightSource).toBe('gps');
+  });
+
+  test('a fix between two pressures on a drive is compared with the pressure of its moment', async () => {
+    const samples = day([{ minutes: 20, climbM: 1200, speedMs: 15, everyS: 20 }]);
+    await rig.play(
+      samples.flatMap((one, i) => [[withoutPressure(one)], [], [withoutFix(one)]][i % 3]),
+    );
+    expectNear(rig.shown().altitudeM, 1600, 10);
   });
 
   test('the climb rate is 0 at rest, also in a gust, and follows a lift and a walk', async () => {
@@ -293,6 +332,20 @@ describe('calibration', () => {
     expectNear(rig.shown().altitudeM, 420, 1);
   });
 
+  test.each([
+    [{ knownSeaLevelHpa: 1021 }, true],
+    [{ knownAltM: 450 }, true],
+    [{ knownSeaLevelHpa: 1016 }, false],
+    [{ knownAltM: 405 }, false],
+  ])('%j is checked against GPS; disputed: %s', async (known, isHeightDisputed) => {
+    await rig.play(day([{ minutes: 20 }]));
+    await rig.log.calibrate(known);
+    const { altitudeM, heightErrorM } = rig.shown();
+    expect(rig.shown()).toMatchObject({ isHeightDisputed });
+    if (isHeightDisputed) expectNear(heightErrorM, altitudeM - 400, 4);
+    else expect(heightErrorM).toBeLessThan(13);
+  });
+
   test('with no GPS it stays through a long climb, and its error grows', async () => {
     const samples = day([{ minutes: 2 }, { minutes: 120, climbM: 900 }]).map(withoutFix);
     await rig.play(samples.slice(0, 2));
@@ -314,6 +367,7 @@ describe('calibration', () => {
     await rig.play(samples.slice(5));
     expect(rig.shown().question).toEqual({ kind: 'moved', fromMs: samples[4].timeMs });
     expect(rig.shown().heightErrorM).toBeGreaterThan(10);
+    if (!isYes) expectNear(rig.shown().altitudeM, altM, errorM);
     await rig.log.answerQuestion(isYes);
     expect([rig.shown().question, rig.questions]).toEqual([null, []]);
     expectNear(rig.shown().altitudeM, altM, errorM);
@@ -511,7 +565,7 @@ describe('survival', () => {
 
   test.each([
     ['cut short', (json) => json.slice(0, 500)],
-    ['of another version', (json) => json.replace('"version":2', '"version":3')],
+    ['of another version', (json) => json.replace('"version":3', '"version":4')],
     ['missing a part', (json) => json.replace('"covariance"', '"lost"')],
     ['holding what is no number', (json) => json.replace(/"means":"[^"]+/, '"means":"AADAfw==')],
   ])('stored state that is %s starts afresh and keeps the history', async (_, damage) => {

@@ -32,6 +32,7 @@ export async function createWeatherRig(connection) {
         const isLateFix = sample.pressureHpa === null && sample.timeMs < rig.nowMs;
         if (!isLateFix) rig.nowMs = sample.timeMs;
         await rig.log.add([sample]);
+        rig.log.refresh();
         states.push(rig.shown());
       }
       return states;

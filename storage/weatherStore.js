@@ -42,7 +42,7 @@ export function createWeatherStore(database) {
     load: () =>
       database.read((sql) =>
         sql.getFirstAsync(
-          `SELECT (SELECT json FROM weather_state) AS snapshot, ${SPAN},
+          `SELECT (SELECT json FROM weather_state) AS storedState, ${SPAN},
              (SELECT weather_hpa FROM weather_history WHERE weather_hpa NOT NULL
               ORDER BY time_ms DESC LIMIT 1) AS lastWeatherHpa`,
           [],
@@ -50,14 +50,14 @@ export function createWeatherStore(database) {
       ),
 
     /** `moves` are steps of the clock, which the rows already stored follow first. Gives the log's span. */
-    save: ({ moves, rows, curve, snapshot, keepFromMs, wasReset }) =>
+    save: ({ moves, rows, curve, storedState, keepFromMs, wasReset }) =>
       database.write(async (sql) => {
         for (const { byMs, fromMs } of moves) await sql.runAsync(MOVE, [byMs, fromMs]);
         if (wasReset) await sql.runAsync(FORGET_CALIBRATION, []);
         await sql.runAsync(SAVE_ROWS, [JSON.stringify(rows)]);
         if (curve.length) await sql.runAsync(SAVE_CURVE, [JSON.stringify(curve)]);
         await sql.runAsync(PRUNE, [keepFromMs, rows.length + SPARE_DELETIONS]);
-        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [snapshot]);
+        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [storedState]);
         return sql.getFirstAsync(`SELECT ${SPAN}`, []);
       }),
 

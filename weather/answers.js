@@ -3,7 +3,7 @@ import { assign, innovationOf, observe } from '../sensing/kalman.js';
 import { changeTerms } from './curve.js';
 import { distributionOf, normalDensity, normalise } from './mixture.js';
 import { AIR, AIR_EXCESS, KNOWN_DATUM, WEATHER, sumOf } from './model.js';
-import { byTime } from './readings.js';
+import { byTime } from './timeSeries.js';
 
 // What the user tells the estimate. Each changes it in place, and so the curve and the altitude.
 
@@ -25,10 +25,10 @@ export function takeKnownHeight(estimate, { levelHpa, reducedHpa, seaLevelHpa })
   for (const { filter } of hypotheses)
     assign(filter, KNOWN_DATUM, terms, KNOWN_ERROR_HPA ** 2, reducedHpa);
   estimate.shiftHpa = seaLevelHpa - reducedHpa;
-  estimate.airShiftHpa = distributionOf(hypotheses, sumOf(AIR_EXCESS)).median();
+  estimate.airShiftHpa = distributionOf(hypotheses, sumOf(AIR_EXCESS)).quantile(0.5);
 }
 
-/** Takes in the answer to a question (see stormAlert.js and barometer.js). */
+/** Takes in the answer to a question (see stormAlert.js and station.js). */
 export function takeAnswer({ curve, hypotheses, minute }, { kind, fromMs, changeHpa, isYes }) {
   const [terms, plus] = changeTerms(curve, fromMs);
   const fallHpa =

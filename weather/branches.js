@@ -13,32 +13,23 @@ const CALM_TREND = { deviationHpaPerH: 0.3, memoryH: 10 };
 // Fronts and runs wander about as much, so neither wins on smoothness alone.
 const FRONT_TREND = { deviationHpaPerH: 1.5, memoryH: 12 };
 const RUN_TREND = { deviationHpaPerH: 3, memoryH: 24 };
-// How much of a gap a squall can fill.
-const SQUALL_H = 0.25;
-// The usual change of height when a phone is taken elsewhere, and in a minute under way.
+// The usual change of height when a phone is taken elsewhere.
 const MOVE_HPA = 2;
-const STRIDE_HPA = 0.7;
 // A calibration ages on the move, so that GPS takes over from it after an hour or two.
 const KNOWN_AGEING_HPA2_PER_H = 6 * LEVEL_HPA_PER_M ** 2;
 // An unlikelier hypothesis only goes on as it is, which saves half the work.
 const BRANCHING_WEIGHT = 0.005;
 
-function followTrend(filter, { to, hpaPerH, isAdded }, hours) {
-  if (hpaPerH) assign(filter, TREND_RATE, [[TREND_RATE, isAdded ? 1 : 0]], hpaPerH ** 2);
+function followTrend(filter, { to, hpaPerH }, hours) {
+  if (hpaPerH) assign(filter, TREND_RATE, [[TREND_RATE, 0]], hpaPerH ** 2);
   followRate(filter, WEATHER, TREND_RATE, hours, to === 'front' ? FRONT_TREND : CALM_TREND);
 }
 
 /** `excess` is the state that takes what warm or cold air adds to a change of height. */
-function followRun(
-  filter,
-  { to, hpaPerH = 0, meanHpaPerH, isAdded, isNone },
-  hours,
-  riseHpa,
-  excess,
-) {
+function followRun(filter, { to, hpaPerH = 0, meanHpaPerH, isNone }, hours, riseHpa, excess) {
   if (!isNone || to === 'moving')
-    assign(filter, RUN_RATE, [[RUN_RATE, isAdded ? 1 : 0]], hpaPerH ** 2, meanHpaPerH);
-  if (to === 'squall') followRate(filter, WEATHER, RUN_RATE, Math.min(hours, SQUALL_H), RUN_TREND);
+    assign(filter, RUN_RATE, [[RUN_RATE, 0]], hpaPerH ** 2, meanHpaPerH);
+  if (to === 'squall') followRate(filter, WEATHER, RUN_RATE, hours, RUN_TREND);
   if (isAtRest(to)) return;
   if (to === 'slope') followRate(filter, HEIGHT, RUN_RATE, hours, RUN_TREND);
   else assign(filter, HEIGHT, sumOf(HEIGHT), UNKNOWN_HPA ** 2, riseHpa);
@@ -46,15 +37,15 @@ function followRun(
   disturb(filter, sumOf(KNOWN_DATUM), KNOWN_AGEING_HPA2_PER_H * hours);
 }
 
-function grow(parent, trend, run, { hours, levelHpa, hasMoved, isGap }) {
+function grow(parent, trend, run, { hours, levelHpa, hasMoved }) {
   const filter = copyFilter(parent.filter);
   followTrend(filter, trend, hours);
   const riseHpa = levelHpa - meanOf(filter, LEVEL);
   followRun(filter, run, hours, riseHpa, trend.to === 'masked' ? WEATHER : AIR_EXCESS);
   const fit = observe(filter, LEVEL, levelHpa, SENSOR_NOISE_HPA ** 2);
-  const moveHpa = parent.run === 'moving' && !isGap ? STRIDE_HPA : MOVE_HPA;
-  const ifMoving = hasMoved ? 1 : cauchyDensity(riseHpa, moveHpa);
-  const weight = parent.weight * (run.to === 'moving' ? ifMoving : normalDensity(fit));
+  const ifMoving = hasMoved ? 1 : cauchyDensity(riseHpa, MOVE_HPA);
+  const likelihood = run.to === 'moving' ? ifMoving : normalDensity(fit);
+  const weight = parent.weight * trend.chance * run.chance * likelihood;
   return { weight, trend: trend.to, run: run.to, filter, fit };
 }
 
@@ -64,10 +55,6 @@ export function branchesOf(parent, step) {
   const mostChanges = parent.weight < BRANCHING_WEIGHT ? 0 : step.isGap ? 2 : 1;
   return cross(trendChances(parent, step), runChances(parent, step))
     .filter(([trend, run]) => trend.chance * run.chance > 0)
-    .filter(([trend, run]) => !trend.change.isNone + !run.change.isNone <= mostChanges)
-    .map(([trend, run]) => {
-      const branch = grow(parent, trend.change, run.change, step);
-      branch.weight *= trend.chance * run.chance;
-      return branch;
-    });
+    .filter(([trend, run]) => !trend.isNone + !run.isNone <= mostChanges)
+    .map(([trend, run]) => grow(parent, trend, run, step));
 }

@@ -1,5 +1,5 @@
 import { thinRun } from '../utils/thinRun.js';
-import { GAP_MS } from './readings.js';
+import { GAP_MS } from './timeSeries.js';
 
 /** Points in time order, as unbroken runs that are thinned for drawing and keep their extremes. */
 export function chartRuns(points) {

@@ -1,10 +1,9 @@
 import { max } from 'd3-array';
 import { assign } from '../sensing/kalman.js';
-import { clamp } from '../utils/clamp.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
 import { distributionOf } from './mixture.js';
 import { DATUMS, HEIGHT, PAST, WEATHER, sumOf } from './model.js';
-import { byTime, since } from './readings.js';
+import { locate, since } from './timeSeries.js';
 
 // The weather of the last hours, which later readings may still change. At each knot it is a state
 // of every hypothesis, counted from the first knot, whose value is `baseHpa`. The `minutes` give the
@@ -49,15 +48,6 @@ export function addMinute(curve, timeMs, stepHpa) {
 export const climbedHpa = ({ knots }, { levelHpa }) =>
   max(knots, (knot) => knot.levelHpa) - levelHpa;
 
-/** A time's place in a list: a `share` of the way from the item before `index` to that one. */
-export function locate(items, timeMs, key) {
-  const index = Math.min(byTime.right(items, timeMs), items.length - 1);
-  const [before, after] = [items[Math.max(0, index - 1)], items[index]];
-  const share = clamp((timeMs - before.timeMs) / (after.timeMs - before.timeMs || 1), 0, 1);
-  const nearestMs = Math.min(Math.abs(timeMs - before.timeMs), Math.abs(after.timeMs - timeMs));
-  return { index, share, nearestMs, value: before[key] + share * (after[key] - before[key]) };
-}
-
 /** The weather at a time within the curve, as a sum of states and a constant. */
 function weatherAt({ knots, minutes }, timeMs) {
   const { index, share, value } = locate([...knots, minutes.at(-1)], timeMs, 'sketchHpa');
@@ -83,7 +73,8 @@ export const chartPoints = ({ curve, hypotheses }, untilMs = Infinity) =>
     .filter(({ timeMs }) => timeMs < untilMs)
     .map(({ timeMs }) => ({
       timeMs,
-      weatherHpa: curve.baseHpa + distributionOf(hypotheses, ...weatherAt(curve, timeMs)).median(),
+      weatherHpa:
+        curve.baseHpa + distributionOf(hypotheses, ...weatherAt(curve, timeMs)).quantile(0.5),
     }));
 
 /** Drops the first knot's state, and counts the weather from the second's. */
@@ -99,7 +90,8 @@ function moveZero(filter) {
 export function settleCurve(estimate, untilMs, heldMs) {
   const { curve, hypotheses } = estimate;
   const points = [];
-  const limitMs = () => (curve.knots.length > MAX_KNOTS ? untilMs : Math.min(untilMs, heldMs));
+  const limitMs = () =>
+    heldMs && curve.knots.length <= MAX_KNOTS ? Math.min(untilMs, heldMs) : untilMs;
   while (curve.knots[1]?.timeMs <= limitMs()) {
     const [{ timeMs }, next] = curve.knots;
     points.push(...chartPoints(estimate, next.timeMs));

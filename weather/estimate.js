@@ -8,9 +8,9 @@ import { followCabin, hasTravelled } from './cabin.js';
 import { addMinute, climbedHpa, createCurve, keepKnot } from './curve.js';
 import { NO_GPS, takeGpsHeight } from './gpsHeight.js';
 import { condense, normalise } from './mixture.js';
-import { DATUMS, TREND_RATE, createModel, excessKept, passTime, sumOf } from './model.js';
+import { DATUMS, createModel, excessKept, passTime, sumOf } from './model.js';
 import { compareWithSpot, nextSpot } from './movement.js';
-import { GAP_MS } from './readings.js';
+import { GAP_MS } from './timeSeries.js';
 import { isAtRest, storminessOf } from './regimes.js';
 import { tideChangeHpa } from './tide.js';
 
@@ -38,8 +38,7 @@ export const createEstimate = (minute, weatherHpa) => ({
   gps: NO_GPS,
   // Weather from before this belongs to another place, and is no part of any change.
   arrivalTimeMs: minute.startMs,
-  // The ends of the last gap, and of the last stretch that had no GPS height.
-  gapTimeMs: null,
+  // The end of the last stretch that had no GPS height.
   blindTimeMs: null,
   // What a calibration adds to the sea-level figure: for good, and for the air of that day.
   shiftHpa: 0,
@@ -53,15 +52,14 @@ const copyEstimate = (estimate) => ({
 });
 
 function stepBetween(earlier, minute, cabin) {
-  const { minute: last, spot, gps, curve, roughness } = earlier;
+  const { minute: last, spot, curve, roughness } = earlier;
   const elapsedMs = minute.timeMs - last.timeMs;
   return {
     elapsedMs,
     hours: elapsedMs / HOUR_MS,
     isGap: elapsedMs > GAP_MS,
-    sinceGpsH: (minute.timeMs - (gps.timeMs ?? minute.timeMs)) / HOUR_MS,
     maskedWeight: sum(earlier.hypotheses, ({ trend, weight }) => (trend === 'masked' ? weight : 0)),
-    storminess: storminessOf(earlier),
+    storminess: storminessOf(earlier.hypotheses),
     unrest: Math.sqrt(roughness),
     levelHpa: minute.levelHpa,
     climbedHpa: climbedHpa(curve, minute),
@@ -82,11 +80,6 @@ function nextRoughness(roughness, branches, { elapsedMs }) {
   return learnt ** Math.exp(-elapsedMs / ROUGHNESS.fadingMs);
 }
 
-const weatherStepHpa = (branches, { stepHpa, hours }) =>
-  sum(branches, ({ weight, run, filter }) =>
-    isAtRest(run) ? weight * stepHpa : weight * filter.means[TREND_RATE] * hours,
-  );
-
 /** The estimate one minute (see summariseMinute) later. The earlier one is left as it was. */
 export function advance(earlier, minute) {
   const cabin = followCabin(earlier.cabin, minute);
@@ -102,11 +95,11 @@ export function advance(earlier, minute) {
 
   const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step)));
   if (minute.gps && !cabin) estimate.gps = takeGpsHeight(branches, minute, earlier.gps);
-  if (step.isGap) estimate.gapTimeMs = minute.startMs;
   const hadGps = earlier.minute.gps && minute.gps;
   if (!hadGps && minute.timeMs - earlier.gps.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
+  const restChance = sum(branches, ({ weight, run }) => (isAtRest(run) ? weight : 0));
   if (step.elapsedMs && !cabin)
-    addMinute(estimate.curve, minute.startMs, weatherStepHpa(branches, step));
+    addMinute(estimate.curve, minute.startMs, restChance * step.stepHpa);
   estimate.spot = nextSpot(earlier.spot, minute.place, step.hasMoved);
   estimate.roughness = nextRoughness(roughness, branches, step);
   estimate.airShiftHpa *= excessKept(step.elapsedMs);

@@ -3,7 +3,7 @@ import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { disturb, innovationOf, observe } from '../sensing/kalman.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
 import { cauchyDensity, normalDensity, normalise } from './mixture.js';
-import { GPS_DATUM, GPS_DRIFT, GPS_LAG, UNKNOWN_HPA, reducedLevel, sumOf } from './model.js';
+import { GPS_DATUM, UNKNOWN_HPA, reducedLevel, sumOf } from './model.js';
 
 // GPS height errors last a minute or two, so fixes closer together than that partly repeat. Those
 // of a poor fix come from walls and cliffs, and last much longer.
@@ -22,12 +22,8 @@ const LOOK_MS = 15 * MINUTE_MS;
 export const NO_GPS = { timeMs: null, agreedMs: 0, outlierChance: 0 };
 
 /** Weighs and updates the hypotheses by the minute's GPS height, and returns what is remembered. */
-export function takeGpsHeight(hypotheses, { gps, levelHpa, timeMs }, last) {
-  const terms = [
-    ...reducedLevel(GPS_DATUM, gps.levelHpa - levelHpa),
-    [GPS_DRIFT, 1],
-    [GPS_LAG, gps.climbMps * LEVEL_HPA_PER_M],
-  ];
+export function takeGpsHeight(hypotheses, { gps, timeMs }, last) {
+  const terms = reducedLevel(GPS_DATUM);
   const sinceMs = last.timeMs === null ? Infinity : Math.max(SECOND_MS, timeMs - last.timeMs);
   const memoryMs = ERROR_MEMORY_MS * Math.max(1, gps.errorM / POOR_FIX_M) ** 2;
   const noise =

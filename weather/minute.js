@@ -1,7 +1,7 @@
-import { mean, median, sort } from 'd3-array';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { median, medianIndex, sort } from 'd3-array';
+import { HOUR_MS, MINUTE_MS } from '../utils/time.js';
 import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
-import { byTime, climbRateMps, since } from './readings.js';
+import { locate, since } from './timeSeries.js';
 
 // A fix that states no accuracy is taken for a fair one.
 const USUAL_ACCURACY_M = 10;
@@ -12,17 +12,11 @@ const HEIGHT_ERROR_FLOOR_M = 4;
 const WORST_ACCURACY_M = 50;
 // From below the lowest land to above any airliner.
 const HEIGHT_RANGE_M = [-500, 20000];
-// A fix and a pressure belong together if the phone can't have climbed much between them.
-const SAME_MOMENT_MS = 2 * SECOND_MS;
-const PAIRING_ERROR_M = 2;
 // Readings that differ by more than this are not the sensor's noise.
 const GUST_HPA = 0.15;
 // A height that repeats is stuck once the pressure has moved further than weather moves it.
 const STUCK_SLACK_HPA = 0.3;
 const STUCK_HPA_PER_MS = 3 / HOUR_MS;
-
-const middleBy = (items, valueOf) =>
-  items.slice().sort((a, b) => valueOf(a) - valueOf(b))[items.length >> 1];
 
 /** The minute's median. A tie that a gust splits goes to the side of the minute before. */
 function typicalPressureHpa(pressures, previousHpa) {
@@ -32,16 +26,15 @@ function typicalPressureHpa(pressures, previousHpa) {
   return previousHpa > (low + high) / 2 ? high : low;
 }
 
-function placeOf(fixes) {
-  const speedsMps = fixes.map((fix) => fix.speedMs).filter((speedMs) => speedMs !== null);
-  // Medians by fix, since longitudes either side of 180° can't be averaged.
-  return {
-    lat: middleBy(fixes, (fix) => fix.lat).lat,
-    lon: middleBy(fixes, (fix) => fix.lon).lon,
-    accuracyM: median(fixes.map((fix) => fix.accuracyM ?? USUAL_ACCURACY_M)),
-    speedMs: speedsMps.length ? median(speedsMps) : null,
-  };
-}
+const accuracyOf = (fix) => fix.accuracyM ?? USUAL_ACCURACY_M;
+
+const placeOf = (fixes) => ({
+  lat: median(fixes, (fix) => fix.lat),
+  // One fix's own, since longitudes either side of 180° can't be averaged.
+  lon: fixes[medianIndex(fixes, (fix) => fix.lon)].lon,
+  accuracyM: median(fixes, accuracyOf),
+  speedMs: median(fixes, (fix) => fix.speedMs) ?? null,
+});
 
 const hasHeight = ({ altM, accuracyM, altAccuracyM }) =>
   altM !== null &&
@@ -56,32 +49,20 @@ function followRepeats(repeat, { altM, timeMs }, levelHpa) {
 }
 
 /** What the fixes' heights say of the pressure reduced to sea level. */
-function compareHeights(fixes, pressures, lastRepeat) {
-  const pairs = [];
-  let repeat = lastRepeat;
+function compareHeights(fixes, pressures, repeat) {
+  const heights = [];
   for (const fix of fixes.filter(hasHeight)) {
-    const index = byTime.center(pressures, fix.timeMs);
-    const levelHpa = toLevelHpa(pressures[index].pressureHpa);
+    const levelHpa = toLevelHpa(locate(pressures, fix.timeMs, 'pressureHpa').value);
+    const errorM = fix.altAccuracyM ?? HEIGHT_TO_POSITION_ERROR * accuracyOf(fix);
     repeat = followRepeats(repeat, fix, levelHpa);
-    if (!repeat.stuck) pairs.push({ fix, index, levelHpa });
+    if (!repeat.stuck) heights.push({ errorM, reducedHpa: reduceLevelHpa(levelHpa, fix.altM) });
   }
-  if (!pairs.length) return { gps: null, repeat };
-
-  const { fix, index } = pairs[pairs.length >> 1];
-  const climbMps = climbRateMps(pressures, pairs.at(-1).index) ?? 0;
-  const apartMs = Math.abs(fix.timeMs - pressures[index].timeMs);
-  if (apartMs > SAME_MOMENT_MS && Math.abs(climbMps * apartMs) / SECOND_MS > PAIRING_ERROR_M) {
-    return { gps: null, repeat };
-  }
-  const claimedM = ({ fix: { altAccuracyM, accuracyM } }) =>
-    altAccuracyM ?? HEIGHT_TO_POSITION_ERROR * (accuracyM ?? USUAL_ACCURACY_M);
-  const gps = {
-    reducedHpa: median(pairs.map((pair) => reduceLevelHpa(pair.levelHpa, pair.fix.altM))),
-    levelHpa: mean(pairs.map((pair) => pair.levelHpa)),
-    errorM: Math.max(HEIGHT_ERROR_FLOOR_M, median(pairs.map(claimedM))),
-    climbMps,
-  };
-  return { gps, repeat };
+  const reducedHpa = median(heights, (height) => height.reducedHpa);
+  const errorM = Math.max(
+    HEIGHT_ERROR_FLOOR_M,
+    median(heights, (height) => height.errorM),
+  );
+  return { gps: heights.length ? { reducedHpa, errorM } : null, repeat };
 }
 
 /**
@@ -92,10 +73,7 @@ export function summariseMinute({ pressures, fixes }, startMs, previous) {
   const own = since(pressures, startMs);
   const pressureHpa = typicalPressureHpa(own, previous?.pressureHpa);
   // A fix far in time from any pressure is a cached one, perhaps from another place.
-  const usable = fixes.filter(
-    ({ timeMs }) =>
-      Math.abs(pressures[byTime.center(pressures, timeMs)].timeMs - timeMs) <= MINUTE_MS,
-  );
+  const usable = fixes.filter(({ timeMs }) => locate(pressures, timeMs).nearestMs <= MINUTE_MS);
   return {
     startMs,
     timeMs: Math.round((own[0].timeMs + own.at(-1).timeMs) / 2),

@@ -13,7 +13,6 @@ const RESOLUTIONS = [
 // A Bhattacharyya distance. Two equal bells are this far apart at two deviations.
 const DISTINCT = 0.5;
 // These bound the work of a minute, and the stored state.
-const MAX_PER_REGIME = 3;
 const MAX_HYPOTHESES = 8;
 const NEGLIGIBLE_WEIGHT = 1e-5;
 
@@ -64,7 +63,7 @@ export function condense(hypotheses) {
     if (one.weight < NEGLIGIBLE_WEIGHT) break;
     const peers = kept.filter((peer) => peer.trend === one.trend && peer.run === one.run);
     const nearest = least(peers, (peer) => distance(peer, one));
-    const isFull = kept.length === MAX_HYPOTHESES || peers.length === MAX_PER_REGIME;
+    const isFull = kept.length === MAX_HYPOTHESES;
     if (nearest && (isFull || distance(nearest, one) < DISTINCT)) merge(nearest, one);
     else if (!isFull) kept.push(one);
   }
@@ -87,12 +86,11 @@ export function distributionOf(hypotheses, terms, plus = 0) {
     mean: meanOf(filter, terms) + plus,
     deviation: Math.sqrt(Math.max(LEAST_VARIANCE, varianceOf(filter, terms))),
   }));
-  function shareBelow(value) {
-    let share = 0;
-    for (let i = 0; i < bells.length; i++)
-      share += bells[i].weight * normalShareBelow((value - bells[i].mean) / bells[i].deviation);
-    return share;
-  }
+  const shareBelow = (value) =>
+    sum(
+      bells,
+      ({ weight, mean, deviation }) => weight * normalShareBelow((value - mean) / deviation),
+    );
   function quantile(share) {
     let low = Math.min(...bells.map((bell) => bell.mean - SEARCH_DEVIATIONS * bell.deviation));
     let high = Math.max(...bells.map((bell) => bell.mean + SEARCH_DEVIATIONS * bell.deviation));
@@ -103,7 +101,6 @@ export function distributionOf(hypotheses, terms, plus = 0) {
     }
     return (low + high) / 2;
   }
-  const median = () => quantile(0.5);
-  const range = () => [quantile(RANGE_TAIL), median(), quantile(1 - RANGE_TAIL)];
-  return { shareBelow, quantile, median, range };
+  const range = () => [RANGE_TAIL, 0.5, 1 - RANGE_TAIL].map(quantile);
+  return { shareBelow, quantile, range };
 }

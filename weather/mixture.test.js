@@ -26,6 +26,10 @@ test('hypotheses that agree become one, and a negligible one is dropped', () => 
   expect(condense(all)).toMatchObject([{ weight: 1 }]);
 });
 
+test('a sure story and an unsure one stay apart, though they agree', () => {
+  expect(condense([hypothesis(0.5, 0, 0.01), hypothesis(0.5, 0, 5)])).toHaveLength(2);
+});
+
 test('however many there are, few are kept', () => {
   const many = range(60).map((i) => hypothesis(1, 5 * i, 0.1, ['still', 'slope', 'moving'][i % 3]));
   expect(condense(normalise(many))).toHaveLength(8);

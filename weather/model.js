@@ -1,10 +1,10 @@
-import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
+import { AIR_SCALE_DEVIATION } from '../sensing/atmosphere.js';
 import { assign, createFilter, disturb } from '../sensing/kalman.js';
-import { DAY_MS, HOUR_MS } from '../utils/time.js';
+import { DAY_MS } from '../utils/time.js';
 
 // The states of one hypothesis, and how they change unobserved. Pressures are levels (toLevelHpa):
 //   the sensor's level       = HEIGHT + WEATHER
-//   that, reduced by GPS     = WEATHER + AIR_EXCESS + GPS_DATUM + GPS_DRIFT + GPS_LAG × climb rate
+//   that, reduced by GPS     = WEATHER + AIR_EXCESS + GPS_DATUM
 //   that, by a known height  = WEATHER + AIR_EXCESS + KNOWN_DATUM
 // WEATHER has no fixed zero. A better idea of the height moves a datum, and so is never weather.
 export const HEIGHT = 0;
@@ -17,12 +17,9 @@ export const RUN_RATE = 4;
 export const AIR = 5;
 export const AIR_EXCESS = 6;
 export const GPS_DATUM = 7;
-export const GPS_DRIFT = 8;
-/** Seconds. */
-export const GPS_LAG = 9;
-export const KNOWN_DATUM = 10;
+export const KNOWN_DATUM = 8;
 /** From here on, WEATHER as it was at each of the curve's knots. */
-export const PAST = 11;
+export const PAST = 9;
 
 export const sumOf = (...states) => states.map((state) => [state, 1]);
 export const DATUMS = [GPS_DATUM, KNOWN_DATUM];
@@ -37,19 +34,12 @@ const RIPPLE_HPA2_PER_H = 0.025;
 const WAVES = { deviationHpaPerH: 0.3, memoryH: 0.4 };
 // The sea-level figure ignores a day's climbs, and settles on the local air over about a week.
 const EXCESS_MEMORY_MS = 7 * DAY_MS;
-
-const WANDERERS = [
-  { state: AIR, deviation: AIR_SCALE_DEVIATION, memoryMs: 3 * DAY_MS },
-  // The part of GPS height error that follows the satellites across the sky.
-  { state: GPS_DRIFT, deviation: 2 * LEVEL_HPA_PER_M, memoryMs: HOUR_MS / 2 },
-  // Phones smooth their height, so it trails a climb.
-  { state: GPS_LAG, deviation: 20, memoryMs: DAY_MS },
-];
+const AIR_MEMORY_MS = 3 * DAY_MS;
 
 export function createModel(levelHpa) {
   const deviations = Array(PAST + 1).fill(0);
   for (const state of [HEIGHT, ...DATUMS]) deviations[state] = UNKNOWN_HPA;
-  for (const { state, deviation } of WANDERERS) deviations[state] = deviation;
+  deviations[AIR] = AIR_SCALE_DEVIATION;
   deviations[TREND_RATE] = USUAL_TREND_HPA_PER_H;
   const filter = createFilter(deviations);
   filter.means[HEIGHT] = levelHpa;
@@ -77,17 +67,11 @@ export function passTime(filter, { elapsedMs, hours, tideHpa, unrest }) {
   disturb(filter, sumOf(WEATHER), RIPPLE_HPA2_PER_H * unrest ** 2 * hours);
   const deviationHpaPerH = WAVES.deviationHpaPerH * unrest;
   followRate(filter, WEATHER, WAVE_RATE, hours, { ...WAVES, deviationHpaPerH });
-  for (const { state, deviation, memoryMs } of WANDERERS) {
-    const kept = Math.exp(-elapsedMs / memoryMs);
-    assign(filter, state, [[state, kept]], deviation ** 2 * (1 - kept ** 2));
-  }
+  const airKept = Math.exp(-elapsedMs / AIR_MEMORY_MS);
+  assign(filter, AIR, [[AIR, airKept]], AIR_SCALE_DEVIATION ** 2 * (1 - airKept ** 2));
   const kept = excessKept(elapsedMs);
   for (const datum of DATUMS) assign(filter, datum, [...sumOf(datum), [AIR_EXCESS, 1 - kept]]);
   assign(filter, AIR_EXCESS, [[AIR_EXCESS, kept]]);
 }
 
-/** The level reduced by one of the datums, `aboveHpa` away from the level last observed. */
-export const reducedLevel = (datum, aboveHpa = 0) => [
-  ...sumOf(WEATHER, AIR_EXCESS, datum),
-  [AIR, aboveHpa],
-];
+export const reducedLevel = (datum) => sumOf(WEATHER, AIR_EXCESS, datum);

@@ -1,5 +1,5 @@
 import { haversineM } from '../utils/geo.js';
-import { NEIGHBOUR_MS } from './readings.js';
+import { NEIGHBOUR_MS } from './timeSeries.js';
 
 // A phone lying under trees reports up to about 0.5 m/s.
 const WALKING_MPS = 0.7;

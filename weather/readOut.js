@@ -1,19 +1,18 @@
 import { toLevelHpa } from '../sensing/atmosphere.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../utils/time.js';
-import { lastReadingMs, offsetHpaOf } from './barometer.js';
-import { altimeterOf, altitudeAt } from './height.js';
-import { GAP_MS, climbRateMps, currentPressureHpa } from './readings.js';
-import { isAtRest } from './regimes.js';
+import { altimeterOf, altitudeAt } from './altimeter.js';
+import { climbRateMps } from './climbRate.js';
+import { currentPressureHpa } from './recentSamples.js';
+import { correctedHpa, currentEstimate, lastReadingMs } from './station.js';
 import { FORGOTTEN_MS } from './stormAlert.js';
 import { PROVISIONAL_SPAN_MS, longChanges, recentChange } from './tendency.js';
+import { GAP_MS } from './timeSeries.js';
 
 // An alert outlasts its fall, or the readings, by this long, so that its notification leads to it.
 const ALERT_KEPT_MS = HOUR_MS;
 const LAST_ALERT_KEPT_MS = 7 * DAY_MS;
 // Whether the phone has moved is worth asking once the altitude is this uncertain.
 const ASKING_ERROR_M = 8;
-// A larger step since the estimate's minute may be height, and waits for the next estimate.
-const LARGEST_RIPPLE_HPA = 0.3;
 
 const NO_FIGURES = {
   pressureHpa: null,
@@ -21,35 +20,32 @@ const NO_FIGURES = {
   altitudeM: null,
   heightSource: null,
   heightErrorM: null,
+  isHeightDisputed: false,
   climbRateMps: null,
 };
 const NO_CHANGES = { tendency: null, change12h: null, change24h: null, belowHighHpa: null };
 
-/** All that follows from an estimate. It is too much work to repeat for every sample. */
-export const viewOf = (estimate, calibration) => ({
-  estimate,
-  altimeter: altimeterOf(estimate, calibration),
-  changes: longChanges(estimate),
-});
-
-/** The weather's recent change up to the latest reading. */
-export function latestChange(barometer, estimate) {
-  const { minute, hypotheses } = estimate;
-  const stepHpa = toLevelHpa(currentPressureHpa(barometer.readings)) - minute.levelHpa;
-  const isWeather = isAtRest(hypotheses[0].run) && Math.abs(stepHpa) < LARGEST_RIPPLE_HPA;
-  return recentChange(estimate, lastReadingMs(barometer), isWeather ? stepHpa : 0);
+/** The estimate and all that follows from it. It is too much work to repeat for every sample. */
+export function viewOf(station) {
+  const estimate = currentEstimate(station);
+  return {
+    estimate,
+    altimeter: altimeterOf(estimate, station.calibration),
+    change: recentChange(estimate, lastReadingMs(station)),
+    longChanges: longChanges(estimate),
+  };
 }
 
-function figuresOf(barometer, { best, seaLevelHpa }) {
-  const { pressures } = barometer.readings;
-  const sensorHpa = currentPressureHpa(barometer.readings);
+function figuresOf(station, { best, seaLevelHpa }) {
+  const sensorHpa = currentPressureHpa(station.readings);
   return {
-    pressureHpa: sensorHpa + offsetHpaOf(barometer),
+    pressureHpa: correctedHpa(station, sensorHpa),
     seaLevelHpa: best && seaLevelHpa,
     altitudeM: altitudeAt(best, toLevelHpa(sensorHpa)),
     heightSource: best && best.source,
     heightErrorM: best && best.errorM,
-    climbRateMps: climbRateMps(pressures, pressures.length - 1),
+    isHeightDisputed: Boolean(best?.isDisputed),
+    climbRateMps: climbRateMps(station.readings.pressures),
   };
 }
 
@@ -66,22 +62,22 @@ function warningsOf({ episode, lastAlert, nightFromMs }, heightErrorM, isAlertOn
   };
 }
 
-/** What the screens show at `nowMs`, given the `view` and the `change` last worked out. */
-export function readOut(barometer, view, change, isAlertOn, nowMs) {
-  const isCurrent = view !== null && Math.abs(nowMs - lastReadingMs(barometer)) <= GAP_MS;
+/** What the screens show at `nowMs`, given the `view` last worked out. */
+export function readOut(station, view, isAlertOn, nowMs) {
+  const isCurrent = view !== null && Math.abs(nowMs - lastReadingMs(station)) <= GAP_MS;
   const isInCabin = isCurrent && view.estimate.cabin !== null;
-  const figures = isCurrent ? figuresOf(barometer, view.altimeter) : NO_FIGURES;
-  const { kind, cause, shown } = isCurrent && !isInCabin ? change : {};
-  const neededMs = PROVISIONAL_SPAN_MS - (shown ? shown.toMs - shown.fromMs : 0);
+  const figures = isCurrent ? figuresOf(station, view.altimeter) : NO_FIGURES;
+  const tendency = isCurrent && !isInCabin ? view.change.tendency : null;
+  const neededMs = PROVISIONAL_SPAN_MS - (tendency ? tendency.toMs - tendency.fromMs : 0);
   return {
-    lastReadingMs: lastReadingMs(barometer),
+    lastReadingMs: lastReadingMs(station),
     lastGpsHeightMs: view && view.estimate.gps.timeMs,
-    lastGap: barometer.lastGap,
-    calibration: barometer.calibration,
+    lastGap: station.lastGap,
+    calibration: station.calibration,
     isInCabin,
     ...figures,
-    ...(kind ? { tendency: { ...shown, kind, cause }, ...view.changes } : NO_CHANGES),
-    historyNeededS: kind ? null : Math.ceil(neededMs / SECOND_MS),
-    ...warningsOf(barometer, figures.heightErrorM, isAlertOn, nowMs),
+    ...(tendency?.kind ? { tendency, ...view.longChanges } : NO_CHANGES),
+    historyNeededS: tendency?.kind ? null : Math.ceil(neededMs / SECOND_MS),
+    ...warningsOf(station, figures.heightErrorM, isAlertOn, nowMs),
   };
 }

@@ -3,14 +3,12 @@ import { TENDENCY_SPAN_MS } from './tendency.js';
 
 /** The fall within 3 hours, tide apart, that raises an alert at each sensitivity. */
 export const STORM_FALL_HPA = { low: 5.5, normal: 4, high: 3 };
-// An alert also needs the barometer itself to have surely fallen by this share of the threshold,
+// An alert also needs the pressure itself to have surely fallen by this share of the threshold,
 // and an episode lasts until the fall is likely to be less.
 const EASED_SHARE = 0.6;
 const SURE = 0.94;
 const UNLIKELY = 0.16;
-// It also lasts until the fall that began it has left the tendency's 3 hours,
-const SHORTEST_EPISODE_MS = 4 * HOUR_MS;
-// unless nothing has been seen of it for this long.
+// It also ends when nothing has been seen of it for this long.
 export const FORGOTTEN_MS = 6 * HOUR_MS;
 const QUESTION_KINDS = { noGps: 'goneUp', climb: 'coldAir' };
 // The chance of a storm that is worth a question. Between looks, one lift ride reaches that.
@@ -19,18 +17,17 @@ const ASKING_CHANCE = { usual: 0.07, goneUpUnseen: 0.2 };
 const NARROW_HPA = 2;
 // A question is withdrawn at this share of that chance.
 const WITHDRAWN_SHARE = 1 / 3;
-// A falling tide raises a question's threshold only by what it has beyond this share of it.
-const TIDE_ALLOWANCE = 0.25;
 
 /** The change's chances of being a storm's and of being a fall at all, and the question it poses. */
-function judge({ distribution, cause, hasGap, shown }, sensitivity) {
-  const { fromMs, toMs, tideHpa } = shown;
+function judge({ distribution, tendency }, lastGap, sensitivity) {
+  const { fromMs, toMs, tideHpa, cause } = tendency;
   // Across a long gap, the fall counts as spread evenly.
   const fallHpa = STORM_FALL_HPA[sensitivity] * Math.max(1, (toMs - fromMs) / TENDENCY_SPAN_MS);
   const { shareBelow, quantile } = distribution;
-  const chance = shareBelow(Math.min(0, tideHpa + TIDE_ALLOWANCE * fallHpa) - fallHpa);
+  const chance = shareBelow(Math.min(0, tideHpa) - fallHpa);
   const kind = QUESTION_KINDS[cause];
-  const enough = cause === 'noGps' && hasGap ? ASKING_CHANCE.goneUpUnseen : ASKING_CHANCE.usual;
+  const isUnseen = cause === 'noGps' && lastGap?.toMs > fromMs;
+  const enough = isUnseen ? ASKING_CHANCE.goneUpUnseen : ASKING_CHANCE.usual;
   const isSureFall = shareBelow(-EASED_SHARE * fallHpa) >= SURE;
   return {
     isStorm: isSureFall && shareBelow(tideHpa - fallHpa) >= 0.5,
@@ -43,24 +40,14 @@ function judge({ distribution, cause, hasGap, shown }, sensitivity) {
 
 /**
  * The storm episode after a new `change` (see recentChange), or null outside one. It is
- * `{ startMs, fallTimeMs, alert, question, isDismissed }`, and has each warning once at most.
+ * `{ fallTimeMs, alert, question, isDismissed }`, and has each warning once at most.
  */
-export function followStorm(earlier, change, sensitivity) {
-  const { changeHpa, lowHpa, highHpa, fromMs, toMs } = change.shown;
-  const { isStorm, fallChance, askShare, ask } = judge(change, sensitivity);
-  const hasEased =
-    change.kind === 'threeHours' &&
-    fallChance < UNLIKELY &&
-    askShare < WITHDRAWN_SHARE &&
-    toMs - earlier?.startMs >= SHORTEST_EPISODE_MS;
+export function followStorm({ episode: earlier, lastGap }, change, sensitivity) {
+  const { changeHpa, lowHpa, highHpa, fromMs, toMs, kind } = change.tendency;
+  const { isStorm, fallChance, askShare, ask } = judge(change, lastGap, sensitivity);
+  const hasEased = kind === 'threeHours' && fallChance < UNLIKELY && askShare < WITHDRAWN_SHARE;
   const episode = hasEased || toMs - earlier?.fallTimeMs > FORGOTTEN_MS ? null : earlier;
-  const begun = {
-    startMs: toMs,
-    fallTimeMs: toMs,
-    alert: null,
-    question: null,
-    isDismissed: false,
-  };
+  const begun = { fallTimeMs: toMs, alert: null, question: null, isDismissed: false };
 
   if (episode?.alert) {
     if (fallChance < 0.5) return episode;

@@ -1,10 +1,10 @@
 import { least, max } from 'd3-array';
 import { LEVEL_HPA_PER_M } from '../sensing/atmosphere.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
-import { changeTerms, climbedHpa, locate } from './curve.js';
+import { changeTerms, climbedHpa } from './curve.js';
 import { distributionOf } from './mixture.js';
 import { WEATHER, sumOf } from './model.js';
-import { since } from './readings.js';
+import { locate, since } from './timeSeries.js';
 import { tideChangeHpa } from './tide.js';
 
 export const TENDENCY_SPAN_MS = 3 * HOUR_MS;
@@ -37,24 +37,15 @@ function causeOf({ curve, minute, blindTimeMs }, fromMs) {
   return blindTimeMs > fromMs ? 'noGps' : 'moving';
 }
 
-/**
- * The weather's change over the last 3 hours, or what there is in their place, as a distribution.
- * `aheadHpa` is the weather's change from the estimate's minute to `toMs`.
- */
-export function recentChange(estimate, toMs, aheadHpa) {
+/** The weather's change over the last 3 hours, or what there is in their place. */
+export function recentChange(estimate, toMs) {
   const { kind, fromMs } = spanOf(estimate, toMs);
-  // The curve dates each minute by its start, though its pressure is from the middle.
-  const { timeMs, startMs } = estimate.minute;
-  const earlyMs = kind === 'threeHours' ? timeMs - startMs : 0;
-  const [terms, plus] = changeTerms(estimate.curve, fromMs - earlyMs);
-  const distribution = distributionOf(estimate.hypotheses, terms, plus + aheadHpa);
-  return {
-    kind,
-    cause: causeOf(estimate, fromMs),
-    hasGap: estimate.gapTimeMs > fromMs,
-    distribution,
-    shown: toShown(distribution.range(), estimate.spot, fromMs, toMs),
-  };
+  // The estimate ends a minute or so before the last reading, and its 3 hours start that much earlier.
+  const lagMs = kind === 'threeHours' ? toMs - estimate.minute.startMs : 0;
+  const terms = changeTerms(estimate.curve, fromMs - lagMs);
+  const distribution = distributionOf(estimate.hypotheses, ...terms);
+  const shown = toShown(distribution.range(), estimate.spot, fromMs, toMs);
+  return { distribution, tendency: { ...shown, kind, cause: causeOf(estimate, fromMs) } };
 }
 
 const toTenths = (hpa, round = Math.round) => round(hpa * 10) / 10 + 0;
@@ -71,11 +62,8 @@ const toShown = ([lowHpa, changeHpa, highHpa], place, fromMs, toMs) => ({
 /** The changes over 12 and 24 hours, and how far the pressure is below its high of two days. */
 export function longChanges({ curve, hypotheses, minute, spot, arrivalTimeMs }) {
   const hours = since([...curve.hours, { ...curve, ...curve.knots[0] }], arrivalTimeMs);
-  const [lowHpa, nowHpa, highHpa] = distributionOf(
-    hypotheses,
-    sumOf(WEATHER),
-    curve.baseHpa,
-  ).range();
+  const now = distributionOf(hypotheses, sumOf(WEATHER), curve.baseHpa);
+  const [lowHpa, nowHpa, highHpa] = now.range();
 
   function over(spanMs) {
     const offMs = ({ timeMs }) => Math.abs(minute.startMs - spanMs - timeMs);

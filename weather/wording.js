@@ -75,14 +75,15 @@ export function createWording(settings, nowMs) {
         },
       })[question.kind],
 
-    altitude({ altitudeM, heightErrorM, heightSource, lastGpsHeightMs, calibration, isInCabin }) {
+    altitude({ altitudeM, heightErrorM, heightSource, isInCabin, ...weather }) {
       if (isInCabin) return 'Not known in a pressurised cabin.';
       if (altitudeM === null) return 'Wait for GPS outdoors, or calibrate.';
-      const setMs = heightSource === 'gps' ? lastGpsHeightMs : calibration.timeMs;
+      const setMs = heightSource === 'gps' ? weather.lastGpsHeightMs : weather.calibration.timeMs;
       const age =
         nowMs - setMs < JUST_NOW_MS ? 'just now' : `${formatDistanceStrict(setMs, nowMs)} ago`;
       const error = formatMeasure('altitude', Math.max(1, heightErrorM), settings);
-      return `Good to about ${error}, ${HEIGHT_SOURCES[heightSource]} ${age}.`;
+      const dispute = weather.isHeightDisputed ? ' GPS disagrees: check what you entered.' : '';
+      return `Good to about ${error}, ${HEIGHT_SOURCES[heightSource]} ${age}.${dispute}`;
     },
   };
 }

@@ -44,6 +44,10 @@ test.each([
     'Good to about 12 m, from GPS 3 minutes ago.',
   ],
   [{ heightSource: 'knownHeight' }, 'Good to about 12 m, from the height you entered 9 hours ago.'],
+  [
+    { heightSource: 'knownPressure', isHeightDisputed: true },
+    'Good to about 12 m, from the sea-level pressure you entered 9 hours ago. GPS disagrees: check what you entered.',
+  ],
   [{ altitudeM: null }, 'Wait for GPS outdoors, or calibrate.'],
   [{ altitudeM: null, isInCabin: true }, 'Not known in a pressurised cabin.'],
 ])('the altitude with %j', (figures, words) => {

@@ -4,6 +4,8 @@ import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import { createWeatherRig } from '../simulation/weatherRig.js';
 import expected from '../storage/format1/expected.json' with { type: 'json' };
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
+// What version 2 stored and showed after a simulated drive, a calibration and a storm.
+import version2 from './storedStateVersion2.fixture.json' with { type: 'json' };
 
 const inScratch = scratchFolder();
 
@@ -53,4 +55,29 @@ test.each([false, true])('an alert is kept, and so is its dismissal: %s', async 
   const episode = { alert, startMs: lastMs, fallingMs: lastMs, dismissed };
   const rig = await openFormat1((barometer) => Object.assign(barometer, { episode }));
   expect(rig.shown()).toMatchObject({ alert: dismissed ? null : alert, lastAlert: alert });
+});
+
+test('a state of version 2 shows what it showed then, also after the next save', async () => {
+  const { shown, state } = version2;
+  const connection = openNodeConnection();
+  const rig = await createWeatherRig(connection);
+  await connection.runAsync('INSERT INTO weather_state VALUES (1, ?)', [JSON.stringify(state)]);
+  rig.nowMs = shown.lastReadingMs;
+  await rig.restart();
+  const near = (value) => expect.closeTo(value, 0);
+  const figures = {
+    calibration: shown.calibration,
+    heightSource: shown.heightSource,
+    altitudeM: near(shown.altitudeM),
+    seaLevelHpa: near(shown.seaLevelHpa),
+    tendency: { changeHpa: near(shown.tendency.changeHpa) },
+    change12h: { changeHpa: near(shown.change12h.changeHpa) },
+    alert: { timeMs: shown.alert.timeMs },
+  };
+  expect(rig.shown()).toMatchObject(figures);
+
+  const [last] = state.barometer.readings.pressures.slice(-1);
+  await rig.play([{ ...last, timeMs: last.timeMs + MINUTE_MS }]);
+  await rig.restart();
+  expect([rig.shown(), rig.alerts]).toMatchObject([figures, []]);
 });

@@ -1,7 +1,7 @@
 import { fromLevelHpa, standardAltitudeM } from '../sensing/atmosphere.js';
-import { createBarometer, setKnownHeight } from './barometer.js';
 import { createEstimate } from './estimate.js';
 import { GPS_DATUM, HEIGHT, WEATHER } from './model.js';
+import { createStation, setKnownHeight } from './station.js';
 import { TENDENCY_SPAN_MS } from './tendency.js';
 
 // Where version 1's single filter kept these states.
@@ -21,47 +21,30 @@ function estimateFrom({ filter: { means, covariance, marks }, minute, spot, gps,
     timeMs: mark.timeMs,
     sketchHpa: mark.mean - baseHpa,
   }));
-  const gpsTimeMs = gps.sinceMs < minute.timeMs ? minute.timeMs - gps.sinceMs : null;
-  return {
-    ...estimate,
-    minute,
-    spot,
-    arrivalTimeMs: hereSinceMs,
-    gps: { ...estimate.gps, timeMs: gpsTimeMs },
-  };
+  estimate.gps = { ...estimate.gps };
+  if (gps.sinceMs < minute.timeMs) estimate.gps.timeMs = minute.timeMs - gps.sinceMs;
+  return { ...estimate, minute, spot, arrivalTimeMs: hereSinceMs };
 }
 
-/** A barometer from the state that format 1 stored, with its trend, calibration and alert. */
-export function fromVersion1({
-  firstWeatherHpa,
-  readings,
-  settled,
-  open,
-  lastGap,
-  calibration,
-  episode,
-}) {
-  const barometer = {
-    ...createBarometer(firstWeatherHpa),
-    readings,
-    lastGap,
-    calibration,
-    settled: settled && estimateFrom(settled),
-    open: { ...open, known: null, answers: [] },
-  };
+/** A station from the state that format 1 stored, with its trend, calibration and alert. */
+export function fromVersion1({ firstWeatherHpa, readings, lastGap, calibration, ...stored }) {
+  const { settled, open, episode } = stored;
+  const station = { ...createStation(firstWeatherHpa), readings, lastGap, calibration };
+  station.settled = settled && estimateFrom(settled);
+  station.open = { ...open, known: null, answers: [] };
   if (calibration) {
     const { levelHpa, reducedHpa } = open.known ?? {
       levelHpa: settled.minute.levelHpa,
       reducedHpa: settled.filter.means[WEATHER_1] + settled.filter.means[KNOWN_DATUM_1],
     };
     const altM = standardAltitudeM(fromLevelHpa(levelHpa - reducedHpa));
-    setKnownHeight(barometer, fromLevelHpa(levelHpa), altM);
+    setKnownHeight(station, fromLevelHpa(levelHpa), altM);
   }
   if (episode) {
     const { startMs, fallingMs: fallTimeMs, dismissed: isDismissed } = episode;
     const alert = { ...episode.alert, fromMs: startMs - TENDENCY_SPAN_MS, toMs: startMs };
-    barometer.episode = { startMs, fallTimeMs, alert, question: null, isDismissed };
-    barometer.lastAlert = alert;
+    station.episode = { fallTimeMs, alert, question: null, isDismissed };
+    station.lastAlert = alert;
   }
-  return barometer;
+  return station;
 }

@@ -1,11 +1,11 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { createFilter } from '../sensing/kalman.js';
-import { currentEstimate } from './barometer.js';
 import { viewOf } from './readOut.js';
-import { byTime } from './readings.js';
-import { fromVersion1 } from './snapshotVersion1.js';
+import { fromVersion1 } from './storedStateVersion1.js';
+import { byTime } from './timeSeries.js';
 
-const VERSION = 2;
+const VERSION = 3;
+// Version 2's filters had two more states, for the drift and the lag of GPS height.
+const DROPPED_STATES = { 2: [8, 9], 3: [] };
 // Besides the open minute, the climb rate needs this many readings under the weather watch.
 const EARLIER_READINGS = 2;
 
@@ -18,11 +18,12 @@ function packFilter({ means, covariance }) {
   return { means: pack(means), covariance: pack([].concat(...lowerHalf)) };
 }
 
-function unpackFilter(packed) {
+function unpackFilter(packed, version) {
   const [means, half] = [unpack(packed.means), unpack(packed.covariance)];
-  const at = (i, j) => half[(i * (i + 1)) / 2 + j];
-  const covariance = means.map((_, i) => means.map((_, j) => (j <= i ? at(i, j) : at(j, i))));
-  return { ...createFilter([]), means, covariance };
+  const states = [...means.keys()].filter((state) => !DROPPED_STATES[version].includes(state));
+  const at = (i, j) => (j <= i ? half[(i * (i + 1)) / 2 + j] : at(j, i));
+  const covariance = states.map((i) => states.map((j) => at(i, j)));
+  return { means: states.map((i) => means[i]), covariance };
 }
 
 // Each minute is kept as its time after the first, and its value.
@@ -42,30 +43,24 @@ const convert = (settled, convertFilter, convertMinutes) =>
     curve: { ...settled.curve, minutes: convertMinutes(settled.curve.minutes) },
   };
 
-/** The barometer as text of a bounded size. */
-export function toSnapshot(barometer) {
-  const { readings, open, settled } = barometer;
+/** The station as text of a bounded size. */
+export function toStoredState(station) {
+  const { readings, open } = station;
   const first = Math.max(0, byTime.left(readings.pressures, open.startMs) - EARLIER_READINGS);
-  return JSON.stringify({
-    version: VERSION,
-    barometer: {
-      ...barometer,
-      readings: { ...readings, pressures: readings.pressures.slice(first) },
-      settled: convert(settled, packFilter, packMinutes),
-    },
-  });
+  const recent = { ...readings, pressures: readings.pressures.slice(first) };
+  const settled = convert(station.settled, packFilter, packMinutes);
+  return JSON.stringify({ version: VERSION, barometer: { ...station, readings: recent, settled } });
 }
 
-/** The barometer in a snapshot, or null if there is none or it doesn't work. */
-export function fromSnapshot(text) {
+/** The station in a stored state of any version, or null if there is none or it doesn't work. */
+export function fromStoredState(text) {
   try {
     const { version, barometer: stored } = JSON.parse(text);
-    const barometer =
-      version === 1
-        ? fromVersion1(stored)
-        : { ...stored, settled: convert(stored.settled, unpackFilter, unpackMinutes) };
-    const { altimeter } = viewOf(currentEstimate(barometer), barometer.calibration);
-    return version <= VERSION && Number.isFinite(altimeter.seaLevelHpa) ? barometer : null;
+    const unpackSettled = () =>
+      convert(stored.settled, (packed) => unpackFilter(packed, version), unpackMinutes);
+    const station = version === 1 ? fromVersion1(stored) : { ...stored, settled: unpackSettled() };
+    const { seaLevelHpa } = viewOf(station).altimeter;
+    return version <= VERSION && Number.isFinite(seaLevelHpa) ? station : null;
   } catch {
     return null;
   }

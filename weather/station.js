@@ -5,20 +5,18 @@ import { solveCalibration } from './calibration.js';
 import { moveTimes, movesForClock } from './clockStep.js';
 import { settleCurve } from './curve.js';
 import { advance, createEstimate } from './estimate.js';
-import { altimeterOf, altitudeAt } from './height.js';
+import { altimeterOf, altitudeAt } from './altimeter.js';
 import { summariseMinute } from './minute.js';
 import {
-  GAP_MS,
-  NEIGHBOUR_MS,
-  createReadings,
-  since,
   addFix,
   addPressure,
+  createReadings,
   currentPressureHpa,
   screenPressure,
-} from './readings.js';
+} from './recentSamples.js';
 import { followStorm } from './stormAlert.js';
 import { TENDENCY_SPAN_MS } from './tendency.js';
+import { GAP_MS, NEIGHBOUR_MS, since } from './timeSeries.js';
 
 // After a gap, GPS gets this long to say that the phone has moved before any warning.
 const FIRST_FIX_MS = 5 * SECOND_MS;
@@ -26,10 +24,10 @@ const FIRST_FIX_MS = 5 * SECOND_MS;
 const NIGHT_MS = 4 * HOUR_MS;
 
 /**
- * All that the barometer knows, as plain data. `settled` is the estimate up to the minute that is
+ * All that the weather station knows, as plain data. `settled` is the estimate up to the minute that is
  * still `open`, which also holds what the user has said in it.
  */
-export const createBarometer = (firstWeatherHpa) => ({
+export const createStation = (firstWeatherHpa) => ({
   firstWeatherHpa,
   readings: createReadings(),
   settled: null,
@@ -44,7 +42,10 @@ export const createBarometer = (firstWeatherHpa) => ({
 
 export const lastReadingMs = ({ readings }) => readings.pressures.at(-1)?.timeMs ?? null;
 
-export const offsetHpaOf = ({ calibration }) => calibration?.offsetHpa ?? 0;
+const offsetHpaOf = ({ calibration }) => calibration?.offsetHpa ?? 0;
+
+/** A pressure from the sensor, as the user is shown it. */
+export const correctedHpa = (station, sensorHpa) => sensorHpa + offsetHpaOf(station);
 
 function withOpenMinute({ readings, settled, open, firstWeatherHpa }) {
   const minute = summariseMinute(readings, open.startMs, settled?.minute);
@@ -65,8 +66,8 @@ export const hasNews = ({ open, settled, readings }) =>
  * The estimate of the moment. With news it is worked out afresh, so a fix that comes seconds after
  * a look's first pressure still decides what that pressure meant.
  */
-export const currentEstimate = (barometer) =>
-  barometer.open && (hasNews(barometer) ? withOpenMinute(barometer) : barometer.settled);
+export const currentEstimate = (station) =>
+  station.open && (hasNews(station) ? withOpenMinute(station) : station.settled);
 
 /** A row of the history, with the sensor's own pressure and the altitude with and without calibration. */
 function rowAt(timeMs, pressureHpa, { gps, best }) {
@@ -80,37 +81,35 @@ function rowAt(timeMs, pressureHpa, { gps, best }) {
 export const openRow = ({ open, readings }, altimeter) =>
   rowAt(open.startMs, currentPressureHpa(readings), altimeter);
 
-function closeMinute(barometer, nextMs) {
-  const { readings, calibration, open } = barometer;
-  const fromMs = lastReadingMs(barometer);
-  const laterFixes = since(readings.fixes, (fromMs + nextMs) / 2);
+function closeMinute(station, nextMs) {
+  const { readings, calibration, open } = station;
+  const fromMs = lastReadingMs(station);
+  // A fix after the last pressure waits for the next one. In a gap, it goes with the nearer.
+  const isResumed = nextMs - fromMs > NEIGHBOUR_MS;
+  const laterFixes = since(readings.fixes, isResumed ? (fromMs + nextMs) / 2 : fromMs + 1);
   readings.fixes.length -= laterFixes.length;
-  const settled = withOpenMinute(barometer);
-  const curve = settleCurve(
-    settled,
-    open.startMs - TENDENCY_SPAN_MS,
-    barometer.nightFromMs ?? Infinity,
-  );
-  [barometer.settled, readings.fixes] = [settled, laterFixes];
+  const settled = withOpenMinute(station);
+  const curve = settleCurve(settled, open.startMs - TENDENCY_SPAN_MS, station.nightFromMs);
+  [station.settled, readings.fixes] = [settled, laterFixes];
 
-  if (settled.minute.gps || barometer.nightFromMs < settled.curve.knots[0].timeMs)
-    barometer.nightFromMs = null;
-  if (nextMs - fromMs > GAP_MS) barometer.lastGap = { fromMs, toMs: nextMs };
-  if (nextMs - fromMs > NIGHT_MS && calibration) barometer.nightFromMs ??= open.startMs;
+  if (settled.minute.gps || station.nightFromMs < settled.curve.knots[0].timeMs)
+    station.nightFromMs = null;
+  if (nextMs - fromMs > GAP_MS) station.lastGap = { fromMs, toMs: nextMs };
+  if (nextMs - fromMs > NIGHT_MS && calibration) station.nightFromMs ??= open.startMs;
   const row = rowAt(open.startMs, settled.minute.pressureHpa, altimeterOf(settled, calibration));
   return { row, curve };
 }
 
 /** Takes in a sample. If that closes a minute, returns its `row` and the `curve` points now final. */
-export function addSample(barometer, sample) {
-  const { readings, open } = barometer;
+export function addSample(station, sample) {
+  const { readings, open } = station;
   const { timeMs, pressureHpa } = sample;
   let closed = null;
   if (screenPressure(readings, { timeMs, pressureHpa })) {
     if (!open || timeMs >= open.startMs + MINUTE_MS) {
-      const resumed = !open || timeMs - lastReadingMs(barometer) > NEIGHBOUR_MS;
-      closed = open && closeMinute(barometer, timeMs);
-      barometer.open = { startMs: timeMs, resumed, known: null, answers: [] };
+      const resumed = !open || timeMs - lastReadingMs(station) > NEIGHBOUR_MS;
+      closed = open && closeMinute(station, timeMs);
+      station.open = { startMs: timeMs, resumed, known: null, answers: [] };
     }
     addPressure(readings, { timeMs, pressureHpa });
   }
@@ -119,53 +118,53 @@ export function addSample(barometer, sample) {
 }
 
 /** When the clock has been set back, moves what is known back with it, and returns the moves. */
-export function followClock(barometer, nowMs) {
-  const { open, lastGap } = barometer;
-  const moves = open ? movesForClock(lastReadingMs(barometer), lastGap, nowMs) : [];
+export function followClock(station, nowMs) {
+  const { open, lastGap } = station;
+  const moves = open ? movesForClock(lastReadingMs(station), lastGap, nowMs) : [];
   for (const move of moves) {
-    Object.assign(barometer, moveTimes(barometer, move), { lastGap: null });
-    barometer.readings.fixes = [];
+    Object.assign(station, moveTimes(station, move), { lastGap: null });
+    station.readings.fixes = [];
   }
   return moves;
 }
 
-export function setKnownHeight(barometer, sensorHpa, altM) {
+export function setKnownHeight(station, sensorHpa, altM) {
   const levelHpa = toLevelHpa(sensorHpa);
-  barometer.open.known = {
+  station.open.known = {
     levelHpa,
     reducedHpa: reduceLevelHpa(levelHpa, altM),
-    seaLevelHpa: toLevelHpa(seaLevelPressureHpa(sensorHpa + offsetHpaOf(barometer), altM)),
+    seaLevelHpa: toLevelHpa(seaLevelPressureHpa(correctedHpa(station, sensorHpa), altM)),
   };
 }
 
-export function calibrate(barometer, { knownAltM = null, knownSeaLevelHpa = null }, nowMs) {
-  if (!barometer.open || nowMs - lastReadingMs(barometer) > NEIGHBOUR_MS) {
+export function calibrate(station, { knownAltM = null, knownSeaLevelHpa = null }, nowMs) {
+  if (!station.open || nowMs - lastReadingMs(station) > NEIGHBOUR_MS) {
     throw new Error('There is no pressure reading to calibrate. Wait for one, then try again.');
   }
   const known = { knownAltM, knownSeaLevelHpa };
-  const sensorHpa = currentPressureHpa(barometer.readings);
-  const { altM, offsetHpa } = solveCalibration(known, sensorHpa, offsetHpaOf(barometer));
-  barometer.calibration = { timeMs: nowMs, ...known, offsetHpa };
-  barometer.nightFromMs = null;
-  setKnownHeight(barometer, sensorHpa, altM);
+  const sensorHpa = currentPressureHpa(station.readings);
+  const { altM, offsetHpa } = solveCalibration(known, sensorHpa, offsetHpaOf(station));
+  station.calibration = { timeMs: nowMs, ...known, offsetHpa };
+  station.nightFromMs = null;
+  setKnownHeight(station, sensorHpa, altM);
 }
 
-export function answer(barometer, question, isYes) {
-  barometer.open.answers.push({ ...question, isYes });
-  if (question.kind === 'moved') barometer.nightFromMs = null;
-  else barometer.episode = { ...barometer.episode, question: null };
+export function answer(station, question, isYes) {
+  station.open.answers.push({ ...question, isYes });
+  if (question.kind === 'moved') station.nightFromMs = null;
+  else station.episode = { ...station.episode, question: null };
 }
 
 /** Follows the storm episode, and returns the `alert` or the `question` that begins now, if any. */
-export function watchForStorm(barometer, estimate, change, sensitivity) {
-  const { open, episode: earlier, lastAlert } = barometer;
-  const isEarly = open.resumed && lastReadingMs(barometer) - open.startMs < FIRST_FIX_MS;
+export function watchForStorm(station, { estimate, change }, sensitivity) {
+  const { open, episode: earlier, lastAlert } = station;
+  const isEarly = open.resumed && lastReadingMs(station) - open.startMs < FIRST_FIX_MS;
   if (estimate.cabin || (isEarly && !estimate.minute.gps && !open.answers.length)) return {};
-  const episode = followStorm(earlier, change, sensitivity);
+  const episode = followStorm(station, change, sensitivity);
   const { alert, question } = episode ?? {};
-  barometer.episode = episode;
+  station.episode = episode;
   if (alert && (alert.timeMs !== lastAlert?.timeMs || alert.changeHpa < lastAlert.changeHpa)) {
-    barometer.lastAlert = alert;
+    station.lastAlert = alert;
   }
   const ifNew = (warning, last) => (warning?.timeMs !== last?.timeMs ? warning : null);
   return { alert: ifNew(alert, earlier?.alert), question: ifNew(question, earlier?.question) };
