@@ -1,5 +1,3 @@
-import { greatest, groups, least } from 'd3-array';
-
 // About one for each pixel column of a phone's chart.
 const SLICES = 300;
 
@@ -9,8 +7,16 @@ const SLICES = 300;
  */
 export function thinRun(points, span, slices = SLICES) {
   const kept = new Set([points[0], points.at(-1)]);
-  for (const [, slice] of groups(points, ({ x }) => Math.floor((x * slices) / span))) {
-    kept.add(least(slice, ({ y }) => y)).add(greatest(slice, ({ y }) => y));
+  let [slice, lowest, highest] = [];
+  for (const point of points) {
+    const next = Math.floor((point.x * slices) / span);
+    if (next !== slice) {
+      kept.add(lowest).add(highest);
+      slice = next;
+      lowest = highest = point;
+    } else if (point.y < lowest.y) lowest = point;
+    else if (point.y > highest.y) highest = point;
   }
+  kept.add(lowest).add(highest);
   return points.filter((point) => kept.has(point));
 }
