@@ -34,6 +34,13 @@ const seaLevelCurve = async () =>
 const spread = (values) => extent(values).reduce((low, high) => high - low);
 const withoutFix = ({ timeMs, pressureHpa }) => ({ timeMs, lat: null, lon: null, pressureHpa });
 const withoutPressure = (sample) => ({ ...sample, pressureHpa: null });
+const COLD_CLIMB_AND_WEEKS = [
+  { minutes: 20 },
+  { minutes: 30, climbM: 1200, speedMs: 10 },
+  ...Array(21)
+    .fill([{ minutes: 1438, closed: true }, { minutes: 2 }])
+    .flat(),
+];
 
 describe('figures', () => {
   test('nothing is known before the first reading', async () => {
@@ -65,9 +72,7 @@ describe('figures', () => {
   });
 
   test('the sea-level figure settles on the local air in the weeks after a climb', async () => {
-    const climb = { minutes: 30, climbM: 1200, speedMs: 10 };
-    const weeks = Array(21).fill([{ minutes: 1438, closed: true }, { minutes: 2 }]);
-    const states = await rig.play(day([{ minutes: 20 }, climb, ...weeks.flat()], { warmerK: -15 }));
+    const states = await rig.play(day(COLD_CLIMB_AND_WEEKS, { warmerK: -15 }));
     const { seaLevelHpa, pressureHpa } = rig.shown();
     expectNear(states[49].seaLevelHpa, 1014, 1.5);
     expectNear(seaLevelHpa, seaLevelPressureHpa(pressureHpa, 1600), 1.5);
@@ -77,6 +82,14 @@ describe('figures', () => {
     const off = ({ altM }) => ({ altM: altM + 120 });
     await rig.play(day([{ minutes: 5, fault: off }, { minutes: 20 }]));
     expectNear(rig.shown().altitudeM, 400, 8);
+  });
+
+  test('one look with a GPS height far off is not believed, however long the gap', async () => {
+    const off = ({ altM }) => ({ altM: altM + 150 });
+    await rig.play(
+      day([{ minutes: 70 }, { minutes: 90, closed: true }, { minutes: 1, fault: off }]),
+    );
+    expectNear(rig.shown().altitudeM, 400, 20);
   });
 
   test('a fix just before a look’s first pressure belongs to that look', async () => {
@@ -250,6 +263,16 @@ describe('storm alert', () => {
     expect(rig.alerts).toHaveLength(2);
   });
 
+  test('a storm that was last seen days ago does not silence the next', async () => {
+    await rig.play(day([falling(2, 9), falling(48, -0.3, { closed: true }), falling(2, 9)]));
+    expect(rig.alerts).toHaveLength(2);
+  });
+
+  test('outlasts a fall that is undone at once', async () => {
+    await rig.play(day([{ minutes: 180 }, falling(0.5, 36), falling(0.5, -36), { minutes: 10 }]));
+    expect(rig.shown().alert).not.toBeNull();
+  });
+
   test('a sudden fall does not wait for three hours of history', async () => {
     await rig.play(day([falling(1.5, 10)]));
     expect(rig.shown().alert.timeMs).toBe(rig.alerts[0].timeMs);
@@ -400,6 +423,15 @@ describe('calibration', () => {
     await rig.log.calibrate({ knownAltM: 450 });
     await rig.play(samples.slice(5));
     expect(rig.shown().heightSource).toBe('gps');
+  });
+
+  test('made after a cold climb, its sea-level figure holds for weeks', async () => {
+    const samples = day(COLD_CLIMB_AND_WEEKS, { warmerK: -15 });
+    await rig.play(samples.slice(0, 50));
+    await rig.log.calibrate({ knownAltM: 1600 });
+    const { seaLevelHpa } = rig.shown();
+    await rig.play(samples.slice(50));
+    expectNear(rig.shown().seaLevelHpa, seaLevelHpa, 1.5);
   });
 
   test('a known sea-level pressure gives a height without GPS', async () => {

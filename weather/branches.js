@@ -15,7 +15,7 @@ const FRONT_TREND = { deviationHpaPerH: 1.5, memoryH: 12 };
 const RUN_TREND = { deviationHpaPerH: 3, memoryH: 24 };
 // The usual change of height when a phone is taken elsewhere.
 const MOVE_HPA = 2;
-// A calibration ages on the move, so that GPS takes over from it after an hour or two.
+// A calibration ages on the move, so that GPS takes over from it in about an hour.
 const KNOWN_AGEING_HPA2_PER_H = 6 * LEVEL_HPA_PER_M ** 2;
 // An unlikelier hypothesis only goes on as it is, which saves half the work.
 const BRANCHING_WEIGHT = 0.005;

@@ -9,7 +9,7 @@ import { addMinute, climbedHpa, createCurve, keepKnot } from './curve.js';
 import { NO_GPS, takeGpsHeight } from './gpsHeight.js';
 import { condense, normalise } from './mixture.js';
 import { DATUMS, createModel, excessKept, passTime, sumOf } from './model.js';
-import { compareWithSpot, nextSpot } from './movement.js';
+import { compareWithSpot } from './movement.js';
 import { GAP_MS } from './timeSeries.js';
 import { isAtRest, storminessOf } from './regimes.js';
 import { tideChangeHpa } from './tide.js';
@@ -21,7 +21,6 @@ import { tideChangeHpa } from './tide.js';
 const ROUGHNESS = { most: 40, learningMs: 15 * MINUTE_MS, fadingMs: 12 * HOUR_MS };
 // No single reading, such as the first after a gap, may teach it too much.
 const MAX_GAIN = 0.2;
-const MAX_SQUARED_DEVIATIONS = 9;
 // Below 1, because rough air has rare large jumps that its ordinary minutes don't show.
 const USUAL_SQUARED_DEVIATIONS = 0.55;
 // How far the sea-level pressure differs at the other end of a journey.
@@ -72,7 +71,7 @@ function stepBetween(earlier, minute, cabin) {
 
 function nextRoughness(roughness, branches, { elapsedMs }) {
   const excess = sum(branches, ({ weight, run, fit }) => {
-    const squared = Math.min(MAX_SQUARED_DEVIATIONS, fit.innovation ** 2 / fit.variance);
+    const squared = fit.innovation ** 2 / fit.variance;
     return run === 'moving' ? 0 : weight * (squared - USUAL_SQUARED_DEVIATIONS);
   });
   const gain = Math.min(MAX_GAIN, elapsedMs / ROUGHNESS.learningMs);
@@ -100,7 +99,7 @@ export function advance(earlier, minute) {
   const restChance = sum(branches, ({ weight, run }) => (isAtRest(run) ? weight : 0));
   if (step.elapsedMs && !cabin)
     addMinute(estimate.curve, minute.startMs, restChance * step.stepHpa);
-  estimate.spot = nextSpot(earlier.spot, minute.place, step.hasMoved);
+  if (step.hasMoved || !earlier.spot) estimate.spot = minute.place ?? earlier.spot;
   estimate.roughness = nextRoughness(roughness, branches, step);
   estimate.airShiftHpa *= excessKept(step.elapsedMs);
   estimate.hypotheses = condense(branches);

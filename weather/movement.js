@@ -23,9 +23,3 @@ export function compareWithSpot(spot, place, elapsedMs) {
   const hasMoved = haversineM(spot, place) > radiusM * (isStanding ? WANDER_FACTOR : 1);
   return { hasMoved, isParked: !hasMoved && accuracyM <= COARSE_ACCURACY_M };
 }
-
-/** The spot to compare later places with: the sharpest fix since the phone last moved. */
-export function nextSpot(spot, place, moved) {
-  if (!spot || !place) return place ?? spot;
-  return moved || place.accuracyM < spot.accuracyM / 2 ? place : spot;
-}

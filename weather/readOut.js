@@ -1,15 +1,13 @@
 import { toLevelHpa } from '../sensing/atmosphere.js';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../utils/time.js';
+import { DAY_MS, SECOND_MS } from '../utils/time.js';
 import { altimeterOf, altitudeAt } from './altimeter.js';
 import { climbRateMps } from './climbRate.js';
 import { currentPressureHpa } from './recentSamples.js';
 import { correctedHpa, currentEstimate, lastReadingMs } from './station.js';
-import { FORGOTTEN_MS } from './stormAlert.js';
+import { ALERT_KEPT_MS, FORGOTTEN_MS } from './stormAlert.js';
 import { PROVISIONAL_SPAN_MS, longChanges, recentChange } from './tendency.js';
 import { GAP_MS } from './timeSeries.js';
 
-// An alert outlasts its fall, or the readings, by this long, so that its notification leads to it.
-const ALERT_KEPT_MS = HOUR_MS;
 const LAST_ALERT_KEPT_MS = 7 * DAY_MS;
 // Whether the phone has moved is worth asking once the altitude is this uncertain.
 const ASKING_ERROR_M = 8;

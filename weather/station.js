@@ -1,11 +1,11 @@
 import { reduceLevelHpa, seaLevelPressureHpa, toLevelHpa } from '../sensing/atmosphere.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { altimeterOf, altitudeAt } from './altimeter.js';
 import { takeAnswer, takeKnownHeight } from './answers.js';
 import { solveCalibration } from './calibration.js';
 import { moveTimes, movesForClock } from './clockStep.js';
 import { settleCurve } from './curve.js';
 import { advance, createEstimate } from './estimate.js';
-import { altimeterOf, altitudeAt } from './altimeter.js';
 import { summariseMinute } from './minute.js';
 import {
   addFix,
@@ -24,8 +24,8 @@ const FIRST_FIX_MS = 5 * SECOND_MS;
 const NIGHT_MS = 4 * HOUR_MS;
 
 /**
- * All that the weather station knows, as plain data. `settled` is the estimate up to the minute that is
- * still `open`, which also holds what the user has said in it.
+ * All that the weather station knows, as plain data. `settled` is the estimate up to the minute
+ * that is still `open`, which also holds what the user has said in it.
  */
 export const createStation = (firstWeatherHpa) => ({
   firstWeatherHpa,
@@ -67,7 +67,7 @@ export const hasNews = ({ open, settled, readings }) =>
  * a look's first pressure still decides what that pressure meant.
  */
 export const currentEstimate = (station) =>
-  station.open && (hasNews(station) ? withOpenMinute(station) : station.settled);
+  hasNews(station) ? withOpenMinute(station) : station.settled;
 
 /** A row of the history, with the sensor's own pressure and the altitude with and without calibration. */
 function rowAt(timeMs, pressureHpa, { gps, best }) {
@@ -81,11 +81,10 @@ function rowAt(timeMs, pressureHpa, { gps, best }) {
 export const openRow = ({ open, readings }, altimeter) =>
   rowAt(open.startMs, currentPressureHpa(readings), altimeter);
 
-function closeMinute(station, nextMs) {
+function closeMinute(station, nextMs, isResumed) {
   const { readings, calibration, open } = station;
   const fromMs = lastReadingMs(station);
   // A fix after the last pressure waits for the next one. In a gap, it goes with the nearer.
-  const isResumed = nextMs - fromMs > NEIGHBOUR_MS;
   const laterFixes = since(readings.fixes, isResumed ? (fromMs + nextMs) / 2 : fromMs + 1);
   readings.fixes.length -= laterFixes.length;
   const settled = withOpenMinute(station);
@@ -108,7 +107,7 @@ export function addSample(station, sample) {
   if (screenPressure(readings, { timeMs, pressureHpa })) {
     if (!open || timeMs >= open.startMs + MINUTE_MS) {
       const resumed = !open || timeMs - lastReadingMs(station) > NEIGHBOUR_MS;
-      closed = open && closeMinute(station, timeMs);
+      closed = open && closeMinute(station, timeMs, resumed);
       station.open = { startMs: timeMs, resumed, known: null, answers: [] };
     }
     addPressure(readings, { timeMs, pressureHpa });

@@ -8,7 +8,9 @@ export const STORM_FALL_HPA = { low: 5.5, normal: 4, high: 3 };
 const EASED_SHARE = 0.6;
 const SURE = 0.94;
 const UNLIKELY = 0.16;
-// It also ends when nothing has been seen of it for this long.
+/** An alert outlasts its fall, or the readings, by this long, so that its notification leads to it. */
+export const ALERT_KEPT_MS = HOUR_MS;
+// An episode also ends when nothing has been seen of it for this long.
 export const FORGOTTEN_MS = 6 * HOUR_MS;
 const QUESTION_KINDS = { noGps: 'goneUp', climb: 'coldAir' };
 // The chance of a storm that is worth a question. Between looks, one lift ride reaches that.
@@ -46,7 +48,8 @@ export function followStorm({ episode: earlier, lastGap }, change, sensitivity) 
   const { changeHpa, lowHpa, highHpa, fromMs, toMs, kind } = change.tendency;
   const { isStorm, fallChance, askShare, ask } = judge(change, lastGap, sensitivity);
   const hasEased = kind === 'threeHours' && fallChance < UNLIKELY && askShare < WITHDRAWN_SHARE;
-  const episode = hasEased || toMs - earlier?.fallTimeMs > FORGOTTEN_MS ? null : earlier;
+  const isOver = toMs - earlier?.fallTimeMs > (hasEased ? ALERT_KEPT_MS : FORGOTTEN_MS);
+  const episode = isOver ? null : earlier;
   const begun = { fallTimeMs: toMs, alert: null, question: null, isDismissed: false };
 
   if (episode?.alert) {
