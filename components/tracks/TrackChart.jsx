@@ -1,8 +1,8 @@
-import { scaleUtc } from 'd3-scale';
+import { range } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { useSettings } from '../../hooks/index.js';
 import { formatDecimal, formatDuration } from '../../utils/format.js';
-import { HOUR_S, SECOND_MS } from '../../utils/time.js';
+import { HOUR_S } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
 import { LineChart } from '../LineChart.jsx';
 import { Segmented } from '../Segmented.jsx';
@@ -11,6 +11,10 @@ import { Typography } from '../Typography.jsx';
 const TITLES = { altitude: 'Altitude', speed: 'Speed' };
 // In m and m/s. They keep noise from looking like hills, or like sprints.
 const MIN_RANGES = { altitude: 20, speed: 2 };
+// Round steps for the time axis. d3's calendar scale took a tenth of the screen's first drawing.
+const TICKS_S = [1, 60]
+  .flatMap((unitS) => [1, 2, 5, 10, 15, 30].map((count) => count * unitS))
+  .concat([1, 2, 3, 6, 12, 24].map((hours) => hours * HOUR_S));
 
 function elapsedAxis(durationS) {
   const inHours = durationS >= HOUR_S;
@@ -19,9 +23,11 @@ function elapsedAxis(durationS) {
     domain: [0, durationS],
     unit: inHours ? 'h:min' : 'min:s',
     ticks: (count) =>
-      scaleUtc([0, durationS * SECOND_MS], [0, 1])
-        .ticks(Math.min(count, durationS))
-        .map((time) => time / SECOND_MS),
+      range(
+        0,
+        Math.floor(durationS) + 1,
+        TICKS_S.find((stepS) => stepS * count >= durationS) ?? TICKS_S.at(-1),
+      ),
     label(elapsedS) {
       const count = inHours ? elapsedS / 60 : elapsedS;
       return `${Math.floor(count / 60)}:${twoDigits(count % 60)}`;
