@@ -5,8 +5,8 @@ import { createSegmentClock } from './recorderClock.js';
 
 // Bounds the cost of each retry, however many samples a full disk has left waiting.
 const WRITE_BATCH = 600;
-// The newest rows stay in memory once written, so that the estimator need not read them back.
-const REMEMBERED_ROWS = 1200;
+// The live figures take this many written rows from memory. More are read back, which lets taps in.
+const REMEMBERED_ROWS = 60;
 
 /**
  * The journal of an unfinished track, new or as `store.find` gave it. Changes take effect at

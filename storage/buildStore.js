@@ -58,9 +58,9 @@ export function createBuildStore(database) {
       },
 
       store(rows, checkpoint) {
-        const json = JSON.stringify({ ...checkpoint, stamp: stampOf(journal) });
         async function write(sql, { key }) {
           await writeRows(sql, key, rows);
+          const json = JSON.stringify({ ...checkpoint, stamp: stampOf(journal) });
           await sql.runAsync('REPLACE INTO checkpoints VALUES (?, ?, ?)', [
             key,
             checkpoint.position,
