@@ -101,6 +101,8 @@ export async function openTrackBuilder(journal, output, part) {
       endSegment();
       const stats = estimator.stats();
       if (!stats) return false;
+      // Together with the segment's end, the overview would hold up a tap.
+      await yieldToUi();
       const rows = takeRows();
       await output.finish(rows, stats, overviewOf(overview, stats.segmentStarts));
       return true;
