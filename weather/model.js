@@ -1,5 +1,5 @@
 import { AIR_SCALE_DEVIATION } from '../sensing/atmosphere.js';
-import { assign, createFilter, disturb } from '../sensing/kalman.js';
+import { assign, createFilter, disturb, fade } from '../sensing/kalman.js';
 import { DAY_MS } from '../utils/time.js';
 
 // The states of one hypothesis, and how they change unobserved. Pressures are levels (toLevelHpa):
@@ -67,8 +67,7 @@ export function passTime(filter, { elapsedMs, hours, tideHpa, unrest }) {
   disturb(filter, sumOf(WEATHER), RIPPLE_HPA2_PER_H * unrest ** 2 * hours);
   const deviationHpaPerH = WAVES.deviationHpaPerH * unrest;
   followRate(filter, WEATHER, WAVE_RATE, hours, { ...WAVES, deviationHpaPerH });
-  const airKept = Math.exp(-elapsedMs / AIR_MEMORY_MS);
-  assign(filter, AIR, [[AIR, airKept]], AIR_SCALE_DEVIATION ** 2 * (1 - airKept ** 2));
+  fade(filter, AIR, Math.exp(-elapsedMs / AIR_MEMORY_MS), AIR_SCALE_DEVIATION);
   const kept = excessKept(elapsedMs);
   for (const datum of DATUMS) assign(filter, datum, [...sumOf(datum), [AIR_EXCESS, 1 - kept]]);
   assign(filter, AIR_EXCESS, [[AIR_EXCESS, kept]]);
