@@ -1,0 +1,13 @@
+export { DeleteTrackDialog } from './DeleteTrackDialog.jsx';
+export { ExportSheet } from './ExportSheet.jsx';
+export { GapNotice } from './GapNotice.jsx';
+export { SlopesCard } from './SlopesCard.jsx';
+export { TimeStepper } from './TimeStepper.jsx';
+export { TrackChart } from './TrackChart.jsx';
+export { TrackMap } from './TrackMap.jsx';
+export { TrackPath } from './TrackPath.jsx';
+export { TrackRow } from './TrackRow.jsx';
+export { TrackStats } from './TrackStats.jsx';
+export { TrackSummary } from './TrackSummary.jsx';
+export { TrackTitle } from './TrackTitle.jsx';
+export { TrimHandles } from './TrimHandles.jsx';
