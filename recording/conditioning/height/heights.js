@@ -26,14 +26,14 @@ function crestM(heightsM, at) {
 
 /** A knot's rows with a height and its source, on straight lines to the knots either side. */
 function withHeights(rows, [before, knot, after], hasLevel) {
-  return rows.map(({ timeMs, isFix, lat, lon, accuracyM, speedMps, gpsAltM }) => {
+  return rows.map(({ timeMs, isFix, lat, lon, accuracyM, speedMps, movingS, gpsAltM }) => {
     const sinceS = timeMs / SECOND_MS - knot.timeS;
     const other = (sinceS < 0 ? before : after) ?? before ?? after ?? knot;
     const riseM = (sinceS * (other.altM - knot.altM)) / (other.timeS - knot.timeS) || 0;
     const sensor = knot.barometer ? 'barometer' : isFix && gpsAltM !== null ? 'gps' : null;
     const source = hasLevel ? sensor : null;
     const altM = source && knot.altM + riseM;
-    return { timeMs, isFix, lat, lon, accuracyM, speedMps, altM, source };
+    return { timeMs, isFix, lat, lon, accuracyM, speedMps, movingS, altM, source };
   });
 }
 

@@ -69,6 +69,7 @@ function settle(rows, { from, to, state }) {
   let next = 0;
   const settled = rows.slice(from, to).map((row) => {
     const isFix = estimates[next]?.fix === row;
+    const before = progress;
     if (isFix) progress = advance(progress, estimates[next++]);
     return {
       timeMs: row.timeMs,
@@ -77,6 +78,7 @@ function settle(rows, { from, to, state }) {
       lon: isFix ? progress.place.lon : null,
       speedMps: isFix ? progress.speedMps : null,
       alongM: progress?.alongM ?? 0,
+      movingS: progress?.alongM > before?.alongM ? (row.timeMs - before.timeMs) / SECOND_MS : 0,
       gpsAltM: row.gpsAltM,
       accuracyM: row.accuracyM,
       barometerAltM: row.barometerAltM,
