@@ -1,6 +1,4 @@
-import { HEIGHTS } from './conditioning/height/heights.js';
-import { KNOTS } from './conditioning/height/knots.js';
-import { MOTION } from './conditioning/motion/motion.js';
+import { CLEANING } from './conditioning/stages.js';
 import { ROWS, entryOf, isTime } from './conditioning/time/rows.js';
 import { addEntry, createTimeline, endTimeline } from './conditioning/time/timeline.js';
 import { createWindow, slide } from './conditioning/window.js';
@@ -8,7 +6,7 @@ import { copyState } from './copyState.js';
 import { createLiveFigures } from './liveFigures.js';
 import { addRows, createTally, statsOf } from './tally.js';
 
-const STAGES = { rows: ROWS, motion: MOTION, knots: KNOTS, heights: HEIGHTS };
+const STAGES = { rows: ROWS, ...CLEANING };
 
 const nothingSettled = () => ({ points: [], heights: [] });
 

@@ -41,6 +41,7 @@ export function entryOf(sample) {
     headingDeg: positive(sample.headingDeg, 360),
     accuracyM: accuracyM > 0 ? clamp(accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M) : null,
     gpsAltM: hasFix ? screenGpsHeightM(sample) : null,
+    altAccuracyM: hasFix ? positive(sample.altAccuracyM, WORST_ACCURACY_M) : null,
     barometerAltM: pressureHpa && standardAltitudeM(pressureHpa),
   };
 }
