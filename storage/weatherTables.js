@@ -12,3 +12,6 @@ export const WEATHER_TABLES = `
     json TEXT NOT NULL
   );
 `;
+
+// The last row of a look, and one an hour, say as JSON where the phone was and at what height.
+export const WEATHER_FORMAT_3 = 'ALTER TABLE weather_history ADD COLUMN look TEXT;';
