@@ -3,6 +3,7 @@ import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp, takeComplaints } from './user.js';
 
 const RIDGE = { lat: 46.04, lon: 7.77, altM: 2200 };
+const NO_MAP = { platform: 'android', hasAndroidMapsKey: false };
 
 test('the pin wraps its longitude, copies, and returns to My location', async () => {
   const { phone, user } = await openApp({ platform: 'android' });
@@ -35,7 +36,7 @@ test('with location denied, the map says so and the pin still works', async () =
 });
 
 test('an Android build with no Maps key draws plain views, and the pin still moves', async () => {
-  const { user } = await openApp({ platform: 'android', hasAndroidMapsKey: false });
+  const { user } = await openApp(NO_MAP);
   await user.open('Map');
   const map = user.labelled(/^Map\. /);
   await user.fire(map, 'responderGrant', { nativeEvent: { pageX: 100, pageY: 100 } });
@@ -49,7 +50,7 @@ test('an Android build with no Maps key draws plain views, and the pin still mov
 });
 
 test('a low plain map keeps the labels of Start and End inside', async () => {
-  const { user } = await openApp({ platform: 'android', hasAndroidMapsKey: false });
+  const { user } = await openApp(NO_MAP);
   const northward = Array.from({ length: 30 }, (_, second) =>
     standingAt({ ...VALLEY, ...displace(VALLEY, 0, 15 * second), speedMs: 15, headingDeg: 0 }),
   );
@@ -107,6 +108,37 @@ test('a path that was dragged away is fitted again by a button', async () => {
   await phone.act(() => phone.maps.dragTo(RIDGE));
   await user.tap('Show the whole path');
   expect(phone.maps.view()).toEqual(fitted);
+});
+
+test('on Android the path outlasts a pin that came later', async () => {
+  const { phone, user } = await openApp({ platform: 'android' });
+  await user.record(walkFrom(VALLEY), 20);
+  const touch = { nativeEvent: { locationX: 170 } };
+  await user.fire(user.labelled('Altitude over time'), 'responderGrant', touch);
+  await user.tap('Trim');
+  await user.goBack();
+  expect(phone.maps.drawn().map(({ title = 'path' }) => title)).toEqual(
+    expect.arrayContaining(['path', 'Start', 'End', 'On the chart']),
+  );
+});
+
+test('zooming a plain map moves no pin: it waits for a position and follows it', async () => {
+  const { phone, user } = await openApp({ ...NO_MAP, route: withoutFix(VALLEY) });
+  await user.open('Map');
+  await user.tap('Zoom in');
+  expect(user.text('Waiting for GPS…')).toBeOnTheScreen();
+  expect(user.text(/0\.000000/)).toBeNull();
+
+  phone.follow(standingAt(VALLEY));
+  await phone.wait(2);
+  expect(user.text('46.020000, 7.750000')).toBeOnTheScreen();
+  expect(user.text('Grid 0.5 km')).toBeOnTheScreen();
+
+  await user.tap('Zoom in');
+  phone.follow(standingAt(RIDGE));
+  await phone.wait(2);
+  expect(user.text('46.040000, 7.770000')).toBeOnTheScreen();
+  expect(user.text('Grid 0.2 km')).toBeOnTheScreen();
 });
 
 test.each(['hangs', 'fails'])(

@@ -1,20 +1,23 @@
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { Fragment, memo, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
+import Svg from 'react-native-svg';
 import { wrapLongitude } from '../../utils/geo.js';
 import { colors } from '../theme.js';
 import { useSize } from '../useSize.js';
+import { Dot } from './Dot.jsx';
 import { fitView, toCamera } from './mapView.js';
 import { toCoordinate } from './region.js';
+import { strokesOf } from './strokes.js';
 
 // The native side rebuilds every point of a line that it is given again.
-const Lines = memo(function Lines({ lines = [], color, zIndex }) {
+const Lines = memo(function Lines({ lines = [], color, widthPx, zIndex }) {
   return lines.map((points, index) => (
     <Polyline
       key={index}
       coordinates={points.map(toCoordinate)}
       strokeColor={colors[color]}
-      strokeWidth={4}
+      strokeWidth={widthPx}
       zIndex={zIndex}
     />
   ));
@@ -23,7 +26,21 @@ const Lines = memo(function Lines({ lines = [], color, zIndex }) {
 const Pin = ({ title, color, place }) =>
   place && <Marker title={title} pinColor={color} coordinate={toCoordinate(place)} />;
 
-export function NativeMap({ label, region, lines, fadedLines, spot, position, onMove }) {
+// A stock pin shows its title only when tapped.
+const TopSpeed = ({ label, ...place }) => (
+  <Marker
+    title="Top speed"
+    description={label}
+    coordinate={toCoordinate(place)}
+    anchor={{ x: 0.5, y: 0.5 }}
+  >
+    <Svg width={160} height={64}>
+      <Dot x={80} y={32} color="danger" label={label} />
+    </Svg>
+  </Marker>
+);
+
+export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...path }) {
   const map = useRef(null);
   const [size, onLayout] = useSize();
   // The map reports the moves that it is asked for too, and Apple's does not tell them apart.
@@ -31,6 +48,13 @@ export function NativeMap({ label, region, lines, fadedLines, spot, position, on
   const touch = () => (isTouched.current = true);
   // Not the map's own region calls: on Android they crash while it has no size.
   const camera = toCamera(fitView(region, size), size);
+  const strokes = strokesOf(path);
+  // Android loses a child when another is put before it, so all are mounted anew when one comes.
+  const childCounts = [
+    ...strokes.map(({ lines }) => lines?.length),
+    Boolean(topSpeed),
+    Boolean(spot),
+  ];
 
   function moveToRegion() {
     isTouched.current = false;
@@ -63,11 +87,15 @@ export function NativeMap({ label, region, lines, fadedLines, spot, position, on
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      <Lines lines={fadedLines} color="outline" zIndex={0} />
-      <Lines lines={lines} color="track" zIndex={1} />
-      <Pin title="Start" color="green" place={lines?.[0]?.[0]} />
-      <Pin title="End" color="red" place={lines?.at(-1)?.at(-1)} />
-      <Pin title="On the chart" color="blue" place={spot} />
+      <Fragment key={childCounts.join()}>
+        {strokes.map((stroke, index) => (
+          <Lines key={index} {...stroke} zIndex={index} />
+        ))}
+        <Pin title="Start" color="green" place={path.lines?.[0]?.[0]} />
+        <Pin title="End" color="red" place={path.lines?.at(-1)?.at(-1)} />
+        {topSpeed && <TopSpeed {...topSpeed} />}
+        <Pin title="On the chart" color="blue" place={spot} />
+      </Fragment>
     </MapView>
   );
 }

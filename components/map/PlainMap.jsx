@@ -1,88 +1,60 @@
 import { range, tickStep } from 'd3-array';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useSettings } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
 import { IconButton } from '../IconButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { svgPath } from '../svgPath.js';
-import { colors, fonts } from '../theme.js';
+import { colors } from '../theme.js';
 import { useSize } from '../useSize.js';
+import { Dot } from './Dot.jsx';
 import { dragView, fitView, projection, zoomView } from './mapView.js';
+import { strokesOf } from './strokes.js';
 
 const GRID_PX = 70;
 const ZOOM_STEP = 2;
 // Keeps a fitted track out from under the buttons, and its labels inside a low map.
 const ROOM_PX = { buttons: 96, labels: 32 };
 
-function Dot({ at: [cx, cy], color, label, labelOffset }) {
-  const text = {
-    x: cx,
-    y: cy + labelOffset,
-    textAnchor: 'middle',
-    fontFamily: fonts.semibold,
-    fontSize: 14,
-  };
-  return (
-    <G>
-      <Circle cx={cx} cy={cy} r={8} fill={colors[color]} stroke={colors.card} strokeWidth={3} />
-      {label && (
-        <Text {...text} stroke={colors['brand-tint']} strokeWidth={5}>
-          {label}
-        </Text>
-      )}
-      {label && (
-        <Text {...text} fill={colors.heading}>
-          {label}
-        </Text>
-      )}
-    </G>
-  );
-}
-
-const Lines = memo(function Lines({ lines = [], view, size, color }) {
+const Lines = memo(function Lines({ lines = [], size, color, widthPx, ...view }) {
   const { x, y } = projection(view, size);
   return (
     <Path
       d={lines.map((places) => svgPath(places, x, y)).join('')}
       fill="none"
       stroke={colors[color]}
-      strokeWidth={3}
+      strokeWidth={widthPx}
+      strokeLinecap="round"
       strokeLinejoin="round"
     />
   );
 });
 
-function gridPath([originX, originY], stepPx, { width, height }) {
-  const upright = range(originX % stepPx, width, stepPx).map((x) => `M${x},0V${height}`);
-  const level = range(originY % stepPx, height, stepPx).map((y) => `M0,${y}H${width}`);
+function gridPath(origin, stepPx, { width, height }) {
+  const upright = range(origin.x % stepPx, width, stepPx).map((x) => `M${x},0V${height}`);
+  const level = range(origin.y % stepPx, height, stepPx).map((y) => `M0,${y}H${width}`);
   return [...upright, ...level].join('');
 }
 
 /** A grid with the track and the user's dot on it, for where there is no map. */
-export function PlainMap({ label, region, lines, fadedLines, spot, position, onMove }) {
+export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...path }) {
   const [size, onLayout] = useSize();
   const [moved, setMoved] = useState(null);
   const lastTouch = useRef(null);
   const unit = unitOf('distance', useSettings());
-  const fitted = useMemo(
-    () =>
-      fitView(region, {
-        width: size.width - ROOM_PX.buttons,
-        height: size.height - ROOM_PX.labels,
-      }),
-    [region, size],
-  );
-  const view = moved?.region === region ? moved.view : fitted;
+  const fitted = fitView(region, {
+    width: size.width - ROOM_PX.buttons,
+    height: size.height - ROOM_PX.labels,
+  });
+  // A map that follows the user keeps the scale that they chose.
+  const { metresPerPx } = moved?.hadPosition ? moved.view : fitted;
+  const view = moved?.region === region ? moved.view : { ...fitted, metresPerPx };
   const { x, y } = projection(view, size);
-  const toScreen = (place) => [x(place), y(place)];
+  const toScreen = (place) => ({ x: x(place), y: y(place) });
   const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
-
-  function moveTo(next) {
-    setMoved({ region, view: next });
-    onMove?.({ lat: next.latitude, lon: next.longitude });
-  }
+  const moveTo = (next) => setMoved({ region, view: next, hadPosition: Boolean(position) });
 
   function grab({ nativeEvent: { pageX, pageY } }) {
     lastTouch.current = { pageX, pageY, view };
@@ -92,7 +64,9 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
 
   function drag({ nativeEvent: { pageX, pageY } }) {
     const from = lastTouch.current;
-    moveTo(dragView(from.view, pageX - from.pageX, pageY - from.pageY));
+    const next = dragView(from.view, pageX - from.pageX, pageY - from.pageY);
+    moveTo(next);
+    onMove?.({ lat: next.latitude, lon: next.longitude });
   }
 
   return (
@@ -117,16 +91,25 @@ export function PlainMap({ label, region, lines, fadedLines, spot, position, onM
             )}
             stroke={colors['on-dark-muted']}
           />
-          <Lines lines={fadedLines} view={view} size={size} color="outline" />
-          <Lines lines={lines} view={view} size={size} color="track" />
-          {lines?.length > 0 && (
-            <G>
-              <Dot at={toScreen(lines[0][0])} color="brand" label="Start" labelOffset={24} />
-              <Dot at={toScreen(lines.at(-1).at(-1))} color="ink" label="End" labelOffset={-14} />
-            </G>
+          {strokesOf(path).map((stroke, index) => (
+            <Lines key={index} {...stroke} {...view} size={size} />
+          ))}
+          {path.lines?.length > 0 && (
+            <>
+              <Dot {...toScreen(path.lines[0][0])} color="brand" label="Start" side="below" />
+              <Dot {...toScreen(path.lines.at(-1).at(-1))} color="ink" label="End" />
+            </>
           )}
-          {spot && <Dot at={toScreen(spot)} color="position" />}
-          {position && <Dot at={toScreen(position)} color="position" />}
+          {topSpeed && (
+            <Dot
+              {...toScreen(topSpeed)}
+              color="danger"
+              label={topSpeed.label}
+              side={x(topSpeed) < size.width / 2 ? 'right' : 'left'}
+            />
+          )}
+          {spot && <Dot {...toScreen(spot)} color="position" />}
+          {position && <Dot {...toScreen(position)} color="position" />}
         </Svg>
       </View>
       <Typography

@@ -5,14 +5,35 @@ const METRES_PER_DP_AT_ZOOM_0 = 156543;
  * react-native-maps as plain views. Mounting one crashes an Android build that has no key, and so
  * does moving to a region. With `mapFault` 'hangs' it is never ready; with 'fails' it throws.
  */
-export function createMaps({ system, hasAndroidMapsKey, mapFault }) {
+export function createMaps({ system, runtime, hasAndroidMapsKey, mapFault }) {
   const mounted = [];
   const events = [];
 
   function mapsModule() {
-    const { Component, createElement } = require('react');
+    const {
+      Component,
+      createContext,
+      createElement,
+      use,
+      useLayoutEffect,
+      useRef,
+    } = require('react');
     const { View } = require('react-native');
     const plainView = (testID, props) => createElement(View, { ...props, testID });
+
+    const Parent = createContext(null);
+
+    const childNamed = (testID) =>
+      function Child(props) {
+        const map = use(Parent);
+        const latest = useRef(props);
+        useLayoutEffect(() => void (latest.current = props));
+        useLayoutEffect(() => {
+          map.arrivals.push(latest);
+          return () => map.remove(latest);
+        }, [map]);
+        return plainView(testID, { ...props, mapChild: latest });
+      };
 
     // Android fits a region with newLatLngBounds, which throws while the map has no size.
     function fitRegion() {
@@ -21,7 +42,33 @@ export function createMaps({ system, hasAndroidMapsKey, mapFault }) {
 
     class MapView extends Component {
       camera = this.props.initialCamera;
+      /** The children as React Native has them, as the map lists them, and those not yet added. */
+      children = [];
+      listed = [];
+      arrivals = [];
+      add(inTreeOrder) {
+        const zIndexOf = (child) => child.current.zIndex ?? 0;
+        this.children = inTreeOrder.toSorted((a, b) => zIndexOf(a) - zIndexOf(b));
+        this.children.forEach((child, index) => {
+          // Android overwrites whatever it had listed in that place.
+          if (this.arrivals.includes(child))
+            this.listed.splice(index, system.isAndroid ? 1 : 0, child);
+        });
+        this.arrivals = [];
+      }
+      remove(child) {
+        const index = this.children.indexOf(child);
+        this.children.splice(index, 1);
+        this.listed.splice(index, 1);
+      }
+      componentDidUpdate() {
+        if (this.arrivals.length === 0) return;
+        const own = runtime().screen.UNSAFE_root.find(({ instance }) => instance === this);
+        const views = own.findAll(({ props }) => props.mapChild, { deep: false });
+        this.add(views.map(({ props }) => props.mapChild));
+      }
       componentDidMount() {
+        this.add(this.arrivals);
         if (this.props.initialRegion || this.props.region) fitRegion();
         mounted.push(this);
         if (mapFault === 'hangs') return;
@@ -53,13 +100,13 @@ export function createMaps({ system, hasAndroidMapsKey, mapFault }) {
       render() {
         if (system.isAndroid && !hasAndroidMapsKey) throw new Error('API key not found');
         if (mapFault === 'fails') throw new Error('The map could not be created');
-        return plainView('native-map', this.props);
+        return createElement(Parent, { value: this }, plainView('native-map', this.props));
       }
     }
     return {
       default: MapView,
-      Marker: (props) => plainView('marker', props),
-      Polyline: (props) => plainView('polyline', props),
+      Marker: childNamed('marker'),
+      Polyline: childNamed('polyline'),
     };
   }
 
@@ -75,6 +122,8 @@ export function createMaps({ system, hasAndroidMapsKey, mapFault }) {
       const metresPerDp = (METRES_PER_DP_AT_ZOOM_0 * narrowing) / 2 ** zoom;
       return { lat: center.latitude, lon: center.longitude, metresPerDp };
     },
+    /** The props of what the newest map has listed: all that it draws on return from another screen. */
+    drawn: () => mounted.at(-1).listed.map((child) => child.current),
     dragTo({ lat, lon }) {
       const map = mounted.at(-1);
       map.props.onTouchStart?.();
