@@ -1,36 +1,31 @@
-// Whole climbs and drops between turning points, over a stream of places on a height profile.
-// A place holds `altM` and running totals, so a stretch's figures are the difference of its ends.
+// Ascent and descent: whole climbs and drops between turning points, over a stream of places on a
+// height profile.
 
-const noStretches = () => ({ count: 0, verticalM: 0, distanceM: 0, movingS: 0, unplacedS: 0 });
+const SMALLEST_CLIMB_M = 3;
 
-/** Turning points are more than `thresholdM` apart. */
-export const createClimbs = (thresholdM) => ({
-  thresholdM,
+/** If given a list of `turns`, it adds the two ends of each climb and drop to it. */
+export const createClimbs = (turns = null) => ({
   direction: 0,
   low: null,
   high: null,
-  up: noStretches(),
-  down: noStretches(),
+  ascentM: 0,
+  descentM: 0,
+  turns,
 });
 
-function countStretch({ direction, low, high, up, down }) {
+function countStretch(climbs) {
+  const { direction, low, high, turns } = climbs;
   if (!direction) return;
-  const totals = direction > 0 ? up : down;
-  totals.count++;
-  totals.verticalM += high.altM - low.altM;
-  for (const key of ['distanceM', 'movingS', 'unplacedS'])
-    totals[key] += direction * (high[key] - low[key]);
+  climbs[direction > 0 ? 'ascentM' : 'descentM'] += high.altM - low.altM;
+  turns?.push(...(direction > 0 ? [low, high] : [high, low]));
 }
 
-export function addPlace(climbs, place) {
-  const { thresholdM, direction } = climbs;
-  // Level ground before the first stretch, or after any, is not part of it.
-  const isPast = (byM) => byM > 0 || (byM === 0 && !direction);
-  if (direction >= 0 && (!climbs.high || isPast(place.altM - climbs.high.altM)))
-    climbs.high = place;
-  if (direction <= 0 && (!climbs.low || isPast(climbs.low.altM - place.altM))) climbs.low = place;
-  const turnsUp = direction <= 0 && place.altM - climbs.low.altM > thresholdM;
-  const turnsDown = direction >= 0 && climbs.high.altM - place.altM > thresholdM;
+export function addToClimbs(climbs, place) {
+  const { direction, low, high } = climbs;
+  if (direction >= 0 && (!high || place.altM > high.altM)) climbs.high = place;
+  if (direction <= 0 && (!low || place.altM < low.altM)) climbs.low = place;
+  const turnsUp = direction <= 0 && place.altM - climbs.low.altM > SMALLEST_CLIMB_M;
+  const turnsDown = direction >= 0 && climbs.high.altM - place.altM > SMALLEST_CLIMB_M;
   if (!turnsUp && !turnsDown) return;
   countStretch(climbs);
   climbs.direction = turnsUp ? 1 : -1;
@@ -38,7 +33,7 @@ export function addPlace(climbs, place) {
 }
 
 /** Counts the stretch under way. The next place begins a new profile. */
-export function endProfile(climbs) {
+export function endClimbs(climbs) {
   countStretch(climbs);
   Object.assign(climbs, { direction: 0, low: null, high: null });
 }

@@ -66,10 +66,9 @@ export function addToOverview(draft, { points = [], heights = [] }) {
  * `altitude` and `speed` are `{ x, y }`, and `lines` are `{ timeS, distanceM, lat, lon }`.
  */
 export function overviewOf({ path, runs }, segmentStarts) {
-  const starts = new Map(segmentStarts.map((start) => [start.segment, start]));
   const overRecordedTime = (series) =>
     Object.entries(series).map(([segment, run]) => {
-      const { timeMs, recordedS } = starts.get(Number(segment));
+      const { timeMs, recordedS } = segmentStarts.findLast((start) => start.segment <= segment);
       const fromS = recordedS - segmentStarts[0].recordedS;
       return run.map((point) => ({ ...point, x: fromS + (point.x - timeMs) / SECOND_MS }));
     });

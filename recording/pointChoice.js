@@ -7,7 +7,7 @@ import { SIGNAL_LOST_MS } from './signal.js';
 // About a centimetre. Rounding first means that storage and export change no statistic.
 const DEGREE_STEPS = 1e7;
 // Places closer together than this are as good as each other, which bounds the search.
-const ALIKE_M = 0.5;
+const ALIKE = { sidewaysM: 0.5, heightM: 0.2 };
 // The start of a rest and the end of a gap are worth this much length, for the speeds they carry.
 const LANDMARK_M = 1;
 // Heights without a position are kept this often while the signal is lost.
@@ -16,12 +16,12 @@ const HEIGHT_INTERVAL_MS = 5 * SECOND_MS;
 // Adding 0 turns −0 into the 0 that comes back from storage.
 const rounded = (value, steps) => (value === null ? null : Math.round(value * steps) / steps + 0);
 
-/** Sideways or in height, whichever is more. */
-function spacingM(from, to) {
-  const riseM = from.altM === null || to.altM === null ? 0 : Math.abs(to.altM - from.altM);
-  const sidewaysM = from.lat === to.lat && from.lon === to.lon ? 0 : haversineM(from, to);
-  return riseM > sidewaysM ? riseM : sidewaysM;
-}
+const riseM = (from, to) =>
+  from.altM === null || to.altM === null ? 0 : Math.abs(to.altM - from.altM);
+const sidewaysM = (from, to) =>
+  from.lat === to.lat && from.lon === to.lon ? 0 : haversineM(from, to);
+const isAlike = (one, other) =>
+  riseM(one, other) < ALIKE.heightM && sidewaysM(one, other) < ALIKE.sidewaysM;
 
 /** The places that could follow the point `last`, after that point itself. */
 function candidatesOf(fixes, { last, segment }) {
@@ -34,12 +34,13 @@ function candidatesOf(fixes, { last, segment }) {
       altM: rounded(fix.altM, 100),
       speedMs: fix.speedMps > MAX_SPEED_MPS ? null : rounded(fix.speedMps, 100),
       accuracyM: rounded(fix.accuracyM, 10),
+      movingS: null,
       segment,
     };
     const before = fixes[index - 1] ?? fix;
     const isLandmark = fix.speedMps ? fix.timeMs - before.timeMs > SIGNAL_LOST_MS : before.speedMps;
     const previous = candidates[candidates.length - 1];
-    if (isLandmark || !previous || spacingM(previous.point, point) >= ALIKE_M) {
+    if (isLandmark || !previous || !isAlike(previous.point, point)) {
       candidates.push({ point, bonusM: isLandmark ? LANDMARK_M : 0 });
     }
   });
@@ -59,7 +60,8 @@ function longestChain(candidates) {
     lengthsM[index] = -Infinity;
     for (let before = index - 1; before >= 0; before--) {
       if (lengthsM[before] < 0) continue;
-      const legM = spacingM(candidates[before].point, point);
+      const from = candidates[before].point;
+      const legM = Math.max(riseM(from, point), sidewaysM(from, point));
       if (legM >= POINT_SPACING_M && lengthsM[before] + legM + bonusM > lengthsM[index]) {
         lengthsM[index] = lengthsM[before] + legM + bonusM;
         links[index] = before;
@@ -76,26 +78,32 @@ function longestChain(candidates) {
 
 function settle(rows, { to, state }) {
   const { segment } = state;
-  let { last, fixMs, heightMs } = state;
+  let { last, fixMs, heightMs, movingS } = state;
   const fixes = rows.filter(({ isFix }) => isFix);
   const candidates = candidatesOf(fixes, state);
   const chain = candidates.length ? longestChain(candidates).slice(last ? 1 : 0) : [];
 
   const settled = [];
   let next = 0;
-  for (const { isFix, timeMs, altM } of rows.slice(0, to)) {
+  for (const { isFix, timeMs, altM, movingS: addedS } of rows.slice(0, to)) {
+    movingS += addedS;
     if (isFix) fixMs = timeMs;
-    if (isFix && timeMs === chain[next]?.timeMs) settled.push((last = chain[next++]));
+    if (isFix && timeMs === chain[next]?.timeMs) {
+      last = chain[next++];
+      last.movingS = rounded(movingS, 10);
+      settled.push(last);
+    }
     const isDue = timeMs - fixMs > SIGNAL_LOST_MS && timeMs - heightMs >= HEIGHT_INTERVAL_MS;
     if (!isDue || altM === null) continue;
     heightMs = timeMs;
-    settled.push({ timeMs, altM: rounded(altM, 100), segment });
+    settled.push({ timeMs, altM: rounded(altM, 100), movingS: rounded(movingS, 10), segment });
   }
-  return { settled, state: { segment, last, fixMs, heightMs } };
+  return { settled, state: { segment, last, fixMs, heightMs, movingS } };
 }
 
-export const createPointWindow = (segment) =>
-  createWindow({ segment, last: null, fixMs: NEVER_MS, heightMs: NEVER_MS });
+/** `movingS` is the track's so far. Each point and height holds it as it then stands. */
+export const createPointWindow = (segment, movingS) =>
+  createWindow({ segment, last: null, fixMs: NEVER_MS, heightMs: NEVER_MS, movingS });
 
 /** Settles into points and, where there are no fixes, heights with no `lat`. */
 export const POINTS = { behind: 0, ahead: 30, settle };

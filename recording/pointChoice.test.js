@@ -46,8 +46,9 @@ test('a turn keeps its tip just after one window has ended', () => {
     ...fix,
     isFix: true,
     speedMps: 1,
+    movingS: 1,
   }));
-  const [window, cut] = [createPointWindow(0), 120 + POINTS.ahead];
+  const [window, cut] = [createPointWindow(0, 0), 120 + POINTS.ahead];
   const early = slide(window, POINTS, rows.slice(0, cut), false);
   const late = slide(window, POINTS, rows.slice(cut), true);
   expect([...early, ...late].map(secondOf)).toContain(121);

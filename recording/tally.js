@@ -4,12 +4,14 @@ import { SECOND_MS } from '../utils/time.js';
 import { slide } from './conditioning/window.js';
 import { MAX_SPEED_MPS } from './limits.js';
 import { POINTS, createPointWindow } from './pointChoice.js';
-import { addHeight, addPoint, createTrackStats, trackStatsOf } from './trackStats.js';
+import { addPlace, createTrackStats, isPoint, trackStatsOf, withMeanSpeeds } from './trackStats.js';
 
 // Adds up a track from its segments' conditioned rows, keeping only the part that a trim leaves.
 
 // A shorter loss of signal, or one that ends nearer to where it began, changes no figure much.
 const GAP = { shortestS: 60, shortestM: 50 };
+// A spoofed receiver stands within this reach. So many places are an hour of the walker's climb.
+const NOWHERE = { withinM: 50, mostPlaces: 150 };
 // A sensor that gave a smaller share of the heights is not named as their source.
 const LEAST_SOURCE_SHARE = 0.05;
 // More slices would be finer than the line that draws them.
@@ -22,11 +24,12 @@ export const createTally = ({ fromS = 0, toS = null }) => ({
   },
   recordedMs: 0,
   clockMs: null,
-  segmentCount: 0,
+  lineCount: 0,
   segment: null,
   segmentStarts: [],
   endedAtMs: null,
   durationS: 0,
+  movingS: 0,
   gapS: 0,
   gapM: 0,
   heightCounts: { barometer: 0, gps: 0 },
@@ -36,20 +39,29 @@ export const createTally = ({ fromS = 0, toS = null }) => ({
   sparkline: [],
 });
 
-function openSegment({ trim, recordedMs, clockMs, segmentCount }, startMs) {
+/** A line is the points that share a `segment`: Start, Resume and a jump each begin one. */
+const openLine = (tally, isAfterJump) => ({
+  isAfterJump,
+  window: createPointWindow(tally.lineCount++, tally.movingS),
+  // Its places wait here until it has gone somewhere.
+  held: [],
+  pointCount: 0,
+});
+
+function openSegment(tally, startMs) {
+  const { trim, recordedMs, clockMs, lineCount } = tally;
   // The clock may have been set back while the app was closed.
   const shiftMs = clockMs === null ? 0 : Math.max(0, clockMs + 1 - startMs);
   const skippedMs = Math.max(0, trim.fromMs - recordedMs);
   return {
-    index: segmentCount,
+    index: lineCount,
     shiftMs,
     fromMs: startMs + shiftMs + skippedMs,
     toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + shiftMs + trim.toMs - recordedMs,
     recordedS: (recordedMs + skippedMs) / SECOND_MS,
     isEmpty: true,
     lastFix: null,
-    pointCount: 0,
-    points: createPointWindow(segmentCount),
+    line: openLine(tally, false),
   };
 }
 
@@ -68,17 +80,56 @@ function countRows(tally, rows) {
   const { segment, heightCounts, sparkline } = tally;
   let x = heightCounts.barometer + heightCounts.gps;
   for (const row of rows) {
+    tally.movingS += row.movingS;
     if (row.source) {
       heightCounts[row.source]++;
       sparkline.push({ x: x++, y: row.altM });
     }
     if (!row.isFix) continue;
-    countGap(tally, row.timeMs, row);
+    countGap(tally, row.timeMs, row.isAfterJump ? null : row);
     if (row.speedMps > MAX_SPEED_MPS) tally.hasDiscardedSpeeds = true;
     segment.lastFix = row;
   }
   // The span doubles, so that each new slice is made of whole old ones.
   tally.sparkline = thinRun(sparkline, 2 ** Math.ceil(Math.log2(x)), SPARKLINE_SLICES);
+}
+
+function hasGoneNowhere(places) {
+  const points = places.filter(isPoint);
+  const isNear = (point) => haversineM(points[0], point) < NOWHERE.withinM;
+  return places.length <= NOWHERE.mostPlaces && points.every(isNear);
+}
+
+/**
+ * A line that goes nowhere beside a jump is not where the user was. The barometer's heights along
+ * it still count, once the track has a true level for them.
+ */
+function withoutPositions({ stats, heightCounts }, places) {
+  if (!stats.pointCount || heightCounts.barometer <= heightCounts.gps) return [];
+  return places
+    .filter(({ altM }) => altM !== null)
+    .map(({ timeMs, altM, movingS, segment }) => ({ timeMs, altM, movingS, segment }));
+}
+
+/** `ending` is 'jump' or 'stop' for a line's last rows. */
+function addToLine(tally, rows, ending, settled) {
+  const { line } = tally.segment;
+  countRows(tally, rows);
+  let places = slide(line.window, POINTS, rows, ending !== null);
+  if (line.held) {
+    places = line.held = line.held.concat(places);
+    if (hasGoneNowhere(places)) {
+      if (!ending) return;
+      if (ending === 'jump' || (line.isAfterJump && !tally.isTooShort))
+        places = withoutPositions(tally, places);
+    }
+    line.held = null;
+  }
+  for (const place of places) {
+    addPlace(tally.stats, place);
+    (isPoint(place) ? settled.points : settled.heights).push(place);
+    if (isPoint(place) && ++line.pointCount > 1) tally.isTooShort = false;
+  }
 }
 
 /**
@@ -93,14 +144,15 @@ export function addRows(tally, { startMs, rows, endMs }, settled) {
   // The track starts with the first segment that the trim leaves anything of.
   if (segment.isEmpty && !tally.segmentStarts.length) tally.stats = createTrackStats(fromMs);
   segment.isEmpty &&= !kept.length;
-  countRows(tally, kept);
 
-  for (const place of slide(segment.points, POINTS, kept, endMs !== null)) {
-    const isPoint = 'lat' in place;
-    (isPoint ? addPoint : addHeight)(tally.stats, place);
-    (isPoint ? settled.points : settled.heights).push(place);
-    if (isPoint && ++segment.pointCount > 1) tally.isTooShort = false;
-  }
+  let from = 0;
+  kept.forEach(({ isAfterJump }, at) => {
+    if (!isAfterJump) return;
+    addToLine(tally, kept.slice(from, at), 'jump', settled);
+    segment.line = openLine(tally, true);
+    from = at;
+  });
+  addToLine(tally, kept.slice(from), endMs === null ? null : 'stop', settled);
   if (endMs === null) return;
 
   const untilMs = Math.min(endMs + shiftMs, toMs);
@@ -112,7 +164,6 @@ export function addRows(tally, { startMs, rows, endMs }, settled) {
   }
   tally.recordedMs += endMs - startMs;
   tally.clockMs = endMs + shiftMs;
-  tally.segmentCount++;
   tally.segment = null;
 }
 
@@ -124,16 +175,9 @@ function heightSourceOf({ barometer, gps }) {
 
 /** The figures of a tally whose segments are all closed. */
 export function statsOf(tally) {
-  const { segmentStarts, endedAtMs, durationS, gapS, gapM, hasDiscardedSpeeds } = tally;
-  const stats = trackStatsOf(tally.stats, durationS);
-  const movingS = Math.min(stats.movingS, durationS);
-  // A mean is reached at some moment, even if it was one without a point.
-  const movingMps = stats.distanceM / movingS;
-  return {
-    ...stats,
-    minSpeedMs: stats.minSpeedMs && Math.min(stats.minSpeedMs, stats.avgSpeedMs),
-    maxSpeedMs:
-      movingMps <= MAX_SPEED_MPS ? Math.max(stats.maxSpeedMs, movingMps) : stats.maxSpeedMs,
+  const { segmentStarts, endedAtMs, durationS, movingS, gapS, gapM, hasDiscardedSpeeds } = tally;
+  return withMeanSpeeds({
+    ...trackStatsOf(tally.stats),
     startedAtMs: segmentStarts[0].timeMs,
     endedAtMs,
     durationS,
@@ -143,5 +187,5 @@ export function statsOf(tally) {
     heightSource: heightSourceOf(tally.heightCounts),
     hasDiscardedSpeeds,
     segmentStarts,
-  };
+  });
 }
