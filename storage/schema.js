@@ -1,5 +1,5 @@
 import { createDatabase } from './database.js';
-import { WEATHER_TABLES } from './weatherTables.js';
+import { WEATHER_FORMAT_3, WEATHER_TABLES } from './weatherTables.js';
 
 /** Works out what format 1 did not store. It is part of that format's migration. */
 export const COMPLETE_FORMAT_1_ROWS = `
@@ -90,6 +90,8 @@ const MIGRATIONS = [
   CREATE TABLE overviews (trackKey INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE damage (json TEXT NOT NULL);
   ${COMPLETE_FORMAT_1_ROWS}`,
+
+  WEATHER_FORMAT_3,
 ];
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.

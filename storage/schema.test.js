@@ -22,7 +22,7 @@ test('a new file gets the current format', async () => {
   await journalOn(connection).newestUnfinished();
   expect(
     await connection.getFirstAsync('SELECT * FROM pragma_user_version, pragma_journal_mode'),
-  ).toEqual({ user_version: 2, journal_mode: 'wal' });
+  ).toEqual({ user_version: 3, journal_mode: 'wal' });
   await connection.closeAsync();
 });
 
@@ -64,12 +64,12 @@ test.each([
   [
     'has a newer format',
     /newer version/,
-    (path) => writeTrackFile(path, 'PRAGMA user_version = 3'),
+    (path) => writeTrackFile(path, 'PRAGMA user_version = 4'),
   ],
   [
     'has a newer format and another journal mode',
     /newer version/,
-    (path) => writeTrackFile(path, 'PRAGMA user_version = 3; PRAGMA journal_mode = DELETE'),
+    (path) => writeTrackFile(path, 'PRAGMA user_version = 4; PRAGMA journal_mode = DELETE'),
   ],
 ])('a file that %s is refused, and not a byte of it changes', async (_, explanation, write) => {
   const path = inScratch('tracks.db');
