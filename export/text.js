@@ -1,3 +1,5 @@
+import { visibleText } from '../utils/visibleText.js';
+
 // Control characters and line breaks, halves of a surrogate pair, and XML's two non-characters.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u2028\u2029\ufffe\uffff]+/gu;
 
@@ -25,7 +27,7 @@ export function fileNameOf(name, extension) {
     .replace(/^-/, '−')
     .replaceAll('/', '-')
     .replace(WINDOWS_DEVICE, '$1-');
-  return `${stem || 'Track'}.${extension}`;
+  return `${visibleText(stem) || 'Track'}.${extension}`;
 }
 
 /** Every stored digit, with a decimal point in every locale; empty for an unknown value. */

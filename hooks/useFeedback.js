@@ -1,13 +1,14 @@
 import { Keyboard } from 'react-native';
 import { mail } from '../device/index.js';
 import { toastFailure } from '../commands/index.js';
+import { visibleText } from '../utils/visibleText.js';
 import { useDraft } from './useDraft.js';
 
 const [MIN_LENGTH, MAX_LENGTH] = [10, 1000];
 
 export function useFeedback() {
   const [text, setText] = useDraft('feedback');
-  const body = text.trim();
+  const body = visibleText(text);
   const { length } = [...body];
   const counter = `${length} / ${MAX_LENGTH}`;
 
