@@ -3,9 +3,7 @@ import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../assets/splash.png';
 import { Arc, Card, Page, PillButton, Typography } from '../components/index.js';
-import { askForLocation, changeSettings } from '../commands/index.js';
-
-const finish = () => changeSettings({ locationPromptSeen: true });
+import { leaveWelcome } from '../commands/index.js';
 
 export function WelcomeScreen() {
   const { top } = useSafeAreaInsets();
@@ -32,12 +30,7 @@ export function WelcomeScreen() {
             </Typography>
           </Card>
         </Arc>
-        <PillButton
-          label="Continue"
-          icon="navigation"
-          look="soft"
-          onPress={() => askForLocation().then(finish)}
-        />
+        <PillButton label="Continue" icon="navigation" look="soft" onPress={leaveWelcome} />
       </Page>
     </View>
   );

@@ -61,6 +61,8 @@ const TASK_OPTIONS = {
 
 // Android offers to make approximate location precise, but never says that it has stopped offering.
 let canOfferPrecise = IS_ANDROID;
+// It always prompts a second time, though Expo denies that once the first has been dismissed.
+let hasPromptLeft = false;
 
 /**
  * 'granted', 'off', 'denied' or 'approximate'. While the system would still ask, the last two are
@@ -70,13 +72,15 @@ export async function access() {
   // iOS reports a denial while location is off, so the switch comes first.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   const { granted, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return canAskAgain ? 'askable' : 'denied';
+  if (!granted) return canAskAgain || hasPromptLeft ? 'askable' : 'denied';
   if (ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse') return 'granted';
   return canOfferPrecise ? 'upgradable' : 'approximate';
 }
 
 export async function requestAccess() {
   if ((await access()) === 'upgradable') canOfferPrecise = false;
+  const { status } = await Location.getForegroundPermissionsAsync();
+  hasPromptLeft = IS_ANDROID && status === 'undetermined';
   await Location.requestForegroundPermissionsAsync();
 }
 

@@ -69,3 +69,51 @@ test('Android asks again once "Only this time" has expired', async () => {
   await phone.wait(1);
   expect(user.button('Start')).toBeEnabled();
 });
+
+describe('where Android wrongly reports that it will not ask again', () => {
+  const dismissed = {
+    platform: 'android',
+    permission: 'undetermined',
+    locationAnswer: 'dismissed',
+  };
+
+  test.each([
+    ['a dismissed first prompt', dismissed, 'Allow location', () => {}],
+    ['that and a restart', dismissed, 'Open Settings', (phone) => phone.restart()],
+    [
+      '"Ask every time" in Settings',
+      { platform: 'android', permission: 'denied' },
+      'Open Settings',
+      (phone) => phone.location.setPermission('expired'),
+    ],
+  ])('it is asked for location after %s', async (_, options, action, meanwhile) => {
+    const { phone, user } = await openApp(options);
+    await meanwhile(phone);
+    phone.locationPermission.setAnswer('precise');
+    await user.tap(action);
+    await phone.wait(1);
+    expect(user.button('Start')).toBeEnabled();
+    expect(phone.reactNative.timesSettingsOpened).toBe(0);
+  });
+});
+
+test.each([
+  ['android', 'denied', 2, 0],
+  ['android', 'dismissed', 2, 0],
+  ['ios', 'denied', 1, 1],
+])(
+  'on %s, notifications that were %s at Start can be allowed from the Barometer screen',
+  async (platform, notificationAnswer, promptCount, timesSettingsOpened) => {
+    const { phone, user } = await openApp({
+      platform,
+      notificationPermission: 'undetermined',
+      notificationAnswer,
+    });
+    await user.start(walkFrom(VALLEY));
+    await user.open('Barometer');
+    phone.notifications.setAnswer('granted');
+    await user.tap(/^(Allow notifications|Open Settings)$/);
+    expect(phone.prompts).toHaveLength(promptCount);
+    expect(phone.reactNative.timesSettingsOpened).toBe(timesSettingsOpened);
+  },
+);

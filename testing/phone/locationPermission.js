@@ -1,11 +1,9 @@
-import { permissionResponse } from './system.js';
-
-// Android stops showing a prompt that was refused this often.
-const ANDROID_MAX_REFUSALS = 2;
+import { createAndroidRefusals, permissionResponse } from './system.js';
 
 /**
  * The location permission: 'undetermined', 'denied' (for good), 'expired' (Android's "Only this
- * time", afterwards), 'approximate' or 'precise'. `locationAnswer` is what the user says if asked.
+ * time", afterwards), 'approximate' or 'precise'. `locationAnswer` is what the user says if asked,
+ * or 'dismissed' for Android's Back.
  */
 export function createLocationPermission({
   system,
@@ -13,17 +11,15 @@ export function createLocationPermission({
   locationAnswer = 'precise',
 }) {
   const { isAndroid } = system;
-  let refusals = permission === 'denied' ? ANDROID_MAX_REFUSALS : 0;
+  const refusals = createAndroidRefusals(permission === 'denied');
 
   const isGranted = () => ['approximate', 'precise'].includes(permission);
   const canPrompt = () =>
-    isAndroid
-      ? permission !== 'precise' && refusals < ANDROID_MAX_REFUSALS
-      : permission === 'undetermined';
+    isAndroid ? permission !== 'precise' && !refusals.areFinal() : permission === 'undetermined';
 
   function response() {
     const isApproximate = permission === 'approximate';
-    const refusal = permission === 'undetermined' ? permission : 'denied';
+    const refusal = permission === 'undetermined' && !refusals.seemFinal ? permission : 'denied';
     const status = permissionResponse(isGranted() ? 'granted' : refusal);
     if (!isAndroid) {
       const accuracy = isApproximate ? 'reduced' : 'full';
@@ -33,26 +29,33 @@ export function createLocationPermission({
     return {
       ...status,
       // This tells of the coarse permission, so a refused upgrade to precise never shows in it.
-      canAskAgain: isGranted() || canPrompt(),
+      canAskAgain: isGranted() || !refusals.seemFinal,
       android: { accuracy: isGranted() ? accuracy : 'none' },
     };
   }
 
   function applyAnswer() {
+    if (locationAnswer === 'dismissed') return;
     permission = locationAnswer;
-    refusals = permission === 'precise' ? 0 : refusals + 1;
+    if (permission === 'precise') refusals.clear();
+    else refusals.add();
   }
 
   return {
     isGranted,
     isApproximate: () => permission === 'approximate',
-    set: (newPermission) => void (permission = newPermission),
+    /** As in the system's Settings, where 'expired' is "Ask every time". */
+    set(newPermission) {
+      permission = newPermission;
+      if (['precise', 'expired'].includes(permission)) refusals.clear();
+    },
     setAnswer: (answer) => void (locationAnswer = answer),
 
     functions: {
       getForegroundPermissionsAsync: async () => response(),
       async requestForegroundPermissionsAsync() {
         if (canPrompt()) await system.prompt('location', applyAnswer);
+        refusals.noteRequest(isGranted());
         return response();
       },
     },

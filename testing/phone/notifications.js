@@ -1,9 +1,10 @@
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
-import { notify, permissionResponse, subscribe } from './system.js';
+import { createAndroidRefusals, notify, permissionResponse, subscribe } from './system.js';
 
 /**
  * expo-notifications, local ones only. With no handler set, none shows while the app is in front.
  * An iPhone's Focus lets only time-sensitive ones through, from a build that is entitled to them.
+ * `notificationAnswer` is 'granted', 'denied', or 'dismissed' for Android's Back.
  */
 export function createNotifications({
   system,
@@ -21,6 +22,22 @@ export function createNotifications({
     lastResponse = null;
   });
 
+  const refusals = createAndroidRefusals(notificationPermission === 'denied');
+  // Android shows no prompt to an app without a channel.
+  const canPrompt = () =>
+    system.isAndroid
+      ? !notifications.areAllowed() && !refusals.areFinal() && channels.size > 0
+      : notificationPermission === 'undetermined';
+  const response = () => ({
+    ...permissionResponse(notificationPermission),
+    ...(system.isAndroid && { canAskAgain: notifications.areAllowed() || !refusals.seemFinal }),
+  });
+
+  function applyAnswer() {
+    notificationPermission = notificationAnswer === 'granted' ? 'granted' : 'denied';
+    if (notificationAnswer === 'denied') refusals.add();
+  }
+
   const isSilenced = ({ interruptionLevel }) =>
     notifications.isFocusOn &&
     !(interruptionLevel === 'timeSensitive' && hasTimeSensitiveEntitlement);
@@ -32,6 +49,7 @@ export function createNotifications({
     /** Those that have been neither replaced nor dismissed. */
     showing: () => [...tray.values()],
     areAllowed: () => notificationPermission === 'granted',
+    setAnswer: (answer) => void (notificationAnswer = answer),
     setPermission: (status) => void (notificationPermission = status),
 
     /** Taps a button of the newest one, which opens the app. A killed app then needs `launch`. */
@@ -54,7 +72,7 @@ export function createNotifications({
       'expo-notifications': {
         AndroidImportance,
         DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
-        getPermissionsAsync: async () => permissionResponse(notificationPermission),
+        getPermissionsAsync: async () => response(),
         setNotificationCategoryAsync: async (id, buttons) => void categories.set(id, buttons),
         dismissNotificationAsync: async (identifier) => void tray.delete(identifier),
         addNotificationResponseReceivedListener: (listener) =>
@@ -67,13 +85,9 @@ export function createNotifications({
         },
 
         async requestPermissionsAsync() {
-          // Android shows no prompt to an app without a channel.
-          if (notificationPermission === 'undetermined' && (!system.isAndroid || channels.size)) {
-            await system.prompt('notifications', () => {
-              notificationPermission = notificationAnswer;
-            });
-          }
-          return permissionResponse(notificationPermission);
+          if (canPrompt()) await system.prompt('notifications', applyAnswer);
+          refusals.noteRequest(notifications.areAllowed());
+          return response();
         },
 
         async scheduleNotificationAsync({ identifier = Symbol(), content, trigger }) {

@@ -11,6 +11,22 @@ export const permissionResponse = (status) => ({
   expires: 'never',
 });
 
+/**
+ * Android prompts until it has been refused twice. Expo only guesses at that, after each request,
+ * from whether there has been exactly one refusal. So it takes a dismissed first prompt for the last.
+ */
+export function createAndroidRefusals(isRefusedForGood) {
+  let count = isRefusedForGood ? 2 : 0;
+  const refusals = {
+    seemFinal: isRefusedForGood,
+    areFinal: () => count >= 2,
+    add: () => void count++,
+    clear: () => void (count = 0),
+    noteRequest: (isGranted) => void (refusals.seemFinal = !isGranted && count !== 1),
+  };
+  return refusals;
+}
+
 /** Adds a listener to a set, and returns Expo's kind of subscription. */
 export function subscribe(listeners, listener) {
   const entry = (event) => listener(event);
