@@ -10,9 +10,9 @@ const SENSORS = {
 
 /**
  * What the phone measures now, in the user's units. `values` has an entry for each sensor that the
- * phone has, null if it is silent. `hadFix` tells a lost signal from one that never came.
+ * phone has, null if it is silent.
  */
-export function snapshotText({ timeMs, fix, hadFix, values, placeName }, settings) {
+export function snapshotText({ timeMs, fix, whyNoFix, values, placeName }, settings) {
   const line = (label, measure, value) =>
     `${label}: ${Number.isFinite(value) ? formatMeasure(measure, value, settings) : 'no reading'}`;
 
@@ -24,7 +24,7 @@ export function snapshotText({ timeMs, fix, hadFix, values, placeName }, setting
         line('GPS altitude', 'altitude', fix.altM),
         line('Speed', 'speed', fix.speedMs),
       ]
-    : [`${hadFix ? 'GPS signal lost' : 'No GPS position'}: no coordinates, altitude or speed`];
+    : [`${whyNoFix ?? 'No GPS position'}: no coordinates, altitude or speed`];
   const sensorLines = Object.entries(SENSORS).map(
     ([kind, label]) => kind in values && line(label, kind, values[kind]),
   );

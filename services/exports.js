@@ -6,6 +6,7 @@ import {
   trackGpx,
 } from '../export/index.js';
 import { isFresh } from './latestReadings.js';
+import { LOCATION_PROBLEMS } from './permissions.js';
 
 const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
 
@@ -13,7 +14,16 @@ const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
  * Everything that the user can share. Each takes `{ track, onPrepared }`, calls the latter just
  * before the share dialog opens, and resolves to false if the user is known to have backed out.
  */
-export function createExports({ share, now, settings, readings, library, places, weather }) {
+export function createExports({
+  share,
+  location,
+  now,
+  settings,
+  readings,
+  library,
+  places,
+  weather,
+}) {
   const file =
     (toDocument) =>
     async ({ track, onPrepared } = {}) => {
@@ -30,7 +40,10 @@ export function createExports({ share, now, settings, readings, library, places,
       const values = Object.fromEntries(kinds.map((kind) => [kind, current(kind)?.value]));
       const fix = current('fix');
       const placeName = fix && (await places.nameTrack(fix.lat, fix.lon));
-      const snapshot = { timeMs, fix, hadFix: Boolean(latest.fix), values, placeName };
+      const whyNoFix =
+        LOCATION_PROBLEMS[await location.access()] ??
+        (latest.hadSignal ? 'GPS signal lost' : 'Waiting for GPS');
+      const snapshot = { timeMs, fix, whyNoFix, values, placeName };
       onPrepared();
       return share.shareText(snapshotText(snapshot, settings.state.getState()));
     },

@@ -56,11 +56,14 @@ export function createHardware({ device, settings, readings, recorder, weather }
     const isRecording = recorder.state.getState().phase === 'recording';
     // iOS asks for Motion on the first subscription, which must not cover the welcome screen.
     const isInUse = isOnScreen() && locationPromptSeen;
+    const canStart = isInUse && permissions.isGranted('location');
+    const screenNeed = isRecording ? 'position' : (gpsNeeds.sheet ?? gpsNeeds.screen);
+    if (screenNeed !== 'position' || !(canStart || isRecording)) readings.noteGpsOff();
     await Promise.all([
       location.apply({
         taskMode: taskMode(),
-        canStart: isInUse && permissions.isGranted('location'),
-        screenNeed: isRecording ? 'position' : (gpsNeeds.sheet ?? gpsNeeds.screen),
+        canStart,
+        screenNeed,
         canNotify: permissions.isGranted('notifications'),
         mayBeStalled,
       }),

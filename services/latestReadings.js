@@ -22,6 +22,8 @@ export function createReadings({ now, isOnScreen }) {
     signal: 'none',
     startSignal: 'none',
     fix: null,
+    // Whether GPS has given a fix since it was last switched on. Only then can its signal be lost.
+    hadSignal: false,
     pressure: null,
     temperature: null,
     humidity: null,
@@ -48,11 +50,13 @@ export function createReadings({ now, isOnScreen }) {
     tick,
     hasFresh: (name) => isFresh(newest[name], now()),
     addReading: (reading) => update(reading.kind, reading),
+    noteGpsOff: () => (newest.hadSignal = false),
 
     addFix(fix) {
       const isLate = isFresh(newest.fix, now()) && fix.at < newest.fix.at;
       if (isLate) return;
       lastSeenMs[qualityOf(fix)] = Date.parse(fix.at);
+      newest.hadSignal = true;
       update('fix', { ...fix, speedMs: speedOf(fix) });
     },
   };

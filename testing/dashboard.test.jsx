@@ -1,5 +1,5 @@
 import { displace } from '../utils/geo.js';
-import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
+import { FAR_FROM_TOWNS, VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { PLATFORMS, openApp } from './user.js';
 
 describe.each(PLATFORMS)('on %s', (platform) => {
@@ -78,6 +78,21 @@ test('the last three tracks are on the Dashboard, with a way to all', async () =
   await user.goBack();
   await user.tap('All tracks');
   expect(user.text(/^0:07 ·/)).toBeOnTheScreen();
+});
+
+test('a recent track has its place, also when it is renamed or the place is unknown', async () => {
+  const { phone, user } = await openApp();
+  await user.record(walkFrom(VALLEY), 7);
+  await user.tap('Rename');
+  await phone.wait(1);
+  await user.type('Name', 'Stroll');
+  await user.tap('Save name');
+  await user.goBack();
+  expect(user.button(/Stroll/)).toHaveTextContent(/2026, \d\d:\d\d · Zermatt · 0\.01 km/);
+
+  await user.record(walkFrom(FAR_FROM_TOWNS), 7);
+  await user.goBack();
+  expect(user.text('Unknown place · 0.01 km')).toBeVisible();
 });
 
 test('a recording shows its time, distance and the state of the signal', async () => {

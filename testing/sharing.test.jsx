@@ -36,6 +36,35 @@ describe('export', () => {
     expect(phone.sharing.shared[0].text).toMatch(/\nGPS signal lost: .*\nPressure: 833/);
   });
 
+  test('where the app had switched GPS off, the sheet and the readings say that it waits', async () => {
+    const { phone, user } = await openApp();
+    await user.record(walkFrom(VALLEY), 10);
+    phone.follow(withoutFix(VALLEY));
+    await phone.wait(10);
+    await user.tap('Export');
+    await phone.wait(1);
+    phone.sharing.userCancels = true;
+    await user.tap('Share current readings');
+    expect(phone.sharing.shared[0].text).toMatch(/\nWaiting for GPS: no coordinates/);
+    expect(user.text(/^Waiting for GPS.+no position/)).toBeOnTheScreen();
+
+    phone.follow(walkFrom(VALLEY));
+    await phone.wait(1);
+    expect(user.text(/no position/)).toBeNull();
+    await user.tap('Share current readings');
+    expect(phone.sharing.shared[1].text).toMatch(/\nCoordinates: 46/);
+  });
+
+  test.each([
+    ['Location permission needed', { permission: 'denied' }],
+    ['Location is switched off', { isLocationOn: false }],
+  ])('the readings say "%s", and do not blame the signal', async (reason, options) => {
+    const { phone, user } = await openApp(options);
+    await user.open('Export');
+    await user.tap('Share current readings');
+    expect(phone.sharing.shared[0].text).toContain(`\n${reason}: no coordinates`);
+  });
+
   test('the readings have the corrected pressure, as the tile does', async () => {
     const { phone, user } = await openApp();
     const rawHpa = user.readNumber('Pressure');
@@ -63,7 +92,7 @@ describe('export', () => {
 
     await user.open('Export');
     await user.tap(/Change/);
-    await user.tap(/4 Jul 2026, \d\d:\d\d · 0\.09 km/);
+    await user.tap(/4 Jul 2026, \d\d:\d\d · Zermatt · 0\.09 km/);
     await user.tap('CSV');
     await user.open('Export');
     await user.tap('All tracks as CSV');
@@ -143,6 +172,9 @@ describe('feedback', () => {
       expect(user.text(new RegExp(`^${length} / 1000`))).toBeVisible();
       expect(user.button('Send').props.accessibilityState.disabled).toBe(!isAllowed);
     }
+
+    await user.type(FIELD, '\u200b'.repeat(10));
+    expect(user.button('Send')).toBeDisabled();
 
     await user.type(FIELD, IDEA);
     await user.tap('Send');

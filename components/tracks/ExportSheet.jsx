@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { needGps } from '../../commands/index.js';
-import { useExport, useTracks } from '../../hooks/index.js';
+import { useExport, useIsFresh, useLocationProblem, useTracks } from '../../hooks/index.js';
 import { Dialog } from '../Dialog.jsx';
 import { Pending } from '../Pending.jsx';
 import { PillButton } from '../PillButton.jsx';
@@ -30,6 +30,13 @@ function TrackPicker({ tracks, onPick, onDismiss }) {
   );
 }
 
+function NoPositionNote() {
+  const problem = useLocationProblem();
+  if (useIsFresh('fix')) return null;
+  const reason = problem?.message ?? 'Waiting for GPS';
+  return <Typography variant="note">{reason}: the readings have no position.</Typography>;
+}
+
 function ExportChoices({ trackId, onExported }) {
   const { data: tracks, ...loading } = useTracks();
   const { run, running } = useExport(onExported);
@@ -50,6 +57,7 @@ function ExportChoices({ trackId, onExported }) {
         look="soft"
         {...exporting('snapshot')}
       />
+      <NoPositionNote />
       <Typography variant="label">Tracks</Typography>
       {!tracks && <Pending what="your tracks" className="" {...loading} />}
       {tracks?.length === 0 && (
