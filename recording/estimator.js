@@ -1,10 +1,19 @@
+import { SECOND_MS } from '../utils/time.js';
 import { CLEANING } from './conditioning/stages.js';
 import { ROWS, entryOf, isTime } from './conditioning/time/rows.js';
-import { addEntry, createTimeline, endTimeline } from './conditioning/time/timeline.js';
+import {
+  addEntry,
+  createTimeline,
+  endTimeline,
+  readTimeline,
+} from './conditioning/time/timeline.js';
 import { createWindow, slide } from './conditioning/window.js';
 import { copyState } from './copyState.js';
 import { createLiveFigures } from './liveFigures.js';
 import { addRows, createTally, statsOf } from './tally.js';
+
+// Goes up with any change to what a stage keeps or gives. A checkpoint of another is set aside.
+export const ESTIMATOR_VERSION = 2;
 
 const STAGES = { rows: ROWS, ...CLEANING };
 
@@ -24,15 +33,12 @@ function pass({ segment, tally }, { entries, endMs = null }, settled) {
 function previewOf({ segment, tally }) {
   const rest = segment && endTimeline(segment.timeline, null);
   const rows = rest ? pass({ segment, tally }, rest, nothingSettled()) : [];
-  const {
-    distanceM = 0,
-    ascentM = null,
-    descentM = null,
-  } = tally.segmentStarts.length ? statsOf(tally) : {};
+  const stats = tally.segmentStarts.length ? statsOf(tally) : {};
+  const { distanceM = 0, ascentM = null, descentM = null, maxSpeedMs = null } = stats;
   const { isTooShort, durationS } = tally;
   const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
   const altitudes = tally.sparkline.map(({ y }) => y);
-  return { distanceM, ascentM, descentM, altitudes, isTooShort, durationS, paceMps };
+  return { distanceM, ascentM, descentM, maxSpeedMs, altitudes, isTooShort, durationS, paceMps };
 }
 
 /**
@@ -41,15 +47,22 @@ function previewOf({ segment, tally }) {
  * `trim` is `{ fromS, toS }` in recorded time, and keeps only that part.
  */
 export function createEstimator(checkpoint, trim) {
-  const state = copyState(checkpoint) ?? { segment: null, tally: createTally(trim ?? {}) };
-  if (!state.tally) throw new TypeError('This is not a checkpoint of the estimator.');
+  const state = copyState(checkpoint) ?? {
+    version: ESTIMATOR_VERSION,
+    endedMs: 0,
+    segment: null,
+    tally: createTally(trim ?? {}),
+  };
   const liveFigures = createLiveFigures(() => previewOf(copyState(state)));
   let settled = nothingSettled();
 
   /** With null for a Stop that was never tapped, the segment ends at its last sample. */
   function endSegment(stopMs) {
-    const roundedMs = isTime(stopMs) ? Math.round(stopMs) : null;
-    if (state.segment) pass(state, endTimeline(state.segment.timeline, roundedMs), settled);
+    if (!state.segment) return;
+    const { timeline } = state.segment;
+    const rest = endTimeline(timeline, isTime(stopMs) ? Math.round(stopMs) : null);
+    pass(state, rest, settled);
+    state.endedMs += rest.endMs - timeline.startMs;
     state.segment = null;
     liveFigures.reset();
   }
@@ -68,6 +81,13 @@ export function createEstimator(checkpoint, trim) {
       const entries = addEntry(state.segment.timeline, entry);
       if (entries.length) pass(state, { entries }, settled);
       liveFigures.add(entry);
+    },
+
+    /** The time recorded so far, when the phone's clock reads `phoneMs`. */
+    elapsedS(phoneMs) {
+      const timeline = state.segment?.timeline;
+      const runningMs = timeline ? readTimeline(timeline, phoneMs).endMs - timeline.startMs : 0;
+      return (state.endedMs + runningMs) / SECOND_MS;
     },
 
     /** The `{ points, heights }` that have become final since the last call. */

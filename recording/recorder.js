@@ -19,6 +19,7 @@ const NO_TRACK = {
   distanceM: null,
   ascentM: null,
   descentM: null,
+  maxSpeedMs: null,
   altitudes: [],
   isTooShort: null,
   saveProgress: null,
@@ -31,7 +32,7 @@ const NO_TRACK = {
  * `onSavedAside` gets the id of a track that was saved because it was full.
  */
 export function createRecorder(options) {
-  const { journals, builds, tracks, now, steadyNow = now, newId, onSavedAside } = options;
+  const { journals, builds, tracks, now, newId, onSavedAside } = options;
   const { maxSamples = MAX_SAMPLES } = options;
 
   /** What each event does in each phase. One that is not listed does nothing. */
@@ -55,7 +56,7 @@ export function createRecorder(options) {
   /** The unfinished track: `{ journal, follower, rowsAtTick }`. */
   let track = null;
 
-  const journalOf = (row) => openJournal(row, journals, { now, steadyNow });
+  const journalOf = (row) => openJournal(row, journals, now);
 
   function newJournal() {
     const startMs = now();
@@ -80,12 +81,8 @@ export function createRecorder(options) {
   }
 
   async function showFigures(mostRows) {
-    const { journal, follower } = track;
-    const figures = await follower.figures(mostRows);
-    if (!figures) return;
-    const { durationS, ...shown } = figures;
-    const isEnded = journal.segments.at(-1).isClosed;
-    state.setState(isEnded ? { ...shown, elapsedS: durationS } : shown);
+    const figures = await track.follower.figures(mostRows);
+    if (figures) state.setState(figures);
   }
 
   /** A failure shows as `writeError`, and the next write tries again. */
@@ -178,7 +175,6 @@ export function createRecorder(options) {
   function tick() {
     const { journal, rowsAtTick } = track;
     journal.extendSegment();
-    state.setState({ elapsedS: journal.elapsedS() });
     track.rowsAtTick = journal.rowCount();
     // With no samples coming, only this shows after a kill how long the track ran.
     return Promise.all([rowsAtTick === journal.rowCount() && write(), showFigures()]);
@@ -187,7 +183,6 @@ export function createRecorder(options) {
   function endSegment() {
     track.journal.extendSegment();
     track.journal.closeSegment();
-    state.setState({ elapsedS: track.journal.elapsedS() });
   }
 
   function pause() {

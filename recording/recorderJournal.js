@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { sum } from 'd3-array';
 import { SECOND_MS } from '../utils/time.js';
-import { createSegmentClock } from './recorderClock.js';
 
 // Bounds the cost of each retry, however many samples a full disk has left waiting.
 const WRITE_BATCH = 600;
@@ -12,14 +11,13 @@ const REMEMBERED_ROWS = 60;
  * The journal of an unfinished track, new or as `store.find` gave it. Changes take effect at
  * once in memory, and `write` stores them, so that no tap waits for the disk and a failed write
  * loses nothing. A segment's `endMs` is the last moment that it is known to have run. Reading needs
- * no `clocks`.
+ * no `now`.
  */
-export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store, clocks) {
+export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store, now) {
   const writes = new Mutex();
   const unwrittenSegments = new Map();
   const newest = [];
   let writtenCount = rowCount;
-  let clock = clocks && createSegmentClock(clocks);
 
   const isWritten = () => writtenCount === rowCount && !unwrittenSegments.size;
   const newestFrom = (first, count) => {
@@ -56,14 +54,13 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
     elapsedS: () => sum(segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs)) / SECOND_MS,
 
     beginSegment(startMs) {
-      clock = createSegmentClock(clocks);
       const segment = (segments.at(-1)?.segment ?? -1) + 1;
       setSegment(segments.length, { segment, startMs, endMs: startMs, isClosed: false });
     },
 
     /** Notes that the segment is running now, and whether that is with no screen open. */
     extendSegment({ isUnattended = false } = {}) {
-      changeSegment({ endMs: clock.now(), ...(isUnattended && { unattendedMs: clocks.now() }) });
+      changeSegment({ endMs: now(), ...(isUnattended && { unattendedMs: now() }) });
     },
 
     closeSegment() {
@@ -72,9 +69,7 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
 
     add(samples) {
       const { segment } = segments.at(-1);
-      for (const sample of samples) {
-        newest.push({ ...sample, timeMs: clock.timeOf(sample), segment });
-      }
+      for (const sample of samples) newest.push({ ...sample, segment });
       rowCount += samples.length;
     },
 

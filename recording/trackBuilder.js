@@ -1,5 +1,5 @@
 import { yieldToUi } from '../utils/yieldToUi.js';
-import { createEstimator } from './estimator.js';
+import { ESTIMATOR_VERSION, createEstimator } from './estimator.js';
 import { addToOverview, createOverviewDraft, overviewOf } from './overview.js';
 
 // The estimator gets through this many rows in a frame or two. Reading the next lets taps in.
@@ -19,7 +19,8 @@ const FIRST_CHECKPOINT = { position: 0, begunCount: 0, counts: { points: 0, heig
  * stores there what has settled. `part` is a trim's `{ fromS, toS }`.
  */
 export async function openTrackBuilder(journal, output, part) {
-  const checkpoint = (await output.loadCheckpoint()) ?? FIRST_CHECKPOINT;
+  const stored = await output.loadCheckpoint();
+  const checkpoint = stored?.estimator.version === ESTIMATOR_VERSION ? stored : FIRST_CHECKPOINT;
   const estimator = createEstimator(checkpoint.estimator, part);
   const overview = checkpoint.overview ?? createOverviewDraft();
   let { position, begunCount, counts } = checkpoint;
@@ -55,7 +56,7 @@ export async function openTrackBuilder(journal, output, part) {
 
   return {
     rowsLeft: () => journal.rowCount() - position,
-    live: () => estimator.live(),
+    live: () => ({ ...estimator.live(), elapsedS: estimator.elapsedS(current().endMs) }),
 
     /** False once there is nothing more to take in. */
     async step() {
@@ -110,7 +111,8 @@ export async function openTrackBuilder(journal, output, part) {
   };
 }
 
-async function buildRest(journal, output, { part, onProgress } = {}) {
+/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
+export async function finishTrack(journal, output, { part, onProgress } = {}) {
   const builder = await openTrackBuilder(journal, output, part);
   const rowCount = builder.rowsLeft();
   while (await builder.step()) {
@@ -119,11 +121,3 @@ async function buildRest(journal, output, { part, onProgress } = {}) {
   }
   return builder.finish();
 }
-
-/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
-export const finishTrack = (journal, output, options) =>
-  buildRest(journal, output, options).catch((error) => {
-    // A checkpoint that the estimator cannot use must not stand in the way of the journal.
-    if (!(error instanceof TypeError)) throw error;
-    return buildRest(journal, { ...output, loadCheckpoint: async () => null }, options);
-  });

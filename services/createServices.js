@@ -10,18 +10,12 @@ import { createWeatherServices } from './weatherServices.js';
 
 /** Everything below the screens, wired to a device. */
 export function createServices(device) {
-  const { now, steadyNow } = device.clock;
+  const { now } = device.clock;
   const { newId } = device.storage;
   const database = openStorage(device.storage);
   const settings = createSettings(device.storage);
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
-  const { recorder, library, places } = createTrackServices({
-    database,
-    now,
-    steadyNow,
-    newId,
-    placeNamer,
-  });
+  const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
   watchStorage({ storage: database, recorder, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });

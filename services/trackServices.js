@@ -6,7 +6,7 @@ import { createTrackStore } from '../storage/trackStore.js';
 import { createTrackLibrary } from './trackLibrary.js';
 
 /** Recording and saved tracks over one database, as the app and the replay commands use them. */
-export function createTrackServices({ database, now, steadyNow, newId, placeNamer }) {
+export function createTrackServices({ database, now, newId, placeNamer }) {
   const tracks = createTrackStore(database);
   const stores = {
     tracks,
@@ -23,7 +23,7 @@ export function createTrackServices({ database, now, steadyNow, newId, placeName
 
   return {
     places,
-    recorder: createRecorder({ ...stores, now, steadyNow, newId, onSavedAside }),
+    recorder: createRecorder({ ...stores, now, newId, onSavedAside }),
     library,
   };
 }

@@ -170,6 +170,31 @@ describe('under a locked Android screen', () => {
     expect(fixTimes).toEqual(range(stopMs - 99 * SECOND_MS, stopMs + 1, SECOND_MS));
   });
 
+  test('the last batch before an outage comes after it, and adds no time', async () => {
+    const { phone, user } = await walkLocked(64);
+    phone.follow(withoutFix(VALLEY));
+    await phone.wait(900);
+    phone.follow(walkFrom(displace(VALLEY, 1446, 0)));
+    await phone.wait(400);
+    await phone.unlock();
+    await user.stopAndSave();
+    expect(user.readSeconds('Duration')).toBe(1364);
+  });
+
+  test('an hour’s sleep with no fix is a gap', async () => {
+    const { phone, user } = await walkLocked(60);
+    // The wall clock moves on, and the steady one does not.
+    jest.setSystemTime(Date.now() + 3600 * SECOND_MS);
+    phone.follow(walkFrom(displace(VALLEY, 3000, 0)));
+    await phone.wait(60);
+    await phone.unlock();
+    await user.stopAndSave();
+    const [track] = phone.database.query('SELECT * FROM tracks');
+    expect(track.durationS).toBe(3720);
+    expect(track.gapS).toBeCloseTo(3600, -1);
+    expect(track.maxSpeedMs).toBeCloseTo(1.5, 1);
+  });
+
   test('pressure is stored without waiting for fixes that do not come', async () => {
     const { phone } = await walkLocked(20);
     phone.follow(withoutFix(VALLEY));

@@ -50,7 +50,6 @@ export function createRig({ path, maxSamples, open } = {}) {
         builds: createBuildStore(database),
         tracks: rig.tracks,
         now: () => timeOfFix(second) + clockAheadMs,
-        steadyNow: () => second * SECOND_MS,
         newId: () => `track ${++idCount}`,
         onSavedAside: rig.onSavedAside,
         maxSamples,
@@ -60,10 +59,14 @@ export function createRig({ path, maxSamples, open } = {}) {
 
     /** The next seconds' fixes, in one batch. */
     ride(seconds, change) {
-      const fixes = numberedFixes(second + 1, seconds).map((fix) => ({ ...fix, ...change }));
+      const fixes = numberedFixes(second + 1, seconds).map((fix) => ({
+        ...fix,
+        ...change,
+        timeMs: fix.timeMs + clockAheadMs,
+      }));
       second += seconds;
       delivered.push(...fixes);
-      return rig.recorder.add(fixes.map((fix) => ({ ...fix, timeMs: fix.timeMs + clockAheadMs })));
+      return rig.recorder.add(fixes);
     },
 
     async save() {
