@@ -1,10 +1,10 @@
-import { least, pairs } from 'd3-array';
+import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Typography } from './Typography.jsx';
-import { labelWidthPx, spacedLabels, valueDomain } from './chartAxes.js';
+import { labelWidthPx, pointNear, spacedLabels, valueDomain } from './chartAxes.js';
 import { svgPath } from './svgPath.js';
 import { colors, fonts } from './theme.js';
 import { useSize } from './useSize.js';
@@ -46,8 +46,9 @@ function layOut(runs, xDomain, minYRange, width) {
 
 /**
  * Unbroken `runs` of `{ x, y }`, with dashes across the gaps. `xAxis` has a `domain`,
- * `ticks(count)` and `label(x)`, and `events` are `{ x, label }`. A touch picks the nearest point,
- * which `describe` words and `onPick` hears of. `overlay(x)` may lay views over the chart.
+ * `ticks(count)` and `label(x)`, `events` are `{ x, label }`, and `band` is a range of x to mark. A
+ * touch picks a point, which `describe` words and `onPick` hears of. `overlay(x)` may lay views over
+ * the chart.
  */
 export function LineChart({
   label,
@@ -57,6 +58,8 @@ export function LineChart({
   minYRange,
   color,
   events = [],
+  band,
+  peakReachPx = 0,
   describe,
   onPick,
   overlay,
@@ -69,8 +72,8 @@ export function LineChart({
     [runs, fromX, toX, minYRange, width],
   );
   const [left, right] = x.range();
-  const nearest = (atX) => least(runs.flat(), (point) => Math.abs(point.x - atX));
-  const picked = pickedX !== null && pickedX >= fromX && pickedX <= toX && nearest(pickedX);
+  const picked =
+    pickedX !== null && pickedX >= fromX && pickedX <= toX && pointNear(runs.flat(), pickedX, 0);
   const xLabels = spacedLabels(
     xAxis.ticks((right - left) / X_TICK_PX).map((at) => ({ px: x(at), text: xAxis.label(at) })),
     width,
@@ -79,7 +82,8 @@ export function LineChart({
   const ink = { ...STROKE, stroke: colors[color] };
 
   function pick({ nativeEvent }) {
-    const point = nearest(x.invert(nativeEvent.locationX));
+    const reach = x.invert(peakReachPx) - x.invert(0);
+    const point = pointNear(runs.flat(), x.invert(nativeEvent.locationX), reach);
     setPickedX(point.x);
     onPick?.(point);
   }
@@ -102,6 +106,14 @@ export function LineChart({
         >
           <View className="pointer-events-none">
             <Svg width="100%" height={HEIGHT}>
+              {band && (
+                <Path
+                  d={`${upright(band[0])}H${x(band[1])}V${TOP}Z`}
+                  fill={colors.track}
+                  fillOpacity={0.2}
+                  stroke={colors.track}
+                />
+              )}
               <Path
                 d={[
                   ...[BOTTOM, ...y.ticks(Y_TICKS).map(y)].map((px) => `M${left},${px}H${right}`),

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { services } from '../services/index.js';
+import { HOUR_S } from '../utils/time.js';
 import { preload, useLoaded } from './useLoaded.js';
 
 const { library } = services;
+// A wider view is slow to read, and the whole track's overview is fine enough for it.
+const WIDEST_CLOSE_UP_S = 8 * HOUR_S;
 const useRevision = () => useStore(library.state, ({ revision }) => revision);
 
 export const useTracks = () => useLoaded(library.list, useRevision());
@@ -42,4 +45,21 @@ export function useTrackOverview(track) {
   const needsName = track.placeName === null && Boolean(data ?? loading.problem);
   useEffect(() => void (needsName && library.namePlace(track.id)), [track.id, needsName]);
   return { data, ...loading };
+}
+
+/** What Trim needs of a whole track: its index, and a finer overview of a narrow `view`. */
+export function useTrimData(whole, view) {
+  const [loadIndex] = useState(() => () => library.index(whole));
+  const { data: index } = useLoaded(loadIndex);
+  const loadCloseUp = useCallback(
+    async () =>
+      index &&
+      view?.toS - view?.fromS < WIDEST_CLOSE_UP_S && {
+        view,
+        ...(await library.closeUp(index, view)),
+      },
+    [index, view],
+  );
+  const { data: closeUp } = useLoaded(loadCloseUp);
+  return { index, closeUp: closeUp?.view === view ? closeUp : null };
 }

@@ -2,6 +2,7 @@ import { groups, sort, sum } from 'd3-array';
 import { haversineM } from '../utils/geo.js';
 import { thinRun } from '../utils/thinRun.js';
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { recordedSOf } from './recordedTime.js';
 import { addToPath, createPath } from './thinPath.js';
 
 // What a track's map and charts draw. It is thinned as the track is built, so that it is ready at
@@ -13,6 +14,7 @@ const LONG_STEP_MS = 10 * SECOND_MS;
 export const createOverviewDraft = () => ({
   spanMs: MINUTE_MS,
   previous: null,
+  fastest: null,
   path: createPath(),
   runs: { distance: {}, altitude: {}, speed: {} },
 });
@@ -48,6 +50,8 @@ function addPoints(draft, segment, points) {
     if (speedMs !== null) speeds.push({ x, y: speedMs });
     draft.previous = { x, y: (previous?.y ?? 0) + stepM, lat, lon, segment };
     places.push(draft.previous);
+    if (speedMs > (draft.fastest?.speedMs ?? 0))
+      draft.fastest = { segment, timeMs: x, lat, lon, speedMs };
   }
   addToPath(draft.path, segment, places);
   addRun(draft, 'distance', segment, places);
@@ -61,26 +65,39 @@ export function addToOverview(draft, { points = [], heights = [] }) {
   }
 }
 
+const sinceStartS = (segmentStarts, place) =>
+  recordedSOf(segmentStarts, place) - segmentStarts[0].recordedS;
+
+/** A track's slopes, each with its `fromS` and `toS` on the overview's lines. */
+export const timedSlopes = ({ slopes, segmentStarts }) =>
+  slopes.map(({ from, to, ...figures }) => ({
+    ...figures,
+    fromS: sinceStartS(segmentStarts, from),
+    toS: sinceStartS(segmentStarts, to),
+  }));
+
 /**
  * A line to a segment, over recorded seconds, which leave out the pauses between segments.
- * `altitude` and `speed` are `{ x, y }`, and `lines` are `{ timeS, distanceM, lat, lon }`.
+ * `altitude` and `speed` are `{ x, y }`, and `lines` are `{ timeS, lat, lon }`.
  */
-export function overviewOf({ path, runs }, segmentStarts) {
+export function overviewOf({ path, runs, fastest }, segmentStarts) {
   const overRecordedTime = (series) =>
-    Object.entries(series).map(([segment, run]) => {
-      const { timeMs, recordedS } = segmentStarts.findLast((start) => start.segment <= segment);
-      const fromS = recordedS - segmentStarts[0].recordedS;
-      return run.map((point) => ({ ...point, x: fromS + (point.x - timeMs) / SECOND_MS }));
-    });
+    Object.entries(series).map(([segment, run]) =>
+      run.map((point) => ({
+        ...point,
+        x: sinceStartS(segmentStarts, { segment: Number(segment), timeMs: point.x }),
+      })),
+    );
   const shapes = overRecordedTime(path.lines);
   return {
     // The shape alone would not tell where the user was at a given time on a straight road.
     lines: overRecordedTime(runs.distance).map((timed, index) =>
       inTimeOrder(timed.concat(shapes[index]))
         .filter(({ x }, at, places) => x !== places[at - 1]?.x)
-        .map(({ x, y, lat, lon }) => ({ timeS: x, distanceM: y, lat, lon })),
+        .map(({ x, lat, lon }) => ({ timeS: x, lat, lon })),
     ),
     altitude: overRecordedTime(runs.altitude),
     speed: overRecordedTime(runs.speed),
+    fastest: fastest && { ...fastest, timeS: sinceStartS(segmentStarts, fastest) },
   };
 }

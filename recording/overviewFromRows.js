@@ -1,35 +1,24 @@
-import { SECOND_MS } from '../utils/time.js';
-import { addToOverview, createOverviewDraft, overviewOf } from './overview.js';
-import { addPlace, createTrackStats, trackStatsOf } from './trackStats.js';
+import { withMovingTime } from './earlierMovingTime.js';
+import { addToOverview, createOverviewDraft, overviewOf, timedSlopes } from './overview.js';
+import { addPlace, createTrackStats, isPoint, trackStatsOf } from './trackStats.js';
 
-/** Where only the pauses' total is known, each is taken to last from one point to the next. */
-function estimateStarts({ startedAt, endedAt, durationS }, runs) {
-  const latestMs = Date.parse(endedAt) - durationS * SECOND_MS;
-  let [timeMs, lastMs] = [Date.parse(startedAt), null];
-  return Object.entries(runs).map(([segment, run]) => {
-    if (lastMs !== null) timeMs = Math.min(timeMs + run[0].x - lastMs, latestMs);
-    lastMs = run.at(-1).x;
-    return { segment: Number(segment), timeMs, recordedS: 0 };
-  });
-}
-
-/** For a track that has no stored overview. One of format 1 also gets its `uphill` and `downhill`. */
-export async function overviewFromRows(track, pointPages, heightPages) {
-  const draft = createOverviewDraft();
-  const stats = track.uphill ? null : createTrackStats(Date.parse(track.startedAt));
-  let last = null;
-  for await (const points of pointPages) {
-    addToOverview(draft, { points });
-    for (const point of stats ? points : []) {
-      const stepS = last?.segment === point.segment ? (point.timeMs - last.timeMs) / SECOND_MS : 0;
-      const movingS = (last?.movingS ?? 0) + stepS * (track.movingS / track.durationS || 1);
-      addPlace(stats, (last = { ...point, movingS }));
-    }
+/** For a track that has no stored overview: a trimmed one, or one of an earlier format. */
+export async function overviewFromRows({ segmentStarts, movingS }, placePages) {
+  const [draft, stats] = [createOverviewDraft(), createTrackStats(segmentStarts[0].timeMs)];
+  let first;
+  for await (const places of withMovingTime(placePages)) {
+    first ??= places[0];
+    const heights = places.filter((place) => !isPoint(place));
+    addToOverview(draft, { points: places.filter(isPoint), heights });
+    for (const place of places) addPlace(stats, place);
   }
-  if (!draft.previous) throw new Error('The points of this track were lost to a damaged file.');
-  for await (const heights of heightPages) addToOverview(draft, { heights });
+  if (!stats.pointCount) throw new Error('The points of this track were lost to a damaged file.');
 
-  const { uphill, downhill } = stats ? trackStatsOf(stats) : track;
-  const starts = track.segmentStarts ?? estimateStarts(track, draft.runs.distance);
-  return { ...overviewOf(draft, starts), uphill, downhill };
+  // The slopes' moving time has to fit in the one that the track was saved with.
+  const share = Math.min(1, movingS / (stats.lastPlace.movingS - first.movingS) || 0);
+  const slopes = trackStatsOf(stats).slopes.map((slope) => ({
+    ...slope,
+    movingS: share * slope.movingS,
+  }));
+  return { ...overviewOf(draft, segmentStarts), slopes: timedSlopes({ slopes, segmentStarts }) };
 }

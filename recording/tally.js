@@ -6,29 +6,23 @@ import { MAX_SPEED_MPS } from './limits.js';
 import { POINTS, createPointWindow } from './pointChoice.js';
 import { addPlace, createTrackStats, isPoint, trackStatsOf, withMeanSpeeds } from './trackStats.js';
 
-// Adds up a track from its segments' conditioned rows, keeping only the part that a trim leaves.
+// Adds up a track from its segments' conditioned rows.
 
 // A shorter loss of signal, or one that ends nearer to where it began, changes no figure much.
 const GAP = { shortestS: 60, shortestM: 50 };
-// A spoofed receiver stands within this reach. So many places are an hour of the walker's climb.
+// A spoofed receiver stands within this reach. So many places hold some 450 m of climbing.
 const NOWHERE = { withinM: 50, mostPlaces: 150 };
 // A sensor that gave a smaller share of the heights is not named as their source.
 const LEAST_SOURCE_SHARE = 0.05;
 // More slices would be finer than the line that draws them.
 const SPARKLINE_SLICES = 64;
 
-export const createTally = ({ fromS = 0, toS = null }) => ({
-  trim: {
-    fromMs: Math.round(fromS * SECOND_MS),
-    toMs: toS === null ? null : Math.round(toS * SECOND_MS),
-  },
-  recordedMs: 0,
+export const createTally = () => ({
+  durationS: 0,
   clockMs: null,
   lineCount: 0,
   segment: null,
   segmentStarts: [],
-  endedAtMs: null,
-  durationS: 0,
   movingS: 0,
   gapS: 0,
   gapM: 0,
@@ -49,29 +43,24 @@ const openLine = (tally, isAfterJump) => ({
 });
 
 function openSegment(tally, startMs) {
-  const { trim, recordedMs, clockMs, lineCount } = tally;
+  const { durationS, clockMs, lineCount } = tally;
   // The clock may have been set back while the app was closed.
   const shiftMs = clockMs === null ? 0 : Math.max(0, clockMs + 1 - startMs);
-  const skippedMs = Math.max(0, trim.fromMs - recordedMs);
-  return {
-    index: lineCount,
-    shiftMs,
-    fromMs: startMs + shiftMs + skippedMs,
-    toMs: trim.toMs === null ? Number.MAX_SAFE_INTEGER : startMs + shiftMs + trim.toMs - recordedMs,
-    recordedS: (recordedMs + skippedMs) / SECOND_MS,
-    isEmpty: true,
-    lastFix: null,
-    line: openLine(tally, false),
-  };
+  const fromMs = startMs + shiftMs;
+  tally.segmentStarts.push({ segment: lineCount, timeMs: fromMs, recordedS: durationS });
+  tally.stats ??= createTrackStats(fromMs);
+  return { shiftMs, fromMs, lastFix: null, line: openLine(tally, false) };
 }
 
-/** Counts the time since the last fix if it was a gap. At Start and Stop there is no `fix`. */
+/** `gapM` is null where no line bridges it. */
+export const isGap = (gapS, gapM) => gapS >= GAP.shortestS && (gapM ?? Infinity) >= GAP.shortestM;
+
+/** Counts the time since the last fix if it was a gap. At Stop and a jump there is no `fix`. */
 function countGap(tally, timeMs, fix) {
   const { lastFix, fromMs } = tally.segment;
   const gapS = (timeMs - (lastFix?.timeMs ?? fromMs)) / SECOND_MS;
-  if (gapS < GAP.shortestS) return;
   const gapM = lastFix && fix ? haversineM(lastFix, fix) : null;
-  if (gapM !== null && gapM < GAP.shortestM) return;
+  if (!isGap(gapS, gapM)) return;
   tally.gapS += gapS;
   tally.gapM += gapM ?? 0;
 }
@@ -138,31 +127,20 @@ function addToLine(tally, rows, ending, settled) {
  */
 export function addRows(tally, { startMs, rows, endMs }, settled) {
   const segment = (tally.segment ??= openSegment(tally, startMs));
-  const { index, fromMs, toMs, shiftMs, recordedS } = segment;
+  const { shiftMs } = segment;
   const shifted = shiftMs ? rows.map((row) => ({ ...row, timeMs: row.timeMs + shiftMs })) : rows;
-  const kept = shifted.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
-  // The track starts with the first segment that the trim leaves anything of.
-  if (segment.isEmpty && !tally.segmentStarts.length) tally.stats = createTrackStats(fromMs);
-  segment.isEmpty &&= !kept.length;
-
   let from = 0;
-  kept.forEach(({ isAfterJump }, at) => {
+  shifted.forEach(({ isAfterJump }, at) => {
     if (!isAfterJump) return;
-    addToLine(tally, kept.slice(from, at), 'jump', settled);
+    addToLine(tally, shifted.slice(from, at), 'jump', settled);
     segment.line = openLine(tally, true);
     from = at;
   });
-  addToLine(tally, kept.slice(from), endMs === null ? null : 'stop', settled);
+  addToLine(tally, shifted.slice(from), endMs === null ? null : 'stop', settled);
   if (endMs === null) return;
 
-  const untilMs = Math.min(endMs + shiftMs, toMs);
-  if (!segment.isEmpty || untilMs > fromMs) {
-    tally.segmentStarts.push({ segment: index, timeMs: fromMs, recordedS });
-    countGap(tally, untilMs, null);
-    tally.durationS += (untilMs - fromMs) / SECOND_MS;
-    tally.endedAtMs = untilMs;
-  }
-  tally.recordedMs += endMs - startMs;
+  countGap(tally, endMs + shiftMs, null);
+  tally.durationS += (endMs - startMs) / SECOND_MS;
   tally.clockMs = endMs + shiftMs;
   tally.segment = null;
 }
@@ -175,11 +153,11 @@ function heightSourceOf({ barometer, gps }) {
 
 /** The figures of a tally whose segments are all closed. */
 export function statsOf(tally) {
-  const { segmentStarts, endedAtMs, durationS, movingS, gapS, gapM, hasDiscardedSpeeds } = tally;
+  const { segmentStarts, clockMs, durationS, movingS, gapS, gapM, hasDiscardedSpeeds } = tally;
   return withMeanSpeeds({
     ...trackStatsOf(tally.stats),
     startedAtMs: segmentStarts[0].timeMs,
-    endedAtMs,
+    endedAtMs: clockMs,
     durationS,
     movingS,
     gapS,

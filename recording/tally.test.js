@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { altered, asSegment, outingAlong } from '../simulation/outingLegs.js';
 import { WALK, expectStats, forAll, statsOf, trackOf, without } from '../testing/trackChecks.js';
-import { HOUR_MS, SECOND_MS } from '../utils/time.js';
 import { addRows, createTally, statsOf as tallied } from './tally.js';
 
 const START_MS = WALK[0].timeMs;
@@ -15,7 +14,7 @@ function tallyOf(samples) {
     speedMps: sample.speedMs,
     movingS: Number(at > 0 && (sample.speedMs > 0 || sample.altM !== samples[at - 1].altM)),
   }));
-  const [tally, settled] = [createTally({}), { points: [], heights: [] }];
+  const [tally, settled] = [createTally(), { points: [], heights: [] }];
   for (let from = 0; from < rows.length; from += 100) {
     const endMs = from + 100 < rows.length ? null : rows.at(-1).timeMs;
     addRows(tally, { startMs: START_MS, rows: rows.slice(from, from + 100), endMs }, settled);
@@ -111,37 +110,4 @@ test.each([
 test('one point in each of two segments is no track', () => {
   const rest = (lat) => asSegment(outingAlong([{ durationS: 30 }], { origin: { lat } }));
   expect(trackOf([rest(47), rest(48)])).toBeNull();
-});
-
-describe('a trim', () => {
-  const laterMs = START_MS + HOUR_MS;
-  const drive = outingAlong([{ durationS: 200, speedMs: 20 }], { startMs: laterMs });
-  const SEGMENTS = [asSegment(WALK), asSegment(drive)];
-
-  test('drops a drive home from every figure', () => {
-    expectStats(trackOf(SEGMENTS, { fromS: 100, toS: 400 }).stats, {
-      startedAtMs: START_MS + 100 * SECOND_MS,
-      endedAtMs: START_MS + 400 * SECOND_MS,
-      durationS: 300,
-      movingS: 300,
-      distanceM: [480, 1],
-      maxSpeedMs: [1.6, 0.01],
-    });
-  });
-
-  test('counts in recorded time, across segments', () => {
-    expectStats(trackOf(SEGMENTS, { fromS: 450, toS: 550 }).stats, {
-      durationS: 100,
-      distanceM: [1080, 1],
-      segmentStarts: [
-        { segment: 0, timeMs: START_MS + 450 * SECOND_MS, recordedS: 450 },
-        { segment: 1, timeMs: laterMs, recordedS: 500 },
-      ],
-    });
-  });
-
-  test('that keeps everything changes nothing, and one that keeps nothing is too short', () => {
-    expect(trackOf(SEGMENTS, { fromS: 0, toS: 700 })).toEqual(trackOf(SEGMENTS));
-    expect(trackOf(SEGMENTS, { fromS: 20, toS: 21 })).toBeNull();
-  });
 });

@@ -10,9 +10,9 @@ import { addToSlopes, bridgeSlopes, createSlopes, slopeTotals, slopesOf } from '
 // Each holds the track's `movingS` so far. The state is plain JSON. Nothing counts between segments.
 
 const SMOOTHING_POINTS = 5;
-const WARM_UP_MS = 10 * SECOND_MS;
+export const WARM_UP_S = 10;
 // No shorter than the warm-up, so that a stay at Start outlasts it.
-export const STAY_S = 10;
+const STAY_S = 10;
 
 const REACH = (SMOOTHING_POINTS - 1) / 2;
 
@@ -55,7 +55,7 @@ function endAverage(state) {
   state.window = [];
 }
 
-function endSegment(state) {
+export function endSegment(state) {
   endAverage(state);
   endClimbs(state.climbs);
   state.lastPoint = null;
@@ -89,7 +89,7 @@ function countPoint(state, point) {
   state.pointCount++;
   if (speedMs !== null) {
     state.maxSpeedMs = Math.max(state.maxSpeedMs ?? speedMs, speedMs);
-    if (timeMs - state.startedAtMs >= WARM_UP_MS)
+    if (timeMs - state.startedAtMs >= WARM_UP_S * SECOND_MS)
       state.minSpeedMs = Math.min(state.minSpeedMs ?? speedMs, speedMs);
   }
   if (altM === null) return;

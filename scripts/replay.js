@@ -53,7 +53,12 @@ async function replay(file, folder) {
     if (!track) return { discarded: 'Track too short' };
     if (folder) await exportTrack(track, services.library, { folder, file });
     const stats = Object.fromEntries(PRINTED.map((name) => [name, track[name]]));
-    return { ...stats, placeName: await placeNamer.lookup(track.startLat, track.startLon) };
+    const { slopes } = await services.library.overview(track);
+    return {
+      ...stats,
+      placeName: await placeNamer.lookup(track.startLat, track.startLon),
+      slopes: slopes.map(({ fromS, toS, ...figures }) => figures),
+    };
   } finally {
     await services.connection.closeAsync();
   }

@@ -40,7 +40,7 @@ test('prints a line of stats for each file, and a track that is too short is no 
   ]);
   expect(Object.keys(results[0]).join(' ')).toBe(
     'file distanceM durationS movingS maxSpeedMs minSpeedMs avgSpeedMs maxAltM minAltM avgAltM ' +
-      'ascentM descentM startLat startLon placeName pointCount uphill downhill',
+      'ascentM descentM startLat startLon placeName pointCount uphill downhill slopes',
   );
   expect(Object.keys(results[0].uphill)).toEqual(['count', 'distanceM', 'movingS', 'verticalM']);
   expect(results[0].distanceM / 1800).toBeCloseTo(1, 1);

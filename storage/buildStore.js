@@ -1,46 +1,64 @@
 import app from '../package.json' with { type: 'json' };
+import { timedSlopes } from '../recording/overview.js';
+import { deleteOtherOverviews, writeOverview } from './overviewRow.js';
 import { heightRows, pointRows } from './rowTable.js';
-import {
-  DRAFT_KEY,
-  builtKeyOf,
-  columnsOfStats,
-  countPoints,
-  deleteBuilt,
-  readTrack,
-  updateTrack,
-  wholeColumnsOf,
-} from './trackRow.js';
+import { columnsOfStats, readTrack, updateTrack } from './trackRow.js';
 
 const TABLES = { points: pointRows, heights: heightRows };
+// The positions at which a build's rows begin, unless an earlier build's are in the way.
+const START = { points: 0, heights: 0 };
 
 /** Replaces whatever lies from `first` on, such as the rows of a checkpoint that was not used. */
-async function writeRows(sql, builtKey, { first, ...rows }) {
+export async function writeRows(sql, trackKey, { first, ...rows }, start = START) {
   for (const [name, table] of Object.entries(TABLES)) {
-    const values = [builtKey, first[name]];
-    await sql.runAsync(`DELETE FROM ${name} WHERE trackKey = ? AND position >= ?`, values);
-    await table.write(sql, builtKey, first[name], rows[name]);
+    const from = start[name] + first[name];
+    await sql.runAsync(`DELETE FROM ${name} WHERE trackKey = ? AND position >= ?`, [
+      trackKey,
+      from,
+    ]);
+    await table.write(sql, trackKey, from, rows[name]);
   }
 }
 
-const writeOverview = (sql, builtKey, overview) =>
-  sql.runAsync('REPLACE INTO overviews VALUES (?, ?)', [builtKey, JSON.stringify(overview)]);
+/** A track's columns, from the last rows of its build. */
+export const builtColumns = ({ first, heights }, stats, start = START) =>
+  columnsOfStats({
+    ...stats,
+    pointsFrom: start.points,
+    pointsTo: start.points + stats.pointCount,
+    heightsFrom: start.heights,
+    heightsTo: start.heights + first.heights + heights.length,
+  });
+
+/** Makes a finished build, given as its key and columns, the track's only one. */
+export async function saveBuilt(sql, built, stats, overview) {
+  const { key, pointsFrom, heightsFrom, pointCount } = built;
+  await sql.runAsync('DELETE FROM points WHERE trackKey = ? AND position < ?', [key, pointsFrom]);
+  await sql.runAsync('DELETE FROM heights WHERE trackKey = ? AND position < ?', [key, heightsFrom]);
+  const stored = await sql.getFirstAsync(
+    'SELECT count(*) AS count FROM points WHERE trackKey = ?',
+    [key],
+  );
+  // The first ones may have gone into a file that has since been set aside as damaged.
+  if (stored.count !== pointCount) throw new Error('Some points were not stored. Try again.');
+  await deleteOtherOverviews(sql, built);
+  await writeOverview(sql, built, { ...overview, slopes: timedSlopes(stats) });
+  await updateTrack(sql, key, { status: 'saved', release: app.version });
+}
 
 /** Where a track builder's points, heights, checkpoints, figures and overview go. */
 export function createBuildStore(database) {
-  // Another release's estimator may read a checkpoint differently.
-  const stampOf = ({ id }) => `${app.version} ${id}`;
-
-  /** Does nothing to a track that is gone, or no longer has this status. */
-  const writeWhile = (status, trackKey, job, options) =>
+  /** Does nothing to a track that is gone, or saved. */
+  const writeWhileRecording = (journal, job, options) =>
     database.write(async (sql) => {
-      const track = await readTrack(sql, status, 'key', trackKey);
+      const track = await readTrack(sql, 'recording', 'key', journal.key());
       if (track) await job(sql, track);
     }, options);
 
   return {
     /** For an unfinished track. Its rows stay where they are when it is saved. */
     ofRecording: (journal) => ({
-      /** Null unless it is this release's, for this track, and all its rows are there. */
+      /** Null unless it is this track's, and all its rows are there. */
       async loadCheckpoint() {
         const row = await database.read((sql) =>
           sql.getFirstAsync(
@@ -52,7 +70,7 @@ export function createBuildStore(database) {
           ),
         );
         const checkpoint = row && JSON.parse(row.json);
-        const isOwn = checkpoint?.stamp === stampOf(journal);
+        const isOwn = checkpoint?.stamp === journal.id;
         const hasRows = (name) => row[name] === checkpoint.counts[name];
         return isOwn && Object.keys(TABLES).every(hasRows) ? checkpoint : null;
       },
@@ -60,57 +78,24 @@ export function createBuildStore(database) {
       store(rows, checkpoint) {
         async function write(sql, { key }) {
           await writeRows(sql, key, rows);
-          const json = JSON.stringify({ ...checkpoint, stamp: stampOf(journal) });
+          const json = JSON.stringify({ ...checkpoint, stamp: journal.id });
           await sql.runAsync('REPLACE INTO checkpoints VALUES (?, ?, ?)', [
             key,
             checkpoint.position,
             json,
           ]);
         }
-        return writeWhile('recording', journal.key(), write, { isSynced: false });
+        return writeWhileRecording(journal, write, { isSynced: false });
       },
 
       finish: (rows, stats, overview) =>
-        writeWhile('recording', journal.key(), async (sql, { key }) => {
+        writeWhileRecording(journal, async (sql, { key }) => {
           await writeRows(sql, key, rows);
-          await writeOverview(sql, key, overview);
+          const columns = builtColumns(rows, stats);
+          await updateTrack(sql, key, columns);
+          await saveBuilt(sql, { ...columns, key }, stats, overview);
           await sql.runAsync('DELETE FROM checkpoints WHERE trackKey = ?', [key]);
-          await updateTrack(sql, key, { ...columnsOfStats(stats), status: 'saved' });
         }),
     }),
-
-    /** For building a saved track again, whole or with a `trim`. One at a time. */
-    ofSaved: (trackKey, trim) => ({
-      loadCheckpoint: async () => null,
-
-      store: (rows) =>
-        writeWhile('saved', trackKey, (sql) => writeRows(sql, DRAFT_KEY, rows), {
-          isSynced: false,
-        }),
-
-      finish: (rows, stats, overview) =>
-        writeWhile('saved', trackKey, async (sql, track) => {
-          const builtKey = builtKeyOf({ key: trackKey, trim });
-          await writeRows(sql, DRAFT_KEY, rows);
-          // Salvaging a damaged file in the meantime uses the draft too.
-          if ((await countPoints(sql, DRAFT_KEY)) !== stats.pointCount)
-            throw new Error('Try again.');
-          await deleteBuilt(sql, builtKey);
-          for (const name of Object.keys(TABLES)) {
-            const move = `UPDATE ${name} SET trackKey = ? WHERE trackKey = ?`;
-            await sql.runAsync(move, [builtKey, DRAFT_KEY]);
-          }
-          await writeOverview(sql, builtKey, overview);
-          const trimmed = trim && { trim, whole: wholeColumnsOf(track), placeName: null };
-          await updateTrack(sql, trackKey, { ...columnsOfStats(stats), ...trimmed });
-        }),
-    }),
-
-    /** Drops a trim. */
-    restore: (trackKey) =>
-      writeWhile('saved', trackKey, async (sql, track) => {
-        await deleteBuilt(sql, -trackKey);
-        await updateTrack(sql, trackKey, { ...wholeColumnsOf(track), trim: null, whole: null });
-      }),
   };
 }

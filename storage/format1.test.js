@@ -61,10 +61,13 @@ test('a track’s chart runs on the times of its segments, as Trim does', async 
   ]);
 });
 
-test('segments whose times a clock change has spoilt are not used for a chart', async () => {
+test('segments whose times a clock change has spoilt give way to the points’ times', async () => {
   await services.connection.execAsync('UPDATE segments SET startMs = startMs - 3600000');
   const [, { id }] = await services.library.list();
-  expect((await services.library.find(id)).segmentStarts).toBeNull();
+  const track = await services.library.find(id);
+  const { lines } = await services.library.overview(track);
+  expect([lines[0][0].timeS, lines[1][0].timeS]).toEqual([0, lines[0].at(-1).timeS]);
+  expect(lines[1].at(-1).timeS).toBeCloseTo(track.durationS, -1);
 });
 
 test('the unfinished track is offered, and can be saved', async () => {

@@ -4,7 +4,7 @@ import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
 import { openTrackServices } from '../scripts/lib/nodeServices.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import expected from './format2/expected.json' with { type: 'json' };
-import { openDatabase } from './schema.js';
+import { COMPLETE_EARLIER_ROWS, openDatabase } from './schema.js';
 import { createTrackStore } from './trackStore.js';
 
 const inScratch = scratchFolder();
@@ -17,16 +17,13 @@ beforeEach(() => {
 });
 afterEach(() => services.connection.closeAsync());
 
-async function valuesOf(pages) {
-  const rows = [];
-  for await (const page of pages) rows.push(...page.map(Object.values));
+async function rowsOf(track) {
+  const rows = { points: [], heights: [] };
+  for await (const page of tracks.placePagesOf(track))
+    for (const { movingS, ...place } of page)
+      rows['lat' in place ? 'points' : 'heights'].push(Object.values(place));
   return rows;
 }
-
-const rowsOf = async (track) => ({
-  points: await valuesOf(tracks.pagesOf(track)),
-  heights: await valuesOf(tracks.heightPagesOf(track)),
-});
 
 test('it ends up with the same tables as a new file', async () => {
   const schemaOf = (database) =>
@@ -37,13 +34,34 @@ test('it ends up with the same tables as a new file', async () => {
 });
 
 test('the trimmed track is there, and its whole can be restored', async () => {
-  expect(await tracks.find(expected.track.id)).toMatchObject(expected.track);
-  expect(await rowsOf((await tracks.list())[0])).toEqual(expected.trimmedRows);
+  const trimmed = await tracks.find(expected.track.id);
+  expect(trimmed).toMatchObject({ ...expected.track, release: null });
+  expect(await rowsOf(trimmed)).toEqual(expected.trimmedRows);
 
   await tracks.trim(expected.track, null);
   const whole = await tracks.find(expected.track.id);
   expect(whole).toMatchObject(expected.track.whole);
   expect(await rowsOf(whole)).toEqual(expected.wholeRows);
+});
+
+test('its rows are migrated once, however often that is asked for', async () => {
+  const track = await tracks.find(expected.track.id);
+  await services.connection.execAsync(COMPLETE_EARLIER_ROWS);
+  expect(await tracks.find(track.id)).toEqual(track);
+  expect(await rowsOf(track)).toEqual(expected.trimmedRows);
+});
+
+test('the trimmed track can be trimmed anew, and recalculated', async () => {
+  const { id, name, whole } = expected.track;
+  const trim = { fromS: 1, toS: whole.durationS };
+  await tracks.trim(expected.track, trim);
+  expect(await tracks.find(id)).toMatchObject({
+    distanceM: expect.closeTo(whole.distanceM),
+    ascentM: expect.closeTo(whole.ascentM),
+    movingS: whole.movingS,
+  });
+  expect(await tracks.recalculate(expected.track)).toBe(true);
+  expect(await tracks.find(id)).toMatchObject({ name, trim, release: expect.any(String) });
 });
 
 test('the unfinished track is saved up to the last moment that it ran', async () => {

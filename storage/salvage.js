@@ -1,9 +1,7 @@
 import { formatDateTime } from '../utils/format.js';
 import { copyReadable } from './copyReadable.js';
 import { unlessDamaged } from './failure.js';
-import { createRebuilder } from './rebuild.js';
-import { COMPLETE_FORMAT_1_ROWS } from './schema.js';
-import { builtKeyOf, countPoints, deleteBuilt, toTrack, updateTrack } from './trackRow.js';
+import { COMPLETE_EARLIER_ROWS } from './schema.js';
 
 const WEATHER = ['weather_history', 'weather_state'];
 const TABLES = ['tracks', 'segments', 'journal', 'points', 'heights', 'checkpoints', ...WEATHER];
@@ -25,7 +23,6 @@ const FIND_ORPHANS = `
 /** Gives a new row to each track whose own was lost. */
 async function fillInTracks(sql) {
   for (const { key, startMs, wasSaved } of await sql.getAllAsync(FIND_ORPHANS)) {
-    await deleteBuilt(sql, -key);
     await sql.runAsync(
       'INSERT INTO tracks (key, id, name, status, startedAt) VALUES (?, hex(randomblob(16)), ?, ?, ?)',
       [
@@ -36,27 +33,6 @@ async function fillInTracks(sql) {
       ],
     );
   }
-}
-
-/** Builds a saved track again if it has lost points or heights. True if it had. */
-async function mend(track, isLost, database) {
-  async function hasLostRows(version) {
-    const builtKey = builtKeyOf(version);
-    const count = await database.read((sql) => countPoints(sql, builtKey));
-    return count !== version.pointCount || isLost('heights', builtKey);
-  }
-  const isWholeHit = await hasLostRows(track.whole ?? track);
-  if (!isWholeHit && !(track.trim && (await hasLostRows(track)))) return false;
-
-  const { rebuild, trim } = createRebuilder(database);
-  await trim(track, null);
-  const isBuilt = isWholeHit && (await rebuild(track, null));
-  if (track.trim) await trim(track, track.trim);
-  // Without figures it cannot be listed. As an unfinished track it can at least be discarded.
-  if (!isBuilt && !track.pointCount) {
-    await database.write((sql) => updateTrack(sql, track.key, { status: 'recording' }));
-  }
-  return true;
 }
 
 /**
@@ -75,15 +51,13 @@ export async function salvage(damaged, database) {
     if (hasLoss('segments')) await sql.execAsync(FILL_IN_SEGMENTS);
     await fillInTracks(sql);
     // The damage may have kept the file from being migrated.
-    await sql.execAsync(COMPLETE_FORMAT_1_ROWS);
+    await sql.execAsync(COMPLETE_EARLIER_ROWS);
     return sql.getAllAsync('SELECT * FROM tracks ORDER BY key');
   });
 
-  const incompleteTracks = [];
-  for (const track of rows.map(toTrack)) {
-    const needsJournal = track.status !== 'saved' || (await mend(track, isLost, database));
-    if (needsJournal && isLost('journal', track.key)) incompleteTracks.push(track.name);
-  }
+  const incompleteTracks = rows
+    .filter(({ key, status }) => isLost(status === 'saved' ? 'points' : 'journal', key))
+    .map(({ name }) => name);
   return {
     hasLostAll: TABLES.every(hasLoss) && !rows.length,
     incompleteTracks,

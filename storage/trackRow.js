@@ -20,6 +20,11 @@ const STATS = [
   'startLon',
   'segmentStarts',
   'pointCount',
+  // The track's rows are those from these positions, up to but not including those.
+  'pointsFrom',
+  'heightsFrom',
+  'pointsTo',
+  'heightsTo',
 ];
 const JSON_COLUMNS = ['uphill', 'downhill', 'segmentStarts', 'trim', 'whole'];
 
@@ -32,9 +37,9 @@ export const columnsOfStats = (stats) => ({
   endedAt: new Date(stats.endedAtMs).toISOString(),
 });
 
-/** The columns that a trim changes, as they are for the untrimmed track. */
+/** The columns that a trim changes. */
 export const wholeColumnsOf = (track) =>
-  pick(track.whole ?? track, [...STATS, 'startedAt', 'endedAt', 'placeName']);
+  pick(track, [...STATS, 'startedAt', 'endedAt', 'placeName']);
 
 /** Turns a row of `tracks`, in place, into a track. A trimmed track's `whole` is the untrimmed one. */
 export function toTrack(track) {
@@ -58,21 +63,4 @@ export function updateTrack(sql, trackKey, columns) {
   });
   const names = Object.keys(columns).map((name) => `${name} = ?`);
   return sql.runAsync(`UPDATE tracks SET ${names} WHERE key = ?`, [...values, trackKey]);
-}
-
-/** The `trackKey` of a track's points, heights and overview. A trim keeps the whole track's too. */
-export const builtKeyOf = ({ key, trim }) => (trim ? -key : key);
-
-/** No track has this key. A rebuild collects its rows under it until they are swapped in. */
-export const DRAFT_KEY = 0;
-
-export async function countPoints(sql, builtKey) {
-  const select = 'SELECT count(*) AS count FROM points WHERE trackKey = ?';
-  return (await sql.getFirstAsync(select, [builtKey])).count;
-}
-
-export async function deleteBuilt(sql, builtKey) {
-  for (const table of ['points', 'heights', 'overviews', 'checkpoints']) {
-    await sql.runAsync(`DELETE FROM ${table} WHERE trackKey = ?`, [builtKey]);
-  }
 }

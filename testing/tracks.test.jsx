@@ -1,3 +1,4 @@
+import { outingAlong } from '../simulation/outingLegs.js';
 import { displace } from '../utils/geo.js';
 import { VALLEY, standingAt, walkFrom, withoutFix } from './routes.js';
 import { openApp } from './user.js';
@@ -12,7 +13,7 @@ test('a track has its place, markers and chart, and lists newest first', async (
   const { phone, user } = await openNewTrack();
   expect(user.text(/^Zermatt/)).toBeVisible();
   const markers = user.screen().getAllByTestId('marker');
-  expect(markers.map(({ props }) => props.title)).toEqual(['Start', 'End']);
+  expect(markers.map(({ props }) => props.title)).toEqual(['Start', 'End', 'Top speed']);
   expect(user.labelled('Altitude over time')).toBeVisible();
   expect(user.text('Uphill')).toBeNull();
   expect(user.text(/^Not recording/)).toBeNull();
@@ -37,7 +38,7 @@ test('the chart shows altitude or speed, and its read-out stays and marks the pa
     user.fire(user.labelled(chart), 'responderGrant', { nativeEvent: { locationX: 170 } });
   await touchMiddle('Altitude over time');
   expect(user.text(/^16[34]\d m after 0:[34]\d$/)).toBeVisible();
-  const [start, end, spot] = user
+  const [start, end, , spot] = user
     .screen()
     .getAllByTestId('marker')
     .map(({ props }) => props.coordinate.longitude);
@@ -54,6 +55,49 @@ test('the chart shows altitude or speed, and its read-out stays and marks the pa
   expect(user.read('Heights from')).toMatch(/^Barometer/);
   expect(user.read('Ended')).toMatch(/^\d\d:\d1$/);
   expect(phone.database.query('SELECT trackKey FROM overviews')).toHaveLength(1);
+});
+
+test('each climb and run is listed, and a tap marks it', async () => {
+  const leg = (way) => ({ durationS: 20, speedMs: 6, riseM: 70 * way });
+  const laps = outingAlong([1, -1, 1, -1, 1, -1, 1].map(leg), { origin: VALLEY, barometer: true });
+  const { phone, user } = await openApp();
+  await user.start(laps.map(({ timeMs, ...sample }) => sample));
+  await user.pocket(140);
+  await user.stopAndSave();
+  expect(user.read('Count up and down')).toBe('4, 3');
+  expect(user.read('Vertical up and down')).toMatch(/^\d{3} m, 1\d\d m$/);
+  expect(user.text('Climb 4')).toBeNull();
+  await user.tap('Show all 7');
+  expect(user.text('Climb 4')).toBeVisible();
+
+  const markedLines = () => phone.maps.drawn().filter(({ strokeWidth }) => strokeWidth === 6);
+  await user.tap(
+    /^Run 2, Vertical \d\d m, Distance 0\.1\d km, Moving time 0:[12]\d, Top speed 21\.\d km\/h$/,
+  );
+  const [{ coordinates: run }] = markedLines();
+  await user.tap('Next slope');
+  expect(user.screen().getByRole('heading', { name: 'Climb 3' })).toBeVisible();
+  expect(markedLines()[0].coordinates[0].longitude).toBeCloseTo(run.at(-1).longitude, 3);
+  await user.tap('Show the whole track');
+  expect(markedLines()).toEqual([]);
+});
+
+test('only a track of an earlier release can be recalculated, after a question', async () => {
+  const { phone, user } = await openNewTrack();
+  expect(user.text('Recalculate')).toBeNull();
+  await user.goBack();
+  phone.database.query('UPDATE tracks SET release = NULL, ascentM = 99');
+  await user.tap(/0\.06 km/);
+  await phone.wait(1);
+  await user.tap('Recalculate');
+  expect(user.read('Ascent')).toBe('99 m');
+  const resume = phone.database.stallAt(/FROM journal/);
+  await user.tap('Replace the figures');
+  expect(user.button(/^Recalculating/)).toBeDisabled();
+  await phone.act(resume);
+  await phone.wait(1);
+  expect(user.read('Ascent')).toBe('0 m');
+  expect(user.text('Recalculate')).toBeNull();
 });
 
 test.each([

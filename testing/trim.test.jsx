@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { displace } from '../utils/geo.js';
 import { VALLEY, standingAt, walkFrom } from './routes.js';
 import { openApp } from './user.js';
@@ -30,6 +31,7 @@ async function drag(user, name, rightPx) {
   const handle = user.screen().getByTestId(`${name} handle`);
   await user.fire(handle, 'responderGrant', { nativeEvent: { pageX: 200 } });
   await user.fire(handle, 'responderMove', { nativeEvent: { pageX: 200 + rightPx } });
+  await user.fire(handle, 'responderRelease');
 }
 
 test('a forgotten Stop is trimmed off, in the list too, and can be restored', async () => {
@@ -48,10 +50,11 @@ test('a forgotten Stop is trimmed off, in the list too, and can be restored', as
     expect(user.readNumber('Max speed')).toBeLessThan(7);
   };
   expectTheWalk();
+  const previewed = figures();
 
   await user.tap('Save trim');
   await phone.wait(1);
-  expectTheWalk();
+  expect(figures()).toEqual(previewed);
   expect(user.text('Trimmed from 2:00.')).toBeVisible();
   expect(user.text(/^Zermatt/)).toBeVisible();
 
@@ -64,6 +67,21 @@ test('a forgotten Stop is trimmed off, in the list too, and can be restored', as
   await phone.wait(1);
   expect(figures()).toEqual(whole);
   expect(user.text(/^Trimmed from/)).toBeNull();
+});
+
+test('the chart closes in on a short part of a long track', async () => {
+  const { user } = await openApp();
+  const atMinute = (minute) =>
+    standingAt({ ...VALLEY, ...displace(VALLEY, 90 * minute, 0), speedMs: 1.5 });
+  await user.start(range(12).flatMap(atMinute));
+  await user.pocket(600, { stepS: 60 });
+  await user.stopAndSave();
+  await user.tap('Trim');
+  const endPx = () => user.screen().getByTestId('End handle').props.style.left;
+  const widestPx = endPx();
+  await drag(user, 'End', -250);
+  expect(user.readSeconds('End')).toBeLessThan(70);
+  expect(endPx()).toBeGreaterThan(0.4 * widestPx);
 });
 
 test('a trim that leaves too little, or cannot be saved, says so and changes nothing', async () => {

@@ -1,22 +1,23 @@
 import { View } from 'react-native';
 import { useSettings } from '../../hooks/index.js';
+import { slopeTotals } from '../../recording/slopes.js';
 import { formatDuration, formatMeasure } from '../../utils/format.js';
 import { Card } from '../Card.jsx';
 import { Typography } from '../Typography.jsx';
 
 const figuresOf = ({ count, distanceM, movingS, verticalM }, settings) => ({
   Count: count,
+  Vertical: formatMeasure('altitude', verticalM, settings),
   Distance: formatMeasure('distance', distanceM, settings),
   'Moving time': formatDuration(movingS),
   Speed: formatMeasure('speed', distanceM / movingS, settings),
   'Vertical rate': formatMeasure('verticalRate', verticalM / movingS, settings),
 });
 
-/** The climbs and the runs side by side. A level track has neither. */
-export function SlopesCard({ slopes: { uphill, downhill } }) {
+/** The climbs and the runs side by side. */
+export function SlopesCard({ slopes }) {
   const settings = useSettings();
-  if (!uphill?.count && !downhill?.count) return null;
-  const [up, down] = [figuresOf(uphill, settings), figuresOf(downhill, settings)];
+  const [up, down] = ['up', 'down'].map((way) => figuresOf(slopeTotals(slopes, way), settings));
   return (
     <Card>
       <View className="flex-row gap-2">

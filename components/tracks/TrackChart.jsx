@@ -11,23 +11,24 @@ import { Typography } from '../Typography.jsx';
 const TITLES = { altitude: 'Altitude', speed: 'Speed' };
 // In m and m/s. They keep noise from looking like hills, or like sprints.
 const MIN_RANGES = { altitude: 20, speed: 2 };
+// A touch this near a peak reads the peak. Those of speed are far narrower than a finger.
+const PEAK_REACH_PX = { altitude: 4, speed: 12 };
 // Round steps for the time axis. d3's calendar scale took a tenth of the screen's first drawing.
 const TICKS_S = [1, 60]
   .flatMap((unitS) => [1, 2, 5, 10, 15, 30].map((count) => count * unitS))
   .concat([1, 2, 3, 6, 12, 24].map((hours) => hours * HOUR_S));
 
-function elapsedAxis(durationS) {
-  const inHours = durationS >= HOUR_S;
+function elapsedAxis({ fromS, toS }) {
+  const inHours = toS >= HOUR_S;
   const twoDigits = (count) => String(count).padStart(2, '0');
   return {
-    domain: [0, durationS],
+    domain: [fromS, toS],
     unit: inHours ? 'h:min' : 'min:s',
-    ticks: (count) =>
-      range(
-        0,
-        Math.floor(durationS) + 1,
-        TICKS_S.find((stepS) => stepS * count >= durationS) ?? TICKS_S.at(-1),
-      ),
+    ticks(count) {
+      const leastS = Math.max((toS - fromS) / count, inHours ? 60 : 1);
+      const stepS = TICKS_S.find((tickS) => tickS >= leastS) ?? TICKS_S.at(-1);
+      return range(stepS * Math.ceil(fromS / stepS), Math.floor(toS) + 1, stepS);
+    },
     label(elapsedS) {
       const count = inHours ? elapsedS / 60 : elapsedS;
       return `${Math.floor(count / 60)}:${twoDigits(count % 60)}`;
@@ -35,20 +36,25 @@ function elapsedAxis(durationS) {
   };
 }
 
-/** Altitude or speed over a track's recorded time. It has a read-out if given `onPick`. */
-export function TrackChart({ overview, durationS, opensOn, onPick, overlay }) {
+/** Altitude or speed over the `view` of a track's time. It has a read-out if given `onPick`. */
+export function TrackChart({ overview, view, opensOn, onPick, ...marks }) {
   const [measure, setMeasure] = useState(opensOn);
   const unit = unitOf(measure, useSettings());
+  const { fromS, toS } = view;
   const runs = useMemo(
-    () => overview[measure].map((run) => run.map(({ x, y }) => ({ x, y: unit.fromCanonical(y) }))),
-    [overview, measure, unit],
+    () =>
+      overview[measure]
+        .map((run) => run.filter(({ x }) => x >= fromS && x <= toS))
+        .filter((run) => run.length)
+        .map((run) => run.map(({ x, y }) => ({ x, y: unit.fromCanonical(y) }))),
+    [overview, measure, unit, fromS, toS],
   );
-  const xAxis = elapsedAxis(durationS);
+  const xAxis = elapsedAxis(view);
   const describe = ({ x, y }) =>
     `${formatDecimal(y, unit.decimals)} ${unit.symbol} after ${formatDuration(x)}`;
   return (
     <>
-      {runs.length ? (
+      {overview[measure].length ? (
         <LineChart
           label={`${TITLES[measure]} over time`}
           runs={runs}
@@ -58,7 +64,8 @@ export function TrackChart({ overview, durationS, opensOn, onPick, overlay }) {
           color="brand"
           describe={onPick && describe}
           onPick={onPick}
-          overlay={overlay}
+          peakReachPx={PEAK_REACH_PX[measure]}
+          {...marks}
         />
       ) : (
         <Typography variant="note">The phone gave no {measure} for this track.</Typography>

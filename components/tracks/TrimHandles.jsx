@@ -6,7 +6,7 @@ const KNOB_PX = 48;
 // Each knob lies on the kept side of its line, clear of the axis's labels.
 const INWARD_PX = 16;
 
-function Handle({ name, px, inwardPx, top, onMove }) {
+function Handle({ name, px, inwardPx, top, onMove, onRelease }) {
   const grabOffsetPx = useRef(0);
   function grab({ nativeEvent }) {
     grabOffsetPx.current = px - nativeEvent.pageX;
@@ -21,6 +21,7 @@ function Handle({ name, px, inwardPx, top, onMove }) {
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}
+      onResponderRelease={onRelease}
       onResponderMove={({ nativeEvent }) => onMove(nativeEvent.pageX + grabOffsetPx.current)}
     >
       <View className="h-11 w-8 items-center justify-center rounded-full bg-heading">
@@ -34,9 +35,10 @@ function Handle({ name, px, inwardPx, top, onMove }) {
  * Lies over a chart whose scale is `x`, and veils what is cut off. The handles stand at different
  * heights, so that each can be reached when they meet.
  */
-export function TrimHandles({ x, part, onStart, onEnd }) {
+export function TrimHandles({ x, part, onStart, onEnd, onRelease }) {
   const [left, right] = x.range();
   const [fromPx, toPx] = [x(part.fromS), x(part.toS)];
+  const timeAt = x.copy().clamp(true).invert;
   const veil = 'pointer-events-none absolute bottom-6 top-4 border-heading bg-card/75';
   return (
     <>
@@ -47,14 +49,16 @@ export function TrimHandles({ x, part, onStart, onEnd }) {
         px={fromPx}
         inwardPx={INWARD_PX}
         top={26}
-        onMove={(px) => onStart(x.invert(px))}
+        onMove={(px) => onStart(timeAt(px))}
+        onRelease={onRelease}
       />
       <Handle
         name="End"
         px={toPx}
         inwardPx={-INWARD_PX}
         top={78}
-        onMove={(px) => onEnd(x.invert(px))}
+        onMove={(px) => onEnd(timeAt(px))}
+        onRelease={onRelease}
       />
     </>
   );

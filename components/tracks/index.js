@@ -1,6 +1,9 @@
 export { DeleteTrackDialog } from './DeleteTrackDialog.jsx';
 export { ExportSheet } from './ExportSheet.jsx';
 export { GapNotice } from './GapNotice.jsx';
+export { MarkedSlope } from './MarkedSlope.jsx';
+export { Recalculate } from './Recalculate.jsx';
+export { SlopeList } from './SlopeList.jsx';
 export { SlopesCard } from './SlopesCard.jsx';
 export { TimeStepper } from './TimeStepper.jsx';
 export { TrackChart } from './TrackChart.jsx';
