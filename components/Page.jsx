@@ -2,10 +2,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** A scrolling column of cards, clear of the home bar. `top` runs from edge to edge above it. */
-export function Page({ top, children }) {
+export function Page({ ref, top, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={{ paddingBottom: bottom }}
