@@ -25,6 +25,7 @@ const THEME = {
   },
 };
 
+const HOME_SCREEN = { title: 'Outdoor Tracker', header: () => <TopBar /> };
 const INNER_SCREEN = {
   // From iOS 26 the swipe back begins anywhere, and would take a drag away from a chart.
   gestureResponseDistance: { end: 24 },
@@ -41,32 +42,24 @@ const INNER_SCREEN = {
 
 const GPS_NEEDS = { Dashboard: 'position', Map: 'position', Barometer: 'height' };
 
-const screenListeners = ({ route }) => ({
-  focus: () => needGps({ screen: GPS_NEEDS[route.name] ?? null }),
-});
-
-const screenLayout = ({ children }) => (
-  <ErrorNet>
-    <StormBanner />
-    {children}
-  </ErrorNet>
-);
+const EVERY_SCREEN = {
+  screenOptions: INNER_SCREEN,
+  screenListeners: ({ route }) => ({ focus: () => needGps({ screen: GPS_NEEDS[route.name] }) }),
+  screenLayout: ({ children }) => (
+    <ErrorNet>
+      <StormBanner />
+      {children}
+    </ErrorNet>
+  ),
+};
 
 export function Navigator() {
   const { locationPromptSeen } = useSettings();
   if (!locationPromptSeen) return <WelcomeScreen />;
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator
-        screenOptions={INNER_SCREEN}
-        screenLayout={screenLayout}
-        screenListeners={screenListeners}
-      >
-        <Stack.Screen
-          name="Dashboard"
-          component={DashboardScreen}
-          options={{ title: 'Outdoor Tracker', header: () => <TopBar /> }}
-        />
+      <Stack.Navigator {...EVERY_SCREEN}>
+        <Stack.Screen name="Dashboard" component={DashboardScreen} options={HOME_SCREEN} />
         <Stack.Screen name="Tracks" component={TracksScreen} />
         <Stack.Screen
           name="TrackDetail"

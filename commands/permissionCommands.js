@@ -7,6 +7,9 @@ const { permissions } = services;
 
 export const { askForNotificationsOnce } = permissions;
 
+/** Takes `{ screen }` or `{ sheet }`: 'position', 'height', or nothing for no GPS. */
+export const { needGps } = services;
+
 const opening = (open) => () =>
   appState.canOpenSettings ? open() : toast("Allow location in your browser's site settings");
 

@@ -24,13 +24,9 @@ export function TextField({ label, hint, error, input: Input = TextInput, style,
         style={[INPUT_STYLE, { borderColor: error ? colors.danger : colors.outline }, style]}
         {...props}
       />
-      {Boolean(error ?? hint) && (
-        <Typography
-          variant="note"
-          tone={error ? 'danger' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {error ?? hint}
+      {Boolean(error || hint) && (
+        <Typography variant="note" {...(error && { tone: 'danger', role: 'alert' })}>
+          {error || hint}
         </Typography>
       )}
     </View>

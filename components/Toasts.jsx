@@ -8,6 +8,7 @@ const BELOW_HEADER_DP = 88;
 
 function ToastBody({ type, text1, text2, isVisible }) {
   if (!isVisible) return null;
+  const icon = type === 'error' ? 'alert-triangle' : 'info';
   return (
     <View
       role="alert"
@@ -15,12 +16,7 @@ function ToastBody({ type, text1, text2, isVisible }) {
       style={{ pointerEvents: 'none' }}
       className="mx-4 max-w-[92%] rounded-2xl border border-outline bg-ink px-4 py-3"
     >
-      <Message
-        isOnDark
-        icon={type === 'error' ? 'alert-triangle' : 'info'}
-        title={text1}
-        text={text2}
-      />
+      <Message isOnDark icon={icon} title={text1} text={text2} />
     </View>
   );
 }

@@ -10,13 +10,8 @@ export function onChange(listener) {
 
 export const whenOnScreen = () =>
   new Promise((resolve) => {
-    const stopListening = onChange(check);
-    function check() {
-      if (!isOnScreen()) return;
-      stopListening();
-      resolve();
-    }
-    check();
+    if (isOnScreen()) return resolve();
+    const stopListening = onChange(() => isOnScreen() && resolve(stopListening()));
   });
 
 /** A page cannot open the browser's settings. */

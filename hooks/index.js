@@ -1,7 +1,6 @@
 // What screens read. What they do is in commands/.
 export * from './useDraft.js';
 export * from './useExport.js';
-export * from './useFeedback.js';
 export * from './useLaunch.js';
 export * from './useLoaded.js';
 export * from './usePermissions.js';

@@ -9,10 +9,10 @@ export function useExport(onExported) {
   // Nothing waits for the share dialog itself, which may never answer.
   const onPrepared = () => setRunning(null);
 
-  async function run(name, track) {
+  async function run(name, details) {
     setRunning(name);
     try {
-      if (!(await services.exports[name]({ track, onPrepared }))) return;
+      if (!(await services.exports[name]({ ...details, onPrepared }))) return;
       // The dialog does not tell whether anything was sent.
       toast('Export prepared for sharing');
       onExported?.();

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { openSettings } from '../commands/index.js';
 import { services } from '../services/index.js';
 import { isFresh } from '../services/latestReadings.js';
+import { useLocationProblem } from './usePermissions.js';
 
 const { state } = services.readings;
 
@@ -20,10 +21,17 @@ export const useIsMissing = (kind) =>
   useReading(kind, (reading) => reading?.available === false && !reading.isRefused);
 
 /** 'good', 'weak' or 'none', for a recording. */
-export const useSignal = () => useStore(state, ({ signal }) => signal);
+export const useSignal = () => useReading('signal');
 
 /** The same for Start, which forgets a good signal sooner. */
-export const useStartSignal = () => useStore(state, ({ startSignal }) => startSignal);
+export const useStartSignal = () => useReading('startSignal');
+
+/** Why there is no current position; null if there is one. */
+export function useWhyNoFix() {
+  const problem = useLocationProblem();
+  const silence = useReading('hadSignal') ? 'GPS signal lost' : 'Waiting for GPS';
+  return useIsFresh('fix') ? null : (problem?.message ?? silence);
+}
 
 const MOTION_PROBLEM = {
   message: 'Motion & Fitness permission needed',

@@ -1,7 +1,7 @@
 import { changeSettings } from '../commands/index.js';
-import { formatNumber } from '../utils/format.js';
+import { NOT_AVAILABLE, formatNumber } from '../utils/format.js';
 import { MEASURES, otherUnit, unitOf } from '../utils/units.js';
-import { useIsFresh, useReading } from './useReadings.js';
+import { useIsFresh, useIsMissing, useReading } from './useReadings.js';
 import { useSettings } from './useSettings.js';
 
 /**
@@ -14,6 +14,7 @@ export function useReadout({ title, note, measure, kind = measure, field = 'valu
   const isKnown = useReading(kind, (reading) => Number.isFinite(reading?.[field]));
   const isFresh = useIsFresh(kind) && isKnown;
   const remarks = [note, isFresh ? 'live' : 'not live'].filter(Boolean).join(', ');
+  if (useIsMissing(kind)) return { kind, describe: () => `${title}: ${NOT_AVAILABLE}` };
   return {
     kind,
     isFresh,

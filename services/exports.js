@@ -1,29 +1,11 @@
-import {
-  allTracksCsv,
-  pressureHistoryCsv,
-  snapshotText,
-  trackCsv,
-  trackGpx,
-} from '../export/index.js';
-import { isFresh } from './latestReadings.js';
-import { LOCATION_PROBLEMS } from './permissions.js';
-
-const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
+import * as documents from '../export/index.js';
+import { SENSORS, isFresh } from './latestReadings.js';
 
 /**
  * Everything that the user can share. Each takes `{ track, onPrepared }`, calls the latter just
  * before the share dialog opens, and resolves to false if the user is known to have backed out.
  */
-export function createExports({
-  share,
-  location,
-  now,
-  settings,
-  readings,
-  library,
-  places,
-  weather,
-}) {
+export function createExports({ share, now, settings, readings, library, places, weather }) {
   const file =
     (toDocument) =>
     async ({ track, onPrepared } = {}) => {
@@ -32,7 +14,7 @@ export function createExports({
     };
 
   return {
-    async snapshot({ onPrepared }) {
+    async snapshot({ whyNoFix, onPrepared }) {
       const timeMs = now();
       const latest = readings.state.getState();
       const current = (name) => (isFresh(latest[name], timeMs) ? latest[name] : null);
@@ -40,16 +22,13 @@ export function createExports({
       const values = Object.fromEntries(kinds.map((kind) => [kind, current(kind)?.value]));
       const fix = current('fix');
       const placeName = fix && (await places.nameTrack(fix.lat, fix.lon));
-      const whyNoFix =
-        LOCATION_PROBLEMS[await location.access()] ??
-        (latest.hadSignal ? 'GPS signal lost' : 'Waiting for GPS');
       const snapshot = { timeMs, fix, whyNoFix, values, placeName };
       onPrepared();
-      return share.shareText(snapshotText(snapshot, settings.state.getState()));
+      return share.shareText(documents.snapshotText(snapshot, settings.state.getState()));
     },
-    trackGpx: file((track) => trackGpx(track, library.pagesOf)),
-    trackCsv: file((track) => trackCsv(track, library.pagesOf)),
-    allTracks: file(async () => allTracksCsv(await library.list(), library.pagesOf)),
-    pressureHistory: file(async () => pressureHistoryCsv(await weather.history())),
+    trackGpx: file((track) => documents.trackGpx(track, library.pagesOf)),
+    trackCsv: file((track) => documents.trackCsv(track, library.pagesOf)),
+    allTracks: file(async () => documents.allTracksCsv(await library.list(), library.pagesOf)),
+    pressureHistory: file(async () => documents.pressureHistoryCsv(await weather.history())),
   };
 }

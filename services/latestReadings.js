@@ -3,6 +3,7 @@ import { SIGNAL_LOST_MS, START_HOLD_MS, qualityOf, signalAt } from '../recording
 import { createSpeedometer } from '../recording/speedometer.js';
 import { SECOND_MS } from '../utils/time.js';
 
+export const SENSORS = ['pressure', 'temperature', 'humidity', 'light', 'battery'];
 const FRESH_MS = 5 * SECOND_MS;
 
 /** Whether a GpsFix or SensorReading is current. */
@@ -24,11 +25,7 @@ export function createReadings({ now, isOnScreen }) {
     fix: null,
     // Whether GPS has given a fix since it was last switched on. Only then can its signal be lost.
     hadSignal: false,
-    pressure: null,
-    temperature: null,
-    humidity: null,
-    light: null,
-    battery: null,
+    ...Object.fromEntries(SENSORS.map((kind) => [kind, null])),
   }));
 
   function tick() {

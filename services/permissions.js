@@ -1,14 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-/** What to say of each access to location that gives no position. */
-export const LOCATION_PROBLEMS = {
-  askable: 'Location permission needed',
-  denied: 'Location permission needed',
-  upgradable: 'Precise location needed',
-  approximate: 'Precise location needed',
-  off: 'Location is switched off',
-};
-
 /**
  * What the app may use: `state` holds the `access()` of the device's `location` and `notifications`,
  * once known. It asks for what a feature needs when the user turns to it. A refusal blocks nothing.

@@ -57,10 +57,12 @@ test('a low plain map keeps the labels of Start and End inside', async () => {
   await user.record(northward.flat(), 25);
   const layout = { width: 360, height: 128 };
   await user.fire(user.labelled('Path of the track'), 'layout', { nativeEvent: { layout } });
-  const baselineOf = (children) =>
-    user.screen().UNSAFE_getAllByProps({ children, textAnchor: 'middle' })[0].props.y;
-  expect(baselineOf('Start')).toBeLessThanOrEqual(layout.height);
-  expect(baselineOf('End')).toBeGreaterThan(12);
+  const [startY, endY] = user
+    .screen()
+    .UNSAFE_root.findAllByProps({ textAnchor: 'middle', fontSize: 14 }, { deep: false })
+    .map(({ props }) => parseFloat(props.transform?.split(' ')[1]));
+  expect(startY).toBeLessThanOrEqual(layout.height);
+  expect(endY).toBeGreaterThan(12);
 });
 
 test.each(PLATFORMS)(

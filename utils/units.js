@@ -5,6 +5,11 @@ const scaled = (symbol, factor, decimals) => ({
   toCanonical: (value) => value / factor,
 });
 
+const pressureWithDecimals = (inHpa, inPsi) => ({
+  setting: 'pressureUnit',
+  units: { hPa: scaled('hPa', 1, inHpa), psi: scaled('psi', 0.0145038, inPsi) },
+});
+
 /**
  * Everything is stored in m, m/s, hPa, °C and lux, and converted only for display.
  * A measure with a `setting` shows the unit that the setting names; the first is the default.
@@ -26,20 +31,11 @@ export const MEASURES = {
     setting: 'altitudeUnit',
     units: { m: scaled('m/h', 3600, 0), ft: scaled('ft/h', 3600 * 3.28084, 0) },
   },
-  pressure: {
-    setting: 'pressureUnit',
-    units: { hPa: scaled('hPa', 1, 2), psi: scaled('psi', 0.0145038, 2) },
-  },
+  pressure: pressureWithDecimals(2, 2),
   // A whole day's weather is a few hundredths of a psi, so changes need a third decimal.
-  pressureChange: {
-    setting: 'pressureUnit',
-    units: { hPa: scaled('hPa', 1, 1), psi: scaled('psi', 0.0145038, 3) },
-  },
+  pressureChange: pressureWithDecimals(1, 3),
   // The ends of a wide range are rough.
-  pressureRange: {
-    setting: 'pressureUnit',
-    units: { hPa: scaled('hPa', 1, 0), psi: scaled('psi', 0.0145038, 2) },
-  },
+  pressureRange: pressureWithDecimals(0, 2),
   temperature: {
     setting: 'tempUnit',
     units: {

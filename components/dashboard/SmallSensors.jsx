@@ -6,66 +6,46 @@ import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
 import { Digits, Readout } from './Readout.jsx';
 
-const SMALL_SENSORS = [
+const SENSORS = [
+  { measure: 'pressure', title: 'Pressure', icon: 'cloud', hasTile: true },
   { measure: 'temperature', title: 'Temperature', icon: 'thermometer' },
   { measure: 'humidity', title: 'Humidity', icon: 'droplet' },
   { measure: 'light', title: 'Light', icon: 'sun' },
   { measure: 'battery', title: 'Battery', icon: 'battery' },
 ];
-const SENSORS = [{ measure: 'pressure', title: 'Pressure', icon: 'cloud' }, ...SMALL_SENSORS];
 
 const LINE = 'flex-row flex-wrap content-center items-center gap-x-2 px-1.5';
 
-function SensorName({ icon, title }) {
-  return (
-    <>
-      <Icon name={icon} size={18} color="brand-soft" />
-      <Typography variant="caption" tone="onDark" className="grow">
-        {title}
-      </Typography>
-    </>
-  );
-}
-
-function LiveSensor({ measure, title, icon }) {
-  const isCharging = useReading(measure, (reading) => reading?.isCharging);
-  const note = isCharging && 'Charging';
+function SensorLine({ measure, title, icon, isMissing }) {
+  const note = useReading(measure, (reading) => reading?.isCharging && 'Charging');
   const readout = useReadout({ title, measure, note });
-  if (useIsMissing(measure)) return null;
   const button = readout.switchUnit ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
   return (
     <Readout readout={readout} className={`${LINE} ${button}`}>
-      <SensorName icon={isCharging ? 'battery-charging' : icon} title={title} />
-      <Typography variant="label" tone="onDark">
-        <Digits readout={readout} /> {readout.symbol}
+      <Icon name={note ? 'battery-charging' : icon} size={18} color="brand-soft" />
+      <Typography variant="caption" tone="onDark" className="grow">
+        {title}
       </Typography>
-      <FreshnessDot isOnDark isFresh={readout.isFresh} />
+      <Typography variant={isMissing ? 'caption' : 'label'} tone="onDark">
+        {isMissing ? NOT_AVAILABLE : <Digits readout={readout} />}
+        {!isMissing && ` ${readout.symbol}`}
+      </Typography>
+      {!isMissing && <FreshnessDot isOnDark isFresh={readout.isFresh} />}
     </Readout>
   );
 }
 
-function MissingSensor({ measure, title, icon }) {
-  if (!useIsMissing(measure)) return null;
-  return (
-    <View accessible role="group" aria-label={`${title}: ${NOT_AVAILABLE}`} className={LINE}>
-      <SensorName icon={icon} title={title} />
-      <Typography variant="caption" tone="onDark">
-        {NOT_AVAILABLE}
-      </Typography>
-    </View>
-  );
-}
+const IfLive = (sensor) =>
+  !useIsMissing(sensor.measure) && !sensor.hasTile && <SensorLine {...sensor} />;
+const IfMissing = (sensor) => useIsMissing(sensor.measure) && <SensorLine isMissing {...sensor} />;
 
 /** A line for each: live sensors first, and then those that this phone lacks. */
 export function SmallSensors() {
+  const linesOf = (Line) => SENSORS.map((sensor) => <Line key={sensor.measure} {...sensor} />);
   return (
     <View className="gap-1">
-      {SMALL_SENSORS.map((sensor) => (
-        <LiveSensor key={sensor.measure} {...sensor} />
-      ))}
-      {SENSORS.map((sensor) => (
-        <MissingSensor key={sensor.measure} {...sensor} />
-      ))}
+      {linesOf(IfLive)}
+      {linesOf(IfMissing)}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { svgPath } from '../svgPath.js';
 import { colors } from '../theme.js';
 
 const [WIDTH, HEIGHT, MARGIN] = [240, 40, 2];
+const VIEW_BOX = `0 0 ${WIDTH} ${HEIGHT}`;
 // A level walk's metre or two must not be drawn as a mountain.
 const LEAST_RANGE_M = 20;
 
@@ -34,12 +35,7 @@ export function Sparkline() {
         <Typography variant="caption">{lowest}</Typography>
       </View>
       <View className="flex-1 border-l border-brand-soft">
-        <Svg
-          height={HEIGHT}
-          width="100%"
-          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-          preserveAspectRatio="none"
-        >
+        <Svg height={HEIGHT} width="100%" viewBox={VIEW_BOX} preserveAspectRatio="none">
           {path && <Path d={path} fill="none" stroke={colors.track} strokeWidth={2} />}
         </Svg>
       </View>

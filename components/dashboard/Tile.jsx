@@ -11,8 +11,8 @@ export function Tile({ icon, isSmall, aside, ...source }) {
   const { symbol, isFresh } = readout;
   return (
     <View className={`flex-row overflow-hidden rounded-lg bg-page ${isSmall ? 'flex-1' : ''}`}>
-      <Readout readout={readout} className="flex-1 flex-row px-4 py-2 active:bg-line">
-        <View className="flex-1">
+      <Readout readout={readout} className="flex-1 flex-row items-center px-4 py-2 active:bg-line">
+        <View className="flex-1 self-start">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Typography variant={isSmall ? 'label' : 'heading'}>{source.title}</Typography>
             <FreshnessDot isFresh={isFresh} />
@@ -35,11 +35,7 @@ export function Tile({ icon, isSmall, aside, ...source }) {
           </View>
           {source.note && isSmall && <Typography variant="caption">{source.note}</Typography>}
         </View>
-        {icon && !isSmall && (
-          <View className="justify-center">
-            <Icon name={icon} size={44} />
-          </View>
-        )}
+        {icon && !isSmall && <Icon name={icon} size={44} />}
       </Readout>
       {aside}
     </View>

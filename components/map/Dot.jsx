@@ -1,6 +1,7 @@
 import { Circle, G, Text } from 'react-native-svg';
 import { colors, fonts } from '../theme.js';
 
+const FONT = { fontFamily: fonts.semibold, fontSize: 14 };
 const SIDES = {
   above: { dx: 0, dy: -14, textAnchor: 'middle' },
   below: { dx: 0, dy: 24, textAnchor: 'middle' },
@@ -11,20 +12,16 @@ const SIDES = {
 /** A place on a map. Its label has a halo, to be read over lines. */
 export function Dot({ x, y, color, label, side = 'above' }) {
   const { dx, dy, textAnchor } = SIDES[side];
-  const text = { x: x + dx, y: y + dy, textAnchor, fontFamily: fonts.semibold, fontSize: 14 };
+  const halo = { stroke: colors.card, strokeWidth: 5, strokeLinejoin: 'round' };
   return (
-    <G>
+    <>
       <Circle cx={x} cy={y} r={8} fill={colors[color]} stroke={colors.card} strokeWidth={3} />
       {label && (
-        <>
-          <Text {...text} stroke={colors.card} strokeWidth={5} strokeLinejoin="round">
-            {label}
-          </Text>
-          <Text {...text} fill={colors.heading}>
-            {label}
-          </Text>
-        </>
+        <G transform={`translate(${x + dx} ${y + dy})`} textAnchor={textAnchor} {...FONT}>
+          <Text {...halo}>{label}</Text>
+          <Text fill={colors.heading}>{label}</Text>
+        </G>
       )}
-    </G>
+    </>
   );
 }

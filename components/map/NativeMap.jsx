@@ -7,8 +7,10 @@ import { colors } from '../theme.js';
 import { useSize } from '../useSize.js';
 import { Dot } from './Dot.jsx';
 import { fitView, toCamera } from './mapView.js';
-import { toCoordinate } from './region.js';
 import { strokesOf } from './strokes.js';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
 // The native side rebuilds every point of a line that it is given again.
 const Lines = memo(function Lines({ lines = [], color, widthPx, zIndex }) {
@@ -23,22 +25,8 @@ const Lines = memo(function Lines({ lines = [], color, widthPx, zIndex }) {
   ));
 });
 
-const Pin = ({ title, color, place }) =>
-  place && <Marker title={title} pinColor={color} coordinate={toCoordinate(place)} />;
-
-// A stock pin shows its title only when tapped.
-const TopSpeed = ({ label, ...place }) => (
-  <Marker
-    title="Top speed"
-    description={label}
-    coordinate={toCoordinate(place)}
-    anchor={{ x: 0.5, y: 0.5 }}
-  >
-    <Svg width={160} height={64}>
-      <Dot x={80} y={32} color="danger" label={label} />
-    </Svg>
-  </Marker>
-);
+const Pin = ({ place, ...props }) =>
+  place && <Marker coordinate={toCoordinate(place)} {...props} />;
 
 export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...path }) {
   const map = useRef(null);
@@ -50,11 +38,7 @@ export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...
   const camera = toCamera(fitView(region, size), size);
   const strokes = strokesOf(path);
   // Android loses a child when another is put before it, so all are mounted anew when one comes.
-  const childCounts = [
-    ...strokes.map(({ lines }) => lines?.length),
-    Boolean(topSpeed),
-    Boolean(spot),
-  ];
+  const childrenKey = [strokes.map(({ lines }) => lines?.length), !topSpeed, !spot].join();
 
   function moveToRegion() {
     isTouched.current = false;
@@ -87,14 +71,19 @@ export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      <Fragment key={childCounts.join()}>
+      <Fragment key={childrenKey}>
         {strokes.map((stroke, index) => (
           <Lines key={index} {...stroke} zIndex={index} />
         ))}
-        <Pin title="Start" color="green" place={path.lines?.[0]?.[0]} />
-        <Pin title="End" color="red" place={path.lines?.at(-1)?.at(-1)} />
-        {topSpeed && <TopSpeed {...topSpeed} />}
-        <Pin title="On the chart" color="blue" place={spot} />
+        <Pin title="Start" pinColor="green" place={path.lines?.[0]?.[0]} />
+        <Pin title="End" pinColor="red" place={path.lines?.at(-1)?.at(-1)} />
+        <Pin title="Top speed" description={topSpeed?.label} anchor={CENTRE} place={topSpeed}>
+          {/* A stock pin shows its text only when tapped. */}
+          <Svg width={160} height={64}>
+            <Dot x={80} y={32} color="danger" label={topSpeed?.label} />
+          </Svg>
+        </Pin>
+        <Pin title="On the chart" pinColor="blue" place={spot} />
       </Fragment>
     </MapView>
   );

@@ -2,45 +2,31 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { copy, toast, toastFailure } from '../../commands/index.js';
+import { copyCoordinates } from '../../commands/index.js';
 import { useIsFresh, usePinPlace, useReading, useSettings } from '../../hooks/index.js';
-import { UNKNOWN_PLACE, formatCoordinates, formatMeasure } from '../../utils/format.js';
+import { formatCoordinates, formatMeasure } from '../../utils/format.js';
 import { PillButton } from '../PillButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { SHEET_LOOK } from '../sheetLook.jsx';
 
-function PlaceName({ pin }) {
+function PinFacts({ pin }) {
   const name = usePinPlace(pin);
+  const [nowMs, isFresh, settings] = [useReading('nowMs'), useIsFresh('fix'), useSettings()];
+  // Only a pin that follows the user is a fix, with a time and an accuracy.
+  const { at, accuracyM } = pin;
+  const age = at && !isFresh ? ` ${formatDistanceStrict(at, nowMs, { addSuffix: true })}` : '';
+  const radius = formatMeasure(accuracyM < 1000 ? 'altitude' : 'distance', accuracyM, settings);
+  const quality = `Your position${age}${accuracyM === null ? '' : `, within ${radius}`}`;
   return (
-    <Typography numberOfLines={1}>
-      {name === undefined ? 'Finding the place…' : (name ?? UNKNOWN_PLACE)}
-    </Typography>
-  );
-}
-
-function PositionQuality({ fix: { at, accuracyM } }) {
-  const nowMs = useReading('nowMs');
-  const age = useIsFresh('fix') ? '' : ` ${formatDistanceStrict(at, nowMs, { addSuffix: true })}`;
-  const radius = formatMeasure(
-    accuracyM < 1000 ? 'altitude' : 'distance',
-    accuracyM,
-    useSettings(),
-  );
-  return (
-    <Typography variant="note">
-      {`Your position${age}${accuracyM === null ? '' : `, within ${radius}`}`}
-    </Typography>
+    <>
+      <Typography numberOfLines={1}>{name}</Typography>
+      <Typography variant="note">{at ? quality : 'Under the pin'}</Typography>
+    </>
   );
 }
 
 export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
   const { bottom } = useSafeAreaInsets();
-
-  async function copyCoordinates() {
-    if (await copy(formatCoordinates(pin)).catch(() => false)) toast('Coordinates copied');
-    else toastFailure('The coordinates could not be copied');
-  }
-
   return (
     <BottomSheet
       {...SHEET_LOOK}
@@ -58,13 +44,7 @@ export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
               <Typography variant="title" selectable>
                 {pin ? formatCoordinates(pin) : emptyText}
               </Typography>
-              {pin && <PlaceName pin={pin} />}
-              {pin &&
-                (pin === position ? (
-                  <PositionQuality fix={position} />
-                ) : (
-                  <Typography variant="note">Under the pin</Typography>
-                ))}
+              {pin && <PinFacts pin={pin} />}
             </View>
             <View className="flex-row flex-wrap gap-3">
               <PillButton
@@ -80,7 +60,7 @@ export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
                 look="soft"
                 className="grow"
                 disabled={!pin}
-                onPress={copyCoordinates}
+                onPress={() => copyCoordinates(pin)}
               />
             </View>
           </View>

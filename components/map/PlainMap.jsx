@@ -14,7 +14,6 @@ import { dragView, fitView, projection, zoomView } from './mapView.js';
 import { strokesOf } from './strokes.js';
 
 const GRID_PX = 70;
-const ZOOM_STEP = 2;
 // Keeps a fitted track out from under the buttons, and its labels inside a low map.
 const ROOM_PX = { buttons: 96, labels: 32 };
 
@@ -53,8 +52,12 @@ export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...p
   const view = moved?.region === region ? moved.view : { ...fitted, metresPerPx };
   const { x, y } = projection(view, size);
   const toScreen = (place) => ({ x: x(place), y: y(place) });
+  const dot = (place, look) => place && <Dot {...toScreen(place)} {...look} />;
+  const roomierSide = topSpeed && x(topSpeed) > size.width / 2 ? 'left' : 'right';
   const gridStep = tickStep(0, unit.fromCanonical(GRID_PX * view.metresPerPx), 1);
+  const gridPx = unit.toCanonical(gridStep) / view.metresPerPx;
   const moveTo = (next) => setMoved({ region, view: next, hadPosition: Boolean(position) });
+  const zoom = (factor) => () => moveTo(zoomView(view, factor));
 
   function grab({ nativeEvent: { pageX, pageY } }) {
     lastTouch.current = { pageX, pageY, view };
@@ -66,7 +69,7 @@ export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...p
     const from = lastTouch.current;
     const next = dragView(from.view, pageX - from.pageX, pageY - from.pageY);
     moveTo(next);
-    onMove?.({ lat: next.latitude, lon: next.longitude });
+    onMove?.(next);
   }
 
   return (
@@ -83,33 +86,14 @@ export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...p
         onResponderMove={drag}
       >
         <Svg width="100%" height="100%">
-          <Path
-            d={gridPath(
-              toScreen({ lat: region.latitude, lon: region.longitude }),
-              unit.toCanonical(gridStep) / view.metresPerPx,
-              size,
-            )}
-            stroke={colors['on-dark-muted']}
-          />
+          <Path d={gridPath(toScreen(region), gridPx, size)} stroke={colors['on-dark-muted']} />
           {strokesOf(path).map((stroke, index) => (
             <Lines key={index} {...stroke} {...view} size={size} />
           ))}
-          {path.lines?.length > 0 && (
-            <>
-              <Dot {...toScreen(path.lines[0][0])} color="brand" label="Start" side="below" />
-              <Dot {...toScreen(path.lines.at(-1).at(-1))} color="ink" label="End" />
-            </>
-          )}
-          {topSpeed && (
-            <Dot
-              {...toScreen(topSpeed)}
-              color="danger"
-              label={topSpeed.label}
-              side={x(topSpeed) < size.width / 2 ? 'right' : 'left'}
-            />
-          )}
-          {spot && <Dot {...toScreen(spot)} color="position" />}
-          {position && <Dot {...toScreen(position)} color="position" />}
+          {dot(path.lines?.[0]?.[0], { color: 'brand', label: 'Start', side: 'below' })}
+          {dot(path.lines?.at(-1)?.at(-1), { color: 'ink', label: 'End' })}
+          {dot(topSpeed, { color: 'danger', label: topSpeed?.label, side: roomierSide })}
+          {dot(spot ?? position, { color: 'position' })}
         </Svg>
       </View>
       <Typography
@@ -120,20 +104,8 @@ export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...p
         Grid {gridStep} {unit.symbol}
       </Typography>
       <View className="absolute right-2 top-2 gap-2">
-        <IconButton
-          label="Zoom in"
-          icon="plus"
-          className="bg-card"
-          repeats
-          onPress={() => moveTo(zoomView(view, ZOOM_STEP))}
-        />
-        <IconButton
-          label="Zoom out"
-          icon="minus"
-          className="bg-card"
-          repeats
-          onPress={() => moveTo(zoomView(view, 1 / ZOOM_STEP))}
-        />
+        <IconButton label="Zoom in" icon="plus" className="bg-card" repeats onPress={zoom(2)} />
+        <IconButton label="Zoom out" icon="minus" className="bg-card" repeats onPress={zoom(0.5)} />
       </View>
     </View>
   );

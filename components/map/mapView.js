@@ -1,7 +1,7 @@
 import { clamp } from '../../utils/clamp.js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../utils/geo.js';
 
-// A view is a centre, `latitude` and `longitude`, and a scale, `metresPerPx`.
+// A view is a centre, `lat` and `lon`, and a scale, `metresPerPx`.
 const SCALE_LIMITS = { min: 0.05, max: 50_000 };
 // Keeps a degree of longitude from shrinking to nothing at the poles.
 const MIN_NARROWING = 0.01;
@@ -9,24 +9,22 @@ const MIN_NARROWING = 0.01;
 const GOOGLE_WORLD_PX = 256;
 const APPLE_FIELD_OF_VIEW = 30 * RADIANS_PER_DEGREE;
 
-const metresPerLon = (latitude) =>
-  METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(latitude * RADIANS_PER_DEGREE));
+const metresPerLon = (lat) =>
+  METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(lat * RADIANS_PER_DEGREE));
 
-export const fitView = ({ latitude, longitude, latitudeDelta, longitudeDelta }, size) => ({
-  latitude,
-  longitude,
+export const fitView = ({ lat, lon, latSpanDeg, lonSpanDeg }, size) => ({
+  lat,
+  lon,
   metresPerPx: Math.max(
-    (latitudeDelta * METRES_PER_DEGREE) / size.height,
-    (longitudeDelta * metresPerLon(latitude)) / size.width,
+    (latSpanDeg * METRES_PER_DEGREE) / size.height,
+    (lonSpanDeg * metresPerLon(lat)) / size.width,
   ),
 });
 
 export const dragView = (view, rightPx, downPx) => ({
   ...view,
-  latitude: clamp(view.latitude + (downPx * view.metresPerPx) / METRES_PER_DEGREE, -90, 90),
-  longitude: wrapLongitude(
-    view.longitude - (rightPx * view.metresPerPx) / metresPerLon(view.latitude),
-  ),
+  lat: clamp(view.lat + (downPx * view.metresPerPx) / METRES_PER_DEGREE, -90, 90),
+  lon: wrapLongitude(view.lon - (rightPx * view.metresPerPx) / metresPerLon(view.lat)),
 });
 
 export const zoomView = (view, factor) => ({
@@ -35,19 +33,19 @@ export const zoomView = (view, factor) => ({
 });
 
 /** Where a place falls on a view of the given size: its `x(place)` and `y(place)`. */
-export function projection({ latitude, longitude, metresPerPx }, { width, height }) {
-  const pxPerLon = metresPerLon(latitude) / metresPerPx;
+export function projection(view, { width, height }) {
+  const pxPerLon = metresPerLon(view.lat) / view.metresPerPx;
   return {
-    x: ({ lon }) => width / 2 + wrapLongitude(lon - longitude) * pxPerLon,
-    y: ({ lat }) => height / 2 - ((lat - latitude) * METRES_PER_DEGREE) / metresPerPx,
+    x: ({ lon }) => width / 2 + wrapLongitude(lon - view.lon) * pxPerLon,
+    y: ({ lat }) => height / 2 - ((lat - view.lat) * METRES_PER_DEGREE) / view.metresPerPx,
   };
 }
 
 /** A view as a native map's camera. Google Maps reads its `zoom`, and Apple Maps its `altitude`. */
-export const toCamera = ({ latitude, longitude, metresPerPx }, size) => ({
-  center: { latitude, longitude },
+export const toCamera = ({ lat, lon, metresPerPx }, size) => ({
+  center: { latitude: lat, longitude: lon },
   heading: 0,
   pitch: 0,
-  zoom: Math.log2((360 * metresPerLon(latitude)) / (GOOGLE_WORLD_PX * metresPerPx)),
+  zoom: Math.log2((360 * metresPerLon(lat)) / (GOOGLE_WORLD_PX * metresPerPx)),
   altitude: (size.height * metresPerPx) / 2 / Math.tan(APPLE_FIELD_OF_VIEW / 2),
 });

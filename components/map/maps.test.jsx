@@ -61,7 +61,7 @@ test.each([
   [4, 'end'],
 ])("a plain map turns the top speed's label away from the edge", (index, textAnchor) => {
   render(<PlainMap {...TRACK} topSpeed={topSpeedAt(PATH[index])} />);
-  expect(screen.UNSAFE_getAllByProps({ children: '81.1 km/h' })[0].props.textAnchor).toBe(
-    textAnchor,
+  expect(screen.UNSAFE_getByProps({ textAnchor }).props.children[0].props.children).toBe(
+    '81.1 km/h',
   );
 });

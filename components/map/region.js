@@ -7,13 +7,7 @@ const MIN_SPAN_DEG = 0.003;
 // Leaves the markers clear of the edges.
 const MARGIN_FACTOR = 1.4;
 
-export const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
-
-export const regionAt = (place, spanDeg) => ({
-  ...toCoordinate(place),
-  latitudeDelta: spanDeg,
-  longitudeDelta: spanDeg,
-});
+export const regionAt = (place, deg) => ({ ...place, latSpanDeg: deg, lonSpanDeg: deg });
 
 /** The region that shows all of `points`, also across the 180th meridian. */
 export function regionAround(points) {
@@ -22,9 +16,9 @@ export function regionAround(points) {
   const [west, east] = extent(points, ({ lon }) => wrapLongitude(lon - firstLon));
   const span = (sizeDeg, maxDeg) => clamp(sizeDeg * MARGIN_FACTOR, MIN_SPAN_DEG, maxDeg);
   return {
-    latitude: (south + north) / 2,
-    longitude: wrapLongitude(firstLon + (west + east) / 2),
-    latitudeDelta: span(north - south, 170),
-    longitudeDelta: span(east - west, 350),
+    lat: (south + north) / 2,
+    lon: wrapLongitude(firstLon + (west + east) / 2),
+    latSpanDeg: span(north - south, 170),
+    lonSpanDeg: span(east - west, 350),
   };
 }

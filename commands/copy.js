@@ -1,3 +1,0 @@
-import { clipboard } from '../device/index.js';
-
-export const { copy } = clipboard;
