@@ -31,7 +31,7 @@ function TrackDetail({ track, navigation }) {
 
   function showSlope(index) {
     setMarkedIndex(index);
-    page.current?.scrollTo({ y: 0 });
+    page.current.scrollTo({ y: 0 });
   }
 
   const top = (

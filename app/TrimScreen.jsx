@@ -36,7 +36,7 @@ function Trim({ track, whole, overview, onDone }) {
   const { bottom } = useSafeAreaInsets();
   const all = { fromS: 0, toS: whole.durationS };
   const saved = track.trim ?? all;
-  const [part, setPart] = useState(saved);
+  const [part = saved, setPart] = useState();
   const [view, setView] = useState(viewAround(saved, all.toS));
   const [isSaving, setIsSaving] = useState(false);
   const { index, closeUp } = useTrimData(whole, view);
@@ -142,8 +142,12 @@ function TrimOnceLoaded({ track, onDone }) {
 export function TrimScreen({ route, navigation }) {
   const { data: track, ...loading } = useTrack(route.params.trackId);
   if (!track) return <Pending what="the track" {...loading} />;
-  // The user may have left while a long track was being read.
+  // A recalculation may end while this is open, and the user may leave before a save has.
   return (
-    <TrimOnceLoaded track={track} onDone={() => navigation.isFocused() && navigation.goBack()} />
+    <TrimOnceLoaded
+      key={track.release}
+      track={track}
+      onDone={() => navigation.isFocused() && navigation.goBack()}
+    />
   );
 }

@@ -46,7 +46,8 @@ export function createTrackEdits(database) {
   async function columnsOfPart(whole, part, knownIndex) {
     if (!part) return { ...wholeColumnsOf(whole), trim: null, whole: null };
     const trim = { fromS: Math.max(0, part.fromS), toS: Math.min(part.toS, whole.durationS) };
-    const index = knownIndex ?? (await indexTrack(whole, placePages(database, whole)));
+    const isCurrent = knownIndex?.whole.pointsFrom === whole.pointsFrom;
+    const index = isCurrent ? knownIndex : await indexTrack(whole, placePages(database, whole));
     const stats = statsOfPart(index, trim);
     if (!stats) return null;
     const { rows } = await pointRows.page(database, whole.key, stats.pointsFrom, 1);

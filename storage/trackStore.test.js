@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { indexTrack } from '../recording/trim.js';
 import { numberedFixes } from '../scripts/faults/numberedFixes.js';
 import { createRig, recordingRig } from '../testing/recorderRig.js';
 import { formatDateTime } from '../utils/format.js';
@@ -299,6 +300,15 @@ describe('recalculating', () => {
       expect(await shown()).toEqual(before);
     },
   );
+
+  test('a trim that was previewed before it is a range of the new points', async () => {
+    const rig = createRig();
+    const track = await rig.record(40);
+    const index = await indexTrack(track, rig.tracks.placePagesOf(track));
+    await rig.tracks.recalculate(track);
+    await rig.tracks.trim(track, { fromS: 11, toS: 30 }, index);
+    expect(await rig.pointsOf(await rig.tracks.find(track.id))).toHaveLength(20);
+  });
 
   test('a track that is deleted meanwhile leaves no row', async () => {
     const { rig, key } = await spoiltRig(1300, null);

@@ -19,7 +19,7 @@ export function Recalculate({ track }) {
   return (
     <Card>
       <Typography variant="note">
-        An earlier version of the app saved this track. This one measures lifts, runs and rests
+        An earlier version of the app saved this track. This version measures lifts, runs and rests
         better.
       </Typography>
       <PillButton

@@ -24,7 +24,7 @@ export function SlopeList({ slopes, onMark }) {
   const symbol = (measure) => unitOf(measure, settings).symbol;
   const titles = [
     `Vertical\n${symbol('altitude')}`,
-    `Distance\n${symbol('distance')}`,
+    `Dist.\n${symbol('distance')}`,
     'Moving\ntime',
     `Top\n${symbol('speed')}`,
   ];
