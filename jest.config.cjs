@@ -1,5 +1,3 @@
-const { transform: expoTransform } = require('jest-expo/jest-preset');
-
 const ESM_PACKAGES = [
   'd3-.*',
   'internmap',
@@ -20,14 +18,25 @@ const APP_FOLDERS = ['app', 'components', 'hooks', 'device', 'testing'];
 
 const shared = {
   // Jest's sandbox makes each use of a global slow, which arithmetic feels most.
-  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array'],
-  transform: { ...expoTransform, '\\.mjs$': expoTransform['\\.[jt]sx?$'] },
+  sandboxInjectedGlobals: [
+    'Math',
+    'Number',
+    'Object',
+    'Array',
+    'Float64Array',
+    'Infinity',
+    'Boolean',
+  ],
+  runtime: '<rootDir>/testing/jest/runtime.cjs',
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/testing/jest/transform.cjs' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
 module.exports = {
   // Only a guard against a hang: the tests' time is simulated, and a busy machine must not fail one.
   testTimeout: 30 * 60 * 1000,
+  // Jest would leave one core idle.
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

@@ -43,11 +43,11 @@ export function startRuntime({ parts, replace, isHeadless }) {
   };
 
   const modules = Object.assign({}, ...Object.values(parts).map((part) => part.modules?.(runtime)));
+  modules['expo/src/launch/registerRootComponent'] = { default: (component) => (Root = component) };
   for (const [name, exports] of Object.entries(modules)) {
     jest.doMock(name, () => ({ __esModule: true, ...whileAlive(runtime, exports) }));
   }
   for (const [path, factory] of Object.entries(replace)) jest.doMock(path, factory);
-  jest.doMock('expo/src/launch/registerRootComponent', () => (component) => (Root = component));
   jest.doMock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
