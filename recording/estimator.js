@@ -9,11 +9,12 @@ import {
 } from './conditioning/time/timeline.js';
 import { createWindow, slide } from './conditioning/window.js';
 import { copyState } from './copyState.js';
-import { createLiveFigures } from './liveFigures.js';
 import { addRows, createTally, statsOf } from './tally.js';
 
 // Goes up with any change to what a stage keeps or gives. A checkpoint of another is set aside.
 export const ESTIMATOR_VERSION = 2;
+// The live figures are those of the track if it were stopped now, which costs too much for every fix.
+const PREVIEW_MS = 5 * SECOND_MS;
 
 const STAGES = { rows: ROWS, ...CLEANING };
 
@@ -26,34 +27,30 @@ function pass({ segment, tally }, { entries, endMs = null }, settled) {
   for (const name in STAGES) rows = slide(segment[name], STAGES[name], rows, isEnd);
   if (rows.length || isEnd)
     addRows(tally, { startMs: segment.timeline.startMs, rows, endMs }, settled);
-  return rows;
 }
 
 /** The live figures of a state that may be used up. */
 function previewOf({ segment, tally }) {
-  const rest = segment && endTimeline(segment.timeline, null);
-  const rows = rest ? pass({ segment, tally }, rest, nothingSettled()) : [];
+  if (segment) pass({ segment, tally }, endTimeline(segment.timeline, null), nothingSettled());
   const stats = tally.segmentStarts.length ? statsOf(tally) : {};
   const { distanceM = 0, ascentM = null, descentM = null, maxSpeedMs = null } = stats;
   const { isTooShort, durationS } = tally;
-  const paceMps = rows.findLast(({ isFix }) => isFix)?.speedMps ?? 0;
   const altitudes = tally.sparkline.map(({ y }) => y);
-  return { distanceM, ascentM, descentM, maxSpeedMs, altitudes, isTooShort, durationS, paceMps };
+  return { distanceM, ascentM, descentM, maxSpeedMs, altitudes, isTooShort, durationS };
 }
 
 /**
  * Turns samples into a track, a window at a time, so that no call's cost grows with the outing.
  * It goes on from a `checkpoint()` exactly as the estimator that gave it would have.
- * `trim` is `{ fromS, toS }` in recorded time, and keeps only that part.
  */
-export function createEstimator(checkpoint, trim) {
+export function createEstimator(checkpoint) {
   const state = copyState(checkpoint) ?? {
     version: ESTIMATOR_VERSION,
     endedMs: 0,
     segment: null,
-    tally: createTally(trim ?? {}),
+    tally: createTally(),
   };
-  const liveFigures = createLiveFigures(() => previewOf(copyState(state)));
+  let [latestMs, preview] = [0, null];
   let settled = nothingSettled();
 
   /** With null for a Stop that was never tapped, the segment ends at its last sample. */
@@ -64,7 +61,7 @@ export function createEstimator(checkpoint, trim) {
     pass(state, rest, settled);
     state.endedMs += rest.endMs - timeline.startMs;
     state.segment = null;
-    liveFigures.reset();
+    preview = null;
   }
 
   return {
@@ -80,7 +77,7 @@ export function createEstimator(checkpoint, trim) {
       const entry = entryOf(sample);
       const entries = addEntry(state.segment.timeline, entry);
       if (entries.length) pass(state, { entries }, settled);
-      liveFigures.add(entry);
+      latestMs = entry.timeMs;
     },
 
     /** The time recorded so far, when the phone's clock reads `phoneMs`. */
@@ -99,8 +96,12 @@ export function createEstimator(checkpoint, trim) {
 
     /** Plain JSON of a bounded size. It leaves out what `takeSettled` has yet to give. */
     checkpoint: () => copyState(state),
-    /** `{ distanceM, ascentM, descentM, altitudes, isTooShort, durationS }` */
-    live: liveFigures.read,
+    /** `{ distanceM, ascentM, descentM, maxSpeedMs, altitudes, isTooShort, durationS }` */
+    live() {
+      if (!(Math.abs(latestMs - preview?.timeMs) < PREVIEW_MS))
+        preview = { timeMs: latestMs, figures: previewOf(copyState(state)) };
+      return preview.figures;
+    },
     /** Once the last segment has ended. Null for a track that is too short. */
     stats: () => (state.tally.isTooShort ? null : statsOf(state.tally)),
   };

@@ -41,6 +41,3 @@ export const AIR_SCALE_DEVIATION = 0.04;
 
 /** The pressure usually changes by 1–2 hPa in 3 hours, and keeps a trend for some hours. */
 export const WEATHER_TREND = { deviationHpaPerH: 0.6, memoryH: 4 };
-
-/** Ripples on that trend in calm air: 0.03 hPa in a minute. */
-export const RIPPLE_HPA2_PER_H = 0.05;

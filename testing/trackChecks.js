@@ -3,8 +3,8 @@ import { createEstimator } from '../recording/estimator.js';
 import { asSegment, outingAlong } from '../simulation/outingLegs.js';
 
 /** `{ points, heights, stats }` from segments of `{ startMs, endMs, samples }`; null if too short. */
-export function trackOf(segments, trim) {
-  const estimator = createEstimator(null, trim);
+export function trackOf(segments) {
+  const estimator = createEstimator();
   for (const { startMs, endMs, samples } of segments) {
     estimator.beginSegment(startMs);
     for (const sample of samples) estimator.add(sample);

@@ -1,39 +1,43 @@
-import { AIR_SCALE_DEVIATION } from '../../../sensing/atmosphere.js';
+import { FASTEST_WEATHER_MPS } from '../../../sensing/stuckSensor.js';
 import { medianOf } from '../median.js';
-import { FASTEST_WEATHER_MPS } from './sensorFaults.js';
+import { MEMORY_S, MOST_AIR_SHARE } from './airFit.js';
 
-// A barometer in a cabin or a dry bag parts from GPS, and stays apart. GPS strays only for minutes.
+// A barometer in a cabin or a sealed box misses a climb, so GPS draws steadily away from it. A GPS
+// fault jumps away, or comes back.
 
-// The most that the two can honestly part by, besides the weather.
-const PARTING = { leastM: 20, perError: 2, perClimb: 3 * AIR_SCALE_DEVIATION };
-// So many times as far is an aircraft, and needs no second look.
-const PLAINLY = 3;
-// Agreement counts once it has lasted this long, or through a climb of so many times the limit.
-const PROOF = { durationS: 1200, climbPerLimit: 2 };
+// The sensors have parted if they are this far apart, besides weather and air, and have been drawing
+// apart for so many comparisons. A barometer that has failed once gets less room.
+const PARTING = { trustedM: 60, doubtedM: 25, count: 5 };
+// It is believed again once it has agreed for this long, or through such a climb.
+const PROOF = { durationS: 1500, climbM: 70 };
 
-const summaryOf = (knots) => ({
-  timeS: knots[knots.length >> 1].timeS,
-  altM: medianOf(knots.map(({ barometer }) => barometer.altM)),
-  excessM: medianOf(knots.map(({ gps, barometer }) => gps.altM - barometer.altM)),
-});
+export const NEW_TRUST = { isTrusted: true, comparisons: [] };
 
-/** Whether the barometer `isTrusted` over these knots, and how the sensors stood when last judged. */
-export function judgeBarometer(before, knots, errorM) {
-  const pairs = knots.filter(({ gps, barometer }) => gps?.biasM < PARTING.leastM && barometer);
-  if (!pairs.length) return before;
-  const quarter = Math.ceil(pairs.length / 4);
-  const [early, late] = [pairs.slice(0, quarter), pairs.slice(-quarter)].map(summaryOf);
-  const since = before.since ?? early;
-  const limitM = PARTING.leastM + PARTING.perError * errorM;
-  const climbM = ({ altM }) => Math.abs(altM - since.altM);
-  const [earlyParting, lateParting] = [early, late].map(
-    (now) =>
-      Math.abs(now.excessM - since.excessM) /
-      (limitM + PARTING.perClimb * climbM(now) + FASTEST_WEATHER_MPS * (now.timeS - since.timeS)),
+function haveParted(comparisons, leastM) {
+  const sound = comparisons.filter(({ biasM }) => biasM < leastM);
+  if (sound.length <= PARTING.count) return false;
+  const earlier = sound.slice(0, -PARTING.count);
+  const usual = (key) =>
+    medianOf(earlier.slice(0, Math.ceil(earlier.length / 2)).map((one) => one[key]));
+  const [apartM, climbM, elapsedS] = ['excessM', 'altM', 'timeS'].map(
+    (key) => sound.at(-1)[key] - usual(key),
   );
-  if (lateParting > (earlyParting > 1 ? 1 : PLAINLY)) return { isTrusted: false, since: early };
+  const allowedM = leastM + MOST_AIR_SHARE * Math.abs(climbM) + FASTEST_WEATHER_MPS * elapsedS;
+  const drawsAway = (one, at) =>
+    (one.excessM - sound[earlier.length + at - 1].excessM) * apartM > 0;
+  return Math.abs(apartM) > allowedM && sound.slice(-PARTING.count).every(drawsAway);
+}
+
+/** Whether the barometer `isTrusted` after one more comparison, and the `comparisons` that still count. */
+export function judgeBarometer(before, next) {
+  const comparisons = [...before.comparisons, next].filter(
+    ({ timeS }) => next.timeS - timeS < MEMORY_S,
+  );
+  if (haveParted(comparisons, before.isTrusted ? PARTING.trustedM : PARTING.doubtedM))
+    return { isTrusted: false, comparisons: [next] };
+  const [first] = comparisons;
   const isProved =
-    Math.max(earlyParting, lateParting) < 1 &&
-    (climbM(early) > PROOF.climbPerLimit * limitM || early.timeS - since.timeS > PROOF.durationS);
-  return isProved ? { isTrusted: true, since: early } : { ...before, since };
+    Math.abs(next.excessM - first.excessM) < PARTING.doubtedM &&
+    (next.timeS - first.timeS > PROOF.durationS || Math.abs(next.altM - first.altM) > PROOF.climbM);
+  return { isTrusted: before.isTrusted || isProved, comparisons };
 }

@@ -1,71 +1,48 @@
-import { greatest } from 'd3-array';
+import { medianOf } from '../median.js';
+import { runInCount } from './coldStart.js';
+import { withoutJumps } from './gpsJumps.js';
+import { withoutRows } from './knots.js';
+import { steadyRisesM } from './steadyClimbs.js';
 
-// GPS heights that nobody could have climbed: after a cold start, and in a leap that fades.
-// A blunder's heights are dropped until `untilS`. Its gentler tail only makes them noisier.
+// A receiver is cold after a silence. What is left of its error once it has run in fades fast.
+const COLD = { afterS: 120, leastM: 20, fadeS: 20 };
+// Accuracies sit at a floor that says little. Beyond this many times the usual, one is a confession.
+const CONFESSED = { fromUsual: 2, biasPerM: 3 };
 
-// The fastest climb on foot, and the steepest slope that anything faster than a walker takes.
-const STEEPEST = { climbMps: 0.45, grade: 0.7, walkingMps: 1 };
-// A leap stands clear of the noise, and is over once it has stopped fading for a while. A steep
-// climb that goes on for longer than `longestS` is a balloon's or a lift's.
-const LEAP = { leastM: 15, patienceS: 240, longestS: 60 };
-// A receiver is cold after a silence, and its heights then run to the truth within minutes.
-const COLD = { afterS: 120, longestS: 180 };
-// The longer a blunder lasted, the more of it may be left, and the more slowly that fades.
-const TAIL = { leastS: 15, share: 0.3, sizeMps: 1.4 };
-
-/** By how much the change of height between two knots is more than is possible. */
-function excessM(from, to) {
-  const elapsedS = to.timeS - from.timeS;
-  const steepM = STEEPEST.grade * (to.alongM - from.alongM - STEEPEST.walkingMps * elapsedS);
-  return Math.abs(to.gps.altM - from.gps.altM) - Math.max(STEEPEST.climbMps * elapsedS, steepM);
-}
-
-function coldStart(first, knots) {
-  const { timeS: sinceS } = first;
-  const isEarly = ({ timeS }) => timeS - sinceS < COLD.longestS;
-  let ahead = knots.filter(
-    (knot) => knot.gps?.biasM === 0 && knot.timeS >= sinceS && isEarly(knot),
+/** The height and bias of each knot whose good fixes can be believed. */
+function believedOf(good) {
+  const usualM = medianOf(good.map(({ gps }) => gps.accuracyM));
+  const starts = good.flatMap(({ timeS }, at) =>
+    timeS - good[at - 1]?.timeS < COLD.afterS ? [] : at,
   );
-  for (let warm = first; ;) {
-    const next = greatest(ahead, (knot) => excessM(warm, knot));
-    if (next === warm) return { sinceS, untilS: warm.timeS, sign: 0 };
-    // Still going when any receiver would be warm, so it is no cold start.
-    if (!isEarly({ timeS: next.timeS + TAIL.leastS })) return { sinceS, untilS: sinceS, sign: 0 };
-    warm = next;
-    ahead = ahead.slice(ahead.indexOf(warm));
-  }
+  const believed = new Map();
+  starts.forEach((start, index) => {
+    const knots = withoutJumps(good.slice(start, starts[index + 1]));
+    const warmAt = runInCount(knots);
+    const sizeM = COLD.leastM + Math.abs(knots[warmAt].gps.altM - knots[0].gps.altM);
+    for (const knot of knots.slice(warmAt)) {
+      const { altM, noiseM, accuracyM } = knot.gps;
+      const coldM = sizeM * Math.exp((knots[warmAt].timeS - knot.timeS) / COLD.fadeS);
+      const confessedM = CONFESSED.biasPerM * Math.max(0, accuracyM - CONFESSED.fromUsual * usualM);
+      believed.set(knot, { altM, noiseM, biasM: coldM + confessedM });
+    }
+  });
+  return believed;
 }
 
-/** `calm` is the knot from which the heights have been changing impossibly fast, or else this one. */
-function followBlunder(before, { timeS, gps }, calm) {
-  let { blunder } = before;
-  const steepM = gps.altM - calm.gps.altM;
-  const isSoaring = steepM !== 0 && before.timeS - calm.timeS > LEAP.longestS;
-  if (before.timeS >= blunder.untilS) {
-    if (isSoaring || Math.abs(steepM) < LEAP.leastM) return blunder;
-    blunder = { sinceS: timeS, offM: 0, fromM: calm.gps.altM, sign: Math.sign(steepM) };
-  }
-  if (!blunder.sign) return blunder;
-  const offM = blunder.sign * (gps.altM - blunder.fromM);
-  const isGrowing = calm.timeS < blunder.sinceS && offM > blunder.offM;
-  if (isGrowing && isSoaring) return { ...blunder, sinceS: timeS, untilS: timeS };
-  if (!isGrowing && offM >= blunder.offM) return blunder;
-  const untilS = timeS + (offM > 0 ? LEAP.patienceS : 0);
-  return { ...blunder, offM, untilS };
+function settle(batches, { from, to }) {
+  const isGood = ({ gps }) => gps?.biasM === 0;
+  const believed = believedOf(batches.flat().filter(isGood));
+  const knots = batches
+    .flat()
+    .map((knot) => (isGood(knot) ? { ...knot, gps: believed.get(knot) ?? null } : knot));
+  const risesM = steadyRisesM(knots);
+  let at = batches.slice(0, from).flat().length;
+  const settled = batches
+    .slice(from, to)
+    .map((batch) => batch.map(() => ({ ...knots[at], steadyM: risesM[at++] })));
+  return { settled, state: null };
 }
 
-/** What is known of the receiver after this knot, which has a GPS height and is among `knots`. */
-export function followReceiver(before, knot, knots) {
-  const { timeS, alongM, gps } = knot;
-  const isCold = !before || timeS - before.timeS > COLD.afterS;
-  const calm = isCold || excessM(before, knot) <= 0 ? { timeS, gps } : before.calm;
-  const blunder = isCold ? coldStart(knot, knots) : followBlunder(before, knot, calm);
-  return { timeS, alongM, gps, calm, blunder };
-}
-
-/** The knot's GPS height with the bias that it may have, or null if it is a blunder. */
-export function believedGps({ altM, noiseM }, { timeS, blunder: { sinceS, untilS } }) {
-  if (timeS < untilS) return null;
-  const fadesInS = TAIL.leastS + TAIL.share * (untilS - sinceS);
-  return { altM, noiseM, biasM: TAIL.sizeMps * fadesInS * Math.exp((untilS - timeS) / fadesInS) };
-}
+/** Drops the GPS heights that cannot be true from batches of knots, and gives each knot its `steadyM`. */
+export const GPS_BLUNDERS = { behind: 2, ahead: 1, settle, asContext: withoutRows };

@@ -20,15 +20,17 @@ function noiseOf(heightsM, count) {
 
 function gpsOf(rows, first, end) {
   const heightsM = [];
-  let biasM = 0;
+  let [biasM, worstM] = [0, 0];
   for (let at = first; at < end; at++) {
-    const { gpsAltM, isFix, accuracyM } = rows[at];
+    const { gpsAltM, isFix, accuracyM, altAccuracyM } = rows[at];
     if (gpsAltM === null) continue;
     heightsM.push(gpsAltM);
+    if (altAccuracyM > worstM) worstM = altAccuracyM;
     if (!isFix) biasM = WEAK_BIAS_PER_M * accuracyM;
   }
   if (!heightsM.length) return null;
-  return { altM: medianOf(heightsM), noiseM: noiseOf(heightsM, heightsM.length), biasM };
+  const altM = medianOf(heightsM);
+  return { altM, noiseM: noiseOf(heightsM, heightsM.length), biasM, accuracyM: worstM };
 }
 
 function barometerOf(rows, first, end, timeMs) {
@@ -44,6 +46,11 @@ function barometerOf(rows, first, end, timeMs) {
   return heightsM.length ? { altM: medianOf(heightsM), noiseM: noiseOf(heightsM, count) } : null;
 }
 
+/** What the track needs of a row, besides its height. Knots may wait in checkpoints for long. */
+function placeOf({ timeMs, isFix, lat, lon, accuracyM, speedMps, movingS }) {
+  return isFix ? [timeMs, lat, lon, accuracyM, speedMps, movingS] : [timeMs];
+}
+
 function settle(rows, { from, to }) {
   const knots = [];
   for (let first = from, end = from; first < to; first = end) {
@@ -53,12 +60,14 @@ function settle(rows, { from, to }) {
     const timeMs = (rows[first].timeMs + rows[end - 1].timeMs) / 2;
     // The distance across a gap arrives all at once, with the fix that ends it.
     const earliest = rows[first].isFix ? rows[first] : rows[end - 1];
+    const gps = gpsOf(rows, first, end);
     knots.push({
-      rows: rows.slice(first, end),
+      rows: rows.slice(first, end).map(placeOf),
       timeS: timeMs / SECOND_MS,
       alongM: (earliest.alongM + rows[end - 1].alongM) / 2,
       speedMps: rows[end - 1].speedMps,
-      gps: gpsOf(rows, first, end),
+      gps,
+      hasGpsHeight: gps !== null,
       barometer: barometerOf(rows, first, end, timeMs),
     });
   }
@@ -70,3 +79,5 @@ function settle(rows, { from, to }) {
  * `barometer` height, or null, and a null `speedMps` if it ends without a fix. Ten rows hold a gust.
  */
 export const KNOTS = { behind: 10, ahead: 10, settle };
+
+export const withoutRows = (batch) => batch.map(({ rows, ...knot }) => knot);

@@ -1,13 +1,14 @@
 import { assign, disturb, fade } from '../../../sensing/kalman.js';
 
 // The land changes with distance and the error of GPS with time, which is how they are told apart.
-export const [HEIGHT, GRADE, GPS_ERROR] = [0, 1, 2];
+const [HEIGHT, GRADE, GPS_ERROR] = [0, 1, 2];
 
 // A slope keeps its grade for a few hundred metres.
 const GRADE_MEMORY_M = 300;
 // Phones' height errors last from half a minute to three.
 const ERROR_MEMORY_S = 120;
 
+export const TRUE_HEIGHT = [[HEIGHT, 1]];
 export const GPS_HEIGHT = [
   [HEIGHT, 1],
   [GPS_ERROR, 1],
@@ -47,4 +48,9 @@ export function advance(
   fade(filter, GRADE, gradeKept, 0);
   disturb(filter, bend, grade * grade * (1 - gradeKept * gradeKept));
   fade(filter, GPS_ERROR, errorKept, errorM);
+}
+
+/** Leaves the height free to follow a steady climb of this size, whatever the land around it. */
+export function allowClimb(filter, riseM) {
+  if (riseM) disturb(filter, TRUE_HEIGHT, (3 * riseM) ** 2);
 }

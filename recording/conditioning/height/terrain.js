@@ -1,6 +1,6 @@
 import { min, range, sum } from 'd3-array';
 import { copyFilter, createFilter, observe } from '../../../sensing/kalman.js';
-import { GPS_HEIGHT, advance, stepOf } from './profile.js';
+import { GPS_HEIGHT, advance, allowClimb, stepOf } from './profile.js';
 
 // How hilly the land is and how far GPS heights wander, judged from those heights by likelihood.
 // Only the ratio of the two shapes a filter, so there is one rival for each ratio. Its deviations
@@ -15,8 +15,8 @@ const USUAL = { grade: 0.03, withinFactor: 3, errorM: 3 };
 // No phone is better than this.
 const LEAST_ERROR_M = 0.5;
 // Phones hold their height as they slow to a stop, which makes their error look like land. So only
-// travel at this share of the recent pace is evidence.
-const UNDER_WAY_SHARE = 0.5;
+// travel at this share of the last minute's pace is evidence. Nor is a steady climb, which needs none.
+const UNDER_WAY = { share: 0.5, knots: 12 };
 // The likeliest profile leaves out each hill it is unsure of. Allowing steeper grades puts that
 // climb back, but only as far as the data show hills at all.
 const RELIEF = { unproven: 0.5, proven: 2.2, halfProofDeviance: 5 };
@@ -53,13 +53,17 @@ function likeliest(rivals, count) {
 export function judgeTerrain(before, knots) {
   const rivals = before.rivals.map((rival) => ({ ...rival, filter: copyFilter(rival.filter) }));
   let { last, count, paceMps } = before;
-  for (const { timeS, alongM, gps } of knots) {
-    if (!gps || timeS <= last?.timeS) continue;
+  let climbedM = 0;
+  for (const { timeS, alongM, gps, steadyM } of knots) {
+    if (timeS <= last?.timeS) continue;
+    climbedM += steadyM;
+    if (!gps) continue;
     const elapsedS = last ? timeS - last.timeS : MEMORY_S;
     const runM = last ? Math.max(0, alongM - last.alongM) : 0;
     const speedMps = runM / elapsedS;
-    if (runM) paceMps += (speedMps - paceMps) / (count + 1);
-    const isEvidence = speedMps > UNDER_WAY_SHARE * paceMps && gps.biasM < LEAST_ERROR_M;
+    if (runM) paceMps += (speedMps - paceMps) / Math.min(count + 1, UNDER_WAY.knots);
+    const isEvidence =
+      speedMps > UNDER_WAY.share * paceMps && gps.biasM < LEAST_ERROR_M && !steadyM;
     const kept = Math.exp(-elapsedS / MEMORY_S);
     const weight = isEvidence ? 1 : 0;
     count = kept * count + weight;
@@ -68,10 +72,12 @@ export function judgeTerrain(before, knots) {
     for (let at = 0; at < rivals.length; at++) {
       const rival = rivals[at];
       advance(rival.filter, step, RATIOS[at], 1);
+      allowClimb(rival.filter, climbedM / before.errorM);
       const seen = observe(rival.filter, GPS_HEIGHT, gps.altM, noise ** 2);
       rival.squares = kept * rival.squares + (weight * seen.innovation ** 2) / seen.variance;
       rival.logs = kept * rival.logs + weight * Math.log(seen.variance);
     }
+    climbedM = 0;
     last = { timeS, alongM };
   }
   return { last, count, paceMps, rivals, ...likeliest(rivals, count) };

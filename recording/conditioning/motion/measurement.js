@@ -6,9 +6,16 @@ import { blend, byAxis, speedsOf } from './series.js';
 
 // One speed contradicts another when it is this many times as high, with noise on top.
 const OUTRUN = { factor: 2, deviations: 2 };
+// A spike is this far above both the positions' speed and the speeds reported for so many fixes either side.
+const SPIKE = { leastMps: 2, reach: 6 };
 
 const outruns = (speedMps, otherMps, variance) =>
   speedMps > OUTRUN.factor * otherMps + OUTRUN.deviations * Math.sqrt(variance);
+
+function standsOut(fixes, index) {
+  const near = fixes.slice(Math.max(0, index - SPIKE.reach), index + SPIKE.reach + 1);
+  return fixes[index].reportedMps > median(near, (fix) => fix.reportedMps) + SPIKE.leastMps;
+}
 
 /** A fix that admits to a worse accuracy than usual is worse still than it admits. */
 function trustIn(fixes) {
@@ -44,7 +51,8 @@ export function measureVelocity(fixes, steps) {
   const ofSteps = stepVariances(fixes, steps);
   const reportedMps = fixes.map(({ reportedMps: speedMps }, index) => {
     const seenMps = Math.max(stepMps[index], stepMps[index + 1] ?? 0);
-    return outruns(speedMps, seenMps, ofSteps[index]) ? null : speedMps;
+    const isSpike = speedMps > seenMps + SPIKE.leastMps && standsOut(fixes, index);
+    return isSpike || outruns(speedMps, seenMps, ofSteps[index]) ? null : speedMps;
   });
   const doppler = dopplerOf(fixes, steps, { reportedMps, variances: ofSteps, trust });
   const isSliding = findSliding(fixes, { stepMps, reportedMps, variances: ofSteps });

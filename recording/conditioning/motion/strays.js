@@ -1,4 +1,4 @@
-import { clamp } from '../../../utils/clamp.js';
+import { range } from 'd3-array';
 import { medianOf } from '../median.js';
 import { lengthOf, stepsOf } from './series.js';
 
@@ -10,11 +10,20 @@ const ACCELERATION_MPS2 = 5;
 const LONGEST_STRAY_S = 120;
 // A lasting jump up to this is a receiver snapping back, and is blended in. A larger one is a leap.
 const LONGEST_SNAP_M = 150;
+// No turn takes a velocity this far from the median of the twenty steps around it.
+const WILD_MPS = 25;
+const NEAREST_FIRST = range(1, 11).flatMap((by) => [-by, by]);
 
-/** The median of the four nearest rates, which one jump out and one jump back leave untouched. */
-function expectedRate(rates, index) {
-  const first = clamp(index - 2, 1, rates.length - 5);
-  return medianOf(rates.slice(first, first + 5).filter((_, near) => first + near !== index));
+/** The median of the four nearest velocities, leaving out those that are jumps themselves. */
+function expectedVelocity({ eastMps, northMps }, index) {
+  const medianAt = (indices) =>
+    [eastMps, northMps].map((rates) => medianOf(indices.map((at) => rates[at])));
+  const around = NEAREST_FIRST.map((by) => index + by).filter(
+    (at) => at > 0 && at < eastMps.length,
+  );
+  const [east, north] = medianAt(around);
+  const calm = around.filter((at) => lengthOf(eastMps[at] - east, northMps[at] - north) < WILD_MPS);
+  return calm.length ? medianAt(calm.slice(0, 4)) : [east, north];
 }
 
 /** The fixes cut at each jump, every piece with the jump that leads to it. */
@@ -29,8 +38,9 @@ function cutAtJumps(fixes) {
     // Nearly every step carries on from the one before, and needs no closer look.
     const changeMps = lengthOf(east - eastMps[index - 1], north - northMps[index - 1]);
     if (index === 1 || changeMps * spanS > SCATTER_M) {
-      const eastM = (east - expectedRate(eastMps, index)) * spanS;
-      const northM = (north - expectedRate(northMps, index)) * spanS;
+      const [usualEast, usualNorth] = expectedVelocity({ eastMps, northMps }, index);
+      const eastM = (east - usualEast) * spanS;
+      const northM = (north - usualNorth) * spanS;
       if (lengthOf(eastM, northM) > allowedM) {
         pieces.push({ fixes: [fixes[index]], eastM, northM, lengthM: 0, spanS });
         continue;

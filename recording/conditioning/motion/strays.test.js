@@ -97,10 +97,10 @@ describe('stray fixes', () => {
     expectStats(statsOf(altered(hopped, (fix) => displace(fix, 300, 0), 220, 222)), WALK_STATS);
   });
 
-  test('are believed once they last for over two minutes', () => {
+  test('add no distance though they last for over two minutes', () => {
     const walk = outingAlong([{ durationS: 470, speedMs: 1 }]);
     const stats = statsOf(altered(walk, (fix) => displace(fix, 0, 1000), 130, 260));
-    expectStats(stats, { distanceM: [2470, 10] });
+    expectStats(stats, { distanceM: [470, 10] });
   });
 
   test('do not include good fixes between two hops', () => {

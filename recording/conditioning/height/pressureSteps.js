@@ -1,0 +1,57 @@
+import { SECOND_MS } from '../../../utils/time.js';
+import { medianOf } from '../median.js';
+import { NEVER_MS } from '../window.js';
+
+// A window, a fan or a door steps the pressure at once. No traveller changes their climb so fast.
+const STEP = { leastMps: 4, perScatter: 6, calmMps: 1.5, leastM: 4 };
+// The pressure has settled this long after a step, and a gust that began with one is over.
+const SETTLING_MS = 7 * SECOND_MS;
+const NEIGHBOURS = 6;
+
+function climbMps(rows, at) {
+  const [fromM, toM] = [rows[at - 1]?.barometerAltM ?? NaN, rows[at]?.barometerAltM ?? NaN];
+  const elapsedMs = Math.max(SECOND_MS, rows[at]?.timeMs - rows[at - 1]?.timeMs);
+  return ((toM - fromM) * SECOND_MS) / elapsedMs;
+}
+
+/** How far the change at this row departs from those around it, and whether that is a step. */
+function oddityOf(rows, at) {
+  const ratesMps = [];
+  for (let near = at - NEIGHBOURS; near <= at + NEIGHBOURS; near++) {
+    const rateMps = climbMps(rows, near);
+    if (!Number.isNaN(rateMps)) ratesMps.push(rateMps);
+  }
+  const usualMps = medianOf(ratesMps);
+  const scatterMps = medianOf(ratesMps.map((rateMps) => Math.abs(rateMps - usualMps)));
+  const oddMps = climbMps(rows, at) - usualMps || 0;
+  // After a repeat, a slow or frozen sensor is catching up. With no fix, it may be a lift.
+  const canStep = climbMps(rows, at - 1) !== 0 && rows[at].isFix && rows[at - 1]?.isFix;
+  return {
+    oddM: (oddMps * (rows[at].timeMs - rows[at - 1].timeMs)) / SECOND_MS,
+    isStep:
+      canStep &&
+      scatterMps < STEP.calmMps &&
+      Math.abs(oddMps) > STEP.leastMps + STEP.perScatter * scatterMps,
+  };
+}
+
+function settle(rows, { from, to, state }) {
+  let { steppedM, untilMs } = state ?? { steppedM: 0, untilMs: NEVER_MS };
+  const settled = rows.slice(from, to).map((row, offset) => {
+    const at = from + offset;
+    const { timeMs, barometerAltM } = row;
+    if (barometerAltM === null || at < 2) return row;
+    const bendM = barometerAltM - 2 * rows[at - 1].barometerAltM + rows[at - 2].barometerAltM;
+    // Nearly every reading carries on from those before, and needs no closer look.
+    if (timeMs <= untilMs || Math.abs(bendM) > STEP.leastM / 2) {
+      const { oddM, isStep } = oddityOf(rows, at);
+      if (isStep) untilMs = timeMs + SETTLING_MS;
+      if (timeMs <= untilMs) steppedM += oddM;
+    }
+    if (timeMs > untilMs && Math.abs(steppedM) < STEP.leastM) steppedM = 0;
+    return steppedM ? { ...row, barometerAltM: barometerAltM - steppedM } : row;
+  });
+  return { settled, state: { steppedM, untilMs } };
+}
+
+export const PRESSURE_STEPS = { behind: NEIGHBOURS + 1, ahead: NEIGHBOURS, settle };
