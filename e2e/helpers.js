@@ -3,6 +3,9 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { startBrowserApp } from '../scripts/lib/browserApp.js';
 
+// A test spends most of its time waiting, and each has a browser profile of its own.
+export const SIDE_BY_SIDE = { concurrency: 3 };
+
 /** Serves the app for this file's tests. Gives a function that installs it afresh for one test. */
 export function serveForTests(script) {
   let app;

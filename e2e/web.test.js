@@ -1,8 +1,9 @@
 // `npm run web` on the browser's own location. Numbers in titles are the spec's acceptance checks.
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { displace } from '../utils/geo.js';
 import {
+  SIDE_BY_SIDE,
   assertAccessible,
   drag,
   figure,
@@ -46,72 +47,75 @@ async function launch(t, outdoors) {
   return user;
 }
 
-test('1: Start waits for a fix', async (t) => {
-  const user = await launch(t);
-  assert.ok(await user.button('Waiting for GPS…').isDisabled());
-  await goOutdoors(t, user, { from: CHAMONIX });
-  await user.button('Start').click({ trial: true });
-});
+describe('the web build', SIDE_BY_SIDE, () => {
+  test('1: Start waits for a fix', async (t) => {
+    const user = await launch(t);
+    assert.ok(await user.button('Waiting for GPS…').isDisabled());
+    await goOutdoors(t, user, { from: CHAMONIX });
+    await user.button('Start').click({ trial: true });
+  });
 
-test('2: the altitude unit survives a reload', async (t) => {
-  const user = await launch(t, { from: CHAMONIX });
-  await user.click(user.page.getByLabel('Altitude: 100 m'));
-  await user.page.getByLabel('Altitude: 328 ft').waitFor();
-  await user.page.reload();
-  await user.page.getByLabel('Altitude: 328 ft').waitFor();
-});
+  test('2: the altitude unit survives a reload', async (t) => {
+    const user = await launch(t, { from: CHAMONIX });
+    await user.click(user.page.getByLabel('Altitude: 100 m'));
+    await user.page.getByLabel('Altitude: 328 ft').waitFor();
+    await user.page.reload();
+    await user.page.getByLabel('Altitude: 328 ft').waitFor();
+  });
 
-test('4: a track with no movement is too short', async (t) => {
-  const user = await launch(t, { from: CHAMONIX });
-  await user.tap('Start');
-  await user.tap('Stop');
-  await assertAccessible(user, 'Stop');
-  await seeToast(user, 'Track too short', () => user.tap('Stop anyway'));
-  await user.openFromMenu('Tracks');
-  await user.see('No tracks yet. Tap Start when GPS is ready.');
-});
+  test('4: a track with no movement is too short', async (t) => {
+    const user = await launch(t, { from: CHAMONIX });
+    await user.tap('Start');
+    await user.tap('Stop');
+    await assertAccessible(user, 'Stop');
+    await seeToast(user, 'Track too short', () => user.tap('Stop anyway'));
+    await user.openFromMenu('Tracks');
+    await user.see('No tracks yet. Tap Start when GPS is ready.');
+  });
 
-test('5: a track recorded offline, far from any town, is saved', async (t) => {
-  const user = await launch(t, { from: SAHARA, speedMs: 5 });
-  await user.see('Start');
-  await user.context.setOffline(true);
-  await record(user, 20);
-  await user.see('Unknown place');
-  const speedMps =
-    (1000 * parseFloat(await figure(user, 'Distance'))) / toSeconds(await figure(user, 'Duration'));
-  assert.ok(Math.abs(speedMps - 5) < 1.5, `${speedMps} m/s`);
-});
+  test('5: a track recorded offline, far from any town, is saved', async (t) => {
+    const user = await launch(t, { from: SAHARA, speedMs: 5 });
+    await user.see('Start');
+    await user.context.setOffline(true);
+    await record(user, 20);
+    await user.see('Unknown place');
+    const speedMps =
+      (1000 * parseFloat(await figure(user, 'Distance'))) /
+      toSeconds(await figure(user, 'Duration'));
+    assert.ok(Math.abs(speedMps - 5) < 1.5, `${speedMps} m/s`);
+  });
 
-test('6: missing sensors say so', async (t) => {
-  const user = await launch(t);
-  await user.page.getByLabel('Humidity: Not available on this device').waitFor();
-  await user.openFromMenu('Barometer');
-  await user.see('Not available on this device');
-});
+  test('6: missing sensors say so', async (t) => {
+    const user = await launch(t);
+    await user.page.getByLabel('Humidity: Not available on this device').waitFor();
+    await user.openFromMenu('Barometer');
+    await user.see('Not available on this device');
+  });
 
-test('8: dragging the map moves the pin, names the place, and copies', async (t) => {
-  const user = await launch(t, { from: CHAMONIX });
-  await user.openFromMenu('Map');
-  await user.see('45.923700, 6.869400');
-  await drag(user, user.page.getByLabel(/^Map\./), -80, 60);
-  const coordinates = await user.page.getByText(/^\d+\.\d{6}, \d+\.\d{6}$/).textContent();
-  const [lat, lon] = coordinates.split(', ').map(Number);
-  assert.ok(lat > CHAMONIX.lat && lon > CHAMONIX.lon, coordinates);
-  await user.page.getByText(/^Chamonix/).waitFor();
-  await seeToast(user, 'Coordinates copied', () => user.tap('Copy'));
-  assert.equal(await user.page.evaluate('navigator.clipboard.readText()'), coordinates);
-  await user.tap('My location');
-  await user.see('45.923700, 6.869400');
-});
+  test('8: dragging the map moves the pin, names the place, and copies', async (t) => {
+    const user = await launch(t, { from: CHAMONIX });
+    await user.openFromMenu('Map');
+    await user.see('45.923700, 6.869400');
+    await drag(user, user.page.getByLabel(/^Map\./), -80, 60);
+    const coordinates = await user.page.getByText(/^\d+\.\d{6}, \d+\.\d{6}$/).textContent();
+    const [lat, lon] = coordinates.split(', ').map(Number);
+    assert.ok(lat > CHAMONIX.lat && lon > CHAMONIX.lon, coordinates);
+    await user.page.getByText(/^Chamonix/).waitFor();
+    await seeToast(user, 'Coordinates copied', () => user.tap('Copy'));
+    assert.equal(await user.page.evaluate('navigator.clipboard.readText()'), coordinates);
+    await user.tap('My location');
+    await user.see('45.923700, 6.869400');
+  });
 
-test('11: with location refused the sensors work, and granting it later is noticed', async (t) => {
-  const user = await install(t, { permissions: [] });
-  await user.tap('Continue');
-  await user.page.getByLabel('Altitude').getByText('Location permission needed').waitFor();
-  assert.ok(await user.button('Location permission needed').isDisabled());
-  await user.page.getByLabel(/^Battery: \d+ %.*, live$/).waitFor();
-  await assertAccessible(user, 'Location refused');
-  await user.context.grantPermissions(['geolocation']);
-  await goOutdoors(t, user, { from: CHAMONIX });
-  await user.see('Start');
+  test('11: with location refused the sensors work, and granting it later is noticed', async (t) => {
+    const user = await install(t, { permissions: [] });
+    await user.tap('Continue');
+    await user.page.getByLabel('Altitude').getByText('Location permission needed').waitFor();
+    assert.ok(await user.button('Location permission needed').isDisabled());
+    await user.page.getByLabel(/^Battery: \d+ %.*, live$/).waitFor();
+    await assertAccessible(user, 'Location refused');
+    await user.context.grantPermissions(['geolocation']);
+    await goOutdoors(t, user, { from: CHAMONIX });
+    await user.see('Start');
+  });
 });
