@@ -20,7 +20,7 @@ const X_TICK_PX = 56;
 // A run shorter than this would be a speck, so it is drawn as a dot.
 const DOT_PX = 7;
 const TEXT = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 14 };
-const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+const INK = { fill: 'none', stroke: colors.brand, strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 /** The scales, and the lines as SVG paths. */
 function layOut(runs, xDomain, minYRange, width) {
@@ -56,7 +56,6 @@ export function LineChart({
   xAxis,
   yTitle,
   minYRange,
-  color,
   events = [],
   band,
   peakReachPx = 0,
@@ -79,7 +78,6 @@ export function LineChart({
     width,
   );
   const upright = (atX) => `M${x(atX)},${TOP}V${BOTTOM}`;
-  const ink = { ...STROKE, stroke: colors[color] };
 
   function pick({ nativeEvent }) {
     const reach = x.invert(peakReachPx) - x.invert(0);
@@ -144,10 +142,10 @@ export function LineChart({
                   {event.label}
                 </Text>
               ))}
-              <Path d={shade} fill={colors[color]} opacity={0.1} />
-              <Path d={dashes} {...ink} strokeWidth={1.5} strokeDasharray="3 5" />
-              <Path d={solid} {...ink} strokeWidth={2} />
-              <Path d={dots} {...ink} strokeWidth={DOT_PX} />
+              <Path d={shade} fill={colors.brand} opacity={0.1} />
+              <Path d={dashes} {...INK} strokeWidth={1.5} strokeDasharray="3 5" />
+              <Path d={solid} {...INK} strokeWidth={2} />
+              <Path d={dots} {...INK} strokeWidth={DOT_PX} />
               {picked && <Path d={upright(picked.x)} stroke={colors.outline} />}
               {picked && <Circle cx={x(picked.x)} cy={y(picked.y)} r={6} fill={colors.position} />}
             </Svg>

@@ -1,5 +1,5 @@
 // What the screens are made of.
-export { Arc } from './Arc.jsx';
+export { ArcPage } from './ArcPage.jsx';
 export { Card } from './Card.jsx';
 export { EmptyState } from './EmptyState.jsx';
 export { ErrorNet } from './ErrorNet.jsx';

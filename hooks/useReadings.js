@@ -7,7 +7,7 @@ import { useLocationProblem } from './usePermissions.js';
 const { state } = services.readings;
 
 /**
- * The newest 'fix', or SensorReading of a kind; null before the first. With `select`, only that
+ * The newest 'fix', 'signal', 'startSignal', or SensorReading of a kind. With `select`, only that
  * part of it, so that a new reading renders nothing unless the part has changed.
  */
 export const useReading = (name, select = (reading) => reading) =>
@@ -19,12 +19,6 @@ export const useIsFresh = (name) =>
 /** Whether the phone has no such sensor. One that the user refused is not missing. */
 export const useIsMissing = (kind) =>
   useReading(kind, (reading) => reading?.available === false && !reading.isRefused);
-
-/** 'good', 'weak' or 'none', for a recording. */
-export const useSignal = () => useReading('signal');
-
-/** The same for Start, which forgets a good signal sooner. */
-export const useStartSignal = () => useReading('startSignal');
 
 /** Why there is no current position; null if there is one. */
 export function useWhyNoFix() {

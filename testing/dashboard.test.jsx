@@ -120,6 +120,22 @@ test('a recording shows its time, distance and the state of the signal', async (
   expect(user.text(/^GPS signal/)).toBeNull();
 });
 
+test('a recording shows its top speed, which outlasts a rest and is the one saved', async () => {
+  const { phone, user } = await openApp();
+  await user.start(walkFrom(VALLEY));
+  expect(user.read('Top speed')).toBe('–');
+  await user.pocket(60);
+  phone.follow([]);
+  await phone.wait(20);
+  expect(user.readNumber('Speed')).toBe(0);
+  expect(user.read('Top speed')).toBe('5.4 km/h');
+
+  await user.tap(/^Speed: /);
+  expect(user.read('Top speed')).toBe('3.4 mph');
+  await user.stopAndSave();
+  expect(user.read('Max speed')).toBe('3.4 mph');
+});
+
 test('a recording shows its ascent and descent, and the scale of its line', async () => {
   const { phone, user } = await openApp();
   await user.start(walkFrom(VALLEY, { climbMps: 0.5 }));

@@ -5,24 +5,27 @@ import { Figure } from '../Figure.jsx';
 import { Sparkline } from './Sparkline.jsx';
 
 /** Renders again only when its text changes. With no `measure`, it is a duration. */
-function LiveFigure({ field, measure, ...figure }) {
+function LiveFigure({ label, field, measure, className = 'min-w-[48%]' }) {
   const settings = useSettings();
   const value = useRecorder((state) =>
     measure ? formatMeasure(measure, state[field], settings) : formatDuration(state[field]),
   );
-  return <Figure {...figure} value={value} className="min-w-[50%] pr-2" />;
+  return <Figure label={label} value={value} variant="figure" className={className} />;
 }
 
 export function LiveTrackCard() {
   return (
-    <View className="gap-2 rounded-lg bg-brand-tint px-4 py-3">
-      <View className="flex-row flex-wrap gap-y-1">
-        <LiveFigure label="Time" field="elapsedS" variant="figure" />
-        <LiveFigure label="Distance" field="distanceM" measure="distance" variant="figure" />
-        <LiveFigure label="Ascent" field="ascentM" measure="altitude" variant="figure" />
-        <LiveFigure label="Descent" field="descentM" measure="altitude" variant="figure" />
+    <View className="gap-1 rounded-lg bg-brand-tint px-4 py-3">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        <LiveFigure label="Time" field="elapsedS" />
+        <LiveFigure label="Distance" field="distanceM" measure="distance" />
+        <LiveFigure label="Ascent" field="ascentM" measure="altitude" />
+        <LiveFigure label="Descent" field="descentM" measure="altitude" />
       </View>
-      <Sparkline />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <LiveFigure label="Top speed" field="maxSpeedMs" measure="speed" className="min-w-[38%]" />
+        <Sparkline />
+      </View>
     </View>
   );
 }

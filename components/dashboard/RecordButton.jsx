@@ -1,34 +1,23 @@
 import { useState } from 'react';
 import { resumeRecording, startRecording } from '../../commands/index.js';
-import {
-  useLocationProblem,
-  useRecorder,
-  useSaveTrack,
-  useSignal,
-  useStartSignal,
-} from '../../hooks/index.js';
+import { useLocationProblem, useReading, useRecorder, useSaveTrack } from '../../hooks/index.js';
 import { ConfirmDialog } from '../ConfirmDialog.jsx';
 import { PillButton } from '../PillButton.jsx';
+
+const STOP = { icon: 'stop-circle', look: 'danger' };
 
 function StopDialog({ onDismiss }) {
   const save = useSaveTrack();
   const isTooShort = useRecorder((state) => state.isTooShort);
-  const cause =
-    useSignal() === 'good' ? 'You have hardly moved yet' : 'The GPS signal is too weak to record';
+  const hasSignal = useReading('signal') === 'good';
+  const cause = hasSignal ? 'You have hardly moved yet' : 'The GPS signal is too weak to record';
   return (
     <ConfirmDialog
       title="Stop recording?"
       text={
         isTooShort ? `${cause}, so this track would be discarded.` : 'Your track will be saved.'
       }
-      choices={[
-        {
-          label: isTooShort ? 'Stop anyway' : 'Stop and save',
-          icon: 'stop-circle',
-          look: 'danger',
-          onPress: save,
-        },
-      ]}
+      choices={[{ ...STOP, label: isTooShort ? 'Stop anyway' : 'Stop and save', onPress: save }]}
       dismissLabel="Keep recording"
       onDismiss={onDismiss}
     />
@@ -45,7 +34,7 @@ const starting = (label, command) => ({
 
 function useStartButton() {
   const problem = useLocationProblem();
-  const signal = useStartSignal();
+  const signal = useReading('startSignal');
   if (problem) return { label: problem.message, disabled: true };
   if (signal === 'none') return { label: 'Waiting for GPS…', icon: 'crosshair', disabled: true };
   return starting('Start', startRecording);
@@ -58,12 +47,7 @@ export function RecordButton() {
     saveProgress ? `Saving… ${Math.floor(saveProgress * 100)}%` : 'Saving…',
   );
   const [isConfirming, setIsConfirming] = useState(false);
-  const stop = {
-    label: 'Stop',
-    icon: 'stop-circle',
-    look: 'danger',
-    onPress: () => setIsConfirming(true),
-  };
+  const stop = { ...STOP, label: 'Stop', onPress: () => setIsConfirming(true) };
   const button = {
     closed: { label: 'Start', icon: 'play-circle', disabled: true },
     idle: useStartButton(),

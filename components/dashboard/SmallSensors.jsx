@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { useIsMissing, useReading, useReadout } from '../../hooks/index.js';
 import { NOT_AVAILABLE } from '../../utils/format.js';
 import { Icon } from '../Icon.jsx';
+import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
-import { Digits, Readout } from './Readout.jsx';
 
 const SENSORS = [
   { measure: 'pressure', title: 'Pressure', icon: 'cloud', hasTile: true },
@@ -16,28 +16,27 @@ const SENSORS = [
 
 const LINE = 'flex-row flex-wrap content-center items-center gap-x-2 px-1.5';
 
-function SensorLine({ measure, title, icon, isMissing }) {
+function SensorLine({ measure, title, icon }) {
   const note = useReading(measure, (reading) => reading?.isCharging && 'Charging');
-  const readout = useReadout({ title, measure, note });
-  const button = readout.switchUnit ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
+  const { digits, symbol, isFresh, isMissing, control } = useReadout({ title, measure, note });
+  const button = control.onPress ? 'min-h-12 rounded-lg active:bg-backdrop' : '';
   return (
-    <Readout readout={readout} className={`${LINE} ${button}`}>
+    <Tappable {...control} className={`${LINE} ${button}`}>
       <Icon name={note ? 'battery-charging' : icon} size={18} color="brand-soft" />
       <Typography variant="caption" tone="onDark" className="grow">
         {title}
       </Typography>
       <Typography variant={isMissing ? 'caption' : 'label'} tone="onDark">
-        {isMissing ? NOT_AVAILABLE : <Digits readout={readout} />}
-        {!isMissing && ` ${readout.symbol}`}
+        {isMissing ? NOT_AVAILABLE : `${digits} ${symbol}`}
       </Typography>
-      {!isMissing && <FreshnessDot isOnDark isFresh={readout.isFresh} />}
-    </Readout>
+      {!isMissing && <FreshnessDot isOnDark isFresh={isFresh} />}
+    </Tappable>
   );
 }
 
 const IfLive = (sensor) =>
   !useIsMissing(sensor.measure) && !sensor.hasTile && <SensorLine {...sensor} />;
-const IfMissing = (sensor) => useIsMissing(sensor.measure) && <SensorLine isMissing {...sensor} />;
+const IfMissing = (sensor) => useIsMissing(sensor.measure) && <SensorLine {...sensor} />;
 
 /** A line for each: live sensors first, and then those that this phone lacks. */
 export function SmallSensors() {

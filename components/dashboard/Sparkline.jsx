@@ -9,7 +9,7 @@ import { valueDomain } from '../chartAxes.js';
 import { svgPath } from '../svgPath.js';
 import { colors } from '../theme.js';
 
-const [WIDTH, HEIGHT, MARGIN] = [240, 40, 2];
+const [WIDTH, HEIGHT, MARGIN] = [120, 40, 2];
 const VIEW_BOX = `0 0 ${WIDTH} ${HEIGHT}`;
 // A level walk's metre or two must not be drawn as a mountain.
 const LEAST_RANGE_M = 20;
@@ -28,7 +28,7 @@ export function Sparkline() {
       accessible
       role="img"
       aria-label={`Altitude so far: lowest ${lowest}, highest ${highest}`}
-      className="flex-row items-center gap-2"
+      className="min-w-32 flex-1 flex-row items-center gap-2"
     >
       <View className="items-end">
         <Typography variant="caption">{highest}</Typography>

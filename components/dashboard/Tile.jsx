@@ -1,17 +1,16 @@
 import { View } from 'react-native';
 import { useReadout } from '../../hooks/index.js';
 import { Icon } from '../Icon.jsx';
+import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
 import { FreshnessDot } from './FreshnessDot.jsx';
-import { Digits, Readout } from './Readout.jsx';
 
 /** A reading on a card. A small one has no room for its icon. Other props are `useReadout`'s. */
 export function Tile({ icon, isSmall, aside, ...source }) {
-  const readout = useReadout(source);
-  const { symbol, isFresh } = readout;
+  const { digits, symbol, isFresh, control } = useReadout(source);
   return (
     <View className={`flex-row overflow-hidden rounded-lg bg-page ${isSmall ? 'flex-1' : ''}`}>
-      <Readout readout={readout} className="flex-1 flex-row items-center px-4 py-2 active:bg-line">
+      <Tappable {...control} className="flex-1 flex-row items-center px-4 py-2 active:bg-line">
         <View className="flex-1 self-start">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Typography variant={isSmall ? 'label' : 'heading'}>{source.title}</Typography>
@@ -22,7 +21,7 @@ export function Tile({ icon, isSmall, aside, ...source }) {
               variant={isSmall || aside ? 'figure' : 'reading'}
               tone={isFresh ? 'ink' : 'muted'}
             >
-              <Digits readout={readout} />
+              {digits}
             </Typography>
             <Typography variant={isSmall ? 'note' : 'body'} tone="muted">
               {symbol}
@@ -36,7 +35,7 @@ export function Tile({ icon, isSmall, aside, ...source }) {
           {source.note && isSmall && <Typography variant="caption">{source.note}</Typography>}
         </View>
         {icon && !isSmall && <Icon name={icon} size={44} />}
-      </Readout>
+      </Tappable>
       {aside}
     </View>
   );

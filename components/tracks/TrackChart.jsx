@@ -61,7 +61,6 @@ export function TrackChart({ overview, view, opensOn, onPick, ...marks }) {
           xAxis={xAxis}
           yTitle={`${TITLES[measure]} (${unit.symbol}) over time (${xAxis.unit})`}
           minYRange={unit.fromCanonical(MIN_RANGES[measure])}
-          color="brand"
           describe={onPick && describe}
           onPick={onPick}
           peakReachPx={PEAK_REACH_PX[measure]}
