@@ -66,7 +66,8 @@ export function SettingsScreen() {
         </Typography>
         <Typography>
           Location gives your altitude, speed and tracks. Weather watch uses it to follow your
-          height, so that hills are not taken for weather.
+          height, so that hills are not taken for weather. The barometer keeps where each look was,
+          with its 7 days of history. Those places stay on this phone too, and are in no export.
         </Typography>
       </Card>
       <Card title="About">

@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 
 // Only Android has channels. On iOS the library ignores them.
 const CHANNEL = 'storm';
@@ -16,6 +18,15 @@ export async function access() {
 export async function requestAccess() {
   await createChannel();
   await Notifications.requestPermissionsAsync();
+}
+
+/** Android's page for the channel, where only the user can let it override Do Not Disturb. */
+export async function openChannelSettings() {
+  await createChannel();
+  await Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+    { key: 'android.provider.extra.APP_PACKAGE', value: Constants.expoConfig.android.package },
+    { key: 'android.provider.extra.CHANNEL_ID', value: CHANNEL },
+  ]);
 }
 
 // Each button opens the app, since one that has been killed never hears of any other kind.

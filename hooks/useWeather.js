@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { services } from '../services/index.js';
 import { MINUTE_MS } from '../utils/time.js';
-import { verdictOf } from '../weather/verdict.js';
-import { createWording } from '../weather/wording.js';
+import { verdictOf } from '../weather/wording/verdict.js';
+import { createWording } from '../weather/wording/wording.js';
 import { useLoaded } from './useLoaded.js';
 import { useSettings } from './useSettings.js';
 

@@ -1,4 +1,4 @@
-import { createWording } from '../weather/wording.js';
+import { createWording } from '../weather/wording/wording.js';
 import { createWeatherLog } from './weatherLog.js';
 
 /** The weather log, with its alerts and questions sent as notifications while off screen. */
@@ -25,8 +25,8 @@ export function createWeatherServices({ database, device, settings }) {
 
   notifications.onAnswer(async (id, answer) => {
     await Promise.allSettled([settings.load(), log.open()]);
-    // An old notification must not answer a later question about the calibration.
-    if (log.state.getState().question?.kind !== 'moved') await log.answerQuestion(answer === 'yes');
+    // An old notification must not answer for a later look.
+    if (log.state.getState().question) await log.answerHeight(answer === 'no');
   });
 
   return log;

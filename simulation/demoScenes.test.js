@@ -1,5 +1,5 @@
 import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
-import { verdictOf } from '../weather/verdict.js';
+import { verdictOf } from '../weather/wording/verdict.js';
 import { demoScene } from './demoScenes.js';
 import { createWeatherRig } from './weatherRig.js';
 

@@ -19,8 +19,9 @@ function tideAtHpa({ lat, lon }, timeMs) {
 /**
  * What a phone reports through a day made of legs. A leg lasts `minutes`, and may have:
  * `climbM` and `speedMs`; `weatherHpa`, the weather's change over it; `fix`, which is 'good',
- * 'coarse' or 'none'; `everyS`; `closed`, for the app not running; and `fault(sample, moment)`,
- * which returns the fields to replace. `moment` is `{ legS, altM, altAgoM(seconds) }`, the truth.
+ * 'wifi', 'coarse' or 'none'; `everyS`; `closed`, for the app not running; and
+ * `fault(sample, moment)`, which returns the fields to replace.
+ * `moment` is `{ legS, altM, altAgoM(seconds) }`, the truth.
  */
 export function weatherDay(legs, options = {}) {
   const {
@@ -50,6 +51,7 @@ export function weatherDay(legs, options = {}) {
     const place = displace(home, eastM + errorsM[0], errorsM[1]);
     const fixes = {
       none: {},
+      wifi: { ...place, accuracyM: 20 },
       coarse: { ...place, accuracyM: 100 },
       good: {
         ...place,

@@ -1,9 +1,14 @@
 import { createWeatherLog } from '../services/weatherLog.js';
 import { openDatabase } from '../storage/schema.js';
 
-/** The app's weather log on an empty database, with a clock that follows the samples played. */
+const NO_DATABASE = { read: () => Promise.reject('This rig has no database.') };
+
+/**
+ * The app's weather log, with a clock that follows the samples played. With no connection it has
+ * no history and no restart, and is much quicker.
+ */
 export async function createWeatherRig(connection) {
-  const database = openDatabase(() => connection);
+  const database = connection ? openDatabase(() => connection) : NO_DATABASE;
   const rig = {
     nowMs: 0,
     settings: { stormAlert: true, stormSensitivity: 'normal' },
@@ -21,7 +26,7 @@ export async function createWeatherRig(connection) {
         onAlert: (alert) => rig.alerts.push(alert),
         onQuestion: (question) => rig.questions.push(question),
       });
-      await rig.log.open();
+      if (connection) await rig.log.open();
     },
 
     /** Adds samples one at a time, and returns the state after each. */

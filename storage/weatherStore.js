@@ -2,20 +2,24 @@
 const SPARE_DELETIONS = 30;
 
 const SAVE_ROWS = `
-  INSERT INTO weather_history (time_ms, pressure_hpa, alt_m, known_alt_m)
+  INSERT INTO weather_history (time_ms, pressure_hpa, alt_m, known_alt_m, look)
   SELECT value ->> 'timeMs', round(value ->> 'pressureHpa', 3), round(value ->> 'altM', 1),
-    round(value ->> 'knownAltM', 1)
+    round(value ->> 'knownAltM', 1), value ->> 'look'
   FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET pressure_hpa = excluded.pressure_hpa, alt_m = excluded.alt_m,
-    known_alt_m = excluded.known_alt_m`;
+    known_alt_m = excluded.known_alt_m, look = excluded.look`;
 const SAVE_CURVE = `
   UPDATE weather_history SET weather_hpa = round(point.value ->> 'weatherHpa', 3)
   FROM json_each(?) AS point WHERE time_ms = point.value ->> 'timeMs'`;
 const PRUNE = `
   DELETE FROM weather_history WHERE time_ms IN
     (SELECT time_ms FROM weather_history WHERE time_ms < ? ORDER BY time_ms LIMIT ?)`;
-const FORGET_CALIBRATION =
-  'UPDATE weather_history SET known_alt_m = NULL WHERE known_alt_m NOT NULL';
+// Each takes a time.
+const EDITS = {
+  dropRow: 'DELETE FROM weather_history WHERE time_ms = ?',
+  forgetLooks: 'UPDATE weather_history SET look = NULL WHERE time_ms >= ?',
+  forgetCalibration: 'UPDATE weather_history SET known_alt_m = NULL WHERE time_ms >= ?',
+};
 const SPAN = `(SELECT min(time_ms) FROM weather_history) AS historyFromMs,
   (SELECT max(time_ms) FROM weather_history) AS lastLoggedMs`;
 // Each slice of a chart keeps its lowest and highest row. Two of a week's are shorter than a gap.
@@ -23,7 +27,6 @@ const CHART_SLICES = 2100;
 const SINCE = 'FROM weather_history WHERE time_ms >= ?';
 const extremes = (pick) =>
   `SELECT time_ms, ${pick}(pressure_hpa) AS pressure_hpa ${SINCE} GROUP BY CAST(time_ms / ? AS INTEGER)`;
-const MOVE = 'UPDATE OR REPLACE weather_history SET time_ms = time_ms + ? WHERE time_ms >= ?';
 
 export function createWeatherStore(database) {
   async function select(fields, rows, parameters) {
@@ -38,22 +41,20 @@ export function createWeatherStore(database) {
   }
 
   return {
-    /** The saved state as text, and where the log and its weather curve left off; null if none. */
+    /** The saved state and the looks, as JSON, and the log's span. */
     load: () =>
       database.read((sql) =>
         sql.getFirstAsync(
           `SELECT (SELECT json FROM weather_state) AS storedState, ${SPAN},
-             (SELECT weather_hpa FROM weather_history WHERE weather_hpa NOT NULL
-              ORDER BY time_ms DESC LIMIT 1) AS lastWeatherHpa`,
+             (SELECT json_group_array(json(look)) FROM weather_history WHERE json_valid(look)) AS looks`,
           [],
         ),
       ),
 
-    /** `moves` are steps of the clock, which the rows already stored follow first. Gives the log's span. */
-    save: ({ moves, rows, curve, storedState, keepFromMs, wasReset }) =>
+    /** The rows already stored first undergo the `edits`, each `[name, timeMs]`. Gives the log's span. */
+    save: ({ edits, rows, curve, storedState, keepFromMs }) =>
       database.write(async (sql) => {
-        for (const { byMs, fromMs } of moves) await sql.runAsync(MOVE, [byMs, fromMs]);
-        if (wasReset) await sql.runAsync(FORGET_CALIBRATION, []);
+        for (const [name, timeMs] of edits) await sql.runAsync(EDITS[name], [timeMs]);
         await sql.runAsync(SAVE_ROWS, [JSON.stringify(rows)]);
         if (curve.length) await sql.runAsync(SAVE_CURVE, [JSON.stringify(curve)]);
         await sql.runAsync(PRUNE, [keepFromMs, rows.length + SPARE_DELETIONS]);
@@ -63,7 +64,7 @@ export function createWeatherStore(database) {
 
     rows: (fromMs) =>
       select(
-        "'pressureHpa', pressure_hpa, 'altM', coalesce(known_alt_m, alt_m)",
+        "'pressureHpa', pressure_hpa, 'altM', alt_m, 'knownAltM', known_alt_m, 'weatherHpa', weather_hpa",
         `SELECT * ${SINCE}`,
         [fromMs],
       ),

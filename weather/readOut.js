@@ -1,81 +1,50 @@
-import { toLevelHpa } from '../sensing/atmosphere.js';
-import { DAY_MS, SECOND_MS } from '../utils/time.js';
-import { altimeterOf, altitudeAt } from './altimeter.js';
-import { climbRateMps } from './climbRate.js';
-import { currentPressureHpa } from './recentSamples.js';
-import { correctedHpa, currentEstimate, lastReadingMs } from './station.js';
-import { ALERT_KEPT_MS, FORGOTTEN_MS } from './stormAlert.js';
-import { PROVISIONAL_SPAN_MS, longChanges, recentChange } from './tendency.js';
+import { fromLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
+import { NO_WARNINGS, shownWarnings } from './alerts/stormAlert.js';
+import { altitudeAt } from './altimeter/altimeter.js';
+import { SHORTEST_SPAN_MS, toTenths } from './change.js';
+import { climbRateMps } from './readings/climbRate.js';
+import { currentPressureHpa, lastReadingMs } from './readings/recentSamples.js';
 import { GAP_MS } from './timeSeries.js';
 
-const LAST_ALERT_KEPT_MS = 7 * DAY_MS;
-// Whether the phone has moved is worth asking once the altitude is this uncertain.
-const ASKING_ERROR_M = 8;
-
-const NO_FIGURES = {
-  pressureHpa: null,
-  seaLevelHpa: null,
-  altitudeM: null,
-  heightSource: null,
-  heightErrorM: null,
-  isHeightDisputed: false,
-  climbRateMps: null,
+const NO_DAY = {
+  change3h: null,
+  change12h: null,
+  change24h: null,
+  belowHighHpa: null,
+  mayHaveFallen: false,
 };
-const NO_CHANGES = { tendency: null, change12h: null, change24h: null, belowHighHpa: null };
 
-/** The estimate and all that follows from it. It is too much work to repeat for every sample. */
-export function viewOf(station) {
-  const estimate = currentEstimate(station);
-  return {
-    estimate,
-    altimeter: altimeterOf(estimate, station.calibration),
-    change: recentChange(estimate, lastReadingMs(station)),
-    longChanges: longChanges(estimate),
-  };
-}
+/** A pressure from the sensor, as the user is shown it. */
+export const correctedHpa = ({ calibration }, sensorHpa) =>
+  sensorHpa + (calibration?.offsetHpa ?? 0);
 
-function figuresOf(station, { best, seaLevelHpa }) {
-  const sensorHpa = currentPressureHpa(station.readings);
+/** What the screens show at `nowMs`, given the view last worked out. Unknown figures are null. */
+export function readOut(station, lastView, isAlertOn, nowMs) {
+  const { readings, lastGap, calibration, answer, warnings } = station;
+  const view = Math.abs(nowMs - lastReadingMs(readings)) <= GAP_MS ? lastView : null;
+  const sensorHpa = view && currentPressureHpa(readings);
+  const best = view && view.altimeter.best;
+  const tendency = view && !view.isLocating ? view.change : null;
   return {
-    pressureHpa: correctedHpa(station, sensorHpa),
-    seaLevelHpa: best && seaLevelHpa,
-    altitudeM: altitudeAt(best, toLevelHpa(sensorHpa)),
+    lastReadingMs: lastReadingMs(readings),
+    lastGpsHeightMs: lastView && lastView.estimate.gps.timeMs,
+    lastGap,
+    calibration,
+    chartShiftHpa: toTenths(lastView?.altimeter.shiftHpa ?? 0),
+    isInCabin: Boolean(view?.estimate.cabin),
+    isLocating: Boolean(view?.isLocating),
+    pressureHpa: view && correctedHpa(station, sensorHpa),
+    climbRateMps: view && climbRateMps(readings.pressures),
+    seaLevelHpa: best && fromLevelHpa(view.altimeter.seaHpa),
+    altitudeM: best && altitudeAt(best, toLevelHpa(sensorHpa)),
     heightSource: best && best.source,
     heightErrorM: best && best.errorM,
     isHeightDisputed: Boolean(best?.isDisputed),
-    climbRateMps: climbRateMps(station.readings.pressures),
-  };
-}
-
-function warningsOf({ episode, lastAlert, nightFromMs }, heightErrorM, isAlertOn, nowMs) {
-  const quietMs = nowMs - episode?.fallTimeMs;
-  const isActive = Boolean(episode?.alert) && quietMs <= ALERT_KEPT_MS;
-  const mayHaveMoved = nightFromMs !== null && heightErrorM > ASKING_ERROR_M;
-  return {
-    alert: isAlertOn && isActive && !episode.isDismissed ? episode.alert : null,
-    lastAlert: nowMs - lastAlert?.timeMs <= LAST_ALERT_KEPT_MS ? { ...lastAlert, isActive } : null,
-    question:
-      (isAlertOn && quietMs <= FORGOTTEN_MS && episode.question) ||
-      (mayHaveMoved ? { kind: 'moved', fromMs: nightFromMs } : null),
-  };
-}
-
-/** What the screens show at `nowMs`, given the `view` last worked out. */
-export function readOut(station, view, isAlertOn, nowMs) {
-  const isCurrent = view !== null && Math.abs(nowMs - lastReadingMs(station)) <= GAP_MS;
-  const isInCabin = isCurrent && view.estimate.cabin !== null;
-  const figures = isCurrent ? figuresOf(station, view.altimeter) : NO_FIGURES;
-  const tendency = isCurrent && !isInCabin ? view.change.tendency : null;
-  const neededMs = PROVISIONAL_SPAN_MS - (tendency ? tendency.toMs - tendency.fromMs : 0);
-  return {
-    lastReadingMs: lastReadingMs(station),
-    lastGpsHeightMs: view && view.estimate.gps.timeMs,
-    lastGap: station.lastGap,
-    calibration: station.calibration,
-    isInCabin,
-    ...figures,
-    ...(tendency?.kind ? { tendency, ...view.longChanges } : NO_CHANGES),
-    historyNeededS: tendency?.kind ? null : Math.ceil(neededMs / SECOND_MS),
-    ...warningsOf(station, figures.heightErrorM, isAlertOn, nowMs),
+    tendency,
+    trendDueMs:
+      view && Math.max(view.estimate.arrivalTimeMs, lastGap?.toMs ?? 0) + SHORTEST_SPAN_MS,
+    ...(tendency ? view.day : NO_DAY),
+    answer: view && answer && { fromMs: answer.fromMs, isSame: answer.isSame },
+    ...shownWarnings(isAlertOn ? warnings : NO_WARNINGS, nowMs),
   };
 }

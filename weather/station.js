@@ -1,170 +1,119 @@
-import { reduceLevelHpa, seaLevelPressureHpa, toLevelHpa } from '../sensing/atmosphere.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import { altimeterOf, altitudeAt } from './altimeter.js';
-import { takeAnswer, takeKnownHeight } from './answers.js';
-import { solveCalibration } from './calibration.js';
-import { moveTimes, movesForClock } from './clockStep.js';
-import { settleCurve } from './curve.js';
-import { advance, createEstimate } from './estimate.js';
-import { summariseMinute } from './minute.js';
+import { HOUR_MS, MINUTE_MS } from '../utils/time.js';
+import { NO_WARNINGS, followStorm } from './alerts/stormAlert.js';
+import { STORM_FALL_HPA, lookSigns, tendencySigns } from './alerts/stormSigns.js';
+import { advance, canGoOn, settle } from './estimate/estimate.js';
+import { curvePoints, rowOf } from './history.js';
 import {
+  NO_READINGS,
   addFix,
   addPressure,
-  createReadings,
-  currentPressureHpa,
+  lastReadingMs,
   screenPressure,
-} from './recentSamples.js';
-import { followStorm } from './stormAlert.js';
-import { TENDENCY_SPAN_MS } from './tendency.js';
-import { GAP_MS, NEIGHBOUR_MS, since } from './timeSeries.js';
+} from './readings/recentSamples.js';
+import { GAP_MS, HISTORY_MS, NEIGHBOUR_MS, since } from './timeSeries.js';
+import { surveyOf, withOpenMinute } from './view.js';
 
-// After a gap, GPS gets this long to say that the phone has moved before any warning.
-const FIRST_FIX_MS = 5 * SECOND_MS;
-// After a gap this long, the weather may have changed as much as a drive up a hill would.
-const NIGHT_MS = 4 * HOUR_MS;
+const UNDO_MS = HOUR_MS;
 
 /**
- * All that the weather station knows, as plain data. `settled` is the estimate up to the minute
- * that is still `open`, which also holds what the user has said in it.
+ * All that the weather station knows, as plain data that is never changed in place. `settled` is the
+ * estimate up to the minute that is still `open`, which also holds what the user has said in it.
  */
-export const createStation = (firstWeatherHpa) => ({
-  firstWeatherHpa,
-  readings: createReadings(),
+export const NEW_STATION = {
+  readings: NO_READINGS,
   settled: null,
   open: null,
   lastGap: null,
-  // The last minute before a night through which a calibrated phone was not watched.
-  nightFromMs: null,
+  looks: [],
   calibration: null,
-  episode: null,
-  lastAlert: null,
-});
+  // The sea's level at the stored curve's zero. Once it is known, it stays.
+  zeroHpa: null,
+  answer: null,
+  // When the user last said that the phone had changed height.
+  movedMs: null,
+  warnings: NO_WARNINGS,
+};
 
-export const lastReadingMs = ({ readings }) => readings.pressures.at(-1)?.timeMs ?? null;
-
-const offsetHpaOf = ({ calibration }) => calibration?.offsetHpa ?? 0;
-
-/** A pressure from the sensor, as the user is shown it. */
-export const correctedHpa = (station, sensorHpa) => sensorHpa + offsetHpaOf(station);
-
-function withOpenMinute({ readings, settled, open, firstWeatherHpa }) {
-  const minute = summariseMinute(readings, open.startMs, settled?.minute);
-  const estimate = advance(settled ?? createEstimate(minute, firstWeatherHpa), minute);
-  for (const answer of open.answers) takeAnswer(estimate, answer);
-  if (open.known) takeKnownHeight(estimate, open.known);
-  return estimate;
+/** The answer a minute later, with the estimate as it would be without it. */
+function followAnswer({ answer }, { minute }, nextMs) {
+  if (!answer || Math.abs(nextMs - answer.timeMs) > UNDO_MS) return null;
+  if (answer.timeMs === minute.startMs) return answer;
+  const settled = settle(advance(answer.before.settled, minute));
+  return { ...answer, before: { ...answer.before, settled } };
 }
 
-/** Whether the open minute can't wait to be complete: it ends a gap, or brings GPS or the user's word. */
-export const hasNews = ({ open, settled, readings }) =>
-  open.resumed ||
-  open.known !== null ||
-  open.answers.length > 0 ||
-  (!settled.minute.place && readings.fixes.length > 0);
-
-/**
- * The estimate of the moment. With news it is worked out afresh, so a fix that comes seconds after
- * a look's first pressure still decides what that pressure meant.
- */
-export const currentEstimate = (station) =>
-  hasNews(station) ? withOpenMinute(station) : station.settled;
-
-/** A row of the history, with the sensor's own pressure and the altitude with and without calibration. */
-function rowAt(timeMs, pressureHpa, { gps, best }) {
-  const [altM, bestAltM] = [gps, best].map((setting) =>
-    altitudeAt(setting, toLevelHpa(pressureHpa)),
-  );
-  return { timeMs, pressureHpa, altM, knownAltM: best === gps ? null : bestAltM };
-}
-
-/** The open minute's row so far. */
-export const openRow = ({ open, readings }, altimeter) =>
-  rowAt(open.startMs, currentPressureHpa(readings), altimeter);
-
+/** Closes the open minute. Gives the station, the minute's `row`, and the `curve` points now final. */
 function closeMinute(station, nextMs, isResumed) {
-  const { readings, calibration, open } = station;
-  const fromMs = lastReadingMs(station);
+  const { readings, open, looks } = station;
+  const fromMs = lastReadingMs(readings);
   // A fix after the last pressure waits for the next one. In a gap, it goes with the nearer.
-  const laterFixes = since(readings.fixes, isResumed ? (fromMs + nextMs) / 2 : fromMs + 1);
-  readings.fixes.length -= laterFixes.length;
-  const settled = withOpenMinute(station);
-  const curve = settleCurve(settled, open.startMs - TENDENCY_SPAN_MS, station.nightFromMs);
-  [station.settled, readings.fixes] = [settled, laterFixes];
+  const fixes = since(readings.fixes, isResumed ? (fromMs + nextMs) / 2 : fromMs + 1);
+  const ownFixes = readings.fixes.slice(0, readings.fixes.length - fixes.length);
+  const estimate = withOpenMinute({ ...station, readings: { ...readings, fixes: ownFixes } });
+  const [survey, settled] = [surveyOf(estimate, station), settle(estimate)];
 
-  if (settled.minute.gps || station.nightFromMs < settled.curve.knots[0].timeMs)
-    station.nightFromMs = null;
-  if (nextMs - fromMs > GAP_MS) station.lastGap = { fromMs, toMs: nextMs };
-  if (nextMs - fromMs > NIGHT_MS && calibration) station.nightFromMs ??= open.startMs;
-  const row = rowAt(open.startMs, settled.minute.pressureHpa, altimeterOf(settled, calibration));
-  return { row, curve };
-}
-
-/** Takes in a sample. If that closes a minute, returns its `row` and the `curve` points now final. */
-export function addSample(station, sample) {
-  const { readings, open } = station;
-  const { timeMs, pressureHpa } = sample;
-  let closed = null;
-  if (screenPressure(readings, { timeMs, pressureHpa })) {
-    if (!open || timeMs >= open.startMs + MINUTE_MS) {
-      const resumed = !open || timeMs - lastReadingMs(station) > NEIGHBOUR_MS;
-      closed = open && closeMinute(station, timeMs, resumed);
-      station.open = { startMs: timeMs, resumed, known: null, answers: [] };
-    }
-    addPressure(readings, { timeMs, pressureHpa });
-  }
-  addFix(readings, sample);
-  return closed;
-}
-
-/** When the clock has been set back, moves what is known back with it, and returns the moves. */
-export function followClock(station, nowMs) {
-  const { open, lastGap } = station;
-  const moves = open ? movesForClock(lastReadingMs(station), lastGap, nowMs) : [];
-  for (const move of moves) {
-    Object.assign(station, moveTimes(station, move), { lastGap: null });
-    station.readings.fixes = [];
-  }
-  return moves;
-}
-
-export function setKnownHeight(station, sensorHpa, altM) {
-  const levelHpa = toLevelHpa(sensorHpa);
-  station.open.known = {
-    levelHpa,
-    reducedHpa: reduceLevelHpa(levelHpa, altM),
-    seaLevelHpa: toLevelHpa(seaLevelPressureHpa(correctedHpa(station, sensorHpa), altM)),
+  const isEnd = !canGoOn(estimate, nextMs);
+  const isGap = isEnd || nextMs - fromMs > GAP_MS;
+  // A look is kept before each gap, and else some minutes into each hour of logging.
+  const hourOf = (timeMs) => Math.floor((timeMs - estimate.arrivalTimeMs - GAP_MS) / HOUR_MS);
+  const look =
+    !estimate.cabin && (isGap || hourOf(nextMs) > hourOf(open.startMs)) ? survey.look : null;
+  return {
+    station: {
+      ...station,
+      settled,
+      readings: nextMs < fromMs ? NO_READINGS : { ...readings, fixes },
+      answer: followAnswer(station, estimate, nextMs),
+      ...(isGap && { lastGap: { fromMs, toMs: nextMs } }),
+      ...(look && {
+        looks: [...looks.filter(({ timeMs }) => look.timeMs - timeMs <= HISTORY_MS), look],
+        zeroHpa: survey.zeroHpa,
+      }),
+    },
+    row: { ...rowOf(open.startMs, estimate.minute.pressureHpa, survey), look },
+    curve: curvePoints(survey, looks, isEnd ? Infinity : settled.curve.knots[0].timeMs),
   };
 }
 
-export function calibrate(station, { knownAltM = null, knownSeaLevelHpa = null }, nowMs) {
-  if (!station.open || nowMs - lastReadingMs(station) > NEIGHBOUR_MS) {
-    throw new Error('There is no pressure reading to calibrate. Wait for one, then try again.');
-  }
-  const known = { knownAltM, knownSeaLevelHpa };
-  const sensorHpa = currentPressureHpa(station.readings);
-  const { altM, offsetHpa } = solveCalibration(known, sensorHpa, offsetHpaOf(station));
-  station.calibration = { timeMs: nowMs, ...known, offsetHpa };
-  station.nightFromMs = null;
-  setKnownHeight(station, sensorHpa, altM);
+/** Ends the open minute, if there is one, and opens the next. One with a wild time ahead is dropped. */
+function turnMinute(station, startMs) {
+  const { open, readings, settled } = station;
+  const resumed = !open || Math.abs(startMs - lastReadingMs(readings)) > NEIGHBOUR_MS;
+  let next = { station };
+  if (startMs < open?.startMs && !(startMs <= settled?.minute.timeMs)) {
+    next = {
+      station: { ...station, readings: NO_READINGS, lastGap: null },
+      droppedMs: open.startMs,
+    };
+  } else if (open) next = closeMinute(station, startMs, resumed);
+  return { ...next, station: { ...next.station, open: { startMs, resumed } } };
 }
 
-export function answer(station, question, isYes) {
-  station.open.answers.push({ ...question, isYes });
-  if (question.kind === 'moved') station.nightFromMs = null;
-  else station.episode = { ...station.episode, question: null };
+/** Takes in a sample. Gives the station, and what that brings the history (see turnMinute). */
+export function addSample(earlier, sample) {
+  const reading = { timeMs: sample.timeMs, pressureHpa: sample.pressureHpa };
+  const { isTaken, suspect } = screenPressure(earlier.readings, reading);
+  const isTurn = isTaken && !(Math.abs(reading.timeMs - earlier.open?.startMs) < MINUTE_MS);
+  const { station, ...logged } = isTurn
+    ? turnMinute(earlier, reading.timeMs)
+    : { station: earlier };
+  const readings = isTaken ? addPressure(station.readings, reading) : station.readings;
+  return { ...logged, station: { ...station, readings: addFix({ ...readings, suspect }, sample) } };
 }
 
-/** Follows the storm episode, and returns the `alert` or the `question` that begins now, if any. */
-export function watchForStorm(station, { estimate, change }, sensitivity) {
-  const { open, episode: earlier, lastAlert } = station;
-  const isEarly = open.resumed && lastReadingMs(station) - open.startMs < FIRST_FIX_MS;
-  if (estimate.cabin || (isEarly && !estimate.minute.gps && !open.answers.length)) return {};
-  const episode = followStorm(station, change, sensitivity);
-  const { alert, question } = episode ?? {};
-  station.episode = episode;
-  if (alert && (alert.timeMs !== lastAlert?.timeMs || alert.changeHpa < lastAlert.changeHpa)) {
-    station.lastAlert = alert;
-  }
-  const ifNew = (warning, last) => (warning?.timeMs !== last?.timeMs ? warning : null);
-  return { alert: ifNew(alert, earlier?.alert), question: ifNew(question, earlier?.question) };
+/** The `warnings` after this view, and the `alert` or the `question` that begins now, if any. */
+export function watchForStorm({ warnings, lastGap }, view, sensitivity) {
+  const { estimate, tendency, change, isEarly } = view;
+  if (estimate.cabin || (isEarly && !estimate.minute.gps)) return { warnings };
+  const signs = tendencySigns(tendency, lastGap, STORM_FALL_HPA[sensitivity]);
+  // The filter knows the odds of a fall that it has seen from its start.
+  const isBeyond =
+    change &&
+    change !== tendency.change &&
+    change.kind !== 'earlier' &&
+    (change.kind === 'here' || change.fromMs < estimate.arrivalTimeMs);
+  return followStorm(
+    warnings,
+    isBeyond && !signs.isStorm ? lookSigns(change, STORM_FALL_HPA[sensitivity]) : signs,
+  );
 }

@@ -1,67 +1,99 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { viewOf } from './readOut.js';
-import { fromVersion1 } from './storedStateVersion1.js';
-import { byTime } from './timeSeries.js';
+import { reduceLevelHpa, toLevelHpa } from '../sensing/atmosphere.js';
+import { TENDENCY_SPAN_MS } from './change.js';
+import { atKnownHeight } from './edits.js';
+import { NEW_STATION, addSample } from './station.js';
+import { viewOf } from './view.js';
 
-const VERSION = 3;
-// Version 2's filters had two more states, for the drift and the lag of GPS height.
-const DROPPED_STATES = { 2: [8, 9], 3: [] };
+const VERSION = 4;
 // Besides the open minute, the climb rate needs this many readings under the weather watch.
 const EARLIER_READINGS = 2;
+const ROUGH_FIX = { accuracyM: 50, altAccuracyM: 6, speedMs: null };
 
-// As text, the filters' numbers would be four times the size.
-const pack = (numbers) => btoa(strFromU8(new Uint8Array(new Float32Array(numbers).buffer), true));
-const unpack = (text) => Array.from(new Float32Array(strToU8(atob(text), true).buffer));
-
-function packFilter({ means, covariance }) {
-  const lowerHalf = covariance.map((row, i) => row.slice(0, i + 1));
-  return { means: pack(means), covariance: pack([].concat(...lowerHalf)) };
+// As text, a covariance would be four times the size. With fewer bits, it would not stay positive.
+function pack(covariance) {
+  const lowerHalf = new Float64Array([].concat(...covariance.map((row, i) => row.slice(0, i + 1))));
+  return btoa(strFromU8(new Uint8Array(lowerHalf.buffer), true));
 }
 
-function unpackFilter(packed, version) {
-  const [means, half] = [unpack(packed.means), unpack(packed.covariance)];
-  const states = [...means.keys()].filter((state) => !DROPPED_STATES[version].includes(state));
+function unpack(text, means) {
+  const half = new Float64Array(strToU8(atob(text), true).buffer);
   const at = (i, j) => (j <= i ? half[(i * (i + 1)) / 2 + j] : at(j, i));
-  const covariance = states.map((i) => states.map((j) => at(i, j)));
-  return { means: states.map((i) => means[i]), covariance };
+  return means.map((_, i) => means.map((__, j) => at(i, j)));
 }
 
-// Each minute is kept as its time after the first, and its value.
-const packMinutes = (minutes) => ({
-  firstMs: minutes[0].timeMs,
-  afterMs: minutes.map(({ timeMs }) => timeMs - minutes[0].timeMs),
-  sketchHpa: pack(minutes.map(({ sketchHpa }) => sketchHpa)),
-});
-
-const unpackMinutes = ({ firstMs, afterMs, sketchHpa }) =>
-  unpack(sketchHpa).map((hpa, i) => ({ timeMs: firstMs + afterMs[i], sketchHpa: hpa }));
-
-const convert = (settled, convertFilter, convertMinutes) =>
-  settled && {
-    ...settled,
-    hypotheses: settled.hypotheses.map((one) => ({ ...one, filter: convertFilter(one.filter) })),
-    curve: { ...settled.curve, minutes: convertMinutes(settled.curve.minutes) },
+function convertFilters({ settled, answer, ...station }, convert) {
+  const convertAll = (estimate) => ({
+    ...estimate,
+    hypotheses: estimate.hypotheses.map(({ filter: { means, covariance }, ...one }) => ({
+      ...one,
+      filter: { means, covariance: convert(covariance, means) },
+    })),
+  });
+  return {
+    ...station,
+    settled: settled && convertAll(settled),
+    answer: answer && { ...answer, before: convertFilters(answer.before, convert) },
   };
-
-/** The station as text of a bounded size. */
-export function toStoredState(station) {
-  const { readings, open } = station;
-  const first = Math.max(0, byTime.left(readings.pressures, open.startMs) - EARLIER_READINGS);
-  const recent = { ...readings, pressures: readings.pressures.slice(first) };
-  const settled = convert(station.settled, packFilter, packMinutes);
-  return JSON.stringify({ version: VERSION, barometer: { ...station, readings: recent, settled } });
 }
 
-/** The station in a stored state of any version, or null if there is none or it doesn't work. */
-export function fromStoredState(text) {
+/** The station as text of a bounded size. Its looks are stored with the history. */
+export function toStoredState({ looks, readings, ...station }) {
+  const pressures = readings.pressures.filter(
+    (_, i, all) => !(all[i + EARLIER_READINGS]?.timeMs < station.open.startMs),
+  );
+  const barometer = convertFilters({ ...station, readings: { ...readings, pressures } }, pack);
+  return JSON.stringify({ version: VERSION, barometer });
+}
+
+/** The warnings in a state of any version. Up to version 3, there was only the last alert. */
+function warningsIn({ warnings, episode, lastAlert = episode?.alert }) {
+  if (!lastAlert) return warnings ?? NEW_STATION.warnings;
+  const { timeMs } = lastAlert;
+  const {
+    alert,
+    fallingMs,
+    fallTimeMs = fallingMs,
+    dismissed,
+    isDismissed = dismissed,
+  } = episode ?? {};
+  return {
+    alerts: [{ fromMs: timeMs - TENDENCY_SPAN_MS, toMs: timeMs, ...lastAlert }],
+    episode: alert ? { hasAlert: true, fallTimeMs, isDismissed } : null,
+  };
+}
+
+/** A station from the last rows of the history, with the calibration and alerts of `stored`. */
+function rebuild(stored, rows, looks) {
+  const { calibration = null, lastGap = null, settled } = stored;
+  const heightOf = (row) => row.knownAltM ?? row.altM;
+  const placed = rows.filter((row) => heightOf(row) !== null);
+  const [charted, last] = [placed.findLast((row) => row.weatherHpa !== null), placed.at(-1)];
+  const seaHpa = charted && reduceLevelHpa(toLevelHpa(charted.pressureHpa), heightOf(charted));
+  let station = { ...NEW_STATION, looks, zeroHpa: charted ? seaHpa - charted.weatherHpa : null };
+  // The rows have heights and no positions: they were somewhere within reach of the last one.
+  const region = { ...(settled?.spot ?? looks.at(-1)?.place), ...ROUGH_FIX };
+  for (const row of rows) ({ station } = addSample(station, { ...region, ...row }));
+  return {
+    ...station,
+    calibration,
+    lastGap,
+    warnings: warningsIn(stored),
+    ...(calibration &&
+      last && { open: atKnownHeight(station.open, last.pressureHpa, heightOf(last)) }),
+  };
+}
+
+/** The stored station. If it is of another version or doesn't work, it is rebuilt from `lastRows()`. */
+export async function fromStoredState(text, looks, lastRows) {
+  let stored = {};
   try {
-    const { version, barometer: stored } = JSON.parse(text);
-    const unpackSettled = () =>
-      convert(stored.settled, (packed) => unpackFilter(packed, version), unpackMinutes);
-    const station = version === 1 ? fromVersion1(stored) : { ...stored, settled: unpackSettled() };
-    const { seaLevelHpa } = viewOf(station).altimeter;
-    return version <= VERSION && Number.isFinite(seaLevelHpa) ? station : null;
+    const { version, barometer } = JSON.parse(text);
+    stored = { ...barometer };
+    const station = version === VERSION && { ...convertFilters(stored, unpack), looks };
+    if (station && Number.isFinite(viewOf(station).look.curveHpa)) return station;
   } catch {
-    return null;
+    // The history holds all that the filter needs.
   }
+  return rebuild(stored, await lastRows(), looks);
 }

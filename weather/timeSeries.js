@@ -1,9 +1,10 @@
 import { bisector } from 'd3-array';
 import { clamp } from '../utils/clamp.js';
-import { MINUTE_MS } from '../utils/time.js';
+import { DAY_MS, MINUTE_MS } from '../utils/time.js';
 
 // Lists of `{ timeMs }` in time order.
 
+export const HISTORY_MS = 7 * DAY_MS;
 /** A longer silence than this is a gap in the log. */
 export const GAP_MS = 10 * MINUTE_MS;
 /** Readings this close follow one another. The weather watch reads once a minute, give or take. */

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import {
   askForNotifications,
   askForNotificationsOnce,
   changeSettings,
+  openAlertSettings,
 } from '../../commands/index.js';
 import {
   useIsTaskUnavailable,
@@ -12,7 +14,7 @@ import {
   useWeather,
 } from '../../hooks/index.js';
 import { formatDateTime, formatMeasure } from '../../utils/format.js';
-import { STORM_FALL_HPA } from '../../weather/stormAlert.js';
+import { STORM_FALL_HPA } from '../../weather/alerts/stormSigns.js';
 import { Card } from '../Card.jsx';
 import { Notice } from '../Notice.jsx';
 import { ProblemNotice } from '../ProblemNotice.jsx';
@@ -91,6 +93,14 @@ export function AlertsCard() {
         hint="Logs and alerts with the screen locked. Uses battery, and location to follow your height and correct the pressure."
       />
       {weatherWatch && <WatchStatus />}
+      {weatherWatch && stormAlert && Platform.OS === 'android' && (
+        <ProblemNotice
+          message="Do Not Disturb silences alerts"
+          text="To be woken by one, let Alerts override Do Not Disturb."
+          action="Open alert settings"
+          fix={openAlertSettings}
+        />
+      )}
     </Card>
   );
 }

@@ -7,7 +7,6 @@ import { Figure } from '../Figure.jsx';
 import { PillButton } from '../PillButton.jsx';
 import { Typography } from '../Typography.jsx';
 import { CalibrationSheet } from './CalibrationSheet.jsx';
-import { Question } from './Question.jsx';
 
 function AltimeterFigures() {
   const [weather, settings, wording] = [useWeather(), useSettings(), useWording()];
@@ -26,7 +25,6 @@ function AltimeterFigures() {
         />
       </View>
       <Typography variant="note">{wording.altitude(weather)}</Typography>
-      {weather.question?.kind === 'moved' && <Question question={weather.question} />}
     </>
   );
 }

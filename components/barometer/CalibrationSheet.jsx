@@ -3,7 +3,10 @@ import { Platform } from 'react-native';
 import { calibrate, resetCalibration, toast } from '../../commands/index.js';
 import { useDraft, useSettings, useWeather } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
-import { parseKnownHeight, parseSeaLevelPressure } from '../../weather/calibrationInput.js';
+import {
+  parseKnownHeight,
+  parseSeaLevelPressure,
+} from '../../weather/altimeter/calibrationInput.js';
 import { Notice } from '../Notice.jsx';
 import { PillButton } from '../PillButton.jsx';
 import { Sheet } from '../Sheet.jsx';

@@ -10,6 +10,7 @@ import {
   useWeather,
   useWording,
 } from '../../hooks/index.js';
+import { formatChange } from '../../utils/format.js';
 import { DAY_MS, HOUR_MS } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
 import { Card } from '../Card.jsx';
@@ -53,7 +54,7 @@ function clockAxis({ fromMs, toMs }) {
 
 function HistoryChart({ spanMs, kind }) {
   const { data, ...loading } = usePressureHistory(spanMs, kind);
-  const [lastAlert, wording] = [useWeather('lastAlert'), useWording()];
+  const [alerts, wording] = [useWeather('alerts'), useWording()];
   const unit = unitOf('pressureChange', useSettings());
   const runs = useMemo(
     () =>
@@ -72,36 +73,39 @@ function HistoryChart({ spanMs, kind }) {
       yTitle={`${TITLES[kind]} (${unit.symbol})`}
       minYRange={unit.fromCanonical(MIN_RANGE_HPA)}
       color="brand"
-      events={lastAlert?.timeMs >= data.fromMs ? [{ x: lastAlert.timeMs, label: 'Alert' }] : []}
+      events={alerts.flatMap(({ timeMs: x }) => (x >= data.fromMs ? { x, label: 'Alert' } : []))}
       describe={({ x, y }) => `${y.toFixed(unit.decimals)} ${unit.symbol} at ${wording.at(x)}`}
     />
   );
 }
 
-function LastAlert() {
-  const [lastAlert, alert, wording] = [useWeather('lastAlert'), useWeather('alert'), useWording()];
-  if (!lastAlert || alert) return null;
-  const { title, body } = wording.lastAlert(lastAlert);
-  return <Message icon="cloud-lightning" title={title} text={body} />;
+function PastAlerts() {
+  const [alerts, shown, wording] = [useWeather('alerts'), useWeather('alert'), useWording()];
+  return alerts.slice(0, shown ? -1 : undefined).map((alert) => {
+    const { title, body } = wording.alert(alert);
+    return <Message key={alert.timeMs} icon="cloud-lightning" title={title} text={body} />;
+  });
 }
 
 export function HistoryCard() {
   const [chosen, setChosen] = useState({});
   const [nowMs, fromMs] = [useMinuteMs(), useWeather('historyFromMs')];
-  const [gpsMs, calibration] = [useWeather('lastGpsHeightMs'), useWeather('calibration')];
-  const hasHeight = gpsMs !== null || calibration !== null;
+  const [source, shiftHpa] = [useWeather('heightSource'), useWeather('chartShiftHpa')];
+  const shift = formatChange('pressureChange', shiftHpa, useSettings());
   const {
     span = String(
       SPANS_MS.find((spanMs) => spanMs >= nowMs - (fromMs ?? nowMs)) ?? SPANS_MS.at(-1),
     ),
-    kind = hasHeight ? 'seaLevel' : 'measured',
+    kind = source ? 'seaLevel' : 'measured',
   } = chosen;
   return (
     <Card>
       <View className="min-h-[182px] justify-center">
         <HistoryChart spanMs={Number(span)} kind={kind} />
       </View>
-      <LastAlert />
+      {kind === 'seaLevel' && shiftHpa !== 0 && (
+        <Typography variant="note">Calibration has moved this whole chart by {shift}.</Typography>
+      )}
       <Segmented
         label="Period"
         options={SPANS}
@@ -114,6 +118,7 @@ export function HistoryCard() {
         value={kind}
         onChange={(value) => setChosen({ ...chosen, kind: value })}
       />
+      <PastAlerts />
     </Card>
   );
 }

@@ -1,38 +1,44 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { askForNotificationsOnce, dismissAlert } from '../../commands/index.js';
+import { askForNotificationsOnce, dismissWarning } from '../../commands/index.js';
 import { useWeather, useWording } from '../../hooks/index.js';
 import { IconButton } from '../IconButton.jsx';
 import { Message } from '../Message.jsx';
-import { Question } from './Question.jsx';
+import { HeightButtons } from './HeightButtons.jsx';
 
-function Alert({ alert }) {
-  const { title, body } = useWording().alert(alert);
-  return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      className="flex-row items-center gap-3 bg-danger py-2 pl-4 pr-1"
-    >
-      <Message isOnDark icon="cloud-lightning" title={title} text={body} className="flex-1" />
-      <IconButton label="Dismiss storm alert" icon="x" color="on-dark" onPress={dismissAlert} />
-    </View>
-  );
-}
+const ALERT = {
+  fill: 'bg-danger',
+  live: 'assertive',
+  color: 'on-dark',
+  label: 'Dismiss storm alert',
+};
+const CAUTION = { fill: 'bg-caution', live: 'polite', color: 'ink', label: 'Close caution' };
 
-/** Above every screen: a storm alert, or the question whether a fall is one. */
+/** Above every screen: a storm alert, a caution, or the question whether a fall is a storm's. */
 export function StormBanner() {
-  const [alert, question] = [useWeather('alert'), useWeather('question')];
-  const isShown = Boolean(alert || (question && question.kind !== 'moved'));
+  const [alert, question, wording] = [useWeather('alert'), useWeather('question'), useWording()];
+  const isShown = Boolean(alert || question);
   useEffect(() => {
     if (isShown) askForNotificationsOnce();
   }, [isShown]);
 
   if (!isShown) return null;
-  if (alert) return <Alert alert={alert} />;
+  const { title, body, answers } = alert ? wording.alert(alert) : wording.question(question);
+  const { fill, live, ...close } = alert ? ALERT : CAUTION;
+  const icon = answers ? 'help-circle' : 'cloud-lightning';
   return (
-    <View className="bg-caution px-1">
-      <Question question={question} />
+    <View role="alert" aria-live={live} className={`gap-2 py-2 pl-4 pr-1 ${fill}`}>
+      <View className="flex-row items-center gap-3">
+        <Message
+          isOnDark={Boolean(alert)}
+          icon={icon}
+          title={title}
+          text={body}
+          className="flex-1"
+        />
+        {!answers && <IconButton {...close} icon="x" onPress={dismissWarning} />}
+      </View>
+      {answers && <HeightButtons same={answers.no} other={answers.yes} className="pr-3" />}
     </View>
   );
 }

@@ -1,29 +1,36 @@
 import { View } from 'react-native';
+import { undoAnswer } from '../../commands/index.js';
 import { useVerdict, useWeather, useWording } from '../../hooks/index.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../utils/time.js';
 import { Card } from '../Card.jsx';
 import { FigureRow } from '../Figure.jsx';
+import { PillButton } from '../PillButton.jsx';
 import { Typography } from '../Typography.jsx';
-import { VerdictIcon } from './VerdictIcon.jsx';
-
-const USUAL = { tone: 'heading', fill: 'bg-brand', icon: 'on-dark' };
-const UNSURE = { tone: 'ink', fill: 'bg-caution', icon: 'ink' };
-const WARNING = { tone: 'danger', fill: 'bg-danger', icon: 'on-dark' };
+import { HeightButtons } from './HeightButtons.jsx';
+import { VerdictIcon, verdictLook } from './VerdictIcon.jsx';
 
 function NoVerdict() {
-  const [{ isInCabin, pressureHpa, lastReadingMs, historyNeededS }, wording] = [
-    useWeather(),
-    useWording(),
-  ];
+  const [{ isInCabin, isLocating, trendDueMs }, wording] = [useWeather(), useWording()];
   if (isInCabin) return <Typography>Cabin pressure says nothing of the weather.</Typography>;
-  if (pressureHpa === null) return <Typography>Waiting for a reading.</Typography>;
-  const readyAt = wording.at(lastReadingMs + historyNeededS * SECOND_MS + MINUTE_MS);
+  if (isLocating || trendDueMs === null) return <Typography>Waiting for a reading.</Typography>;
+  const readyAt = wording.at(trendDueMs + MINUTE_MS);
   return <Typography>Look again at {readyAt} or later. The app need not stay open.</Typography>;
+}
+
+/** Confirms or denies the verdict's condition, or takes that back. */
+function Condition() {
+  const [answer, question] = [useWeather('answer'), useWeather('question')];
+  const [tendency, wording] = [useWeather('tendency'), useWording()];
+  if (answer) return <PillButton label={wording.undo(answer)} look="quiet" onPress={undoAnswer} />;
+  if (tendency?.kind !== 'ifLevel' || question?.kind === 'goneUp') return null;
+  return <HeightButtons same="Same height" other="Changed" look="soft" />;
 }
 
 function DayChanges() {
   const wording = useWording();
-  const changes = [useWeather('change12h'), useWeather('change24h')].filter(Boolean);
+  const changes = [useWeather('change3h'), useWeather('change12h'), useWeather('change24h')].filter(
+    Boolean,
+  );
   if (changes.length === 0) return null;
   const figures = changes.map((change) => [
     `Last ${Math.round((change.toMs - change.fromMs) / HOUR_MS)} hours`,
@@ -38,7 +45,6 @@ function DayChanges() {
 
 export function VerdictCard() {
   const [verdict, tendency, wording] = [useVerdict(), useWeather('tendency'), useWording()];
-  const look = verdict?.isWarning ? WARNING : verdict?.direction === 'unsure' ? UNSURE : USUAL;
   const words = verdict?.words ?? 'No trend yet';
   const figure = tendency && wording.tendency(tendency);
   return (
@@ -50,16 +56,15 @@ export function VerdictCard() {
         className="flex-row items-center gap-3"
       >
         <View className="flex-1">
-          <Typography variant="figure" tone={look.tone}>
+          <Typography variant="figure" tone={verdictLook(verdict).tone}>
             {words}
           </Typography>
           {figure && <Typography variant="value">{figure}</Typography>}
         </View>
-        <View className={`size-14 items-center justify-center rounded-full ${look.fill}`}>
-          <VerdictIcon verdict={verdict} size={32} color={look.icon} />
-        </View>
+        <VerdictIcon verdict={verdict} size={32} className="p-3" />
       </View>
       {verdict ? <Typography>{verdict.outlook}</Typography> : <NoVerdict />}
+      <Condition />
       <DayChanges />
     </Card>
   );

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Icon } from '../Icon.jsx';
 
 const ICONS = {
@@ -7,6 +8,18 @@ const ICONS = {
   unsure: 'help-circle',
 };
 
-export function VerdictIcon({ verdict, ...props }) {
-  return <Icon name={ICONS[verdict?.direction] ?? 'cloud'} {...props} />;
+const USUAL = { tone: 'heading', fill: 'bg-brand', color: 'on-dark' };
+const UNSURE = { tone: 'ink', fill: 'bg-caution', color: 'ink' };
+const WARNING = { tone: 'danger', fill: 'bg-danger', color: 'on-dark' };
+
+export const verdictLook = (verdict) =>
+  verdict?.isWarning ? WARNING : verdict?.direction === 'unsure' ? UNSURE : USUAL;
+
+export function VerdictIcon({ verdict, size, className }) {
+  const { fill, color } = verdictLook(verdict);
+  return (
+    <View className={`rounded-full ${fill} ${className}`}>
+      <Icon name={ICONS[verdict?.direction] ?? 'cloud'} size={size} color={color} />
+    </View>
+  );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsMissing, useMotionProblem, useVerdict } from '../../hooks/index.js';
 import { Tappable } from '../Tappable.jsx';
 import { Typography } from '../Typography.jsx';
-import { VerdictIcon } from '../barometer/VerdictIcon.jsx';
+import { VerdictIcon, verdictLook } from '../barometer/VerdictIcon.jsx';
 import { BlockedTile } from './BlockedTile.jsx';
 import { Tile } from './Tile.jsx';
 
@@ -16,9 +16,14 @@ function BarometerLink() {
       onPress={() => navigation.navigate('Barometer')}
       className="max-w-[40%] items-center justify-center bg-brand-tint px-3 active:bg-brand-soft"
     >
-      <VerdictIcon verdict={verdict} size={32} />
-      <Typography variant="caption" tone="heading" maxFontSizeMultiplier={1.2}>
-        Barometer ›
+      <VerdictIcon verdict={verdict} size={24} className="p-1" />
+      <Typography
+        variant="caption"
+        tone={verdictLook(verdict).tone}
+        className="text-center"
+        maxFontSizeMultiplier={1.2}
+      >
+        {verdict?.words ?? 'Barometer'}&nbsp;›
       </Typography>
     </Tappable>
   );

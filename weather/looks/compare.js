@@ -1,0 +1,119 @@
+import { least, max } from 'd3-array';
+import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
+import { DAY_MS, HOUR_MS } from '../../utils/time.js';
+import { PACE_HPA, TENDENCY_SPAN_MS, createChange, isBlank, isWide, paceHpa } from '../change.js';
+import { RANGE_DEVIATIONS } from '../estimate/mixture.js';
+import { hasTravelled } from '../estimate/movement.js';
+import { LONG_CLIMB_HPA } from '../estimate/tendency.js';
+import {
+  JUMP_HPA,
+  isAlike,
+  isSameHeight,
+  isElsewhere,
+  readingBetween,
+  stepsHere,
+} from './sameHeight.js';
+
+// The weather's change from earlier looks to this one. Its `kind` says what it rests on: 'here',
+// 'ifLevel' (only if the phone is as high as it was), 'byHeight', 'logged' without a break, or
+// 'earlier', which ends at the last look.
+
+// From a little under an hour to a little over a day, for those who look at about the same times.
+const SPAN_MS = { least: 0.92 * HOUR_MS, most: 25.9 * HOUR_MS };
+// Looks are ranked by the log of how far their age is from 3 hours, plus these.
+const RANK_COSTS = { unlike: 1.5, weak: 3 };
+// A rougher height is a guess that the weather has stayed, and can't tell whether it has.
+const WORST_HEIGHT_M = 20;
+// A 12- or 24-hour change may start this share of its span early or late.
+const SPAN_SLACK = 0.25;
+
+const ageMs = ({ fromMs, toMs }) => toMs - fromMs;
+const isRecent = (change) => ageMs(change) >= SPAN_MS.least && ageMs(change) <= SPAN_MS.most;
+const isSevereFall = (change) => paceHpa(change) <= -PACE_HPA.severe;
+
+function changeByHeight(then, now) {
+  const [from, to] = [then.settings.gps, now.settings.gps];
+  const heightHpa = now.levelHpa - to.reducedHpa - (then.levelHpa - from.reducedHpa);
+  const hpa = to.reducedHpa - from.reducedHpa - then.air * heightHpa;
+  const airHpa = RANGE_DEVIATIONS * AIR_SCALE_DEVIATION * heightHpa;
+  const reachHpa = Math.hypot(LEVEL_HPA_PER_M * Math.hypot(from.errorM, to.errorM), airHpa);
+  // A look's first GPS height can be far off, so only the barometer can rule calm weather out.
+  const leastHpa = Math.abs(heightHpa) < reachHpa ? hpa : 0;
+  const range = [Math.min(hpa - reachHpa, leastHpa), hpa, Math.max(hpa + reachHpa, leastHpa)];
+  const cause = -heightHpa > LONG_CLIMB_HPA ? 'climb' : 'moving';
+  return { ...createChange(range, now.spot, then.timeMs, now.timeMs), kind: 'byHeight', cause };
+}
+
+function changeBetween(then, now) {
+  const kind = { yes: 'here', maybe: 'ifLevel' }[isSameHeight(then, now)];
+  if (kind) return { ...readingBetween(then, now), kind };
+  if (!then.place || !now.place || hasTravelled(then.place, now.place)) return null;
+  if (max([then, now], ({ settings }) => settings.gps.errorM) > WORST_HEIGHT_M) return null;
+  const change = changeByHeight(then, now);
+  return isBlank(change) ? null : change;
+}
+
+function loggedChange(then, now) {
+  const hpa = now.curveHpa - then.curveHpa;
+  const [belowHpa, aboveHpa] = now.doubtHpa.map((doubtHpa, i) => doubtHpa - then.doubtHpa[i]);
+  const range = [hpa - belowHpa, hpa, hpa + aboveHpa];
+  return { ...createChange(range, now.spot, then.timeMs, now.timeMs), kind: 'logged' };
+}
+
+/** The comparison with the look that is most like this one and nearest to 3 hours old. */
+function bestComparison(looks, now) {
+  const all = looks.flatMap((then) => {
+    const change = isRecent({ fromMs: then.timeMs, toMs: now.timeMs }) && changeBetween(then, now);
+    if (!change) return [];
+    const hasLeft = [then, looks.at(-1)].some((look) => isElsewhere(look, now));
+    const isWeak =
+      isWide(change) || (change.kind === 'ifLevel' && !(then.place && now.place) && hasLeft);
+    const isLike = change.kind === 'here' || (isAlike(then, now) && !isWeak && !now.hasFloors);
+    const cost = isWeak ? RANK_COSTS.weak : isLike ? 0 : RANK_COSTS.unlike;
+    const offAge = Math.abs(Math.log(ageMs(change) / TENDENCY_SPAN_MS));
+    return { change, isLike, isWeak, rank: offAge + cost + change.highHpa - change.lowHpa };
+  });
+  const best = least(all, ({ rank }) => rank);
+  // A calm start must not water down a fall that has only just begun.
+  const falls = all
+    .slice(all.indexOf(best))
+    .filter((one) => one.isLike && isSevereFall(one.change));
+  return least(falls, ({ change }) => Math.max(change.changeHpa, paceHpa(change))) ?? best;
+}
+
+/** The change since an earlier look, or null. In a new place, it may be the last look's own. */
+export function changeSinceLook(looks, now) {
+  const { change = null, isWeak = true } = bestComparison(looks, now) ?? {};
+  const last = looks.findLast(({ place }) => place && !hasTravelled(place, now.place));
+  const isFresh = now.timeMs > last?.timeMs && now.timeMs - last.timeMs <= TENDENCY_SPAN_MS;
+  if (!isWeak || !isFresh || (change && isSevereFall(change))) return change;
+  const before = looks.slice(0, looks.indexOf(last));
+  const earlier = bestComparison(before, { ...last, ...stepsHere(before, last) })?.change;
+  return earlier?.kind === 'here' ? { ...earlier, kind: 'earlier' } : change;
+}
+
+/**
+ * The changes over 12 and 24 hours, how far the pressure is below its high of two days, and
+ * whether the last day holds a quick fall that may have been a climb.
+ */
+export function dayChanges(looks, now) {
+  const changes = looks
+    .filter(({ timeMs }) => timeMs < now.timeMs && now.timeMs - timeMs <= 2 * DAY_MS)
+    .map((then) =>
+      (then.arrivalTimeMs === now.arrivalTimeMs ? loggedChange : changeBetween)(then, now),
+    )
+    .filter((change) => change && !isBlank(change));
+  const known = changes.filter(({ kind }) => kind !== 'ifLevel');
+  function over(spanMs) {
+    const offShare = (change) => Math.abs(ageMs(change) / spanMs - 1);
+    const near = known.filter((change) => offShare(change) <= SPAN_SLACK);
+    return least(near, (change) => isWide(change) + offShare(change)) ?? null;
+  }
+  const isDoubtfulFall = (change) => change.kind === 'ifLevel' && paceHpa(change) <= -JUMP_HPA;
+  return {
+    change12h: over(DAY_MS / 2),
+    change24h: over(DAY_MS),
+    belowHighHpa: max([0, ...known.map(({ highHpa }) => -highHpa)]),
+    mayHaveFallen: changes.filter(isRecent).some(isDoubtfulFall),
+  };
+}
