@@ -6,7 +6,7 @@ import { cumsum, greatest, range } from 'd3-array';
 const LONGEST_S = 130;
 // The fastest climb on foot. Each metre travelled above a stroll's pace may bring one more.
 const STEEPEST = { climbMps: 0.45, strollMps: 0.7, margin: 1.2 };
-// A run-in gains this much in so many knots, and no more than this share of it in the next.
+// A run-in gains this much in so many knots, and twice running keeps no more than this share.
 const SLOWING = { leastM: 6, knots: 4, kept: 0.75 };
 
 const possibleM = (from, to) =>
@@ -35,12 +35,10 @@ function tooSteepCount(knots) {
 }
 
 function slowingCount(knots) {
+  const slows = (at, later) =>
+    gainM(knots, at + later * SLOWING.knots) < SLOWING.kept ** later * gainM(knots, at);
   let at = 0;
-  while (
-    gainM(knots, at) > SLOWING.leastM &&
-    gainM(knots, at + SLOWING.knots) < SLOWING.kept * gainM(knots, at)
-  )
-    at++;
+  while (gainM(knots, at) > SLOWING.leastM && slows(at, 1) && slows(at, 2)) at++;
   return at;
 }
 

@@ -52,5 +52,5 @@ export function advance(
 
 /** Leaves the height free to follow a steady climb of this size, whatever the land around it. */
 export function allowClimb(filter, riseM) {
-  if (riseM) disturb(filter, TRUE_HEIGHT, (3 * riseM) ** 2);
+  if (riseM) assign(filter, HEIGHT, TRUE_HEIGHT, (3 * riseM) ** 2, riseM);
 }

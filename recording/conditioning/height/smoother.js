@@ -42,7 +42,7 @@ function takeBarometer(filter, { elapsedS, runM, gps, barometer }, terrain) {
 function takeGps(filter, { elapsedS, runM, gps, steadyM }, terrain) {
   advance(filter, stepOf(elapsedS, runM, gps?.biasM < BLIND_M), terrain.grade, terrain.errorM);
   allowClimb(filter, steadyM);
-  const restM = runM || steadyM > RESTING.belowM ? 0 : RESTING.errorM;
+  const restM = runM || Math.abs(steadyM) > RESTING.belowM ? 0 : RESTING.errorM;
   if (gps) observe(filter, GPS_HEIGHT, gps.altM, (gps.noiseM + gps.biasM + restM) ** 2);
 }
 

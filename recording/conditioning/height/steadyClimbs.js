@@ -52,7 +52,7 @@ export function steadyRisesM(knots) {
       const endsM = Math.min(riseM(from, from + count / 4), riseM(to - count / 4, to));
       if (endsM < STEADY.endShare * gainM) continue;
       for (let at = from + 1; at <= to; at++)
-        risesM[at] ||= riseM(Math.max(from, at - 3), Math.min(to, at + 2)) / 5;
+        risesM[at] ||= (heightsM[Math.min(to, at + 2)] - heightsM[Math.max(from, at - 3)]) / 5;
     }
   }
   return risesM;
