@@ -14,8 +14,8 @@ const BLEND = { durationS: 600, perSize: 2 };
 // two knots either side. A sharper corner than a road's is left as it is.
 const CREST = { share: 0.09, mostM: 0.5 };
 // A barometer's first heights wait for 20 minutes of GPS, which outlast a receiver that starts wrong,
-// but for no more than an hour.
-const FIRST_LEVEL = { knots: 240, mostBatches: 14 };
+// but for no more than 45 minutes.
+const FIRST_LEVEL = { knots: 240, mostBatches: 11 };
 // A spoofed receiver gets no further than this.
 const NOWHERE_M = 50;
 

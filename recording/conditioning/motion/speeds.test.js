@@ -43,6 +43,16 @@ describe('speed', () => {
     expectStats(stats, { minSpeedMs: [4, 0.1], maxSpeedMs: [4, 0.1] });
   });
 
+  test('has a minimum of 0 after standing, and not after a tunnel', () => {
+    const walk = outingAlong([{ durationS: 120 }, { durationS: 300, speedMs: 1.4 }], { noise: 1 });
+    expectStats(statsOf(walk), { minSpeedMs: 0 });
+    const drive = outingAlong([{ durationS: 400, speedMs: 25 }], { noise: 1 });
+    for (const lastFixes of [1, 3, 6])
+      expectStats(statsOf([...drive.slice(0, 300), ...drive.slice(-lastFixes)]), {
+        minSpeedMs: [25, 1],
+      });
+  });
+
   test('is steady for a steady walk, with or without reported speeds', () => {
     const walk = outingAlong([{ durationS: 600, speedMs: 1.4 }], { noise: 1 });
     expectStats(statsOf(walk), { maxSpeedMs: [1.4, 0.13] });

@@ -83,7 +83,7 @@ describe('standing', () => {
       speedMs: second <= 260 ? 0 : fix.speedMs,
     });
     const samples = outingAlong([STROLL, { durationS: 60 }, STROLL]);
-    expectStats(statsOf(altered(samples, slip, 201)), { movingS: [400, 15] });
+    expectStats(statsOf(altered(samples, slip, 201)), { movingS: [400, 5] });
   });
 
   test('is not what circling is', () => {

@@ -1,0 +1,117 @@
+import { range } from 'd3-array';
+import * as fc from 'fast-check';
+import {
+  BAROMETER,
+  BOTH,
+  HILL,
+  NOISY,
+  NO_FIX,
+  at,
+  barometerOff,
+  check,
+  climbs,
+  during,
+  gpsOff,
+  ramp,
+  rolling,
+  scatter,
+  standing,
+  walking,
+} from '../../../testing/outingRecipes.js';
+import { forAll } from '../../../testing/trackChecks.js';
+
+const lap = (lift) => [standing(90), lift, standing(40), at(13)(180, -lift.riseM)];
+const LAPS = range(3).flatMap(() => lap(at(4)(300, 450)));
+const LAP_S = 610;
+const RUN_FROM_S = 430;
+
+/** Twice in each run, GPS height holds for so long and then snaps back. */
+const lagging = (holdS, change) => {
+  let heldM;
+  return ({ altM }, second) => {
+    const runS = (second % LAP_S) - RUN_FROM_S;
+    if ([15, 100].some((fromS) => runS > fromS && runS <= fromS + holdS))
+      return { altM: heldM, ...change };
+    heldM = altM;
+    return {};
+  };
+};
+
+describe('a ski day', () => {
+  test('keeps its lifts by GPS alone, however steep and fast', () =>
+    forAll(
+      [fc.integer({ min: 10, max: 40 }), fc.integer({ min: 20, max: 90 }), fc.nat()],
+      (climbDmps, gradePercent, seed) => {
+        const riseM = 20 * climbDmps;
+        const lift = at((10 * climbDmps) / gradePercent)(200, riseM);
+        const wanted = climbs(2 * riseM, 2 * riseM, 20 + 0.02 * riseM);
+        check('', wanted, [...lap(lift), ...lap(lift), standing(60)], { ...NOISY, seed });
+      },
+      12,
+    ));
+
+  test.each([
+    ['by GPS alone', NOISY, 40],
+    ['with a barometer', BOTH, 25],
+  ])('keeps its climb %s though GPS height falls behind and snaps back', (name, phone, withinM) => {
+    for (const change of [{}, { altAccuracyM: 60 }])
+      for (const holdS of [20, 60])
+        check(
+          name,
+          climbs(1350, 1350, withinM),
+          [...LAPS, standing(60)],
+          phone,
+          lagging(holdS, change),
+        );
+  });
+
+  test('counts no queue as moving', () =>
+    check('', { movingS: [3 * 480, 25] }, [...LAPS, standing(600)], BOTH));
+});
+
+describe('on the spot', () => {
+  const around = (...legs) => [walking(300), ...legs, walking(300)];
+
+  test.each([
+    [
+      'a lift keeps its top, and the stay there is no moving time',
+      { ...climbs(80, 80, 3), movingS: [660, 20] },
+      around(standing(30, 80), standing(600), standing(30, -80)),
+      { ...BOTH, noise: 0.3 },
+    ],
+    [
+      'each flight of stairs counts',
+      climbs(45, 45, 4),
+      around(...rolling(6, standing, 45, 15).flatMap((leg) => [leg, standing(30)])),
+      BOTH,
+    ],
+    [
+      'a climb counts by GPS alone, and leaves the walk around it level',
+      climbs(40, 0, 8),
+      around(standing(200, 40)),
+      { noise: 0.3 },
+    ],
+    [
+      'wind at a rest is no climb',
+      { ...climbs(0, 0, 1), movingS: [600, 10] },
+      around(standing(1200)),
+      BAROMETER,
+      barometerOff((second) => (second > 320 && second < 1480 ? 2.2 * Math.sin(second / 7) : 0)),
+    ],
+  ])('%s', check);
+});
+
+describe('a sound barometer', () => {
+  test.each([0, 300, 900])('overrules ten minutes of GPS that is 40 m off from %d s', (fromS) => {
+    const off = gpsOff((second) => (second < fromS ? 0 : 40 * (1 - ramp(second, fromS + 570, 30))));
+    check('', { ...climbs(150, 80, 7), maxAltM: [950, 8] }, HILL, BOTH, off);
+  });
+
+  test('keeps what was climbed before the first fix', () =>
+    check('', climbs(150, 80, 7), HILL, BOTH, during(0, 800, NO_FIX)));
+
+  test('takes no climb from a window that is opened and shut again and again', () => {
+    const window = barometerOff((second) => (second % 240 > 120 ? 15 : 0));
+    check('', climbs(0, 0, 4), [at(25)(1500)], BAROMETER, window, barometerOff(scatter(0.2)));
+  });
+});
