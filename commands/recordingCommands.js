@@ -4,6 +4,7 @@ import { storageFailure } from './toast.js';
 const { recorder, storage, permissions } = services;
 
 export const openRecorder = recorder.open;
+export const resumeRecording = recorder.resume;
 
 export async function startRecording() {
   try {
@@ -14,11 +15,11 @@ export async function startRecording() {
   await permissions.askForNotificationsOnce();
 }
 
-export const resumeRecording = () =>
-  recorder.resume().catch(storageFailure('The track could not be resumed'));
-
 export const discardRecording = () =>
   recorder.discard().catch(storageFailure('The track was not discarded'));
 
-export const dismissDamage = () =>
-  storage.dismissDamage().catch(storageFailure('The notice could not be dismissed'));
+export const copyOldTracks = () =>
+  storage.copyAgain().catch(storageFailure('The tracks were not copied'));
+
+export const deleteOldFile = () =>
+  storage.deleteOldFiles().catch(storageFailure('The old file was not deleted'));

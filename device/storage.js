@@ -1,10 +1,10 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Directory, Paths } from 'expo-file-system';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import uuid from 'react-native-uuid';
 import { storageName } from './edition';
 
 export { default as keyValues } from '@react-native-async-storage/async-storage';
-export * from './databaseFiles';
 export const settingsKey = `${storageName}/settings`;
 
 const fileName = (suffix = '') => `${storageName}${suffix}.db`;
@@ -39,6 +39,15 @@ export async function connect(suffix) {
 }
 
 export const remove = (suffix) => deleteDatabaseAsync(fileName(suffix));
+export const pathOf = (suffix) => `${defaultDatabaseDirectory}/${fileName(suffix)}`;
+
+/** No file's name has a higher number. A browser's files cannot be listed, so a few are tried. */
+export function highestNumber() {
+  if (Platform.OS === 'web') return 3;
+  const folder = new Directory(Paths.document, 'SQLite');
+  const names = folder.exists ? folder.list().map(({ name }) => name) : [];
+  return Math.max(1, ...names.map((name) => /-(\d+)\.db$/.exec(name)?.[1] ?? 1));
+}
 
 /** A browser's one SQLite worker would store no fix for as long as it took to write a reserve. */
 export const skipsReserve = Platform.OS === 'web';

@@ -3,7 +3,6 @@ import { toast, toastFailure } from '../commands/index.js';
 import { services } from '../services/index.js';
 import { storageWarning } from '../services/storageWatch.js';
 import { explainFailure } from '../storage/failure.js';
-import { useLoaded } from './useLoaded.js';
 import { useOpenTrack } from './useTracks.js';
 
 const { recorder, library, storage } = services;
@@ -18,11 +17,7 @@ export function useStorageWarning() {
   return isRecording ? storageWarning({ writeError, isNearlyFull }) : null;
 }
 
-/** What a damaged file has cost, until the user dismisses it. */
-export function useDamage() {
-  const revision = useStore(storage.state, (state) => state.damageRevision);
-  return useLoaded(storage.damage, revision).data;
-}
+export const useDamage = () => useStore(storage.state, (state) => state.damage);
 
 /** A function that saves the track and opens it. */
 export function useSaveTrack() {

@@ -12,7 +12,7 @@ import { copyState } from './copyState.js';
 import { addRows, createTally, statsOf } from './tally.js';
 
 // Goes up with any change to what a stage keeps or gives. A checkpoint of another is set aside.
-export const ESTIMATOR_VERSION = 2;
+export const ESTIMATOR_VERSION = 3;
 // The live figures are those of the track if it were stopped now, which costs too much for every fix.
 const PREVIEW_MS = 5 * SECOND_MS;
 

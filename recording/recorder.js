@@ -2,16 +2,17 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { formatDateTime } from '../utils/format.js';
 import { HOUR_MS } from '../utils/time.js';
-import { followJournal } from './recorderFigures.js';
 import { openJournal } from './recorderJournal.js';
 import { recoveryOf } from './recorderRecovery.js';
-import { QUICK_ROWS, finishTrack, passesCheckpoint } from './trackBuilder.js';
+import { QUICK_ROWS, createTrackBuilder, passesCheckpoint } from './trackBuilder.js';
 
-// 100 hours even if every fix and every pressure takes a row of its own. At this size the track is
-// saved and recording goes on in a new one, which bounds the wait to open, trim or export a track.
+// 100 hours of fixes and pressures. At this size the track is saved and recording goes on in a new
+// one, which bounds the wait to open, trim or export a track.
 export const MAX_SAMPLES = 720_000;
 // A fix costs far more than a pressure, so half that size is enough once this has passed.
 const LONGEST_TRACK_MS = 100 * HOUR_MS;
+// Pressures are written with the next fixes, which a locked Android phone delivers every 5 s.
+const MOST_UNWRITTEN_PRESSURES = 7;
 
 const NO_TRACK = {
   trackName: null,
@@ -27,73 +28,49 @@ const NO_TRACK = {
   writeError: null,
 };
 
-/**
- * The recorder, a state machine whose phases and events are listed in `PHASES`.
- * `onSavedAside` gets the id of a track that was saved because it was full.
- */
+/** A state machine. `onSavedAside` gets the id of a track that was saved because it was full. */
 export function createRecorder(options) {
-  const { journals, builds, tracks, now, newId, onSavedAside } = options;
-  const { maxSamples = MAX_SAMPLES } = options;
+  const { journals, builds, tracks, now, newId, onSavedAside, maxSamples = MAX_SAMPLES } = options;
 
   /** What each event does in each phase. One that is not listed does nothing. */
   const PHASES = {
     // It is not known what storage holds. Samples may belong to a recording, so they are held.
     closed: { wake, open: recover, add: hold },
-    idle: { start },
+    idle: { start, offerNext },
     recording: { add, tick, pause, save: stop, rollOver },
     // The app is off screen, and may not record there.
-    paused: { unpause, save: stop },
+    paused: { unpause: resume, save },
     // An unfinished track waits for the user. A failed save may have left samples to write.
-    interrupted: { resume, save, discard, tick: write },
+    interrupted: { resume, save, discard, tick: () => state.getState().writeError && write() },
     saving: {},
   };
 
   const state = createStore(() => ({ phase: 'closed', ...NO_TRACK }));
   const enter = (phase, change) => state.setState({ phase, ...change });
   const launch = { wokenMs: null, held: null, isAttended: false };
-  // For events that wait for storage before they change the phase, and for saves.
+  // For events that wait for storage before they change the phase.
   const turns = new Mutex();
-  /** The unfinished track: `{ journal, follower, rowsAtTick }`. */
-  let track = null;
+  // Those of the unfinished track.
+  let journal, builder;
+  let hasWrittenSinceTick = false;
 
-  const journalOf = (row) => openJournal(row, journals, now);
-
-  function newJournal() {
-    const startMs = now();
-    const journal = journalOf({ id: newId(), name: formatDateTime(startMs) });
-    journal.beginSegment(startMs);
-    return journal;
+  function adopt(next) {
+    [journal, builder] = [next, createTrackBuilder(next, builds.ofRecording(next))];
+    state.setState({ ...NO_TRACK, trackName: next.name, elapsedS: next.spanS() });
   }
 
-  function follow(journal) {
-    track?.follower.stop();
-    track = { journal, follower: followJournal(journal, builds.ofRecording(journal)) };
-  }
-
-  function adopt(journal, change) {
-    follow(journal);
-    state.setState({
-      ...NO_TRACK,
-      trackName: journal.name,
-      elapsedS: journal.elapsedS(),
-      ...change,
-    });
-  }
-
+  /** Recording does not depend on them, so a failure is left for the next try. */
   async function showFigures(mostRows) {
-    const figures = await track.follower.figures(mostRows);
-    if (figures) state.setState(figures);
+    const shown = builder;
+    const figures = await shown.figures(mostRows).catch(() => null);
+    if (figures && shown === builder) state.setState(figures);
   }
 
   /** A failure shows as `writeError`, and the next write tries again. */
   async function write() {
-    const { journal } = track;
-    const writeError = await journal.write().then(
-      () => null,
-      (error) => error,
-    );
-    if (journal !== track?.journal || !(writeError || state.getState().writeError)) return;
-    state.setState({ writeError });
+    hasWrittenSinceTick = true;
+    const writeError = (await journal.write().catch((error) => error)) ?? null;
+    if (writeError !== state.getState().writeError) state.setState({ writeError });
   }
 
   /** Only from the first try at storage on: a weather watch may run for days without one. */
@@ -115,118 +92,107 @@ export function createRecorder(options) {
       row && recoveryOf(row.segments.at(-1), { nowMs, isTask: launch.wokenMs !== null });
     const held = launch.held.splice(0);
     if (!row || recovery === 'offer') return offer(row);
-    adopt(journalOf(row), { phase: 'recording' });
-    if (recovery === 'newSegment') {
-      track.journal.closeSegment();
-      track.journal.beginSegment(nowMs);
-    }
-    await add(held);
+    adopt(openJournal(row, journals));
+    if (recovery === 'newSegment') journal.beginSegment(nowMs);
+    enter('recording');
+    await append(held);
   }
 
   /** Offers an unfinished track, or with none comes to rest. */
   async function offer(row) {
-    track = null;
     if (!row) return enter('idle', NO_TRACK);
-    adopt(journalOf(row));
+    adopt(openJournal(row, journals));
     // Keeps a weather watch's fixes out of the track.
-    track.journal.closeSegment();
+    journal.changeSegment({ isClosed: true });
     await write();
     // Long work waits for a tap, so that no launch repeats a save that killed the app.
     await showFigures(QUICK_ROWS);
     enter('interrupted');
   }
 
-  const offerNext = async () => offer(await journals.newestUnfinished().catch(() => null));
+  async function offerNext() {
+    await offer(await journals.newestUnfinished().catch(() => null));
+  }
 
   async function start() {
-    const journal = newJournal();
-    await journal.write();
-    adopt(journal, { phase: 'recording', distanceM: 0, isTooShort: true });
+    const next = openJournal({ id: newId(), name: formatDateTime(now()) }, journals);
+    next.beginSegment(now());
+    await next.write();
+    adopt(next);
+    enter('recording', { distanceM: 0, isTooShort: true });
+  }
+
+  async function append(samples) {
+    const isDue = passesCheckpoint(journal.rowCount(), journal.rowCount() + samples.length);
+    journal.add(samples);
+    journal.changeSegment({ endMs: now(), ...(!launch.isAttended && { unattendedMs: now() }) });
+    const hasFix = samples.some(({ lat }) => lat !== null);
+    if (hasFix || journal.unwrittenCount() > MOST_UNWRITTEN_PRESSURES) await write();
+    if (isDue && state.getState().phase === 'recording') await builder.catchUp().catch(() => {});
   }
 
   async function add(samples) {
-    const { journal, follower } = track;
-    const rowsBefore = journal.rowCount();
-    journal.add(samples);
-    journal.extendSegment({ isUnattended: !launch.isAttended });
-    const isDue = passesCheckpoint(rowsBefore, journal.rowCount());
-    await write();
-    if (isDue) await follower.update();
-    if (journal === track?.journal && isFull(journal)) await atOnce('rollOver')();
+    await append(samples);
+    if (isFull()) await inTurn('rollOver')().catch(() => {});
   }
 
-  function isFull({ rowCount, isWritten, segments }) {
-    const isOld = now() - segments[0].startMs >= LONGEST_TRACK_MS;
-    return isWritten() && rowCount() >= (isOld ? maxSamples / 2 : maxSamples);
+  function isFull() {
+    const isOld = now() - journal.segments[0].startMs >= LONGEST_TRACK_MS;
+    return journal.rowCount() >= (isOld ? maxSamples / 2 : maxSamples);
   }
 
   async function rollOver() {
-    const full = track;
-    adopt(newJournal());
-    await write();
-    full.journal.closeSegment();
+    if (!isFull()) return;
+    const [full, fullBuilder] = [journal, builder];
+    await start();
     // If this fails, the full track is offered after the new one.
-    finish(full).then(
-      (isKept) => isKept && onSavedAside?.(full.journal.id),
-      () => {},
-    );
+    finish(full, fullBuilder)
+      .then((isKept) => isKept && onSavedAside?.(full.id))
+      .catch(() => {});
   }
 
-  function tick() {
-    const { journal, rowsAtTick } = track;
-    journal.extendSegment();
-    track.rowsAtTick = journal.rowCount();
-    // With no samples coming, only this shows after a kill how long the track ran.
-    return Promise.all([rowsAtTick === journal.rowCount() && write(), showFigures()]);
-  }
-
-  function endSegment() {
-    track.journal.extendSegment();
-    track.journal.closeSegment();
+  async function tick() {
+    journal.changeSegment({ endMs: now() });
+    // With no fixes coming, only this shows after a kill how long the track ran.
+    const writing = hasWrittenSinceTick || write();
+    hasWrittenSinceTick = false;
+    await Promise.all([writing, showFigures()]);
   }
 
   function pause() {
-    endSegment();
+    journal.changeSegment({ endMs: now(), isClosed: true });
     enter('paused');
     return write();
   }
 
-  function unpause() {
-    track.journal.beginSegment(now());
+  function resume() {
+    journal.beginSegment(now());
     enter('recording', { hasSaveFailed: false });
     return write();
   }
 
-  function resume() {
-    follow(track.journal);
-    return unpause();
-  }
-
   function stop() {
-    endSegment();
+    journal.changeSegment({ endMs: now() });
     return save();
   }
 
-  function finish({ journal, follower }, onProgress) {
-    const stopping = follower.stop();
-    return turns.runExclusive(async () => {
-      await stopping;
-      await journal.write();
-      return finishTrack(journal, builds.ofRecording(journal), { onProgress });
-    });
+  async function finish(ended, itsBuilder, onProgress) {
+    ended.changeSegment({ isClosed: true });
+    await ended.write();
+    // The second try starts from what is stored, which may be in a new file by then.
+    return itsBuilder.finish(onProgress).catch(() => itsBuilder.finish(onProgress));
   }
 
   async function save() {
-    const { journal } = track;
-    const { isTooShort: wasWarned } = state.getState();
+    const [{ id, key }, hasShownFigures] = [journal, state.getState().isTooShort !== null];
     enter('saving');
     const onProgress = (share) => state.setState({ saveProgress: Math.floor(share * 100) / 100 });
     try {
-      const isKept = await finish(track, onProgress);
-      if (!isKept && wasWarned) await tracks.remove(journal.key());
-      if (isKept || wasWarned) await offerNext();
+      const isKept = await finish(journal, builder, onProgress);
+      if (!isKept && hasShownFigures) await tracks.remove(key());
+      if (isKept || hasShownFigures) await offerNext();
       else enter('interrupted', { isTooShort: true, saveProgress: null });
-      return { trackId: isKept ? journal.id : null };
+      return { trackId: isKept ? id : null };
     } catch (error) {
       enter('interrupted', { hasSaveFailed: true, saveProgress: null });
       throw error;
@@ -236,7 +202,7 @@ export function createRecorder(options) {
   function discard() {
     enter('closed');
     return turns.runExclusive(() =>
-      tracks.remove(track.journal.key()).then(offerNext, (error) => {
+      tracks.remove(journal.key()).then(offerNext, (error) => {
         enter('interrupted');
         throw error;
       }),
@@ -257,8 +223,10 @@ export function createRecorder(options) {
       if (!launch.isAttended) atOnce('tick')();
       launch.isAttended = true;
     },
+    /** For when storage has gained tracks. */
+    offerNext: inTurn('offerNext'),
     start: inTurn('start'),
-    /** Resolves once the samples are on disk, or are held in memory with `writeError` set. */
+    /** Resolves once any fixes are on disk, or are held in memory with `writeError` set. */
     add: atOnce('add'),
     /** Brings the timer and the live figures up to date, for a screen that shows them. */
     tick: atOnce('tick'),
@@ -267,7 +235,7 @@ export function createRecorder(options) {
     resume: atOnce('resume'),
     /**
      * Ends the track at once, and gives `{ trackId }`. That is null for a track too short to keep,
-     * which is removed only if `isTooShort` gave warning. A failure loses nothing.
+     * which is removed unless its figures were never shown. A failure loses nothing.
      */
     save: atOnce('save'),
     discard: atOnce('discard'),

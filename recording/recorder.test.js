@@ -278,7 +278,7 @@ describe('checkpoints', () => {
     await phone.launch().open();
     expect(phone.state()).toMatchObject({ elapsedS: FIXES, distanceM: expected[0].distanceM });
     expect(await stored(phone)).toEqual(expected);
-    expect(reads.count).toBe(2);
+    expect(reads.count).toBe(1);
   });
 
   test.each([
@@ -470,8 +470,9 @@ describe('the longest recording', () => {
   test('is offered, and never saved unasked, if its own save was cut short', async () => {
     const phone = await recordingRig(39, { maxSamples: 40 });
     const cutShort = new Promise((resolve) => {
+      let triesLeft = 2;
       phone.beforeSql = (text) => {
-        if (text === 'ROLLBACK') resolve();
+        if (text === 'ROLLBACK' && --triesLeft === 0) resolve();
         failOn(/INTO points/)(text);
       };
     });

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { sum } from 'd3-array';
 import { SECOND_MS } from '../utils/time.js';
 
@@ -8,40 +7,29 @@ const WRITE_BATCH = 600;
 const REMEMBERED_ROWS = 60;
 
 /**
- * The journal of an unfinished track, new or as `store.find` gave it. Changes take effect at
- * once in memory, and `write` stores them, so that no tap waits for the disk and a failed write
- * loses nothing. A segment's `endMs` is the last moment that it is known to have run. Reading needs
- * no `now`.
+ * The journal of a track, new or as `store.find` gave it. Changes take effect at once in memory,
+ * and `write` stores them, so that no tap waits for the disk and a failed write loses nothing.
+ * A segment's `endMs` is the last moment that it is known to have run.
  */
-export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store, now) {
-  const writes = new Mutex();
-  const unwrittenSegments = new Map();
+export function openJournal({ id, name, key, segments = [], rowCount = 0 }, store) {
   const newest = [];
-  let writtenCount = rowCount;
+  let written = { rowCount, lastSegmentAt: 0 };
 
-  const isWritten = () => writtenCount === rowCount && !unwrittenSegments.size;
-  const newestFrom = (first, count) => {
+  const unwrittenCount = () => rowCount - written.rowCount;
+  function newestFrom(first, count) {
     const index = first - (rowCount - newest.length);
     return newest.slice(index, index + count);
-  };
-
-  function setSegment(index, segment) {
-    segments[index] = segment;
-    unwrittenSegments.set(index, segment);
   }
 
-  const changeSegment = (change) =>
-    setSegment(segments.length - 1, { ...segments.at(-1), ...change });
-
-  async function writeBatch() {
-    const samples = newestFrom(writtenCount, WRITE_BATCH);
-    const changed = new Map(unwrittenSegments);
-    key = await store.append({ key, id, name }, writtenCount, samples, [...changed.values()]);
-    writtenCount += samples.length;
-    newest.splice(0, newest.length - (rowCount - writtenCount) - REMEMBERED_ROWS);
-    for (const [index, segment] of changed) {
-      if (segments[index] === segment) unwrittenSegments.delete(index);
-    }
+  /** Writes may overlap, since storing a row twice does no harm. */
+  async function write() {
+    const rows = newestFrom(written.rowCount, WRITE_BATCH);
+    const next = { rowCount: written.rowCount + rows.length, lastSegmentAt: segments.length - 1 };
+    const changed = segments.slice(written.lastSegmentAt);
+    key = await store.append({ key, id, name }, written.rowCount, rows, changed);
+    if (next.rowCount >= written.rowCount) written = next;
+    newest.splice(0, newest.length - unwrittenCount() - REMEMBERED_ROWS);
+    if (rows.length === WRITE_BATCH) await write();
   }
 
   return {
@@ -50,21 +38,15 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
     segments,
     key: () => key,
     rowCount: () => rowCount,
-    isWritten,
-    elapsedS: () => sum(segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs)) / SECOND_MS,
+    unwrittenCount,
+    write,
+    /** By the phone's clock alone, which may have been set. */
+    spanS: () => sum(segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs)) / SECOND_MS,
+    changeSegment: (change) => Object.assign(segments.at(-1), change),
 
     beginSegment(startMs) {
       const segment = (segments.at(-1)?.segment ?? -1) + 1;
-      setSegment(segments.length, { segment, startMs, endMs: startMs, isClosed: false });
-    },
-
-    /** Notes that the segment is running now, and whether that is with no screen open. */
-    extendSegment({ isUnattended = false } = {}) {
-      changeSegment({ endMs: now(), ...(isUnattended && { unattendedMs: now() }) });
-    },
-
-    closeSegment() {
-      if (!segments.at(-1).isClosed) changeSegment({ isClosed: true });
+      segments.push({ segment, startMs, endMs: startMs, isClosed: false, unattendedMs: null });
     },
 
     add(samples) {
@@ -72,11 +54,6 @@ export function openJournal({ id, name, key, segments = [], rowCount = 0 }, stor
       for (const sample of samples) newest.push({ ...sample, segment });
       rowCount += samples.length;
     },
-
-    write: () =>
-      writes.runExclusive(async () => {
-        while (!isWritten()) await writeBatch();
-      }),
 
     /** Like `store.page`, and on into what is not yet written. */
     async page(first, count) {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { yieldToUi } from '../utils/yieldToUi.js';
 import { ESTIMATOR_VERSION, createEstimator } from './estimator.js';
 import { addToOverview, createOverviewDraft, overviewOf } from './overview.js';
@@ -14,110 +15,99 @@ export const passesCheckpoint = (fromRow, toRow) =>
 
 const FIRST_CHECKPOINT = { position: 0, begunCount: 0, counts: { points: 0, heights: 0 } };
 
-/**
- * Feeds a journal to the estimator a step at a time, from the last checkpoint in `output` on, and
- * stores there what has settled. `part` is a trim's `{ fromS, toS }`.
- */
-export async function openTrackBuilder(journal, output, part) {
+/** Feeds a journal to the estimator from the last checkpoint in `output` on, and stores what settles. */
+async function openBuild(journal, output) {
   const stored = await output.loadCheckpoint();
   const checkpoint = stored?.estimator.version === ESTIMATOR_VERSION ? stored : FIRST_CHECKPOINT;
-  const estimator = createEstimator(checkpoint.estimator, part);
+  const estimator = createEstimator(checkpoint.estimator);
   const overview = checkpoint.overview ?? createOverviewDraft();
+  const { segments } = journal;
   let { position, begunCount, counts } = checkpoint;
-  let isInSegment = begunCount > 0;
-  let checkpointPosition = position;
   let unstored = { points: [], heights: [] };
 
-  const current = () => journal.segments[begunCount - 1];
-
-  function endSegment() {
-    if (isInSegment) estimator.endSegment(current().endMs);
-    isInSegment = false;
-  }
-
   function beginSegmentsUpTo(segment) {
-    while (journal.segments[begunCount]?.segment <= segment) {
-      endSegment();
-      begunCount += 1;
-      estimator.beginSegment(current().startMs);
-      isInSegment = true;
+    for (; segments[begunCount]?.segment <= segment; begunCount++) {
+      estimator.endSegment(segments[begunCount - 1]?.endMs);
+      estimator.beginSegment(segments[begunCount].startMs);
     }
   }
 
   function takeRows() {
-    const { points, heights } = estimator.takeSettled();
-    addToOverview(overview, { points, heights });
-    unstored = {
-      points: unstored.points.concat(points),
-      heights: unstored.heights.concat(heights),
-    };
+    const settled = estimator.takeSettled();
+    addToOverview(overview, settled);
+    for (const name in settled) unstored[name] = unstored[name].concat(settled[name]);
     return { ...unstored, first: counts };
   }
 
-  return {
-    rowsLeft: () => journal.rowCount() - position,
-    live: () => ({ ...estimator.live(), elapsedS: estimator.elapsedS(current().endMs) }),
+  async function storeCheckpoint() {
+    // It must not be ahead of what a kill would leave of the journal.
+    if (journal.unwrittenCount()) await journal.write();
+    const rows = takeRows();
+    const next = {
+      points: counts.points + rows.points.length,
+      heights: counts.heights + rows.heights.length,
+    };
+    const reached = { position, begunCount, counts: next, overview };
+    await output.store(rows, { ...reached, estimator: estimator.checkpoint() });
+    [counts, unstored] = [next, { points: [], heights: [] }];
+  }
 
-    /** False once there is nothing more to take in. */
-    async step() {
-      if (position >= journal.rowCount()) {
-        beginSegmentsUpTo(Infinity);
-        if (!isInSegment || !current().isClosed) return false;
-        // Together with the last page, this would hold up a tap.
-        await yieldToUi();
-        endSegment();
-        return false;
-      }
+  async function catchUp(onProgress) {
+    const [first, rowsLeft] = [position, journal.rowCount() - position];
+    while (position < journal.rowCount()) {
       const { rows, next } = await journal.page(position, STEP_ROWS);
       for (const row of rows) {
         beginSegmentsUpTo(row.segment);
         estimator.add(row);
       }
+      const isDue = passesCheckpoint(position, next);
       position = next;
-      return true;
+      // What cannot be stored now goes with the next checkpoint.
+      if (isDue) await storeCheckpoint().catch(() => {});
+      if (rowsLeft > QUICK_ROWS) onProgress?.((position - first) / rowsLeft);
+    }
+    beginSegmentsUpTo(Infinity);
+  }
+
+  return {
+    catchUp,
+
+    /** The live figures. Null if they would take more than `mostRows` rows to work out. */
+    async figures(mostRows) {
+      if (journal.rowCount() - position > mostRows) return null;
+      await catchUp();
+      return { ...estimator.live(), elapsedS: estimator.elapsedS(segments.at(-1).endMs) };
     },
 
-    async storeIfDue() {
-      if (!passesCheckpoint(checkpointPosition, position)) return;
-      checkpointPosition = position;
-      // A checkpoint must not be ahead of what a kill would leave of the journal.
-      await journal.write();
-      const rows = takeRows();
-      const next = {
-        points: counts.points + rows.points.length,
-        heights: counts.heights + rows.heights.length,
-      };
-      await output.store(rows, {
-        position,
-        begunCount,
-        counts: next,
-        estimator: estimator.checkpoint(),
-        overview,
-      });
-      [counts, unstored] = [next, { points: [], heights: [] }];
-    },
-
-    /** After the last step. False for a track too short to keep. */
-    async finish() {
-      endSegment();
+    /** False for a track too short to keep. `onProgress` hears the share done, if much is left. */
+    async finish(onProgress) {
+      await catchUp(onProgress);
+      // Run together, these steps would hold up a tap.
+      await yieldToUi();
+      estimator.endSegment(segments.at(-1)?.endMs);
       const stats = estimator.stats();
       if (!stats) return false;
-      // Together with the segment's end, the overview would hold up a tap.
       await yieldToUi();
-      const rows = takeRows();
-      await output.finish(rows, stats, overviewOf(overview, stats.segmentStarts));
+      await output.finish(takeRows(), stats, overviewOf(overview, stats.segmentStarts));
       return true;
     },
   };
 }
 
-/** Builds all that is left of a track. `onProgress` hears the share done, if there is much to do. */
-export async function finishTrack(journal, output, { part, onProgress } = {}) {
-  const builder = await openTrackBuilder(journal, output, part);
-  const rowCount = builder.rowsLeft();
-  while (await builder.step()) {
-    await builder.storeIfDue();
-    if (rowCount > QUICK_ROWS) onProgress?.(1 - builder.rowsLeft() / rowCount);
-  }
-  return builder.finish();
+/** One build, kept in memory from Start to Stop. After a failure it is opened afresh. */
+export function createTrackBuilder(journal, output) {
+  const turns = new Mutex();
+  let idle = null;
+  const inTurn = (name) => (value) =>
+    turns.runExclusive(async () => {
+      const build = idle ?? (await openBuild(journal, output));
+      idle = null;
+      const result = await build[name](value);
+      idle = build;
+      return result;
+    });
+  return { catchUp: inTurn('catchUp'), figures: inTurn('figures'), finish: inTurn('finish') };
 }
+
+export const finishTrack = async (journal, output, { onProgress } = {}) =>
+  (await openBuild(journal, output)).finish(onProgress);

@@ -16,7 +16,7 @@ export function createServices(device) {
   const settings = createSettings(device.storage);
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
   const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
-  watchStorage({ storage: database, recorder, notify: device.notifications.show });
+  watchStorage({ storage: database, recorder, library, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });
 

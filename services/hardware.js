@@ -7,7 +7,7 @@ import { createSwitchable } from './switchable.js';
 /** Runs GPS, the location task and the sensors exactly while something needs them. */
 export function createHardware({ device, settings, readings, recorder, weather }) {
   const { now } = device.clock;
-  const feed = createSampleFeed({ recorder, weather });
+  const feed = createSampleFeed([recorder, weather]);
   // iOS can mount a second root before it drops the first.
   let rootCount = 0;
   // What the screen in view needs of GPS ('position', 'height' or null), and a sheet above it.
@@ -18,13 +18,13 @@ export function createHardware({ device, settings, readings, recorder, weather }
   async function onFixes(fixes) {
     if (fixes.length === 0) return;
     readings.addFix(fixes.at(-1));
-    await feed.addFixes(fixes);
+    await feed(fixes);
   }
 
   async function onPressure(reading) {
     if (!reading.available) return readings.addReading(reading);
     readings.addReading({ ...reading, value: weather.correctedHpa(reading.value) });
-    await feed.addPressure(reading, isOnScreen() ? 0 : device.location.BATCH_MS);
+    await feed([{ at: reading.at, pressureHpa: reading.value }]);
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });
@@ -88,7 +88,6 @@ export function createHardware({ device, settings, readings, recorder, weather }
     if (!isOnScreen()) {
       if (!backgroundTracking || location.state.getState().task === 'unavailable') recorder.pause();
     } else if (recorder.state.getState().phase === 'paused') {
-      feed.dropWaiting();
       recorder.unpause();
     }
   }

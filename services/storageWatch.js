@@ -15,8 +15,8 @@ export function storageWarning({ writeError, isNearlyFull }) {
   };
 }
 
-/** Prepares for a full disk and damage at each Start, and notifies when storing is at risk. */
-export function watchStorage({ storage, recorder, notify }) {
+/** Takes the reserve at each Start, notifies when storing is at risk, and shows copied tracks. */
+export function watchStorage({ storage, recorder, library, notify }) {
   let notifiedTitle;
 
   function check() {
@@ -28,12 +28,15 @@ export function watchStorage({ storage, recorder, notify }) {
     notifiedTitle = warning?.title;
   }
 
-  storage.state.subscribe(check);
+  storage.state.subscribe(({ damage }, last) => {
+    check();
+    if (damage === last.damage) return;
+    library.announceChange();
+    recorder.offerNext();
+  });
   recorder.state.subscribe(({ phase }, last) => {
-    if (phase === 'recording' && ['idle', 'interrupted'].includes(last.phase)) {
+    if (phase === 'recording' && ['idle', 'interrupted'].includes(last.phase))
       storage.holdReserve();
-      storage.keepFirstPage().catch(() => {});
-    }
     check();
   });
 }

@@ -5,7 +5,6 @@ test('each new danger to a recording is notified once, and each Start takes the 
   const storage = {
     state: createStore(() => ({ isNearlyFull: false })),
     holdReserve: jest.fn(),
-    keepFirstPage: async () => {},
   };
   const recorder = { state: createStore(() => ({ phase: 'idle', writeError: null })) };
   const titles = [];

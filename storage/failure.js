@@ -2,13 +2,13 @@ import { NewerFormatError } from './schema.js';
 
 const says = (pattern) => (error) => pattern.test(String(error?.message));
 
-export const isDamage = says(/not a database|malformed/i);
+export const isDamage = says(/not a database|malformed(?! JSON)/i);
 /** Outside the main file, SQLite reports a full disk as a failure to open or to write. */
 export const mayBeFullDisk = says(/disk is full|no space|disk I\/O error|(unable to|not) open/i);
 
-/** Undefined where the file is damaged. */
-export const unlessDamaged = (reading) =>
-  reading.catch((error) => (isDamage(error) ? undefined : Promise.reject(error)));
+/** Null if it fails for any reason but a lack of room: noise in a file can cause any error. */
+export const unlessUnreadable = (reading) =>
+  reading.catch((error) => (mayBeFullDisk(error) ? Promise.reject(error) : null));
 
 /** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
 export function explainFailure(error) {

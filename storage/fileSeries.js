@@ -1,50 +1,30 @@
 // Tracks are in the newest of a series of numbered files. A damaged file stays where it is, and the
 // one with the next number takes over.
-import { withConnection } from './database.js';
-import { unlessDamaged } from './failure.js';
-import { restoreFirstPage } from './firstPage.js';
-import { salvage } from './salvage.js';
-import { openDatabase } from './schema.js';
+import { transact, withConnection } from './database.js';
+import { unlessUnreadable } from './failure.js';
+
+// A file's own tracks get keys above those of the tracks that it takes over.
+const KEYS_PER_FILE = 1_000_000;
 
 export const suffixOf = (number) => (number > 1 ? `-${number}` : '');
 
-/** A successor is marked once it is complete. Any other is removed. */
-async function isSuccessor(files, suffix) {
-  if (files.isMissing(suffix)) return false;
-  const readMark = (sql) => unlessDamaged(sql.getFirstAsync('PRAGMA application_id'));
-  const isComplete = (await withConnection(files, suffix, readMark))?.application_id !== 0;
-  if (!isComplete) await files.remove(suffix);
-  return isComplete;
-}
+const isUnmarked = async (sql) =>
+  !(await sql.getFirstAsync('PRAGMA application_id')).application_id;
 
+/** A successor that was never marked holds nothing of its own, and is removed. */
 export async function newestNumber(files) {
-  let number = 1;
-  while (await isSuccessor(files, suffixOf(number + 1))) number += 1;
-  return number;
+  for (let number = files.highestNumber(); number > 1; number--) {
+    const suffix = suffixOf(number);
+    if (!(await unlessUnreadable(withConnection(files, suffix, isUnmarked)))) return number;
+    await files.remove(suffix);
+  }
+  return 1;
 }
 
-/** Salvages a damaged file, which must be closed. What was lost is noted in its successor. */
-export async function writeSuccessor(files, number) {
-  await restoreFirstPage(files, suffixOf(number));
-  await withConnection(files, suffixOf(number + 1), async (successor) => {
-    const database = openDatabase(() => successor);
-    const damage = await withConnection(files, suffixOf(number), (sql) => salvage(sql, database));
-    await database.write(async (sql) => {
-      await sql.runAsync('INSERT INTO damage VALUES (?)', [JSON.stringify(damage)]);
-      await sql.execAsync(`PRAGMA application_id = ${number + 1}`);
-    });
-  });
+/** Marks a new file as the successor of the one before, whose tracks it is to take over. */
+export async function markSuccessor(sql, number) {
+  const mark = `PRAGMA application_id = ${number};
+    INSERT INTO sqlite_sequence VALUES ('tracks', ${number * KEYS_PER_FILE});
+    INSERT INTO damage VALUES (json_object('number', ${number - 1}, 'copied', json_object()))`;
+  if (await isUnmarked(sql)) await transact(sql, () => sql.execAsync(mark));
 }
-
-/**
- * Empties a damaged file unless it is known not to hold this track, since single rows cannot be
- * deleted from it. Its mark stays, and so the series is unbroken.
- */
-export const eraseTrack = (files, number, trackKey) =>
-  withConnection(files, suffixOf(number), async (sql) => {
-    const select = 'SELECT 1 FROM tracks WHERE key = ?';
-    if (!(await sql.getFirstAsync(select, [trackKey]).catch(() => true))) return;
-    await unlessDamaged(
-      sql.execAsync('PRAGMA writable_schema = ON; DELETE FROM sqlite_schema; VACUUM'),
-    );
-  });

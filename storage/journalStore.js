@@ -1,59 +1,57 @@
+import { SECOND_MS } from '../utils/time.js';
 import { journalRows } from './rowTable.js';
 
-// Waiting for the disk costs several times the rest of a fix, and battery. At this rate, a battery
-// that cuts out takes at most the last 10 s of the track with it.
-const SAMPLES_PER_SYNC = 10;
+// Waiting for the disk costs several times the rest of a fix, and battery. A battery that cuts out
+// takes at most this much of the track with it.
+const SYNC_EVERY_MS = 10 * SECOND_MS;
 
-const writeSegment = (sql, trackKey, { segment, startMs, endMs, isClosed, unattendedMs = null }) =>
-  sql.runAsync('REPLACE INTO segments VALUES (?, ?, ?, ?, ?, ?)', [
-    trackKey,
-    segment,
-    startMs,
-    endMs,
-    Number(isClosed),
-    unattendedMs,
-  ]);
-
-async function insertTrack(sql, id, name, { startMs }) {
-  const insert = "INSERT INTO tracks (id, name, status, startedAt) VALUES (?, ?, 'recording', ?)";
-  return (await sql.runAsync(insert, [id, name, new Date(startMs).toISOString()])).lastInsertRowId;
-}
+const BEGIN_TRACK = `INSERT OR IGNORE INTO tracks (key, id, name, status, startedAt)
+  VALUES (?, ?, ?, 'recording', ?)`;
+const WRITE_SEGMENT = 'REPLACE INTO segments VALUES (?, ?, ?, ?, ?, ?)';
 
 /** What is written while a track is being recorded: all that is needed to rebuild it. */
 export function createJournalStore(database) {
-  let unsyncedCount = 0;
+  let last = { sql: null, syncedMs: 0 };
 
   const findNewest = (condition, values) =>
-    database.read(async (sql) => {
-      // After damage, a checkpoint may cover rows that the journal has lost.
-      const track = await sql.getFirstAsync(
-        `SELECT key, id, name, max(
+    database.read(
+      async (sql) => {
+        // After damage, a checkpoint may cover rows that the journal has lost.
+        const track = await sql.getFirstAsync(
+          `SELECT key, id, name, max(
             coalesce((SELECT max(position) FROM journal WHERE trackKey = key) + 1, 0),
             coalesce((SELECT position FROM checkpoints WHERE trackKey = key), 0)) AS rowCount
          FROM tracks WHERE ${condition} ORDER BY key DESC LIMIT 1`,
-        values,
-      );
-      const select = 'SELECT * FROM segments WHERE trackKey = ? ORDER BY segment';
-      return track && { ...track, segments: await sql.getAllAsync(select, [track.key]) };
-    });
+          values,
+        );
+        const select = 'SELECT * FROM segments WHERE trackKey = ? ORDER BY segment';
+        return track && { ...track, segments: await sql.getAllAsync(select, [track.key]) };
+      },
+      { isUrgent: true },
+    );
 
   return {
     /**
      * Writes samples from position `first` on, and the segments that have changed. Gives the
      * track's key, and begins a track that has none.
      */
-    async append({ key, id, name }, first, samples, segments) {
-      const count = unsyncedCount + Math.max(1, samples.length);
-      const isSynced =
-        !key || count >= SAMPLES_PER_SYNC || segments.some(({ isClosed }) => isClosed);
+    async append({ key = null, id, name }, first, samples, segments) {
+      const { endMs: nowMs, isClosed: isEnd } = segments.at(-1);
+      const isSynced = !key || isEnd || Math.abs(nowMs - last.syncedMs) >= SYNC_EVERY_MS;
       async function write(sql) {
-        const trackKey = key ?? (await insertTrack(sql, id, name, segments[0]));
+        // A new connection may be to a new file, which lacks the track.
+        const values = () => [key, id, name, new Date(segments[0].startMs).toISOString()];
+        const begun = (!key || sql !== last.sql) && (await sql.runAsync(BEGIN_TRACK, values()));
+        const trackKey = key ?? begun.lastInsertRowId;
         await journalRows.write(sql, trackKey, first, samples);
-        for (const segment of segments) await writeSegment(sql, trackKey, segment);
-        return trackKey;
+        for (const { segment, startMs, endMs, isClosed, unattendedMs = null } of segments) {
+          const row = [trackKey, segment, startMs, endMs, Number(isClosed), unattendedMs];
+          await sql.runAsync(WRITE_SEGMENT, row);
+        }
+        return { trackKey, sql };
       }
-      const trackKey = await database.write(write, { isSynced });
-      unsyncedCount = isSynced ? 0 : count;
+      const { trackKey, sql } = await database.write(write, { isSynced, isUrgent: true });
+      last = { sql, syncedMs: isSynced ? nowMs : last.syncedMs };
       return trackKey;
     },
 

@@ -1,79 +1,103 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { carryOver } from './carryOver.js';
+import { transact } from './database.js';
 import { isDamage, mayBeFullDisk } from './failure.js';
-import { eraseTrack, newestNumber, suffixOf, writeSuccessor } from './fileSeries.js';
-import { keepFirstPage } from './firstPage.js';
+import { markSuccessor, newestNumber, suffixOf } from './fileSeries.js';
 import { createReserve } from './reserve.js';
-import { openDatabase } from './schema.js';
+import { prepare } from './schema.js';
+
+// SQLite reports a read that fails only once as damage too, so a job gets this many connections.
+const TRIES = 5;
+// Noise in these two small tables fails no statement, and yet can hide a track that is added later.
+const FIND_FLAW = `SELECT * FROM pragma_integrity_check('tracks')
+  UNION SELECT * FROM pragma_integrity_check('segments') EXCEPT SELECT 'ok'`;
 
 /**
- * A database that gets past a full disk and a damaged file, and then tries the job again.
- * `files` is like `device/storage.js`.
+ * The one way into SQLite, where jobs take turns. One that meets a full disk gets the reserve. One
+ * that meets damage gets a new file. `files` is like `device/storage.js`.
+ * While an old file is kept, `state.damage` is `{ isCopying }` or what `carryOver` gave.
  */
 export function openStorage(files) {
-  const state = createStore(() => ({ isNearlyFull: false, damageRevision: 0 }));
-  const announceDamage = () =>
-    state.setState(({ damageRevision }) => ({ damageRevision: damageRevision + 1 }));
-  const reserve = createReserve(files);
+  const state = createStore(() => ({ isNearlyFull: false, damage: null }));
+  const reserve = createReserve(files, (isNearlyFull) => state.setState({ isNearlyFull }));
   const turns = new Mutex();
-  let file = null;
+  let number, damagedNumber, connection, pass, copying;
+  let isOpen = false;
 
-  async function onNewest(job) {
-    if (!file) {
-      const number = await newestNumber(files);
-      const connection = await files.connect(suffixOf(number));
-      file = { number, connection, database: openDatabase(() => connection) };
+  async function open() {
+    number ??= await newestNumber(files);
+    connection ??= await files.connect(suffixOf(number));
+    await prepare(connection);
+    if (await connection.getFirstAsync(FIND_FLAW)) throw new Error('The tracks are malformed.');
+    if (number > 1) {
+      await markSuccessor(connection, number);
+      damagedNumber = null;
+      pass = carryOver(connection, files);
+      // The newest track may be the one being recorded, so no job runs before it is there.
+      copying = copyRest(pass, await pass.next());
     }
-    return job(file);
+    isOpen = true;
   }
 
-  const pastDamage = (job) =>
-    onNewest(job).catch(async (error) => {
+  async function close() {
+    await connection?.closeAsync().catch(() => {});
+    [connection, pass, isOpen] = [null, null, false];
+  }
+
+  /** A track a turn, with no timer, since Android may have frozen them. It spares the reserve. */
+  async function copyRest(own, step) {
+    const stopped = { done: true, value: { missingCount: NaN, needsRoom: true } };
+    const next = () => (pass !== own || state.getState().isNearlyFull ? stopped : own.next());
+    const holding = step.done || reserve.hold();
+    while (!step.done) {
+      state.setState({ damage: { isCopying: true } });
+      await holding;
+      step = await turns.runExclusive(next).catch(() => stopped);
+    }
+    if (pass === own) state.setState({ damage: step.value });
+  }
+
+  async function attempt(job, triesLeft = TRIES) {
+    try {
+      if (!isOpen) await open();
+      return await job(connection);
+    } catch (error) {
+      if (mayBeFullDisk(error) && (await reserve.release())) return attempt(job, triesLeft);
       if (!isDamage(error)) throw error;
-      const { number, connection } = file;
-      file = null;
-      await connection.closeAsync();
-      await writeSuccessor(files, number);
-      announceDamage();
-      return onNewest(job);
-    });
+      await close();
+      if (triesLeft > 1) return attempt(job, triesLeft - 1);
+      damagedNumber ??= number;
+      number = damagedNumber + 1;
+      await open().catch(() => {});
+      throw error;
+    }
+  }
 
-  const pastFullDisk = (job) =>
-    pastDamage(job).catch(async (error) => {
-      if (!mayBeFullDisk(error) || !(await reserve.release())) throw error;
-      state.setState({ isNearlyFull: true });
-      return pastDamage(job);
+  /** After damage, only a job that `isUrgent` goes on before all the tracks are in the new file. */
+  async function read(job, { isUrgent } = {}) {
+    const run = () => turns.runExclusive(() => attempt(job));
+    return run().catch(async (error) => {
+      if (!isDamage(error)) throw error;
+      if (!isUrgent) await copying;
+      return run();
     });
-
-  const run = (job) => turns.runExclusive(() => pastFullDisk(job));
-  const read = (job) => run(({ database }) => database.read(job));
-
-  /** A job that deletes a track gives its `deletedKey`, so that no damaged file keeps it. */
-  const write = (job, options) =>
-    run(async ({ number, database }) => {
-      for (let kept = 1; options?.deletedKey && kept < number; kept++) {
-        await eraseTrack(files, kept, options.deletedKey);
-      }
-      return database.write(job, options);
-    });
+  }
+  const write = (job, options) => read((sql) => transact(sql, job, options), options);
 
   return {
     state,
     read,
     write,
-    keepFirstPage: () => read((sql) => keepFirstPage(files, suffixOf(file.number), sql)),
+    holdReserve: reserve.hold,
+    copyAgain: () => turns.runExclusive(() => close().then(() => attempt(() => {}))),
 
-    holdReserve: () =>
-      reserve.hold().then(
-        () => state.setState({ isNearlyFull: false }),
-        (error) => state.setState({ isNearlyFull: mayBeFullDisk(error) }),
-      ),
-
-    /** What `salvage` could not read, until it is dismissed; otherwise null. */
-    async damage() {
-      const row = await read((sql) => sql.getFirstAsync('SELECT json FROM damage'));
-      return row && JSON.parse(row.json);
+    async deleteOldFiles() {
+      // What was copied from them must outlive a power cut first.
+      await read((sql) => sql.execAsync('PRAGMA wal_checkpoint').catch(() => {}));
+      for (let old = 1; old < number; old++) await files.remove(suffixOf(old)).catch(() => {});
+      await write((sql) => sql.runAsync('DELETE FROM damage'));
+      state.setState({ damage: null });
     },
-    dismissDamage: () => write((sql) => sql.runAsync('DELETE FROM damage')).then(announceDamage),
   };
 }

@@ -26,27 +26,26 @@ test('a new file gets the current format', async () => {
   await connection.closeAsync();
 });
 
-test('Start, Stop, a large batch and every tenth fix wait for the disk', async () => {
+test('Start, Stop and a fix every 10 s wait for the disk', async () => {
   const FULL = 2;
   const connection = openNodeConnection(inScratch('tracks.db'));
   const journal = journalOn(connection);
   const wasSynced = async () =>
     (await connection.getFirstAsync('PRAGMA synchronous')).synchronous === FULL;
   const key = await begin(journal);
-  const append = (count) =>
-    journal.append({ key }, 0, Array(count).fill({ segment: 0, timeMs: 0 }), []);
+  const append = (second) => journal.append({ key }, 0, [], [{ ...SEGMENT, endMs: 1000 * second }]);
   expect(await wasSynced()).toBe(true);
 
   const syncedFixes = [];
   for (let fix = 1; fix <= 25; fix++) {
-    await append(1);
+    await append(fix);
     if (await wasSynced()) syncedFixes.push(fix);
   }
   expect(syncedFixes).toEqual([10, 20]);
   await append(30);
   expect(await wasSynced()).toBe(true);
-  await append(1);
-  await journal.append({ key }, 0, [], [{ ...SEGMENT, isClosed: true }]);
+  await append(31);
+  await journal.append({ key }, 0, [], [{ ...SEGMENT, endMs: 31_000, isClosed: true }]);
   expect(await wasSynced()).toBe(true);
   await connection.closeAsync();
 });

@@ -43,8 +43,15 @@ export const wholeColumnsOf = (track) =>
 
 /** Turns a row of `tracks`, in place, into a track. A trimmed track's `whole` is the untrimmed one. */
 export function toTrack(track) {
+  try {
+    for (const name of JSON_COLUMNS) track[name] &&= JSON.parse(track[name]);
+    // Either throws at noise in the file that SQLite itself cannot notice.
+    track.name.normalize();
+    new Date(track.startedAt).toISOString();
+  } catch (cause) {
+    throw new Error('A track’s row is malformed.', { cause });
+  }
   track.hasDiscardedSpeeds = Boolean(track.hasDiscardedSpeeds);
-  for (const name of JSON_COLUMNS) track[name] &&= JSON.parse(track[name]);
   track.whole &&= { ...track, ...track.whole, trim: null, whole: null };
   return track;
 }

@@ -1,7 +1,7 @@
 import { readOverview, writeOverview } from './overviewRow.js';
 import { placePages, pointPages } from './rowTable.js';
 import { createTrackEdits } from './trackEdits.js';
-import { readTrack, updateTrack } from './trackRow.js';
+import { readTrack, toTrack, updateTrack } from './trackRow.js';
 
 const LIST = `SELECT key, id, name, startedAt, placeName, distanceM, durationS, ascentM,
   pointsFrom, pointsTo FROM tracks WHERE status = 'saved' ORDER BY key DESC`;
@@ -14,7 +14,7 @@ export function createTrackStore(database) {
 
   return {
     /** Newest first, with only what a row shows and an export needs. */
-    list: () => database.read((sql) => sql.getAllAsync(LIST)),
+    list: () => database.read(async (sql) => (await sql.getAllAsync(LIST)).map(toTrack)),
     find: (id) => database.read((sql) => readTrack(sql, 'saved', 'id', id)),
 
     pagesOf: (track) => pointPages(database, track),

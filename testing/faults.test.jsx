@@ -124,16 +124,16 @@ test('a database that comes from a newer version is named and left untouched', a
   expect(user.text(/^0:20 ·/)).toBeVisible();
 });
 
-test('a zeroed first page loses no track', async () => {
+test('a zeroed first page is told of, and Start works', async () => {
   const { phone, user } = await openApp();
   await user.record(walkFrom(VALLEY), 20);
   phone.kill();
   writeFileSync(phone.database.path(), readFileSync(phone.database.path()).fill(0, 0, 4096));
   await phone.launch();
   await phone.wait(1);
-  expect(user.text(/Nothing was lost/)).toBeVisible();
-  await user.open('Tracks');
-  expect(user.text(/^0:20 ·/)).toBeVisible();
+  expect(user.text(/^Its tracks could not be read/)).toBeVisible();
+  await user.record(walkFrom(VALLEY), 20);
+  expect(user.read('Duration')).toBe('0:20');
 });
 
 test('damaged settings fall back to their defaults, one by one', async () => {

@@ -97,11 +97,12 @@ export function createRig({ path, maxSamples, open } = {}) {
       expect(await rig.rows('journal')).toMatchObject(delivered);
     },
 
-    /** Fails each of the job's SQL calls in turn, until it gets through. Gives how many there are. */
+    /** Fails the job from each of its SQL calls on, until it gets through. Gives how many there are. */
     async failEachCall(job, afterFailure) {
       for (let calls = 0; ; calls++) {
         let callsLeft = calls;
-        rig.beforeSql = () => (callsLeft-- === 0 ? Promise.reject(new Error('It failed')) : null);
+        rig.beforeSql = (text) =>
+          text !== 'ROLLBACK' && callsLeft-- <= 0 && Promise.reject(new Error('It failed'));
         const [{ status }] = await Promise.allSettled([job()]);
         rig.beforeSql = () => {};
         if (status === 'fulfilled') return calls;

@@ -1,18 +1,45 @@
-import { dismissDamage } from '../../commands/index.js';
+import { useState } from 'react';
+import { copyOldTracks, deleteOldFile } from '../../commands/index.js';
 import { useDamage, useStorageWarning } from '../../hooks/index.js';
+import { ConfirmDialog } from '../ConfirmDialog.jsx';
 import { Notice } from '../Notice.jsx';
 import { PillButton } from '../PillButton.jsx';
 
-function describeDamage(damage) {
-  if (damage.hasLostAll) return 'None of it could be read. It has been kept, and a new one begun.';
-  const losses = [
-    ...damage.incompleteTracks.map((name) => `part of “${name}”`),
-    damage.hasLostReadings && !damage.incompleteTracks.length && 'some readings that Trim uses',
-    damage.hasLostNames && 'the names of some tracks',
-    damage.hasLostWeather && 'some of the barometer’s history or calibration',
-  ].filter(Boolean);
-  const outcome = losses.length ? `Could not be read: ${losses.join('; ')}.` : 'Nothing was lost.';
-  return `It has been kept, and its contents copied to a new one. ${outcome}`;
+const TITLE = 'Your tracks’ file was damaged';
+
+function describeDamage({ missingCount, needsRoom }) {
+  if (needsRoom) return 'There is no room to copy all your tracks. Free up space, then try again.';
+  if (Number.isNaN(missingCount)) return 'Its tracks could not be read.';
+  if (missingCount === 0) return 'Every track was copied.';
+  return `${missingCount} ${missingCount > 1 ? 'tracks' : 'track'} could not be read in full.`;
+}
+
+function DamageNotice({ damage }) {
+  const [step, setStep] = useState('notice');
+  if (damage.isCopying)
+    return (
+      <Notice title={TITLE} text="Copying your tracks to a new one. You can record meanwhile." />
+    );
+  if (step === 'hidden') return null;
+  const outcome = describeDamage(damage);
+  const deletion = { label: 'Delete old file', icon: 'trash-2' };
+  return (
+    <Notice title={TITLE} text={`${outcome} A new file is in use, and the old one is kept.`}>
+      {damage.missingCount !== 0 && (
+        <PillButton label="Try again" icon="refresh-cw" onPress={copyOldTracks} />
+      )}
+      <PillButton {...deletion} look="light" onPress={() => setStep('confirm')} />
+      <PillButton label="Not now" look="light" onPress={() => setStep('hidden')} />
+      {step === 'confirm' && (
+        <ConfirmDialog
+          title="Delete the old file?"
+          text={`${outcome} Whatever was not copied will be lost for good.`}
+          choices={[{ ...deletion, look: 'danger', onPress: deleteOldFile }]}
+          onDismiss={() => setStep('notice')}
+        />
+      )}
+    </Notice>
+  );
 }
 
 export function StorageNotices() {
@@ -21,11 +48,7 @@ export function StorageNotices() {
   return (
     <>
       {warning && <Notice title={warning.title} text={warning.body} />}
-      {damage && (
-        <Notice title="Your tracks’ file was damaged" text={describeDamage(damage)}>
-          <PillButton label="Got it" icon="check" onPress={dismissDamage} />
-        </Notice>
-      )}
+      {damage && <DamageNotice damage={damage} />}
     </>
   );
 }

@@ -1,19 +1,15 @@
 import Sqlite from 'better-sqlite3';
 import { openStorage } from '../../storage/openStorage.js';
 import { nodeFiles } from '../lib/nodeConnection.js';
-import { zeroPage } from '../lib/zeroPage.js';
+import { meetDamage, zeroPage } from '../lib/damage.js';
 
 const TABLES = ['journal', 'points'];
 
-/** Rejects if a page of these tables is damaged. */
-export async function readEveryPage(sql) {
-  for (const table of TABLES) await sql.getFirstAsync(`SELECT count(*) FROM ${table}`);
-  return sql;
-}
-
 /** Zeroes a page of the journal or the points. Gives the journal's rows that went with it. */
 export async function damagePage(path, pick) {
-  const connection = await openStorage(nodeFiles(path)).read(readEveryPage);
+  const database = openStorage(nodeFiles(path));
+  await meetDamage(database);
+  const connection = await database.read((sql) => sql);
   const { file } = await connection.getFirstAsync('PRAGMA database_list');
   const rows = await connection.getAllAsync('SELECT trackKey, position, timeMs FROM journal');
   await connection.closeAsync();

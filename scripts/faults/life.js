@@ -11,8 +11,8 @@ import { createBuildStore } from '../../storage/buildStore.js';
 import { createJournalStore } from '../../storage/journalStore.js';
 import { openStorage } from '../../storage/openStorage.js';
 import { createTrackStore } from '../../storage/trackStore.js';
+import { meetDamage } from '../lib/damage.js';
 import { aroundCalls, nodeFiles } from '../lib/nodeConnection.js';
-import { readEveryPage } from './damagePage.js';
 import { numberedFixes, timeOfFix } from './numberedFixes.js';
 
 // Stop discards a shorter track on purpose, which an audit could not tell from a loss.
@@ -148,7 +148,7 @@ async function recordOnFullDisk() {
   });
 }
 
-if (plan.target === 'salvaging') await during('salvaging', () => database.read(readEveryPage));
+if (plan.target === 'salvaging') await during('salvaging', () => meetDamage(database));
 await during('resuming', recover);
 if (plan.target === 'onFullDisk') await recordOnFullDisk();
 if (plan.target === 'trimming') await during('trimming', trimOrRestore);

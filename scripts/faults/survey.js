@@ -6,9 +6,9 @@ import { finishTrack } from '../../recording/trackBuilder.js';
 import { createJournalStore } from '../../storage/journalStore.js';
 import { openStorage } from '../../storage/openStorage.js';
 import { createBuildStore } from '../../storage/buildStore.js';
-import { builtKeyOf, toTrack, wholeColumnsOf } from '../../storage/trackRow.js';
+import { toTrack, wholeColumnsOf } from '../../storage/trackRow.js';
+import { meetDamage } from '../lib/damage.js';
 import { nodeFiles } from '../lib/nodeConnection.js';
-import { readEveryPage } from './damagePage.js';
 import { numberedFix, numberOfFix } from './numberedFixes.js';
 
 const TRACK_TABLES = ['segments', 'journal', 'points', 'heights', 'checkpoints'];
@@ -20,16 +20,12 @@ const outline = (points) =>
   points.map(({ segment, timeMs, lat, lon }) => [segment, timeMs, lat, lon]);
 
 /** The points and distance that a journal gives, going on from `checkpoint` if there is one. */
-async function build(journal, { part, checkpoint }) {
+async function build(journal, checkpoint) {
   const built = { points: [], distanceM: null };
   async function store({ points }, { distanceM }) {
     Object.assign(built, { points: built.points.concat(outline(points)), distanceM });
   }
-  await finishTrack(
-    journal,
-    { loadCheckpoint: async () => checkpoint, store, finish: store },
-    { part },
-  );
+  await finishTrack(journal, { loadCheckpoint: async () => checkpoint, store, finish: store });
   return built;
 }
 
@@ -43,17 +39,14 @@ async function surveyTrack(track, database) {
   const [samples, points] = [await rowsOf('journal', track.key), await rowsOf('points', track.key)];
   const isSaved = track.status === 'saved';
 
-  async function isAsBuilt(version) {
-    const built = await build(journal, { part: version.trim ?? undefined });
-    const stored = outline(await rowsOf('points', builtKeyOf(version)));
-    return isDeepStrictEqual(built, { points: stored, distanceM: version.distanceM });
-  }
+  const isAsBuilt = async ({ distanceM }) =>
+    isDeepStrictEqual(await build(journal), { points: outline(points), distanceM });
 
   async function goesOnAsBuilt() {
     const checkpoint = await createBuildStore(database).ofRecording(journal).loadCheckpoint();
-    const rest = await build(journal, { checkpoint });
+    const rest = await build(journal, checkpoint);
     if (checkpoint) rest.points = outline(points).concat(rest.points);
-    return isDeepStrictEqual(rest, await build(journal, {}));
+    return isDeepStrictEqual(rest, await build(journal));
   }
 
   return {
@@ -62,9 +55,7 @@ async function surveyTrack(track, database) {
     fixes: samples.map(numberOfFix),
     isIntact: samples.every(isIntact),
     content: JSON.stringify([track.id, wholeColumnsOf(track), points]),
-    matchesJournal: isSaved
-      ? (await isAsBuilt(track)) && (!track.whole || (await isAsBuilt(track.whole)))
-      : await goesOnAsBuilt(),
+    matchesJournal: isSaved ? await isAsBuilt(track.whole ?? track) : await goesOnAsBuilt(),
   };
 }
 
@@ -73,9 +64,8 @@ async function surveyDatabase(sql, database) {
   const { integrity_check: integrity } = await sql.getFirstAsync('PRAGMA integrity_check');
   if (integrity !== 'ok') flaws.push(integrity);
   for (const table of TRACK_TABLES) {
-    // Key 0 holds the draft of a trim that was cut short, until the next one.
     const stray = await sql.getFirstAsync(
-      `SELECT trackKey FROM ${table} WHERE trackKey AND abs(trackKey) NOT IN (SELECT key FROM tracks)`,
+      `SELECT trackKey FROM ${table} WHERE trackKey NOT IN (SELECT key FROM tracks)`,
     );
     if (stray) flaws.push(`${table} has rows of track ${stray.trackKey}, which is gone`);
   }
@@ -96,7 +86,8 @@ export async function survey(path) {
   const folder = `${dirname(path)}-copy`;
   cpSync(dirname(path), folder, { recursive: true, filter: (name) => !name.includes('reserve') });
   const database = openStorage(nodeFiles(join(folder, basename(path))));
-  const connection = await database.read(readEveryPage);
+  await meetDamage(database);
+  const connection = await database.read((sql) => sql);
   try {
     return await surveyDatabase(connection, database);
   } finally {

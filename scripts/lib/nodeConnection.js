@@ -1,5 +1,6 @@
-import { closeSync, constants, existsSync, openSync, readSync, writeFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 /** A real SQLite connection under Node, with expo-sqlite's async calls and the phone's defaults. */
@@ -21,22 +22,13 @@ export function openNodeConnection(path = ':memory:') {
   };
 }
 
-function readStart(path, length) {
-  const [file, bytes] = [openSync(path), Buffer.alloc(length)];
-  readSync(file, bytes);
-  closeSync(file);
-  return bytes;
-}
-
 /** The files that `openStorage` needs, named after `path`. `adapt` may wrap each connection. */
 export const nodeFiles = (path, adapt = (connection) => connection) => ({
   connect: async (suffix = '') => adapt(openNodeConnection(path + suffix), suffix),
   remove: (suffix) => rm(path + suffix),
-  isMissing: (suffix) => !existsSync(path + suffix),
-  readStart: (suffix, length) =>
-    existsSync(path + suffix) ? readStart(path + suffix, length) : null,
-  writeStart: (suffix, bytes) =>
-    writeFileSync(path + suffix, bytes, { flag: constants.O_WRONLY | constants.O_CREAT }),
+  pathOf: (suffix) => path + suffix,
+  highestNumber: () =>
+    Math.max(1, ...readdirSync(dirname(path)).map((name) => -name.split(basename(path))[1] || 1)),
 });
 
 /** The connection with every call passed through `around(call, sql)`, to delay, time or fail it. */

@@ -1,5 +1,4 @@
-import { closeSync, existsSync, openSync, readFileSync, writeFileSync, writeSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 import { nativeError } from './system.js';
 
 const CACHE = 'file:///cache/';
@@ -18,8 +17,11 @@ export function createFileSystem({ system, folder }) {
     files.set(file.uri, text);
   }
 
+  const sqliteFolder = { exists: true, list: () => readdirSync(folder).map((name) => ({ name })) };
+
   class Directory {
     constructor(parent, name) {
+      if (parent.uri + name === `${DOCUMENTS}SQLite`) return sqliteFolder;
       this.uri = `${parent.uri}${name}/`;
     }
     create({ idempotent = false } = {}) {
@@ -28,25 +30,8 @@ export function createFileSystem({ system, folder }) {
     }
   }
 
-  const sqliteFile = (path) => ({
-    exists: existsSync(path),
-    create() {
-      if (system.isDiskFull) throw nativeError('ERR_UNABLE_TO_CREATE', 'No space left on device');
-      writeFileSync(path, '', { flag: 'wx' });
-    },
-    open() {
-      const file = openSync(path, 'r+');
-      return {
-        readBytes: (length) => new Uint8Array(readFileSync(file).subarray(0, length)),
-        writeBytes: (bytes) => writeSync(file, bytes),
-        close: () => closeSync(file),
-      };
-    },
-  });
-
   class File {
     constructor(parent, name) {
-      if (parent.uri === DOCUMENTS) return sqliteFile(join(folder, /^SQLite\/(.+)/.exec(name)[1]));
       this.uri = new URL(name, parent.uri).href;
       this.folder = new URL('.', this.uri).href;
     }

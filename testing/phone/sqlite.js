@@ -117,7 +117,7 @@ export function createSqlite({ system, folder }) {
     /** The file that the app keeps its tracks in. */
     path() {
       const numberOf = (name) => Number(name.match(/\d+/) ?? 1);
-      const names = readdirSync(folder).filter((name) => /(?<!reserve|first-page)\.db$/.test(name));
+      const names = readdirSync(folder).filter((name) => /(?<!reserve)\.db$/.test(name));
       return join(folder, greatest(names, numberOf));
     },
 
