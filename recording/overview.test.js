@@ -119,6 +119,11 @@ test.each([
   },
 );
 
+test("an earlier track's climbs add up to no more than the ascent it was saved with", async () => {
+  const { slopes } = await overviewOf(ride(range(101)), { ascentM: 96 });
+  expect(slopes).toMatchObject([{ verticalM: 96 }]);
+});
+
 test('a time is placed on the path, also on a straight road ridden at two speeds', async () => {
   const eastM = (second) => 5 * second + 10 * Math.max(0, second - 3000);
   const points = ride(range(6001)).map((point, second) => ({
