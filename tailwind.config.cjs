@@ -2,6 +2,8 @@ const { colors, fonts } = require('./components/theme.json');
 
 module.exports = {
   content: ['./app/**/*.jsx', './components/**/*.jsx'],
+  // Typography puts these together from its `tone`.
+  safelist: Object.keys(colors).map((name) => `text-${name}`),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each weight is a font of its own, so `font-bold` must not also thicken it.

@@ -9,13 +9,20 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorNet, Toasts } from '../components/index.js';
+import { useStore } from 'zustand';
+import { ask, question } from '../commands/index.js';
+import { ConfirmDialog, ErrorNet, Toasts } from '../components/index.js';
 import { useLaunch } from '../hooks/index.js';
 import { Navigator } from './Navigator.jsx';
 
 const FONTS = { Jost_400Regular, Jost_500Medium, Jost_600SemiBold, Jost_700Bold, ...Feather.font };
 
 SplashScreen.preventAutoHideAsync();
+
+function Question() {
+  const asked = useStore(question);
+  return asked && <ConfirmDialog {...asked} onDismiss={() => ask(null)} />;
+}
 
 export function App() {
   const [hasFonts, fontError] = useFonts(FONTS);
@@ -29,6 +36,7 @@ export function App() {
             <Navigator />
           </BottomSheetModalProvider>
         </ErrorNet>
+        <Question />
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

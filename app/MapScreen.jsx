@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { CentrePin, MapSurface, PinSheet, ProblemNotice, regionAt } from '../components/index.js';
+import { Icon, ProblemNotice } from '../components/index.js';
+import { MapSurface } from '../components/map/MapSurface';
+import { PinSheet } from '../components/map/PinSheet.jsx';
 import { useLocationProblem, useReading } from '../hooks/index.js';
 
-const NEARBY_DEG = 0.01;
-const WORLD = regionAt({ lat: 0, lon: 0 }, 100);
+const NEARBY_M = 1100;
+const WORLD = { places: [{ lat: 0, lon: 0 }], leastSpanM: 11_000_000 };
 
 export function MapScreen() {
   const problem = useLocationProblem();
@@ -14,7 +16,7 @@ export function MapScreen() {
   const [moved, setMoved] = useState(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   const region = useMemo(
-    () => moved?.region ?? (position ? regionAt(position, NEARBY_DEG) : WORLD),
+    () => moved?.region ?? (position ? { places: [position], leastSpanM: NEARBY_M } : WORLD),
     [moved, position],
   );
 
@@ -32,7 +34,9 @@ export function MapScreen() {
           position={position}
           onMove={(pin) => setMoved({ pin, region })}
         />
-        <CentrePin />
+        <View className="pointer-events-none absolute bottom-1/2 self-center">
+          <Icon name="map-pin" size={40} color="track" />
+        </View>
       </View>
       <PinSheet
         pin={moved?.pin ?? position}

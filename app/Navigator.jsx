@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { needGps } from '../commands/index.js';
-import { ErrorNet, StormBanner, TopBar, colors, fonts } from '../components/index.js';
+import { ErrorNet, StormBanner, colors, fonts } from '../components/index.js';
+import { TopBar } from '../components/dashboard/TopBar.jsx';
 import { useSettings } from '../hooks/index.js';
 import { BarometerScreen } from './BarometerScreen.jsx';
 import { DashboardScreen } from './DashboardScreen.jsx';
@@ -13,36 +14,32 @@ import { TracksScreen } from './TracksScreen.jsx';
 import { TrimScreen } from './TrimScreen.jsx';
 import { WelcomeScreen } from './WelcomeScreen.jsx';
 
-const Stack = createNativeStackNavigator();
-
-const THEME = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    background: colors.page,
-    text: colors.heading,
-    border: colors.line,
-  },
-};
+const COLORS = { background: colors.page, text: colors.heading, border: colors.line };
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...COLORS } };
 
 const HOME_SCREEN = { title: 'Outdoor Tracker', header: () => <TopBar /> };
 const INNER_SCREEN = {
   // From iOS 26 the swipe back begins anywhere, and would take a drag away from a chart.
   gestureResponseDistance: { end: 24 },
   headerTitleAlign: 'center',
-  headerTintColor: colors.brand,
+  headerTintColor: colors.heading,
   headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: {
-    color: colors.heading,
-    fontFamily: fonts.semibold,
-    fontWeight: 'normal',
-    fontSize: 18,
-  },
+  headerTitleStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 18 },
 };
 
 const GPS_NEEDS = { Dashboard: 'position', Map: 'position', Barometer: 'height' };
 
-const EVERY_SCREEN = {
+const Stack = createNativeStackNavigator({
+  screens: {
+    Dashboard: { screen: DashboardScreen, options: HOME_SCREEN },
+    Tracks: TracksScreen,
+    Track: TrackDetailScreen,
+    Trim: TrimScreen,
+    Map: MapScreen,
+    Barometer: BarometerScreen,
+    Settings: SettingsScreen,
+    Feedback: FeedbackScreen,
+  },
   screenOptions: INNER_SCREEN,
   screenListeners: ({ route }) => ({ focus: () => needGps({ screen: GPS_NEEDS[route.name] }) }),
   screenLayout: ({ children }) => (
@@ -51,27 +48,9 @@ const EVERY_SCREEN = {
       {children}
     </ErrorNet>
   ),
-};
+});
+const Screens = createStaticNavigation(Stack);
 
 export function Navigator() {
-  const { locationPromptSeen } = useSettings();
-  if (!locationPromptSeen) return <WelcomeScreen />;
-  return (
-    <NavigationContainer theme={THEME}>
-      <Stack.Navigator {...EVERY_SCREEN}>
-        <Stack.Screen name="Dashboard" component={DashboardScreen} options={HOME_SCREEN} />
-        <Stack.Screen name="Tracks" component={TracksScreen} />
-        <Stack.Screen
-          name="TrackDetail"
-          component={TrackDetailScreen}
-          options={{ title: 'Track' }}
-        />
-        <Stack.Screen name="Trim" component={TrimScreen} />
-        <Stack.Screen name="Map" component={MapScreen} />
-        <Stack.Screen name="Barometer" component={BarometerScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Feedback" component={FeedbackScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
+  return useSettings().locationPromptSeen ? <Screens theme={THEME} /> : <WelcomeScreen />;
 }

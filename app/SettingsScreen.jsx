@@ -10,25 +10,20 @@ import {
 import { changeSettings } from '../commands/index.js';
 import { version } from '../device/appConfig.js';
 import { useIsMissing, useSettings } from '../hooks/index.js';
+import { titleOf } from '../utils/format.js';
 import { MEASURES } from '../utils/units.js';
 
-const UNIT_ROWS = {
-  altitude: 'Altitude',
-  speed: 'Speed',
-  pressure: 'Pressure',
-  temperature: 'Temperature',
-  light: 'Light',
-};
+const SWITCHABLE = ['altitude', 'speed', 'pressure', 'temperature', 'light'];
 
-function UnitRow({ measure, label }) {
+function UnitRow({ measure }) {
   const { setting, units } = MEASURES[measure];
   const symbols = Object.entries(units).map(([name, { symbol }]) => [name, symbol]);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-      <Typography className="grow">{label}</Typography>
+      <Typography className="grow">{titleOf(measure)}</Typography>
       <Segmented
         className="min-w-36"
-        label={`${label} unit`}
+        label={`${titleOf(measure)} unit`}
         options={Object.fromEntries(symbols)}
         value={useSettings()[setting]}
         onChange={(unit) => changeSettings({ [setting]: unit })}
@@ -42,8 +37,8 @@ export function SettingsScreen() {
   return (
     <Page>
       <Card title="Units">
-        {Object.entries(UNIT_ROWS).map(([measure, label]) => (
-          <UnitRow key={measure} measure={measure} label={label} />
+        {SWITCHABLE.map((measure) => (
+          <UnitRow key={measure} measure={measure} />
         ))}
       </Card>
       <Card title="Recording">

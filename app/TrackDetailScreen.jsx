@@ -1,33 +1,25 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { View } from 'react-native';
-import {
-  DeleteTrackDialog,
-  EmptyState,
-  ExportSheet,
-  GapNotice,
-  MarkedSlope,
-  Page,
-  Pending,
-  PillButton,
-  Recalculate,
-  SlopeList,
-  SlopesCard,
-  TrackPath,
-  TrackStats,
-  TrackSummary,
-  TrackTitle,
-} from '../components/index.js';
+import { EmptyState, Page, Pending } from '../components/index.js';
+import { GapNotice } from '../components/tracks/GapNotice.jsx';
+import { MarkedSlope } from '../components/tracks/MarkedSlope.jsx';
+import { Recalculate } from '../components/tracks/Recalculate.jsx';
+import { SlopeList } from '../components/tracks/SlopeList.jsx';
+import { SlopesCard } from '../components/tracks/SlopesCard.jsx';
+import { TrackActions } from '../components/tracks/TrackActions.jsx';
+import { TrackPath } from '../components/tracks/TrackPath.jsx';
+import { TrackStats } from '../components/tracks/TrackStats.jsx';
+import { TrackSummary } from '../components/tracks/TrackSummary.jsx';
+import { TrackTitle } from '../components/tracks/TrackTitle.jsx';
 import { useTrack, useTrackOverview } from '../hooks/index.js';
 
-function TrackDetail({ track, navigation }) {
+function TrackDetail({ track }) {
   const { data: overview, ...loading } = useTrackOverview(track);
-  const [overlay, setOverlay] = useState(null);
   const [markedIndex, setMarkedIndex] = useState(null);
   const page = useRef(null);
   const slopes = overview?.slopes ?? [];
+  const marked = slopes[markedIndex];
   // The cards are out of sight at first, so they wait for the path.
   const showsCards = useDeferredValue(Boolean(overview ?? loading.problem), false);
-  const close = () => setOverlay(null);
 
   function showSlope(index) {
     setMarkedIndex(index);
@@ -36,25 +28,14 @@ function TrackDetail({ track, navigation }) {
 
   const top = (
     <>
-      {markedIndex === null ? (
-        <>
-          <TrackTitle track={track} />
-          <TrackSummary track={track} />
-        </>
-      ) : (
-        <MarkedSlope slopes={slopes} index={markedIndex} onMark={setMarkedIndex} />
-      )}
-      {overview ? (
-        <TrackPath track={track} overview={overview} marked={slopes[markedIndex]} />
-      ) : (
-        <View className="h-[240px]">
-          <Pending what="the path" {...loading} />
-        </View>
-      )}
+      {!marked && <TrackTitle track={track} />}
+      {!marked && <TrackSummary track={track} />}
+      {marked && <MarkedSlope slopes={slopes} index={markedIndex} onMark={setMarkedIndex} />}
+      <TrackPath track={track} overview={overview} marked={marked} {...loading} />
     </>
   );
 
-  if (!showsCards) return <Page top={top} />;
+  if (!showsCards) return <Page ref={page} top={top} />;
   return (
     <Page ref={page} top={top}>
       {!track.release && <Recalculate track={track} />}
@@ -62,40 +43,16 @@ function TrackDetail({ track, navigation }) {
       {slopes.length > 0 && <SlopeList slopes={slopes} onMark={showSlope} />}
       <TrackStats track={track} />
       <GapNotice track={track} />
-      <View className="flex-row flex-wrap gap-3">
-        <PillButton
-          label="Export"
-          icon="share"
-          className="grow"
-          onPress={() => setOverlay('export')}
-        />
-        <PillButton
-          label="Trim"
-          icon="scissors"
-          look="soft"
-          className="grow"
-          onPress={() => navigation.navigate('Trim', { trackId: track.id })}
-        />
-      </View>
-      <PillButton
-        label="Delete track"
-        icon="trash-2"
-        look="light"
-        onPress={() => setOverlay('delete')}
-      />
-      {overlay === 'export' && <ExportSheet trackId={track.id} onClose={close} />}
-      {overlay === 'delete' && (
-        <DeleteTrackDialog track={track} onDeleted={() => navigation.goBack()} onDismiss={close} />
-      )}
+      <TrackActions track={track} />
     </Page>
   );
 }
 
-export function TrackDetailScreen({ route, navigation }) {
+export function TrackDetailScreen({ route }) {
   const { data: track, ...loading } = useTrack(route.params.trackId);
   if (track === undefined) return <Pending what="the track" {...loading} />;
   if (track === null) return <EmptyState icon="trash-2" text="This track has been deleted." />;
   // A trim or a recalculation is a new path, so nothing drawn from the old one is kept.
   const pathKey = [track.pointsFrom, track.startedAt, track.endedAt].join();
-  return <TrackDetail key={pathKey} track={track} navigation={navigation} />;
+  return <TrackDetail key={pathKey} track={track} />;
 }

@@ -17,7 +17,7 @@ export function WelcomeScreen() {
         aria-hidden
         style={{ width: 144, height: 144, marginTop: top, alignSelf: 'center' }}
       />
-      <Typography variant="figure" tone="onDark" role="heading" className="text-center">
+      <Typography variant="figure" tone="on-dark" role="heading" className="text-center">
         Outdoor Tracker
       </Typography>
       <Card title="Why it needs your location">

@@ -1,5 +1,6 @@
 // What a tap does. Screens read through hooks/, and act through these.
 export * from './permissionCommands.js';
+export * from './question.js';
 export * from './recordingCommands.js';
 export * from './settingsCommands.js';
 export * from './shareCommands.js';

@@ -1,10 +1,21 @@
 import { services } from '../services/index.js';
+import { ask } from './question.js';
 import { storageFailure, toast, toastFailure } from './toast.js';
 
 const { library } = services;
 const NOT_CHANGED = 'The track was not changed';
+const NOT_DELETED = 'The track was not deleted';
 
-export const { rename: renameTrack, remove: deleteTrack } = library;
+export const renameTrack = library.rename;
+
+export function askToDeleteTrack(track, onDeleted) {
+  const remove = () => library.remove(track).then(onDeleted, storageFailure(NOT_DELETED));
+  ask({
+    title: 'Delete this track?',
+    text: `“${track.name}” and its points will be deleted. This cannot be undone.`,
+    choices: [{ label: 'Delete', icon: 'trash-2', look: 'danger', onPress: remove }],
+  });
+}
 
 /** Keeps only `{ fromS, toS }` of a track, or with null all of it. Resolves to whether it did. */
 export async function trimTrack(track, part, index) {

@@ -9,7 +9,7 @@ export function EmptyState({ icon, text, children }) {
       <Typography tone="muted" className="text-center">
         {text}
       </Typography>
-      {children}
+      <View>{children}</View>
     </View>
   );
 }

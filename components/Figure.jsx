@@ -23,16 +23,11 @@ export function Figure({ label, value, note, variant = 'value', className = '' }
 
 /** Figures side by side, wrapping when the text is large. */
 export function FigureRow({ figures, variant, inColumns }) {
+  const width = inColumns ? 'min-w-[48%]' : 'grow';
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-2">
+    <View className="flex-row flex-wrap gap-2">
       {Object.entries(figures).map(([label, value]) => (
-        <Figure
-          key={label}
-          label={label}
-          value={value}
-          variant={variant}
-          className={inColumns ? 'min-w-[48%]' : 'grow'}
-        />
+        <Figure key={label} label={label} value={value} variant={variant} className={width} />
       ))}
     </View>
   );

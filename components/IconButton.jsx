@@ -4,7 +4,6 @@ import { Tappable } from './Tappable.jsx';
 export function IconButton({ label, icon, color = 'heading', className = '', ...props }) {
   return (
     <Tappable
-      role="button"
       aria-label={label}
       className={`h-12 w-12 items-center justify-center rounded-full active:opacity-50 ${className}`}
       {...props}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { Typography } from './Typography.jsx';
 import { labelWidthPx, pointNear, spacedLabels, valueDomain } from './chartAxes.js';
-import { svgPath } from './svgPath.js';
+import { LINE, svgPath } from './svgPath.js';
 import { colors, fonts } from './theme.js';
 import { useSize } from './useSize.js';
 
@@ -20,7 +20,12 @@ const X_TICK_PX = 56;
 // A run shorter than this would be a speck, so it is drawn as a dot.
 const DOT_PX = 7;
 const TEXT = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 14 };
-const INK = { fill: 'none', stroke: colors.brand, strokeLinecap: 'round', strokeLinejoin: 'round' };
+const INK = { ...LINE, stroke: colors.brand };
+const BAND = { fill: colors.track, fillOpacity: 0.2, stroke: colors.track };
+
+function eventLook(x, width) {
+  return { x, y: TOP - 5, fill: colors.danger, textAnchor: x > width / 2 ? 'end' : 'start' };
+}
 
 /** The scales, and the lines as SVG paths. */
 function layOut(runs, xDomain, minYRange, width) {
@@ -78,6 +83,14 @@ export function LineChart({
     width,
   );
   const upright = (atX) => `M${x(atX)},${TOP}V${BOTTOM}`;
+  const yTicks = y.ticks(Y_TICKS);
+  const labels = [
+    ...yTicks.map((tick) => [yLabel(tick), { x: left - 6, y: y(tick) + 5, textAnchor: 'end' }]),
+    ...xLabels.map(({ px, text }) => [text, { x: px, y: HEIGHT - 4, textAnchor: 'middle' }]),
+    ...events.map((event) => [event.label, eventLook(x(event.x), width)]),
+  ];
+  const rules = [BOTTOM, ...yTicks.map(y)].map((px) => `M${left},${px}H${right}`).join('');
+  const notches = xLabels.map(({ px }) => `M${px},${BOTTOM}v5`).join('');
 
   function pick({ nativeEvent }) {
     const reach = x.invert(peakReachPx) - x.invert(0);
@@ -104,42 +117,12 @@ export function LineChart({
         >
           <View className="pointer-events-none">
             <Svg width="100%" height={HEIGHT}>
-              {band && (
-                <Path
-                  d={`${upright(band[0])}H${x(band[1])}V${TOP}Z`}
-                  fill={colors.track}
-                  fillOpacity={0.2}
-                  stroke={colors.track}
-                />
-              )}
-              <Path
-                d={[
-                  ...[BOTTOM, ...y.ticks(Y_TICKS).map(y)].map((px) => `M${left},${px}H${right}`),
-                  ...xLabels.map(({ px }) => `M${px},${BOTTOM}v5`),
-                ].join('')}
-                stroke={colors.line}
-              />
-              {y.ticks(Y_TICKS).map((tick) => (
-                <Text key={tick} {...TEXT} x={left - 6} y={y(tick) + 5} textAnchor="end">
-                  {yLabel(tick)}
-                </Text>
-              ))}
-              {xLabels.map(({ px, text }) => (
-                <Text key={px} {...TEXT} x={px} y={HEIGHT - 4} textAnchor="middle">
-                  {text}
-                </Text>
-              ))}
+              {band && <Path d={`${upright(band[0])}H${x(band[1])}V${TOP}Z`} {...BAND} />}
+              <Path d={rules + notches} stroke={colors.line} />
               <Path d={events.map((event) => upright(event.x)).join('')} stroke={colors.danger} />
-              {events.map((event) => (
-                <Text
-                  key={event.x}
-                  {...TEXT}
-                  fill={colors.danger}
-                  x={x(event.x)}
-                  y={TOP - 5}
-                  textAnchor={x(event.x) > width / 2 ? 'end' : 'start'}
-                >
-                  {event.label}
+              {labels.map(([text, look], index) => (
+                <Text key={index} {...TEXT} {...look}>
+                  {text}
                 </Text>
               ))}
               <Path d={shade} fill={colors.brand} opacity={0.1} />

@@ -8,17 +8,16 @@ export function ListRow({ icon, label, note, action, isOnDark, onPress }) {
   const fill = isOnDark ? 'bg-arc active:bg-brand' : 'bg-page active:bg-line';
   return (
     <Tappable
-      role="button"
       onPress={onPress}
       className={`min-h-12 flex-row items-center gap-3 rounded-lg px-4 py-2 ${fill}`}
     >
       {icon && <Icon name={icon} />}
       <View className="flex-1">
-        <Typography variant="label" tone={isOnDark ? 'onDark' : 'heading'} numberOfLines={2}>
+        <Typography variant="label" tone={isOnDark ? 'on-dark' : 'heading'} numberOfLines={2}>
           {label}
         </Typography>
         {note && (
-          <Typography variant="note" tone={isOnDark ? 'onDarkMuted' : 'muted'}>
+          <Typography variant="note" tone={isOnDark ? 'on-dark-muted' : 'muted'}>
             {note}
           </Typography>
         )}

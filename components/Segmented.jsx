@@ -20,7 +20,7 @@ export function Segmented({ label, options, value, onChange, className = '' }) {
         >
           <Typography
             variant="label"
-            tone={option === value ? 'onDark' : 'heading'}
+            tone={option === value ? 'on-dark' : 'heading'}
             className="text-center"
           >
             {text}

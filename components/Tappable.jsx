@@ -46,6 +46,7 @@ export function Tappable({ onPress, repeats, className = '', ...props }) {
 
   return (
     <Pressable
+      role={props.accessible === false ? undefined : 'button'}
       {...props}
       className={`web:select-none ${className}`}
       onPress={repeats ? () => onPress() : pressOnce}

@@ -13,28 +13,15 @@ const VARIANTS = {
   caption: ['font-regular text-xs', 'muted'],
 };
 
-const TONES = {
-  ink: 'text-ink',
-  heading: 'text-heading',
-  muted: 'text-muted',
-  danger: 'text-danger',
-  onDark: 'text-on-dark',
-  onDarkMuted: 'text-on-dark-muted',
-};
-
 // Readings are large already, and would not fit a small phone at twice the size.
 const MAX_SCALE = { reading: 1.3, figure: 1.5 };
 
-export const Typography = memo(function Typography({
-  variant = 'body',
-  tone,
-  className = '',
-  ...props
-}) {
-  const [font, usualTone] = VARIANTS[variant];
+/** `tone` names a colour of the theme. */
+export const Typography = memo(function Typography({ variant, tone, className = '', ...props }) {
+  const [font, usualTone] = VARIANTS[variant ?? 'body'];
   return (
     <Text
-      className={`${font} ${TONES[tone ?? usualTone]} ${className}`}
+      className={`${font} text-${tone ?? usualTone} ${className}`}
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       {...props}
     />

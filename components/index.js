@@ -1,19 +1,27 @@
-// What the screens are made of.
+// The parts that any screen may use.
 export { ArcPage } from './ArcPage.jsx';
 export { Card } from './Card.jsx';
+export { ConfirmDialog } from './ConfirmDialog.jsx';
+export { Draggable } from './Draggable.jsx';
 export { EmptyState } from './EmptyState.jsx';
 export { ErrorNet } from './ErrorNet.jsx';
+export { Figure, FigureRow } from './Figure.jsx';
+export { Icon } from './Icon.jsx';
+export { IconButton } from './IconButton.jsx';
+export { LineChart } from './LineChart.jsx';
+export { ListRow } from './ListRow.jsx';
+export { Notice } from './Notice.jsx';
 export { Page } from './Page.jsx';
 export { Pending } from './Pending.jsx';
 export { PillButton } from './PillButton.jsx';
 export { ProblemNotice } from './ProblemNotice.jsx';
 export { Segmented } from './Segmented.jsx';
 export { SettingSwitch } from './SettingSwitch.jsx';
+export { Sheet } from './Sheet.jsx';
+export { SheetInput } from './SheetInput';
+export { Tappable, noteBackTap } from './Tappable.jsx';
 export { TextField } from './TextField.jsx';
 export { Toasts } from './Toasts.jsx';
 export { Typography } from './Typography.jsx';
 export { colors, fonts } from './theme.js';
 export * from './barometer/index.js';
-export * from './dashboard/index.js';
-export * from './map/index.js';
-export * from './tracks/index.js';

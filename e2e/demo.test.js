@@ -45,6 +45,13 @@ describe('the demo', SIDE_BY_SIDE, () => {
     assert.match(await figure(user, 'Ascent'), /^\d{2,} m$/);
     await assertAccessible(user, 'Track detail');
 
+    await user.click(user.page.getByRole('button', { name: /^Climb 1/ }));
+    await user.page.waitForFunction(
+      () => document.querySelector('[aria-label="Next slope"]')?.getBoundingClientRect().top > 0,
+    );
+    await assertAccessible(user, 'A marked climb');
+    await user.tap('Show the whole track');
+
     await rename(user, 'Zürich <&> 🏔');
     await user.tap('Export');
     await assertAccessible(user, 'Export sheet');

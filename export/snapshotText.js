@@ -1,12 +1,4 @@
-import { formatCoordinates, formatDateTime, formatMeasure } from '../utils/format.js';
-
-const SENSORS = {
-  pressure: 'Pressure',
-  temperature: 'Temperature',
-  humidity: 'Humidity',
-  light: 'Light',
-  battery: 'Battery',
-};
+import { formatCoordinates, formatDateTime, formatMeasure, titleOf } from '../utils/format.js';
 
 /**
  * What the phone measures now, in the user's units. `values` has an entry for each sensor that the
@@ -25,11 +17,7 @@ export function snapshotText({ timeMs, fix, whyNoFix, values, placeName }, setti
         line('Speed', 'speed', fix.speedMs),
       ]
     : [`${whyNoFix ?? 'No GPS position'}: no coordinates, altitude or speed`];
-  const sensorLines = Object.entries(SENSORS).map(
-    ([kind, label]) => kind in values && line(label, kind, values[kind]),
-  );
-
-  return [`Measured ${formatDateTime(timeMs)}`, ...gpsLines, ...sensorLines]
-    .filter(Boolean)
-    .join('\n');
+  const sensorLines = Object.keys(values).map((kind) => line(titleOf(kind), kind, values[kind]));
+  const lines = [`Measured ${formatDateTime(timeMs)}`, ...gpsLines, ...sensorLines];
+  return lines.filter(Boolean).join('\n');
 }

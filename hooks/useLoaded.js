@@ -3,15 +3,6 @@ import { explainFailure } from '../storage/failure.js';
 
 // What each `load` last gave, so that a screen which opens on the same data need not wait for it.
 const lastData = new WeakMap();
-// Past this, a screen with a spinner is better than a tap with no answer.
-const PRELOAD_MS = 100;
-
-/** Reads ahead for a screen that is about to open. That screen reports any failure. */
-export const preload = (load) =>
-  new Promise((resolve) => {
-    setTimeout(resolve, PRELOAD_MS);
-    load().then((data) => resolve(void lastData.set(load, data)), resolve);
-  });
 
 /**
  * Reads from storage whenever `load` or `revision` changes. `data` is undefined at first, and

@@ -11,7 +11,8 @@ import { group, range } from 'd3-array';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { haversineM } from '../utils/geo.js';
-import { bandAt, packBand, toSteps } from '../utils/latitudeBands.js';
+import { bandAt } from '../utils/latitudeBands.js';
+import { packBand, toSteps } from './lib/packBands.js';
 
 // These take about 1 MB of each phone bundle.
 const PLACE_COUNT = 91_000;

@@ -66,12 +66,8 @@ test('the last three tracks are on the Dashboard, with a way to all', async () =
     await user.goBack();
     await phone.wait(1);
   }
-  const rows = user.screen().getAllByText(/\d km$/);
-  expect(rows.map(({ children }) => children[0].slice(-7))).toEqual([
-    '0.04 km',
-    '0.03 km',
-    '0.02 km',
-  ]);
+  const rows = user.screen().getAllByText(/\d\skm$/);
+  expect(rows.map(({ children }) => children[0].slice(-7, -3))).toEqual(['0.04', '0.03', '0.02']);
 
   await user.tap(/0\.03 km/);
   expect(user.read('Duration')).toBe('0:20');

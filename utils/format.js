@@ -43,6 +43,8 @@ export const formatRecentTime = (timeMs, nowMs) =>
 export const formatCoordinates = ({ lat, lon }) =>
   `${formatDecimal(lat, 6)}, ${formatDecimal(lon, 6)}`;
 
+export const titleOf = (measure) => measure[0].toUpperCase() + measure.slice(1);
+
 export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const signed = (text) => (parseFloat(text) > 0 ? `+${text}` : text.replace('-', '−'));

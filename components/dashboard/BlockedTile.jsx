@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { PillButton } from '../PillButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { PillButton, Typography } from '../index.js';
 
 /** A tile whose reading the user has to allow first. */
 export function BlockedTile({ title, message, action, fix }) {

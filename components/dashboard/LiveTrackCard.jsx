@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { useRecorder, useSettings } from '../../hooks/index.js';
-import { formatDuration, formatMeasure } from '../../utils/format.js';
-import { Figure } from '../Figure.jsx';
+import { useRecorder, useShow } from '../../hooks/index.js';
+import { formatDuration } from '../../utils/format.js';
+import { Figure } from '../index.js';
 import { Sparkline } from './Sparkline.jsx';
 
 /** Renders again only when its text changes. With no `measure`, it is a duration. */
 function LiveFigure({ label, field, measure, className = 'min-w-[48%]' }) {
-  const settings = useSettings();
+  const show = useShow();
   const value = useRecorder((state) =>
-    measure ? formatMeasure(measure, state[field], settings) : formatDuration(state[field]),
+    measure ? show(measure, state[field]) : formatDuration(state[field]),
   );
   return <Figure label={label} value={value} variant="figure" className={className} />;
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from '../ListRow.jsx';
-import { Sheet } from '../Sheet.jsx';
+import { ListRow, Sheet } from '../index.js';
 
 export function MenuSheet({ onExport, onClose }) {
   const navigation = useNavigation();

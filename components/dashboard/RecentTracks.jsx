@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useOpenTrack, useTracks } from '../../hooks/index.js';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
+import { Tappable, Typography } from '../index.js';
 import { TrackLink } from '../tracks/TrackLink.jsx';
 
 const SHOWN = 3;
@@ -14,22 +13,21 @@ export function RecentTracks() {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-        <Typography variant="title" tone="onDark" role="heading">
+        <Typography variant="title" tone="on-dark" role="heading">
           Recent tracks
         </Typography>
         <Tappable
-          role="button"
           aria-label="All tracks"
           onPress={() => navigation.navigate('Tracks')}
           className="min-h-12 justify-center active:opacity-60"
         >
-          <Typography variant="label" tone="onDarkMuted">
+          <Typography variant="label" tone="on-dark-muted">
             All tracks ›
           </Typography>
         </Tappable>
       </View>
       {tracks?.length === 0 && (
-        <Typography variant="note" tone="onDarkMuted">
+        <Typography variant="note" tone="on-dark-muted">
           The tracks you save will be listed here.
         </Typography>
       )}

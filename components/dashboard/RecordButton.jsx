@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { resumeRecording, startRecording } from '../../commands/index.js';
 import { useLocationProblem, useReading, useRecorder, useSaveTrack } from '../../hooks/index.js';
-import { ConfirmDialog } from '../ConfirmDialog.jsx';
-import { PillButton } from '../PillButton.jsx';
+import { ConfirmDialog, PillButton } from '../index.js';
 
 const STOP = { icon: 'stop-circle', look: 'danger' };
 

@@ -1,7 +1,6 @@
 import { openRecorder } from '../../commands/index.js';
 import { useIsTaskUnavailable, useLoaded, useRecorder, useSettings } from '../../hooks/index.js';
-import { Pending } from '../Pending.jsx';
-import { Typography } from '../Typography.jsx';
+import { Pending, Typography } from '../index.js';
 import { LiveTrackCard } from './LiveTrackCard.jsx';
 import { SignalNotice } from './SignalNotice.jsx';
 import { UnfinishedTrack } from './UnfinishedTrack.jsx';
@@ -21,7 +20,7 @@ export function RecordingPanel() {
       <LiveTrackCard />
       {phase === 'recording' && <SignalNotice isRecording />}
       {phase === 'recording' && isForegroundOnly && (
-        <Typography variant="caption" tone="onDark" className="text-center">
+        <Typography variant="caption" tone="on-dark" className="text-center">
           Recording pauses if you leave or lock the screen.
         </Typography>
       )}

@@ -1,5 +1,5 @@
 import { useLocationProblem, useReading } from '../../hooks/index.js';
-import { Notice } from '../Notice.jsx';
+import { Notice } from '../index.js';
 
 const WEAK = { title: 'GPS signal too weak to record', text: 'Move out into the open.' };
 const LOST = { title: 'GPS signal lost', text: 'Your track goes on when it is back.' };

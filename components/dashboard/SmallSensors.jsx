@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { useIsMissing, useReading, useReadout } from '../../hooks/index.js';
 import { NOT_AVAILABLE } from '../../utils/format.js';
-import { Icon } from '../Icon.jsx';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
+import { Icon, Tappable, Typography } from '../index.js';
 import { FreshnessDot } from './FreshnessDot.jsx';
 
 const SENSORS = [
@@ -23,10 +21,10 @@ function SensorLine({ measure, title, icon }) {
   return (
     <Tappable {...control} className={`${LINE} ${button}`}>
       <Icon name={note ? 'battery-charging' : icon} size={18} color="brand-soft" />
-      <Typography variant="caption" tone="onDark" className="grow">
+      <Typography variant="caption" tone="on-dark" className="grow">
         {title}
       </Typography>
-      <Typography variant={isMissing ? 'caption' : 'label'} tone="onDark">
+      <Typography variant={isMissing ? 'caption' : 'label'} tone="on-dark">
         {isMissing ? NOT_AVAILABLE : `${digits} ${symbol}`}
       </Typography>
       {!isMissing && <FreshnessDot isOnDark isFresh={isFresh} />}

@@ -2,12 +2,10 @@ import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useRecorder, useSettings } from '../../hooks/index.js';
-import { formatMeasure } from '../../utils/format.js';
-import { Typography } from '../Typography.jsx';
+import { useRecorder, useShow } from '../../hooks/index.js';
+import { Typography, colors } from '../index.js';
 import { valueDomain } from '../chartAxes.js';
 import { svgPath } from '../svgPath.js';
-import { colors } from '../theme.js';
 
 const [WIDTH, HEIGHT, MARGIN] = [120, 40, 2];
 const VIEW_BOX = `0 0 ${WIDTH} ${HEIGHT}`;
@@ -16,10 +14,8 @@ const LEAST_RANGE_M = 20;
 
 export function Sparkline() {
   const altitudes = useRecorder((state) => state.altitudes);
-  const settings = useSettings();
-  const [lowest, highest] = extent(altitudes).map((altM) =>
-    formatMeasure('altitude', altM, settings),
-  );
+  const show = useShow();
+  const [lowest, highest] = extent(altitudes).map((altM) => show('altitude', altM));
   const y = scaleLinear(valueDomain(altitudes, LEAST_RANGE_M), [HEIGHT - MARGIN, MARGIN]);
   const x = scaleLinear([0, altitudes.length - 1], [0, WIDTH]);
   const path = altitudes.length > 0 && svgPath(altitudes, (_, index) => x(index), y);

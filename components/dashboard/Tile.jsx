@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { useReadout } from '../../hooks/index.js';
-import { Icon } from '../Icon.jsx';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
+import { Icon, Tappable, Typography } from '../index.js';
 import { FreshnessDot } from './FreshnessDot.jsx';
 
 /** A reading on a card. A small one has no room for its icon. Other props are `useReadout`'s. */

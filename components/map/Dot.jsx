@@ -1,5 +1,5 @@
 import { Circle, G, Text } from 'react-native-svg';
-import { colors, fonts } from '../theme.js';
+import { colors, fonts } from '../index.js';
 
 const FONT = { fontFamily: fonts.semibold, fontSize: 14 };
 const SIDES = {

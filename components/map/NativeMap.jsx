@@ -3,17 +3,16 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import Svg from 'react-native-svg';
 import { wrapLongitude } from '../../utils/geo.js';
-import { colors } from '../theme.js';
+import { colors } from '../index.js';
 import { useSize } from '../useSize.js';
 import { Dot } from './Dot.jsx';
 import { fitView, toCamera } from './mapView.js';
-import { strokesOf } from './strokes.js';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
 // The native side rebuilds every point of a line that it is given again.
-const Lines = memo(function Lines({ lines = [], color, widthPx, zIndex }) {
+const Lines = memo(function Lines({ lines, color, widthPx, zIndex }) {
   return lines.map((points, index) => (
     <Polyline
       key={index}
@@ -28,7 +27,8 @@ const Lines = memo(function Lines({ lines = [], color, widthPx, zIndex }) {
 const Pin = ({ place, ...props }) =>
   place && <Marker coordinate={toCoordinate(place)} {...props} />;
 
-export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...path }) {
+export function NativeMap({ label, region, strokes = [], position, onMove, ...places }) {
+  const { start, end, topSpeed, spot } = places;
   const map = useRef(null);
   const [size, onLayout] = useSize();
   // The map reports the moves that it is asked for too, and Apple's does not tell them apart.
@@ -36,9 +36,8 @@ export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...
   const touch = () => (isTouched.current = true);
   // Not the map's own region calls: on Android they crash while it has no size.
   const camera = toCamera(fitView(region, size), size);
-  const strokes = strokesOf(path);
   // Android loses a child when another is put before it, so all are mounted anew when one comes.
-  const childrenKey = [strokes.map(({ lines }) => lines?.length), !topSpeed, !spot].join();
+  const childrenKey = [strokes.map(({ lines }) => lines.length), !topSpeed, !spot].join();
 
   function moveToRegion() {
     isTouched.current = false;
@@ -75,8 +74,8 @@ export function NativeMap({ label, region, topSpeed, spot, position, onMove, ...
         {strokes.map((stroke, index) => (
           <Lines key={index} {...stroke} zIndex={index} />
         ))}
-        <Pin title="Start" pinColor="green" place={path.lines?.[0]?.[0]} />
-        <Pin title="End" pinColor="red" place={path.lines?.at(-1)?.at(-1)} />
+        <Pin title="Start" pinColor="green" place={start} />
+        <Pin title="End" pinColor="red" place={end} />
         <Pin title="Top speed" description={topSpeed?.label} anchor={CENTRE} place={topSpeed}>
           {/* A stock pin shows its text only when tapped. */}
           <Svg width={160} height={64}>

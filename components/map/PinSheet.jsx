@@ -3,19 +3,18 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { copyCoordinates } from '../../commands/index.js';
-import { useIsFresh, usePinPlace, useReading, useSettings } from '../../hooks/index.js';
-import { formatCoordinates, formatMeasure } from '../../utils/format.js';
-import { PillButton } from '../PillButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { useIsFresh, usePinPlace, useReading, useShow } from '../../hooks/index.js';
+import { formatCoordinates } from '../../utils/format.js';
+import { PillButton, Typography } from '../index.js';
 import { SHEET_LOOK } from '../sheetLook.jsx';
 
 function PinFacts({ pin }) {
   const name = usePinPlace(pin);
-  const [nowMs, isFresh, settings] = [useReading('nowMs'), useIsFresh('fix'), useSettings()];
+  const [nowMs, isFresh, show] = [useReading('nowMs'), useIsFresh('fix'), useShow()];
   // Only a pin that follows the user is a fix, with a time and an accuracy.
   const { at, accuracyM } = pin;
   const age = at && !isFresh ? ` ${formatDistanceStrict(at, nowMs, { addSuffix: true })}` : '';
-  const radius = formatMeasure(accuracyM < 1000 ? 'altitude' : 'distance', accuracyM, settings);
+  const radius = show(accuracyM < 1000 ? 'altitude' : 'distance', accuracyM);
   const quality = `Your position${age}${accuracyM === null ? '' : `, within ${radius}`}`;
   return (
     <>
@@ -50,7 +49,6 @@ export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
               <PillButton
                 label="My location"
                 icon="crosshair"
-                className="grow"
                 disabled={!position}
                 onPress={onMyLocation}
               />
@@ -58,7 +56,6 @@ export function PinSheet({ pin, position, emptyText, onMyLocation, onHeight }) {
                 label="Copy"
                 icon="copy"
                 look="soft"
-                className="grow"
                 disabled={!pin}
                 onPress={() => copyCoordinates(pin)}
               />

@@ -1,34 +1,23 @@
 import { range, tickStep } from 'd3-array';
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useSettings } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
-import { IconButton } from '../IconButton.jsx';
-import { Typography } from '../Typography.jsx';
-import { svgPath } from '../svgPath.js';
-import { colors } from '../theme.js';
+import { Draggable, IconButton, Typography, colors } from '../index.js';
+import { LINE, svgPath } from '../svgPath.js';
 import { useSize } from '../useSize.js';
 import { Dot } from './Dot.jsx';
 import { dragView, fitView, projection, zoomView } from './mapView.js';
-import { strokesOf } from './strokes.js';
 
 const GRID_PX = 70;
 // Keeps a fitted track out from under the buttons, and its labels inside a low map.
 const ROOM_PX = { buttons: 96, labels: 32 };
 
-const Lines = memo(function Lines({ lines = [], size, color, widthPx, ...view }) {
+const Lines = memo(function Lines({ lines, size, color, widthPx, ...view }) {
   const { x, y } = projection(view, size);
-  return (
-    <Path
-      d={lines.map((places) => svgPath(places, x, y)).join('')}
-      fill="none"
-      stroke={colors[color]}
-      strokeWidth={widthPx}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
+  const path = lines.map((places) => svgPath(places, x, y)).join('');
+  return <Path d={path} {...LINE} stroke={colors[color]} strokeWidth={widthPx} />;
 });
 
 function gridPath(origin, stepPx, { width, height }) {
@@ -38,10 +27,9 @@ function gridPath(origin, stepPx, { width, height }) {
 }
 
 /** A grid with the track and the user's dot on it, for where there is no map. */
-export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...path }) {
+export function PlainMap({ label, region, strokes = [], topSpeed, position, onMove, ...places }) {
   const [size, onLayout] = useSize();
   const [moved, setMoved] = useState(null);
-  const lastTouch = useRef(null);
   const unit = unitOf('distance', useSettings());
   const fitted = fitView(region, {
     width: size.width - ROOM_PX.buttons,
@@ -59,43 +47,26 @@ export function PlainMap({ label, region, topSpeed, spot, position, onMove, ...p
   const moveTo = (next) => setMoved({ region, view: next, hadPosition: Boolean(position) });
   const zoom = (factor) => () => moveTo(zoomView(view, factor));
 
-  function grab({ nativeEvent: { pageX, pageY } }) {
-    lastTouch.current = { pageX, pageY, view };
-    // Keeps Android's scroll view from taking the drag over.
-    return true;
-  }
-
-  function drag({ nativeEvent: { pageX, pageY } }) {
-    const from = lastTouch.current;
-    const next = dragView(from.view, pageX - from.pageX, pageY - from.pageY);
+  function drag(rightPx, downPx) {
+    const next = dragView(view, rightPx, downPx);
     moveTo(next);
     onMove?.(next);
   }
 
   return (
-    <View className="absolute inset-0 bg-brand-tint">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        className="flex-1 touch-none select-none"
-        onLayout={onLayout}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={grab}
-        onResponderMove={drag}
-      >
+    <View className="absolute inset-0 bg-brand-tint" onLayout={onLayout}>
+      <Draggable accessible role="img" aria-label={label} className="flex-1" onDrag={drag}>
         <Svg width="100%" height="100%">
-          <Path d={gridPath(toScreen(region), gridPx, size)} stroke={colors['on-dark-muted']} />
-          {strokesOf(path).map((stroke, index) => (
+          <Path d={gridPath(toScreen(fitted), gridPx, size)} stroke={colors['on-dark-muted']} />
+          {strokes.map((stroke, index) => (
             <Lines key={index} {...stroke} {...view} size={size} />
           ))}
-          {dot(path.lines?.[0]?.[0], { color: 'brand', label: 'Start', side: 'below' })}
-          {dot(path.lines?.at(-1)?.at(-1), { color: 'ink', label: 'End' })}
+          {dot(places.start, { color: 'brand', label: 'Start', side: 'below' })}
+          {dot(places.end, { color: 'ink', label: 'End' })}
           {dot(topSpeed, { color: 'danger', label: topSpeed?.label, side: roomierSide })}
-          {dot(spot ?? position, { color: 'position' })}
+          {dot(places.spot ?? position, { color: 'position' })}
         </Svg>
-      </View>
+      </Draggable>
       <Typography
         variant="caption"
         tone="heading"

@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import { clamp } from '../../utils/clamp.js';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../utils/geo.js';
 
@@ -5,6 +6,8 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../util
 const SCALE_LIMITS = { min: 0.05, max: 50_000 };
 // Keeps a degree of longitude from shrinking to nothing at the poles.
 const MIN_NARROWING = 0.01;
+// Leaves the markers clear of the edges.
+const MARGIN_FACTOR = 1.4;
 // The world's width on Google Maps at zoom 0, and the angle that Apple's camera sees from top to bottom.
 const GOOGLE_WORLD_PX = 256;
 const APPLE_FIELD_OF_VIEW = 30 * RADIANS_PER_DEGREE;
@@ -12,14 +15,15 @@ const APPLE_FIELD_OF_VIEW = 30 * RADIANS_PER_DEGREE;
 const metresPerLon = (lat) =>
   METRES_PER_DEGREE * Math.max(MIN_NARROWING, Math.cos(lat * RADIANS_PER_DEGREE));
 
-export const fitView = ({ lat, lon, latSpanDeg, lonSpanDeg }, size) => ({
-  lat,
-  lon,
-  metresPerPx: Math.max(
-    (latSpanDeg * METRES_PER_DEGREE) / size.height,
-    (lonSpanDeg * metresPerLon(lat)) / size.width,
-  ),
-});
+/** The view that shows all of a region's `places`, also across the 180th meridian. */
+export function fitView({ places, leastSpanM }, { width, height }) {
+  const [south, north] = extent(places, (place) => place.lat);
+  const [west, east] = extent(places, (place) => wrapLongitude(place.lon - places[0].lon));
+  const [lat, lon] = [(south + north) / 2, wrapLongitude(places[0].lon + (west + east) / 2)];
+  const heightM = Math.max(leastSpanM, MARGIN_FACTOR * (north - south) * METRES_PER_DEGREE);
+  const widthM = Math.max(leastSpanM, MARGIN_FACTOR * (east - west) * metresPerLon(lat));
+  return { lat, lon, metresPerPx: Math.max(heightM / height, widthM / width) };
+}
 
 export const dragView = (view, rightPx, downPx) => ({
   ...view,

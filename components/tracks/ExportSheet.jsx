@@ -2,11 +2,7 @@ import { useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { needGps } from '../../commands/index.js';
 import { useExport, useTracks, useWhyNoFix } from '../../hooks/index.js';
-import { Dialog } from '../Dialog.jsx';
-import { Pending } from '../Pending.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Sheet } from '../Sheet.jsx';
-import { Typography } from '../Typography.jsx';
+import { ConfirmDialog, Pending, PillButton, Sheet, Typography } from '../index.js';
 import { TrackLink } from './TrackLink.jsx';
 
 /** Opens on the track with `trackId`, or else the newest. */
@@ -48,21 +44,20 @@ export function ExportSheet({ trackId, onClose }) {
         <>
           <TrackLink track={track} action="Change" onPress={() => setIsPicking(true)} />
           <View className="flex-row flex-wrap gap-3">
-            <PillButton label="GPX" className="grow" {...exporting('trackGpx', 'share')} />
-            <PillButton label="CSV" className="grow" {...exporting('trackCsv', 'share')} />
+            <PillButton label="GPX" {...exporting('trackGpx', 'share')} />
+            <PillButton label="CSV" {...exporting('trackCsv', 'share')} />
           </View>
           <PillButton label="All tracks as CSV" look="soft" {...exporting('allTracks', 'layers')} />
         </>
       )}
       {isPicking && (
-        <Dialog title="Choose a track" onDismiss={() => setIsPicking(false)}>
+        <ConfirmDialog title="Choose a track" onDismiss={() => setIsPicking(false)}>
           <FlatList
             data={tracks}
             contentContainerClassName="gap-2"
             renderItem={({ item }) => <TrackLink track={item} onPress={() => pick(item)} />}
           />
-          <PillButton label="Cancel" look="quiet" onPress={() => setIsPicking(false)} />
-        </Dialog>
+        </ConfirmDialog>
       )}
     </Sheet>
   );

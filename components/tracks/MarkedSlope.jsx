@@ -1,8 +1,6 @@
 import { View } from 'react-native';
-import { useSettings } from '../../hooks/index.js';
-import { FigureRow } from '../Figure.jsx';
-import { IconButton } from '../IconButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { useShow } from '../../hooks/index.js';
+import { FigureRow, IconButton, Typography } from '../index.js';
 import { slopeFigures, slopeName } from './slopeWords.js';
 
 /** Stands in for the track's title and figures while one of its slopes is marked. */
@@ -19,7 +17,7 @@ export function MarkedSlope({ slopes, index, onMark }) {
         <IconButton label="Show the whole track" icon="x" onPress={() => onMark(null)} />
       </View>
       <View className="px-4 py-2">
-        <FigureRow figures={slopeFigures(slopes[index], useSettings())} />
+        <FigureRow figures={slopeFigures(slopes[index], useShow())} />
       </View>
     </View>
   );

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { recalculateTrack } from '../../commands/index.js';
-import { Card } from '../Card.jsx';
-import { ConfirmDialog } from '../ConfirmDialog.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { ask, recalculateTrack } from '../../commands/index.js';
+import { Card, PillButton, Typography } from '../index.js';
+
+const QUESTION = {
+  title: 'Recalculate this track?',
+  text: 'Its path and figures are worked out again from what the phone recorded. Its name and any trim stay. The old figures cannot be brought back.',
+};
+const REPLACE = { label: 'Replace the figures', icon: 'refresh-cw' };
 
 /** For a track that an earlier release saved. */
 export function Recalculate({ track }) {
-  const [isAsking, setIsAsking] = useState(false);
   const [percent, setPercent] = useState(null);
 
   async function recalculate() {
@@ -27,16 +29,8 @@ export function Recalculate({ track }) {
         icon="refresh-cw"
         look="soft"
         isBusy={percent !== null}
-        onPress={() => setIsAsking(true)}
+        onPress={() => ask({ ...QUESTION, choices: [{ ...REPLACE, onPress: recalculate }] })}
       />
-      {isAsking && (
-        <ConfirmDialog
-          title="Recalculate this track?"
-          text="Its path and figures are worked out again from what the phone recorded. Its name and any trim stay. The old figures cannot be brought back."
-          choices={[{ label: 'Replace the figures', icon: 'refresh-cw', onPress: recalculate }]}
-          onDismiss={() => setIsAsking(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -1,59 +1,34 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSettings } from '../../hooks/index.js';
+import { useSettings, useShow } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
-import { Card } from '../Card.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, PillButton, Typography } from '../index.js';
+import { TableRow } from './TableRow.jsx';
 import { slopeFigures, slopeName } from './slopeWords.js';
 
 const FOLDED_COUNT = 6;
 
-const Cells = ({ texts, variant }) =>
-  texts.map((text, index) => (
-    <Typography key={index} variant={variant} className="flex-1 text-right">
-      {text}
-    </Typography>
-  ));
-
 /** Each climb and run in order. A tap gives `onMark` its index. */
 export function SlopeList({ slopes, onMark }) {
-  const settings = useSettings();
+  const [show, settings] = [useShow(), useSettings()];
   const [showsAll, setShowsAll] = useState(false);
-  const symbol = (measure) => unitOf(measure, settings).symbol;
-  const titles = [
-    `Vertical\n${symbol('altitude')}`,
-    `Dist.\n${symbol('distance')}`,
-    'Moving\ntime',
-    `Top\n${symbol('speed')}`,
-  ];
+  const [height, distance, speed] = ['altitude', 'distance', 'speed'].map(
+    (measure) => unitOf(measure, settings).symbol,
+  );
+  const titles = [`Vertical\n${height}`, `Dist.\n${distance}`, 'Moving\ntime', `Top\n${speed}`];
   return (
     <Card title="Climbs and runs">
       <View>
-        <View aria-hidden className="flex-row pb-1 pl-[72px]">
-          <Cells variant="caption" texts={titles} />
-        </View>
-        {slopes.slice(0, showsAll ? undefined : FOLDED_COUNT).map((slope, index) => {
-          const [name, figures] = [
-            slopeName(slopes, index),
-            Object.entries(slopeFigures(slope, settings)),
-          ];
-          return (
-            <Tappable
-              key={name}
-              role="button"
-              aria-label={[name, ...figures.map((figure) => figure.join(' '))].join(', ')}
-              onPress={() => onMark(index)}
-              className="min-h-12 flex-row items-center border-t border-line active:bg-brand-tint"
-            >
-              <Typography variant="label" className="min-w-[72px]">
-                {name}
-              </Typography>
-              <Cells texts={figures.map(([, value]) => value.split(' ')[0])} />
-            </Tappable>
-          );
-        })}
+        <TableRow variant="caption" cells={titles} />
+        {slopes.slice(0, showsAll ? undefined : FOLDED_COUNT).map((slope, index) => (
+          <TableRow
+            key={index}
+            name={slopeName(slopes, index)}
+            cells={Object.values(slopeFigures(slope, show)).map((text) => text.split(' ')[0])}
+            accessibilityHint={titles.join(', ')}
+            onPress={() => onMark(index)}
+          />
+        ))}
       </View>
       <Typography variant="note">Tap one to see it on the path and the chart.</Typography>
       {slopes.length > FOLDED_COUNT && (

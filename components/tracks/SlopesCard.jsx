@@ -1,51 +1,34 @@
 import { View } from 'react-native';
-import { useSettings } from '../../hooks/index.js';
+import { useShow } from '../../hooks/index.js';
 import { slopeTotals } from '../../recording/slopes.js';
-import { formatDuration, formatMeasure } from '../../utils/format.js';
-import { Card } from '../Card.jsx';
-import { Typography } from '../Typography.jsx';
+import { formatDuration } from '../../utils/format.js';
+import { Card } from '../index.js';
+import { TableRow } from './TableRow.jsx';
 
-const figuresOf = ({ count, distanceM, movingS, verticalM }, settings) => ({
+const figuresOf = ({ count, distanceM, movingS, verticalM }, show) => ({
   Count: count,
-  Vertical: formatMeasure('altitude', verticalM, settings),
-  Distance: formatMeasure('distance', distanceM, settings),
+  Vertical: show('altitude', verticalM),
+  Distance: show('distance', distanceM),
   'Moving time': formatDuration(movingS),
-  Speed: formatMeasure('speed', distanceM / movingS, settings),
-  'Vertical rate': formatMeasure('verticalRate', verticalM / movingS, settings),
+  Speed: show('speed', distanceM / movingS),
+  'Vertical rate': show('verticalRate', verticalM / movingS),
 });
 
 /** The climbs and the runs side by side. */
 export function SlopesCard({ slopes }) {
-  const settings = useSettings();
-  const [up, down] = ['up', 'down'].map((way) => figuresOf(slopeTotals(slopes, way), settings));
+  const show = useShow();
+  const [up, down] = ['up', 'down'].map((way) => figuresOf(slopeTotals(slopes, way), show));
+  const rows = Object.keys(up).map((name) => {
+    const cells = [up[name], down[name]];
+    const spoken = `${name} up and down: ${cells.join(', ')}`;
+    return <TableRow key={name} name={name} cells={cells} role="group" aria-label={spoken} />;
+  });
   return (
     <Card>
-      <View className="flex-row gap-2">
-        <View className="flex-1" />
-        {['Uphill', 'Downhill'].map((title) => (
-          <Typography key={title} variant="heading" className="flex-1 text-right">
-            {title}
-          </Typography>
-        ))}
+      <View>
+        <TableRow variant="heading" cells={['Uphill', 'Downhill']} />
+        {rows}
       </View>
-      {Object.keys(up).map((label) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label} up and down: ${up[label]}, ${down[label]}`}
-          className="flex-row items-center gap-2 border-t border-line pt-3"
-        >
-          <Typography variant="note" className="flex-1">
-            {label}
-          </Typography>
-          {[up, down].map((figures, index) => (
-            <Typography key={index} className="flex-1 text-right">
-              {figures[label]}
-            </Typography>
-          ))}
-        </View>
-      ))}
     </Card>
   );
 }

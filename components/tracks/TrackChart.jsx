@@ -4,9 +4,7 @@ import { useSettings } from '../../hooks/index.js';
 import { formatDecimal, formatDuration } from '../../utils/format.js';
 import { HOUR_S } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
-import { LineChart } from '../LineChart.jsx';
-import { Segmented } from '../Segmented.jsx';
-import { Typography } from '../Typography.jsx';
+import { LineChart, Segmented, Typography } from '../index.js';
 
 const TITLES = { altitude: 'Altitude', speed: 'Speed' };
 // In m and m/s. They keep noise from looking like hills, or like sprints.
@@ -18,23 +16,14 @@ const TICKS_S = [1, 60]
   .flatMap((unitS) => [1, 2, 5, 10, 15, 30].map((count) => count * unitS))
   .concat([1, 2, 3, 6, 12, 24].map((hours) => hours * HOUR_S));
 
-function elapsedAxis({ fromS, toS }) {
-  const inHours = toS >= HOUR_S;
-  const twoDigits = (count) => String(count).padStart(2, '0');
-  return {
-    domain: [fromS, toS],
-    unit: inHours ? 'h:min' : 'min:s',
-    ticks(count) {
-      const leastS = Math.max((toS - fromS) / count, inHours ? 60 : 1);
-      const stepS = TICKS_S.find((tickS) => tickS >= leastS) ?? TICKS_S.at(-1);
-      return range(stepS * Math.ceil(fromS / stepS), Math.floor(toS) + 1, stepS);
-    },
-    label(elapsedS) {
-      const count = inHours ? elapsedS / 60 : elapsedS;
-      return `${Math.floor(count / 60)}:${twoDigits(count % 60)}`;
-    },
-  };
-}
+const elapsedAxis = ({ fromS, toS }) => ({
+  domain: [fromS, toS],
+  label: formatDuration,
+  ticks(count) {
+    const stepS = TICKS_S.find((tickS) => tickS >= (toS - fromS) / count) ?? TICKS_S.at(-1);
+    return range(stepS * Math.ceil(fromS / stepS), Math.floor(toS) + 1, stepS);
+  },
+});
 
 /** Altitude or speed over the `view` of a track's time. It has a read-out if given `onPick`. */
 export function TrackChart({ overview, view, opensOn, onPick, ...marks }) {
@@ -49,7 +38,6 @@ export function TrackChart({ overview, view, opensOn, onPick, ...marks }) {
         .map((run) => run.map(({ x, y }) => ({ x, y: unit.fromCanonical(y) }))),
     [overview, measure, unit, fromS, toS],
   );
-  const xAxis = elapsedAxis(view);
   const describe = ({ x, y }) =>
     `${formatDecimal(y, unit.decimals)} ${unit.symbol} after ${formatDuration(x)}`;
   return (
@@ -58,8 +46,8 @@ export function TrackChart({ overview, view, opensOn, onPick, ...marks }) {
         <LineChart
           label={`${TITLES[measure]} over time`}
           runs={runs}
-          xAxis={xAxis}
-          yTitle={`${TITLES[measure]} (${unit.symbol}) over time (${xAxis.unit})`}
+          xAxis={elapsedAxis(view)}
+          yTitle={`${TITLES[measure]} (${unit.symbol}) over time`}
           minYRange={unit.fromCanonical(MIN_RANGES[measure])}
           describe={onPick && describe}
           onPick={onPick}

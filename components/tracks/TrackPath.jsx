@@ -1,28 +1,25 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useSettings } from '../../hooks/index.js';
-import { linesOfPart, placeAt } from '../../recording/overviewPart.js';
-import { formatMeasure } from '../../utils/format.js';
+import { useShow } from '../../hooks/index.js';
+import { placeAt } from '../../recording/overviewPart.js';
+import { Pending } from '../index.js';
 import { TrackChart } from './TrackChart.jsx';
 import { TrackMap } from './TrackMap.jsx';
 
 /** The map over the chart. Both show the top speed, the `marked` part and the chart's read-out. */
-export function TrackPath({ track, overview, marked }) {
+export function TrackPath({ track, overview, marked, ...loading }) {
   const [spot, setSpot] = useState(null);
-  const label = `Top ${formatMeasure('speed', track.maxSpeedMs, useSettings())}`;
-  const topSpeed =
-    overview.fastest && !track.hasDiscardedSpeeds ? { ...overview.fastest, label } : null;
-  const markedLines = useMemo(() => marked && linesOfPart(overview, marked), [overview, marked]);
+  const show = useShow();
+  if (!overview) return <Pending what="the path" className="h-[240px] p-4" {...loading} />;
+  const label = `Top ${show('speed', track.maxSpeedMs)}`;
+  const { fastest } = overview;
+  // Beside a marked slope, another's top speed would be taken for its own.
+  const isElsewhere = fastest?.timeS < marked?.fromS || fastest?.timeS > marked?.toS;
+  const topSpeed = fastest && !track.hasDiscardedSpeeds && !isElsewhere && { ...fastest, label };
   return (
     <>
       <View className="h-[240px]">
-        <TrackMap
-          fittedLines={markedLines ?? overview.lines}
-          lines={overview.lines}
-          markedLines={markedLines}
-          topSpeed={topSpeed}
-          spot={spot}
-        />
+        <TrackMap overview={overview} fitted={marked} topSpeed={topSpeed} spot={spot} />
       </View>
       <View className="gap-2 bg-card px-4 py-3">
         <TrackChart

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { memo, useRef } from 'react';
-import { useSettings } from '../../hooks/index.js';
-import { formatDuration, formatMeasure, formatStart } from '../../utils/format.js';
-import { Icon } from '../Icon.jsx';
-import { IconButton } from '../IconButton.jsx';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
+import { askToDeleteTrack } from '../../commands/index.js';
+import { useOpenTrack, useShow } from '../../hooks/index.js';
+import { formatDuration, formatStart } from '../../utils/format.js';
+import { Icon, IconButton, Tappable, Typography } from '../index.js';
 
 const DeleteHint = () => (
   <View className="w-24 items-center justify-center rounded-lg bg-danger">
@@ -14,27 +12,27 @@ const DeleteHint = () => (
   </View>
 );
 
-export const TrackRow = memo(function TrackRow({ track, canSwipe, onOpen, onDelete }) {
-  const settings = useSettings();
+export const TrackRow = memo(function TrackRow({ track, canSwipe }) {
+  const show = useShow();
+  const open = useOpenTrack();
   const swipeable = useRef(null);
   const isSwiping = useRef(false);
   const figures = [
     formatDuration(track.durationS),
-    formatMeasure('distance', track.distanceM, settings),
-    track.ascentM !== null && `${formatMeasure('altitude', track.ascentM, settings)} up`,
+    show('distance', track.distanceM),
+    track.ascentM !== null && `${show('altitude', track.ascentM)} up`,
   ];
 
   function askToDelete() {
     swipeable.current?.close();
-    onDelete(track);
+    askToDeleteTrack(track);
   }
 
   const card = (
     <View testID="track-row" className="overflow-hidden rounded-lg bg-card">
       <Tappable
-        role="button"
         // A browser ends a drag with a click.
-        onPress={() => isSwiping.current || onOpen(track)}
+        onPress={() => isSwiping.current || open(track)}
         className="p-4 active:bg-brand-tint"
       >
         <Typography variant="heading" numberOfLines={2} className="pr-9">

@@ -2,13 +2,10 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo } from 'react';
-import { useSettings } from '../../hooks/index.js';
+import { useShow } from '../../hooks/index.js';
 import { MAX_SPEED_MPS } from '../../recording/limits.js';
-import { UNKNOWN, formatDuration, formatMeasure } from '../../utils/format.js';
-import { unitOf } from '../../utils/units.js';
-import { Card } from '../Card.jsx';
-import { FigureRow } from '../Figure.jsx';
-import { Typography } from '../Typography.jsx';
+import { UNKNOWN, formatDuration } from '../../utils/format.js';
+import { Card, FigureRow, Typography } from '../index.js';
 
 const HEIGHT_SOURCES = { barometer: 'Barometer', gps: 'GPS alone', both: 'Barometer, GPS' };
 const HEIGHT_NOTES = {
@@ -36,10 +33,7 @@ function timeNote({ whole, startedAt, endedAt, durationS }) {
 }
 
 export const TrackStats = memo(function TrackStats({ track }) {
-  const settings = useSettings();
-  const speed = (speedMps) => formatMeasure('speed', speedMps, settings);
-  const height = (altM) => formatMeasure('altitude', altM, settings);
-  const { fromCanonical, symbol } = unitOf('speed', settings);
+  const show = useShow();
   const clockFormat = isSameDay(track.startedAt, track.endedAt) ? 'HH:mm' : 'd MMM, HH:mm';
   return (
     <>
@@ -57,20 +51,20 @@ export const TrackStats = memo(function TrackStats({ track }) {
       <FigureCard
         title="Speed"
         figures={{
-          'Moving speed': speed(track.distanceM / track.movingS),
-          'Average speed': speed(track.avgSpeedMs),
+          'Moving speed': show('speed', track.distanceM / track.movingS),
+          'Average speed': show('speed', track.avgSpeedMs),
           'Max speed': track.hasDiscardedSpeeds
-            ? `over ${Math.floor(fromCanonical(MAX_SPEED_MPS))} ${symbol}`
-            : speed(track.maxSpeedMs),
-          'Min speed': speed(track.minSpeedMs),
+            ? `over ${show('speed', MAX_SPEED_MPS)}`
+            : show('speed', track.maxSpeedMs),
+          'Min speed': show('speed', track.minSpeedMs),
         }}
       />
       <FigureCard
         title="Altitude"
         figures={{
-          'Max altitude': height(track.maxAltM),
-          'Min altitude': height(track.minAltM),
-          'Average altitude': height(track.avgAltM),
+          'Max altitude': show('altitude', track.maxAltM),
+          'Min altitude': show('altitude', track.minAltM),
+          'Average altitude': show('altitude', track.avgAltM),
           'Heights from': HEIGHT_SOURCES[track.heightSource] ?? UNKNOWN,
         }}
         note={HEIGHT_NOTES[track.heightSource]}

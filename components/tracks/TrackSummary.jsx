@@ -1,21 +1,21 @@
 import { View } from 'react-native';
-import { useSettings } from '../../hooks/index.js';
-import { formatDuration, formatMeasure } from '../../utils/format.js';
-import { FigureRow } from '../Figure.jsx';
+import { useShow } from '../../hooks/index.js';
+import { formatDuration } from '../../utils/format.js';
+import { FigureRow } from '../index.js';
 
 /** The strip of figures over a track's map. A forgotten Stop shows in the top speed. */
 export function TrackSummary({ track, showsMaxSpeed }) {
-  const settings = useSettings();
+  const show = useShow();
   return (
     <View className="border-b border-line px-4 py-2">
       <FigureRow
         figures={{
-          Distance: formatMeasure('distance', track.distanceM, settings),
+          Distance: show('distance', track.distanceM),
           Duration: formatDuration(track.durationS),
-          Ascent: formatMeasure('altitude', track.ascentM, settings),
+          Ascent: show('altitude', track.ascentM),
           ...(showsMaxSpeed
-            ? { 'Max speed': formatMeasure('speed', track.maxSpeedMs, settings) }
-            : { Descent: formatMeasure('altitude', track.descentM, settings) }),
+            ? { 'Max speed': show('speed', track.maxSpeedMs) }
+            : { Descent: show('altitude', track.descentM) }),
         }}
       />
     </View>

@@ -3,12 +3,7 @@ import { View } from 'react-native';
 import { renameTrack, storageFailure } from '../../commands/index.js';
 import { MAX_NAME_LENGTH, parseTrackName } from '../../recording/trackName.js';
 import { formatStart } from '../../utils/format.js';
-import { IconButton } from '../IconButton.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Sheet } from '../Sheet.jsx';
-import { SheetInput } from '../SheetInput';
-import { TextField } from '../TextField.jsx';
-import { Typography } from '../Typography.jsx';
+import { IconButton, PillButton, Sheet, SheetInput, TextField, Typography } from '../index.js';
 
 function RenameForm({ track, onRenamed }) {
   const [text, setText] = useState(track.name);

@@ -1,4 +1,4 @@
-import { formatDuration, formatMeasure } from '../../utils/format.js';
+import { formatDuration } from '../../utils/format.js';
 
 /** "Climb 2", "Run 2". */
 export function slopeName(slopes, index) {
@@ -7,9 +7,9 @@ export function slopeName(slopes, index) {
   return `${direction === 'up' ? 'Climb' : 'Run'} ${alike.length}`;
 }
 
-export const slopeFigures = ({ verticalM, distanceM, movingS, maxSpeedMs }, settings) => ({
-  Vertical: formatMeasure('altitude', verticalM, settings),
-  Distance: formatMeasure('distance', distanceM, settings),
+export const slopeFigures = ({ verticalM, distanceM, movingS, maxSpeedMs }, show) => ({
+  Vertical: show('altitude', verticalM),
+  Distance: show('distance', distanceM),
   'Moving time': formatDuration(movingS),
-  'Top speed': formatMeasure('speed', maxSpeedMs, settings),
+  'Top speed': show('speed', maxSpeedMs),
 });
