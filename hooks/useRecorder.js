@@ -5,7 +5,7 @@ import { storageWarning } from '../services/storageWatch.js';
 import { explainFailure } from '../storage/failure.js';
 import { useOpenTrack } from './useTracks.js';
 
-const { recorder, library, storage } = services;
+const { recorder, storage } = services;
 
 export const useRecorder = (select) => useStore(recorder.state, select);
 
@@ -27,7 +27,6 @@ export function useSaveTrack() {
       const result = await recorder.save();
       if (!result) return;
       if (!result.trackId) return toast('Track too short');
-      library.announceChange();
       await openTrack({ id: result.trackId });
     } catch (error) {
       toastFailure('Not saved yet. Your track is kept.', explainFailure(error));

@@ -36,7 +36,7 @@ async function killRepeatedly(path, { kills, seed }) {
 
   while (done < kills && faults.length === 0) {
     const { delayMs, ...shot } = aim.next({ hasTrack: ledger.standing().savedKeys.length > 0 });
-    if (shot.target === 'salvaging') {
+    if (shot.target.startsWith('copying')) {
       ledger.forgive(await damagePage(path, aim.pick));
       faults.push(...ledger.audit([], await survey(path)));
     }

@@ -1,22 +1,25 @@
+import { createPlaceCaller } from '../places/placeCaller.js';
 import { placeNamer } from '../places/placeNamer.js';
 import { openStorage } from '../storage/openStorage.js';
+import { createSettings } from '../storage/settingsStore.js';
+import { createTrackLibrary } from '../storage/trackLibrary.js';
 import { createExports } from './exports.js';
 import { createHardware } from './hardware.js';
 import { createReadings } from './latestReadings.js';
-import { createSettings } from './settings.js';
+import { createRecorder } from './recorder.js';
 import { watchStorage } from './storageWatch.js';
-import { createTrackServices } from './trackServices.js';
 import { createWeatherServices } from './weatherServices.js';
 
 /** Everything below the screens, wired to a device. */
 export function createServices(device) {
   const { now } = device.clock;
-  const { newId } = device.storage;
   const database = openStorage(device.storage);
   const settings = createSettings(device.storage);
   const readings = createReadings({ now, isOnScreen: device.appState.isOnScreen });
-  const { recorder, library, places } = createTrackServices({ database, now, newId, placeNamer });
-  watchStorage({ storage: database, recorder, library, notify: device.notifications.show });
+  const places = createPlaceCaller(placeNamer);
+  const library = createTrackLibrary(database, places);
+  const recorder = createRecorder({ database, library, now, newId: device.storage.newId });
+  watchStorage({ storage: database, recorder, notify: device.notifications.show });
   const weather = createWeatherServices({ database, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });
 
@@ -24,6 +27,7 @@ export function createServices(device) {
   const load = () => (loading ??= Promise.all([settings.load(), weather.open().catch(() => {})]));
 
   return {
+    ...hardware,
     settings,
     readings,
     // iOS may mount the screens in the background, where a recording that its task still feeds
@@ -33,11 +37,7 @@ export function createServices(device) {
     library,
     places,
     weather,
-    location: hardware.location,
-    permissions: hardware.permissions,
     exports: createExports({ ...device, now, settings, readings, library, places, weather }),
-    attachScreens: hardware.attachScreens,
-    needGps: hardware.needGps,
 
     /** What the first screen waits for. */
     async launch() {

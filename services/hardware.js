@@ -1,13 +1,15 @@
+import { EMPTY_SAMPLE } from '../recording/sample.js';
 import { createBarometerFeed } from './barometerFeed.js';
 import { createLocationControl } from './locationControl.js';
 import { createPermissions } from './permissions.js';
-import { createSampleFeed } from './sampleFeed.js';
 import { createSwitchable } from './switchable.js';
+
+const toSample = ({ at, ...values }) => ({ ...EMPTY_SAMPLE, ...values, timeMs: Date.parse(at) });
 
 /** Runs GPS, the location task and the sensors exactly while something needs them. */
 export function createHardware({ device, settings, readings, recorder, weather }) {
   const { now } = device.clock;
-  const feed = createSampleFeed([recorder, weather]);
+  const feed = (samples) => Promise.all([recorder.add(samples), weather.add(samples)]);
   // iOS can mount a second root before it drops the first.
   let rootCount = 0;
   // What the screen in view needs of GPS ('position', 'height' or null), and a sheet above it.
@@ -18,13 +20,13 @@ export function createHardware({ device, settings, readings, recorder, weather }
   async function onFixes(fixes) {
     if (fixes.length === 0) return;
     readings.addFix(fixes.at(-1));
-    await feed(fixes);
+    await feed(fixes.map(toSample));
   }
 
   async function onPressure(reading) {
     if (!reading.available) return readings.addReading(reading);
     readings.addReading({ ...reading, value: weather.correctedHpa(reading.value) });
-    await feed([{ at: reading.at, pressureHpa: reading.value }]);
+    await feed([toSample({ at: reading.at, pressureHpa: reading.value })]);
   }
 
   const location = createLocationControl({ location: device.location, now, onWatchFixes: onFixes });

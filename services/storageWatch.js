@@ -15,8 +15,8 @@ export function storageWarning({ writeError, isNearlyFull }) {
   };
 }
 
-/** Takes the reserve at each Start, notifies when storing is at risk, and shows copied tracks. */
-export function watchStorage({ storage, recorder, library, notify }) {
+/** Notifies of each new danger to a recording. */
+export function watchStorage({ storage, recorder, notify }) {
   let notifiedTitle;
 
   function check() {
@@ -28,15 +28,6 @@ export function watchStorage({ storage, recorder, library, notify }) {
     notifiedTitle = warning?.title;
   }
 
-  storage.state.subscribe(({ damage }, last) => {
-    check();
-    if (damage === last.damage) return;
-    library.announceChange();
-    recorder.offerNext();
-  });
-  recorder.state.subscribe(({ phase }, last) => {
-    if (phase === 'recording' && ['idle', 'interrupted'].includes(last.phase))
-      storage.holdReserve();
-    check();
-  });
+  storage.state.subscribe(check);
+  recorder.state.subscribe(check);
 }

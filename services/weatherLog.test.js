@@ -1,9 +1,8 @@
 import { extent, pairs } from 'd3-array';
 import * as fc from 'fast-check';
-import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { openNodeConnection, storageOn } from '../scripts/lib/nodeConnection.js';
 import { day, falling } from '../simulation/weatherLegs.js';
 import { createWeatherRig } from '../simulation/weatherRig.js';
-import { createDatabase } from '../storage/database.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time.js';
 import { createWeatherLog } from './weatherLog.js';
 
@@ -152,7 +151,7 @@ describe('survival', () => {
     const samples = day([falling(4, 6)]);
     const now = () => samples.at(-1).timeMs;
     const log = createWeatherLog({
-      database: createDatabase(connection),
+      database: storageOn(connection),
       now,
       alertSettings: () => rig.settings,
       onAlert,

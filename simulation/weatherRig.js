@@ -1,5 +1,5 @@
+import { storageOn } from '../scripts/lib/nodeConnection.js';
 import { createWeatherLog } from '../services/weatherLog.js';
-import { openDatabase } from '../storage/schema.js';
 
 const NO_DATABASE = { read: () => Promise.reject('This rig has no database.') };
 
@@ -8,7 +8,7 @@ const NO_DATABASE = { read: () => Promise.reject('This rig has no database.') };
  * no history and no restart, and is much quicker.
  */
 export async function createWeatherRig(connection) {
-  const database = connection ? openDatabase(() => connection) : NO_DATABASE;
+  const database = connection ? storageOn(connection) : NO_DATABASE;
   const rig = {
     nowMs: 0,
     settings: { stormAlert: true, stormSensitivity: 'normal' },

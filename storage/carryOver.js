@@ -1,18 +1,18 @@
-// Each row of `damage` names an old file, and notes for each track copied from it whether it came
-// whole. A track that could not be copied is tried again on the next pass.
+// Each row of `damage` names an old file, and notes for each track copied from it if it came whole.
 import { sort, union } from 'd3-array';
 import { transact } from './database.js';
 import { mayBeFullDisk, unlessUnreadable } from './failure.js';
 import { suffixOf } from './fileSeries.js';
 import { COMPLETE_EARLIER_ROWS } from './schema.js';
-import { toTrack, updateTrack } from './trackRow.js';
+import { TRACK_TABLES, readTrack, updateTrack } from './trackRow.js';
 
 // More than any journal has.
 const MOST_ROWS = 2 ** 20;
-// Each is in pages of its own.
-const KEY_LISTS = ['key FROM old.tracks NOT INDEXED', 'trackKey AS key FROM old.segments'];
-const SOUND_TRACK = `SELECT * FROM old.tracks WHERE key = ? AND status IN ('recording', 'saved')
-  AND unixepoch(startedAt) NOT NULL AND typeof(id) = 'text' AND typeof(name) = 'text'`;
+// Their page is written with every fix, and so is the likeliest to be damaged.
+const FILL_IN_SEGMENTS = `INSERT OR IGNORE INTO segments
+  SELECT trackKey, segment, min(timeMs), max(timeMs), 0, NULL FROM journal WHERE trackKey = ? GROUP BY segment`;
+const NUMBER = "coalesce(json ->> 'number', 0)";
+const NOTE = 'UPDATE damage SET json = json_set(json, ?, ?) WHERE rowid = ?';
 
 async function withOldFile(sql, path, job) {
   // Otherwise SQLite reads nothing from a file that was cut short.
@@ -21,92 +21,98 @@ async function withOldFile(sql, path, job) {
   return job().finally(() => sql.execAsync('DETACH old'));
 }
 
-/** All of these rows, or none. The old file may be of an earlier format, with less in it. */
-async function copy(sql, table, rows = 'true') {
+/** All of these rows, or none and null. The old file may be of an earlier format, with less in it. */
+async function copy(sql, table, rows) {
   const names = (await sql.getAllAsync(`PRAGMA old.table_info(${table})`)).map(({ name }) => name);
-  const select = `SELECT ${names} FROM old.${table} WHERE ${rows}`;
-  if (names.length) await sql.execAsync(`INSERT OR IGNORE INTO main.${table} (${names}) ${select}`);
-  return true;
+  const insert = `INSERT OR IGNORE INTO main.${table} (${names}) SELECT ${names} FROM old.${table}`;
+  return !names.length || unlessUnreadable(sql.execAsync(`${insert} ${rows}`).then(() => true));
 }
 
-/** Closes in on the damage from both ends. */
-async function copyJournalEnds(sql, key) {
+/** Whether all of a track's rows came. If not, it closes in on the damage from both ends. */
+async function copyRows(sql, table, key) {
+  if (await copy(sql, table, `WHERE trackKey IN (${key}, -${key})`)) return true;
   const copyRun = (first, count) =>
-    unlessUnreadable(
-      copy(sql, 'journal', `trackKey = ${key} AND position >= ${first} LIMIT ${count}`),
+    copy(
+      sql,
+      table,
+      `WHERE trackKey = ${key} AND position BETWEEN ${first} AND ${first + count - 1} LIMIT ${count}`,
     );
   for (let [head, tail, count] = [0, MOST_ROWS, MOST_ROWS / 2]; count >= 1; count /= 2) {
     if (await copyRun(head, count)) head += count;
     if (await copyRun(tail - count, count)) tail -= count;
   }
+  return false;
 }
 
-/** Whether it came whole. A saved track that has lost points comes as unfinished, to be saved again. */
-async function copyTrack(sql, key) {
-  const copyOwn = (table) => unlessUnreadable(copy(sql, table, `trackKey IN (${key}, -${key})`));
-  const has = (table) => sql.getFirstAsync(`SELECT 1 FROM main.${table} WHERE trackKey = ${key}`);
-  const { status } = toTrack(await sql.getFirstAsync(SOUND_TRACK, [key]));
+async function copyTrack(sql, key, note) {
+  const { status } = await readTrack(sql, key, 'old.tracks');
   // A recording may have gone on here before there was room for its beginning.
-  const isBegun = await sql.getFirstAsync(`SELECT 1 FROM main.tracks WHERE key = ${key}`);
-  const hasPoints = !isBegun && (await copyOwn('points')) && (await copyOwn('heights'));
-  const isSaved = hasPoints && status === 'saved';
-  const hasJournal = (await copyOwn('segments')) && (await copyOwn('journal'));
-  const isWhole = hasJournal || isSaved;
-  if (hasPoints) await copyOwn('checkpoints');
-  if (!hasJournal) await copyJournalEnds(sql, key);
-  const isOfUse = (await has('segments')) && ((await has('journal')) || (await has('checkpoints')));
-  if (!isWhole && !isOfUse) throw new Error('None of the track could be read.');
+  const begun = await sql.getFirstAsync('SELECT status FROM tracks WHERE key = ?', [key]);
+  const has = {};
+  for (const table of TRACK_TABLES) has[table] = await copyRows(sql, table, key);
+  const hasPoints = has.points && has.heights && !begun;
+  const isWhole = has.journal || (hasPoints && status === 'saved');
+  const needsRebuild = has.journal && !hasPoints && (begun?.status ?? status) === 'saved';
   await transact(sql, async () => {
-    await copy(sql, 'tracks', `key = ${key}`);
-    if (!isSaved) await updateTrack(sql, key, { status: 'recording', trim: null, whole: null });
-    if (isBegun) await sql.execAsync(`DELETE FROM checkpoints WHERE trackKey = ${key}`);
+    await copy(sql, 'tracks', `WHERE key = ${key}`);
+    await readTrack(sql, key);
+    if (!has.segments) await sql.runAsync(FILL_IN_SEGMENTS, [key]);
+    if (begun && has.journal)
+      await sql.execAsync(`DELETE FROM checkpoints WHERE trackKey = ${key}`);
+    // This offers Recalculate, should the rebuild be cut short.
+    if (needsRebuild) await updateTrack(sql, key, { release: null });
     await sql.execAsync(COMPLETE_EARLIER_ROWS);
+    await note(key, isWhole);
   });
-  return Boolean(isWhole);
+  return { isWhole, needsRebuild };
 }
 
-/** Copies what belongs to no track, and gives the tracks' keys, newest first. */
-async function survey(sql, isFirstTime) {
-  for (const table of isFirstTime ? ['weather_state', 'weather_history', 'damage'] : [])
-    await unlessUnreadable(copy(sql, table));
-  const lists = [];
-  for (const list of KEY_LISTS)
-    lists.push(await unlessUnreadable(sql.getAllAsync(`SELECT ${list}`)));
-  if (!lists.some(Boolean)) throw new Error('The tracks could not be listed.');
-  const keys = lists.flatMap((rows) => rows ?? []).map(({ key }) => key);
-  return sort(union(keys.filter(Number.isInteger))).reverse();
+/** Copies what belongs to no track, and gives the tracks' keys, newest first, or null. */
+async function survey(sql, copied, note) {
+  for (const table of copied.rest ? [] : ['weather_state', 'weather_history'])
+    await copy(sql, table, '');
+  await copy(sql, 'damage', `WHERE ${NUMBER} NOT IN (SELECT ${NUMBER} FROM main.damage)`);
+  if (!copied.rest) await note('rest', true);
+  // Each list is in pages of its own.
+  const tracks = await unlessUnreadable(sql.getAllAsync('SELECT key FROM old.tracks NOT INDEXED'));
+  const segments = await unlessUnreadable(sql.getAllAsync('SELECT trackKey FROM old.segments'));
+  const keys = [tracks, segments].flat().map((row) => row?.key ?? row?.trackKey);
+  return (tracks ?? segments) && sort(union(keys.filter(Number.isInteger))).reverse();
 }
 
 /**
- * One pass over the old files, which yields after each track that it tries. In the end it gives how
- * many are missing in whole or part, NaN if that cannot be told, and whether more room may help.
+ * One pass over the old files, which yields after each track that it tries. Those that came in part
+ * are tried only on a retry. In the end it gives how many are missing in whole or part (NaN if that
+ * cannot be told), whether more room may help, and which need to be built again.
  */
-export async function* carryOver(sql, files) {
+export async function* carryOver(sql, files, isRetry) {
   let outcome = null;
-  const noteAfter = (id) =>
-    sql.getFirstAsync('SELECT rowid AS id, json FROM damage WHERE rowid > ?', [id]);
-  for (let note = await noteAfter(0); note; note = await noteAfter(note.id)) {
-    outcome ??= { missingCount: 0, needsRoom: false };
-    const { number, copied, hasLostAll, incompleteTracks } = JSON.parse(note.json);
-    // Release 1.1 made its note once it had copied all that it could.
+  const rowAfter = (id) =>
+    sql.getFirstAsync('SELECT rowid, json FROM damage WHERE rowid > ?', [id]);
+  for (let row = await rowAfter(0); row; row = await rowAfter(row.rowid)) {
+    outcome ??= { missingCount: 0, needsRoom: false, keysToRebuild: [] };
+    const { number, copied, hasLostAll, incompleteTracks } = JSON.parse(row.json);
+    // Release 1.1 wrote its row once it had copied all that it could.
     if (!number) {
       outcome.missingCount += hasLostAll ? NaN : incompleteTracks.length;
       continue;
     }
-    const attempt = (name, job) =>
-      withOldFile(sql, files.pathOf(suffixOf(number)), async () => {
-        const result = await job();
-        copied[name] = Boolean(result);
-        const json = JSON.stringify({ number, copied });
-        await sql.runAsync('UPDATE main.damage SET json = ? WHERE rowid = ?', [json, note.id]);
-        return result;
-      }).catch((error) => void (outcome.needsRoom ||= mayBeFullDisk(error)));
+    const note = (name, isWhole) =>
+      sql.runAsync(NOTE, [`$.copied.${name}`, Number(isWhole), row.rowid]);
+    const attempt = (job) =>
+      withOldFile(sql, files.pathOf(suffixOf(number)), job).catch((error) => {
+        outcome.needsRoom ||= mayBeFullDisk(error);
+      });
 
-    const keys = await attempt('weather', () => survey(sql, !copied.weather));
-    for (const key of keys ?? []) {
-      if (!(key in copied)) yield await attempt(key, () => copyTrack(sql, key));
+    const keys = await attempt(() => survey(sql, copied, note));
+    if (!keys) outcome.missingCount = NaN;
+    for (const key of keys?.filter((each) => !copied[each]) ?? []) {
+      const isDue = isRetry || !(key in copied);
+      const result = isDue && (await attempt(() => copyTrack(sql, key, note)));
+      if (!result?.isWhole) outcome.missingCount += 1;
+      if (result?.needsRebuild) outcome.keysToRebuild.push(key);
+      if (isDue) yield;
     }
-    outcome.missingCount += keys ? keys.filter((key) => !copied[key]).length : NaN;
   }
   return outcome;
 }

@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 /**
  * All of the job's statements take effect, or none. Any write outlives a kill. A synced one, the
  * default, waits for the disk, so that it and all before it outlive a power cut too.
@@ -15,13 +13,6 @@ export async function transact(sql, job, { isSynced = true } = {}) {
     await sql.execAsync('ROLLBACK').catch(() => {});
     throw error;
   }
-}
-
-/** Jobs take turns, or one would join, or roll back, whichever transaction happened to be open. */
-export function createDatabase(connection) {
-  const turns = new Mutex();
-  const read = (job) => turns.runExclusive(() => job(connection));
-  return { read, write: (job, options) => read((sql) => transact(sql, job, options)) };
 }
 
 /** Runs `job` on a connection of its own to one of the `files`, and closes it. */

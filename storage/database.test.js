@@ -1,5 +1,4 @@
-import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
-import { createDatabase } from './database.js';
+import { openNodeConnection, storageOn } from '../scripts/lib/nodeConnection.js';
 
 const insert = (sql, value) => sql.runAsync('INSERT INTO numbers VALUES (?)', [value]);
 const selectAll = (sql) => sql.getAllAsync('SELECT value FROM numbers');
@@ -7,7 +6,7 @@ const selectAll = (sql) => sql.getAllAsync('SELECT value FROM numbers');
 test('overlapping jobs take turns, so a failure undoes only its own and is never seen', async () => {
   const connection = openNodeConnection();
   await connection.execAsync('CREATE TABLE numbers (value)');
-  const database = createDatabase(connection);
+  const database = storageOn(connection);
 
   const [, failed, read] = await Promise.allSettled([
     database.write((sql) => insert(sql, 1)),

@@ -1,5 +1,3 @@
-import { NewerFormatError } from './schema.js';
-
 const says = (pattern) => (error) => pattern.test(String(error?.message));
 
 export const isDamage = says(/not a database|malformed(?! JSON)/i);
@@ -12,9 +10,6 @@ export const unlessUnreadable = (reading) =>
 
 /** Why storage refused, and what the user can do about it. Any other error speaks for itself. */
 export function explainFailure(error) {
-  if (error instanceof NewerFormatError) {
-    return 'Your tracks were saved by a newer version of this app. Update the app to open them.';
-  }
   const message = String(error?.message);
   if (/disk is full|no space/i.test(message)) return 'Storage is full. Free up some space.';
   if (/locked|busy/i.test(message)) return 'Storage is busy. Wait a moment.';

@@ -5,7 +5,7 @@ import { openTrackServices } from '../scripts/lib/nodeServices.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import { createWeatherLog } from '../services/weatherLog.js';
 import expected from './format1/expected.json' with { type: 'json' };
-import { DEFAULT_SETTINGS, createSettingsStore } from './settingsStore.js';
+import { DEFAULT_SETTINGS, createSettings } from './settingsStore.js';
 import { createWeatherStore } from './weatherStore.js';
 
 const POINT_FIELDS = ['segment', 'timeMs', 'lat', 'lon', 'altM', 'speedMs', 'accuracyM'];
@@ -93,7 +93,8 @@ test('the pressure history and the calibration are there', async () => {
 
 test('every setting is there, and none is at its default', async () => {
   const text = readFileSync('storage/format1/settings.json', 'utf8');
-  const settings = await createSettingsStore({ getItem: async () => text }, 'settings').load();
+  const { load, state } = createSettings({ keyValues: { getItem: async () => text } });
+  const settings = await load().then(state.getState);
   for (const [name, value] of Object.entries(JSON.parse(text))) {
     expect([name, settings[name]]).toEqual([name, value]);
     expect(value).not.toBe(DEFAULT_SETTINGS[name]);

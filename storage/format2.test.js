@@ -1,11 +1,11 @@
 // format2/ holds a database of format 2, from a simulated ride. Every later release must read it.
 import { copyFileSync } from 'node:fs';
-import { openNodeConnection } from '../scripts/lib/nodeConnection.js';
+import { openNodeConnection, storageOn } from '../scripts/lib/nodeConnection.js';
 import { openTrackServices } from '../scripts/lib/nodeServices.js';
 import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import expected from './format2/expected.json' with { type: 'json' };
-import { COMPLETE_EARLIER_ROWS, openDatabase } from './schema.js';
-import { createTrackStore } from './trackStore.js';
+import { COMPLETE_EARLIER_ROWS } from './schema.js';
+import { placePages } from './rowTable.js';
 
 const inScratch = scratchFolder();
 let services, tracks;
@@ -13,13 +13,13 @@ let services, tracks;
 beforeEach(() => {
   copyFileSync('storage/format2/tracks.db', inScratch('tracks.db'));
   services = openTrackServices({ path: inScratch('tracks.db'), now: () => expected.nowMs });
-  tracks = createTrackStore(services.database);
+  tracks = services.library;
 });
 afterEach(() => services.connection.closeAsync());
 
 async function rowsOf(track) {
   const rows = { points: [], heights: [] };
-  for await (const page of tracks.placePagesOf(track))
+  for await (const page of placePages(services.database, track))
     for (const { movingS, ...place } of page)
       rows['lat' in place ? 'points' : 'heights'].push(Object.values(place));
   return rows;
@@ -29,7 +29,7 @@ test('it ends up with the same tables as a new file', async () => {
   const schemaOf = (database) =>
     database.read((sql) => sql.getAllAsync('SELECT name, sql FROM sqlite_schema ORDER BY name'));
   expect(await schemaOf(services.database)).toEqual(
-    await schemaOf(openDatabase(openNodeConnection)),
+    await schemaOf(storageOn(openNodeConnection())),
   );
 });
 

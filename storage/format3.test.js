@@ -5,7 +5,7 @@ import { scratchFolder } from '../scripts/lib/scratchFolder.js';
 import { createWeatherLog } from '../services/weatherLog.js';
 import expected from './format3/expected.json' with { type: 'json' };
 import { DEFAULT_SETTINGS } from './settingsStore.js';
-import { createTrackStore } from './trackStore.js';
+import { placePages } from './rowTable.js';
 
 const now = () => expected.nowMs;
 const inScratch = scratchFolder();
@@ -14,13 +14,14 @@ let services, tracks;
 beforeEach(() => {
   copyFileSync('storage/format3/tracks.db', inScratch('tracks.db'));
   services = openTrackServices({ path: inScratch('tracks.db'), now });
-  tracks = createTrackStore(services.database);
+  tracks = services.library;
 });
 afterEach(() => services.connection.closeAsync());
 
 async function rowsOf(track) {
   const rows = [];
-  for await (const page of tracks.placePagesOf(track)) rows.push(...page.map(Object.values));
+  for await (const page of placePages(services.database, track))
+    rows.push(...page.map(Object.values));
   return rows;
 }
 

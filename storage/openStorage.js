@@ -22,53 +22,56 @@ export function openStorage(files) {
   const state = createStore(() => ({ isNearlyFull: false, damage: null }));
   const reserve = createReserve(files, (isNearlyFull) => state.setState({ isNearlyFull }));
   const turns = new Mutex();
-  let number, damagedNumber, connection, pass, copying;
-  let isOpen = false;
+  let number, damagedNumber, connection, copying;
 
-  async function open() {
+  async function open(isRetry) {
     number ??= await newestNumber(files);
-    connection ??= await files.connect(suffixOf(number));
-    await prepare(connection);
-    if (await connection.getFirstAsync(FIND_FLAW)) throw new Error('The tracks are malformed.');
-    if (number > 1) {
+    connection = await files.connect(suffixOf(number));
+    try {
+      await prepare(connection);
+      if (await connection.getFirstAsync(FIND_FLAW)) throw new Error('The tracks are malformed.');
+      if (number === 1) return;
       await markSuccessor(connection, number);
       damagedNumber = null;
-      pass = carryOver(connection, files);
+      const pass = carryOver(connection, files, isRetry);
       // The newest track may be the one being recorded, so no job runs before it is there.
-      copying = copyRest(pass, await pass.next());
+      copying = copyRest(connection, pass, await pass.next());
+    } catch (error) {
+      await close();
+      throw error;
     }
-    isOpen = true;
   }
 
   async function close() {
     await connection?.closeAsync().catch(() => {});
-    [connection, pass, isOpen] = [null, null, false];
+    connection = null;
   }
 
   /** A track a turn, with no timer, since Android may have frozen them. It spares the reserve. */
-  async function copyRest(own, step) {
+  async function copyRest(own, pass, step) {
     const stopped = { done: true, value: { missingCount: NaN, needsRoom: true } };
-    const next = () => (pass !== own || state.getState().isNearlyFull ? stopped : own.next());
+    const next = () =>
+      own !== connection || state.getState().isNearlyFull ? stopped : pass.next();
     const holding = step.done || reserve.hold();
     while (!step.done) {
       state.setState({ damage: { isCopying: true } });
       await holding;
       step = await turns.runExclusive(next).catch(() => stopped);
     }
-    if (pass === own) state.setState({ damage: step.value });
+    if (own === connection) state.setState({ damage: step.value });
   }
 
   async function attempt(job, triesLeft = TRIES) {
     try {
-      if (!isOpen) await open();
+      if (!connection) await open();
       return await job(connection);
     } catch (error) {
       if (mayBeFullDisk(error) && (await reserve.release())) return attempt(job, triesLeft);
       if (!isDamage(error)) throw error;
       await close();
       if (triesLeft > 1) return attempt(job, triesLeft - 1);
-      damagedNumber ??= number;
-      number = damagedNumber + 1;
+      // A successor that could not be begun is tried again, and gets none of its own.
+      number = (damagedNumber ??= number) + 1;
       await open().catch(() => {});
       throw error;
     }
@@ -90,7 +93,7 @@ export function openStorage(files) {
     read,
     write,
     holdReserve: reserve.hold,
-    copyAgain: () => turns.runExclusive(() => close().then(() => attempt(() => {}))),
+    copyAgain: () => turns.runExclusive(() => close().then(() => open(true))),
 
     async deleteOldFiles() {
       // What was copied from them must outlive a power cut first.

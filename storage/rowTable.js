@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { bisector, sort } from 'd3-array';
 
 // Every SQL call and every result row crosses into native code, so rows travel as pages of JSON.
 // A page of this size is handled in a few frames.
@@ -13,20 +13,18 @@ function rowTable(table, columns) {
     FROM (SELECT * FROM ${table} WHERE trackKey = ? AND position >= ? AND position < ?
       ORDER BY position LIMIT ?)`;
 
-  /** Up to `count` rows from position `first` on, and the `next` position: null if there were none. */
-  async function page(database, trackKey, first, count, end = Number.MAX_SAFE_INTEGER) {
-    const { json, next } = await database.read((sql) =>
-      sql.getFirstAsync(select, [trackKey, first, end, count]),
-    );
-    return { rows: JSON.parse(json), next };
+  /** Up to `count` rows from position `first` up to `end`, and the position of the `next`. */
+  async function page(database, key, first, end, count = PAGE_ROWS) {
+    const row = await database.read((sql) => sql.getFirstAsync(select, [key, first, end, count]));
+    return { rows: JSON.parse(row.json), next: row.next ?? end };
   }
 
   return {
     page,
 
-    async *pages(database, trackKey, first, end) {
+    async *pages(database, key, first, end) {
       while (first < end) {
-        const { rows, next } = await page(database, trackKey, first, PAGE_ROWS, end);
+        const { rows, next } = await page(database, key, first, end);
         if (!rows.length) throw new Error('Some of the track’s points could not be read.');
         yield rows;
         first = next;
@@ -34,46 +32,41 @@ function rowTable(table, columns) {
     },
 
     /** Writing the same rows twice does no harm, so a write in doubt can be repeated. */
-    async write(sql, trackKey, first, rows) {
+    async write(sql, key, first, rows) {
+      const valuesOf = (row) => columns.map((name) => row[name]);
       for (let done = 0; done < rows.length; done += PAGE_ROWS) {
-        const values = rows
-          .slice(done, done + PAGE_ROWS)
-          .map((row) => columns.map((name) => row[name]));
-        await sql.runAsync(insert, [trackKey, first + done, JSON.stringify(values)]);
+        const json = JSON.stringify(rows.slice(done, done + PAGE_ROWS).map(valuesOf));
+        await sql.runAsync(insert, [key, first + done, json]);
       }
     },
   };
 }
 
 const PLACE = ['segment', 'timeMs', 'lat', 'lon', 'altM', 'speedMs', 'accuracyM'];
+const SAMPLE = [...PLACE, 'altAccuracyM', 'headingDeg', 'pressureHpa'];
 
-export const journalRows = rowTable('journal', [
-  ...PLACE,
-  'altAccuracyM',
-  'headingDeg',
-  'pressureHpa',
-]);
+export const journalRows = rowTable('journal', SAMPLE);
 export const pointRows = rowTable('points', [...PLACE, 'movingS']);
 export const heightRows = rowTable('heights', ['segment', 'timeMs', 'altM', 'movingS']);
 
 export const pointPages = (database, { key, pointsFrom, pointsTo }) =>
   pointRows.pages(database, key, pointsFrom, pointsTo);
 
-/** A track's points and heights together, in time order. */
+const byTime = (one, other) => one.timeMs - other.timeMs;
+
+/** A track's points and heights together, in time order. Heights are few: one fills in for a fix. */
 export async function* placePages(database, track) {
-  const heightPages = heightRows.pages(database, track.key, track.heightsFrom, track.heightsTo);
-  let heights = [];
+  const heights = [];
+  for await (const page of heightRows.pages(
+    database,
+    track.key,
+    track.heightsFrom,
+    track.heightsTo,
+  ))
+    heights.push(...page);
   for await (const points of pointPages(database, track)) {
-    const isLater = ({ timeMs }) => timeMs > points.at(-1).timeMs;
-    while (!heights.length || !isLater(heights.at(-1))) {
-      const { done, value } = await heightPages.next();
-      if (done) break;
-      heights.push(...value);
-    }
-    const due = heights.filter((height) => !isLater(height));
-    heights = heights.slice(due.length);
-    yield due.length ? sort(points.concat(due), (one, other) => one.timeMs - other.timeMs) : points;
+    const due = heights.splice(0, bisector(byTime).right(heights, points.at(-1)));
+    yield due.length ? sort(points.concat(due), byTime) : points;
   }
   if (heights.length) yield heights;
-  yield* heightPages;
 }

@@ -1,4 +1,4 @@
-import { createDatabase } from './database.js';
+import { transact } from './database.js';
 import { WEATHER_FORMAT_3, WEATHER_TABLES } from './weatherTables.js';
 
 /** Works out what format 1 did not store. It is part of that format's migration. */
@@ -146,45 +146,14 @@ const MIGRATIONS = [
 
 // Twice the write-ahead log's usual size. Without a limit it stays as large as the largest save.
 const MAX_LOG_BYTES = 8_000_000;
-
-export class NewerFormatError extends Error {}
+const NEWER_FORMAT =
+  'Your tracks were saved by a newer version of this app. Update the app to open them.';
 
 /** Checks the file's format, and migrates it. */
-export async function prepare(connection) {
-  const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
-  if (format > MIGRATIONS.length) throw new NewerFormatError(`Unknown storage format ${format}`);
-  await connection.execAsync(
-    `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_LOG_BYTES}`,
-  );
-  const database = createDatabase(connection);
-  for (let from = format; from < MIGRATIONS.length; from++) {
-    await database.write((sql) =>
-      sql.execAsync(`${MIGRATIONS[from]}; PRAGMA user_version = ${from + 1}`),
-    );
-  }
-  return database;
-}
-
-/**
- * A database that connects and migrates on first use. If that fails, the file is left as it is,
- * the job rejects, and the next job tries again.
- */
-export function openDatabase(connect) {
-  let connection;
-  let opening;
-  async function open() {
-    connection ??= await connect();
-    return prepare(connection);
-  }
-  function opened() {
-    opening ??= open().catch((error) => {
-      opening = null;
-      throw error;
-    });
-    return opening;
-  }
-  return {
-    read: async (job) => (await opened()).read(job),
-    write: async (job, options) => (await opened()).write(job, options),
-  };
+export async function prepare(sql) {
+  const { user_version: format } = await sql.getFirstAsync('PRAGMA user_version');
+  if (format > MIGRATIONS.length) throw new Error(NEWER_FORMAT);
+  await sql.execAsync(`PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = ${MAX_LOG_BYTES}`);
+  const steps = [...MIGRATIONS.slice(format), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  if (format < MIGRATIONS.length) await transact(sql, () => sql.execAsync(steps.join(';')));
 }

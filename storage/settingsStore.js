@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { MEASURES } from '../utils/units.js';
 
 const ON = [true, false];
@@ -29,16 +30,18 @@ const withDefaults = (stored) =>
 
 export const DEFAULT_SETTINGS = withDefaults({});
 
-/** Settings as one JSON value under `key` in async-storage. What is damaged takes its default. */
-export function createSettingsStore(keyValues, key) {
+/** Settings as one JSON value in async-storage. What is damaged takes its default. */
+export function createSettings({ keyValues, settingsKey }) {
+  const state = createStore(() => DEFAULT_SETTINGS);
+  const read = async () => withDefaults(JSON.parse(await keyValues.getItem(settingsKey)));
+  let loading;
   return {
-    async load() {
-      try {
-        return withDefaults(JSON.parse(await keyValues.getItem(key)));
-      } catch {
-        return DEFAULT_SETTINGS;
-      }
+    state,
+    load: () => (loading ??= read().then(state.setState, () => {})),
+    /** Takes effect at once, and rejects if it could not also be stored. */
+    change(changes) {
+      state.setState(changes);
+      return keyValues.setItem(settingsKey, JSON.stringify(state.getState()));
     },
-    save: (settings) => keyValues.setItem(key, JSON.stringify(settings)),
   };
 }

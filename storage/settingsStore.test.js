@@ -1,30 +1,29 @@
 import * as fc from 'fast-check';
-import { DEFAULT_SETTINGS, createSettingsStore } from './settingsStore.js';
+import { DEFAULT_SETTINGS, createSettings } from './settingsStore.js';
 
-function storeHolding(text) {
-  const values = new Map([['settings', text]]);
-  const keyValues = {
-    getItem: async (key) => values.get(key),
-    setItem: async (key, value) => void values.set(key, value),
-  };
-  return createSettingsStore(keyValues, 'settings');
+async function load(getItem) {
+  const settings = createSettings({ keyValues: { getItem } });
+  await settings.load();
+  return settings.state.getState();
 }
 
-test('what is saved is loaded', async () => {
-  const store = storeHolding(null);
-  const settings = { ...DEFAULT_SETTINGS, speedUnit: 'mph', backgroundTracking: false };
-  await store.save(settings);
-  expect(await store.load()).toEqual(settings);
+test('what is changed is loaded', async () => {
+  const setItem = jest.fn();
+  const changes = { speedUnit: 'mph', backgroundTracking: false };
+  await createSettings({ keyValues: { setItem } }).change(changes);
+  expect(await load(async () => setItem.mock.lastCall[1])).toEqual({
+    ...DEFAULT_SETTINGS,
+    ...changes,
+  });
 });
 
 test.each([null, '', '{"speedUnit":"mp', '\0\0\0', 'null', '7', '[]', '"mph"'])(
   'the stored text %j gives the defaults',
-  async (text) => expect(await storeHolding(text).load()).toEqual(DEFAULT_SETTINGS),
+  async (text) => expect(await load(async () => text)).toEqual(DEFAULT_SETTINGS),
 );
 
 test('storage that cannot be read gives the defaults', async () => {
-  const store = createSettingsStore({ getItem: () => Promise.reject(new Error('gone')) }, 'key');
-  expect(await store.load()).toEqual(DEFAULT_SETTINGS);
+  expect(await load(() => Promise.reject(new Error('gone')))).toEqual(DEFAULT_SETTINGS);
 });
 
 test('a damaged or unknown setting does not cost the others their values', async () => {
@@ -32,8 +31,8 @@ test('a damaged or unknown setting does not cost the others their values', async
   const damage = fc.oneof(fc.integer(), fc.constantFrom(null, 'true', 'yards', [true], {}));
   await fc.assert(
     fc.asyncProperty(fc.dictionary(fc.constantFrom(...names), damage), async (damaged) => {
-      const store = storeHolding(JSON.stringify({ ...damaged, speedUnit: 'mph' }));
-      expect(await store.load()).toEqual({ ...DEFAULT_SETTINGS, speedUnit: 'mph' });
+      const text = JSON.stringify({ ...damaged, speedUnit: 'mph' });
+      expect(await load(async () => text)).toEqual({ ...DEFAULT_SETTINGS, speedUnit: 'mph' });
     }),
     { seed: 42 },
   );

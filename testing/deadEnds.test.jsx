@@ -72,19 +72,26 @@ describe('a damaged page', () => {
     expect(statuses(phone)).toEqual(['saved', 'saved']);
   });
 
-  test('of a saved track’s points is met by an export, and the track is offered for saving', async () => {
+  test.each([
+    ['exported at the second try', ['Export', /All tracks as CSV/, /All tracks as CSV/], ['saved']],
+    ['deleted', ['Tracks', /^Delete /, 'Delete'], []],
+  ])('of a saved track’s points does not stop it being %s', async (_, [entry, ...taps], left) => {
     const { phone, user } = await recordFor(20);
     await user.stopAndSave();
     const points = phone.database.query('SELECT * FROM points');
     phone.kill();
     zeroPage(phone.database.path(), leafOf('points', 0));
     await phone.launch();
-    await user.open('Export');
-    await user.tap(/All tracks as CSV/);
-    await phone.wait(1);
-    expect(user.text(/^Every track was copied/)).toBeOnTheScreen();
-    await saveOffered({ phone, user });
-    expect(phone.database.query('SELECT * FROM points')).toEqual(points);
+    await user.open(entry);
+    for (const name of taps) {
+      await user.tap(name);
+      await phone.wait(1);
+    }
+    expect(statuses(phone)).toEqual(left);
+    const rows = [...phone.fileSystem.files.values()].join('').match(/^2026/gm) ?? [];
+    expect(rows).toHaveLength(left.length * points.length);
+    await relaunch(phone);
+    expect(user.text(/^Every track was copied/)).toBeVisible();
   });
 });
 

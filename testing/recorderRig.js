@@ -1,10 +1,7 @@
 import { numberedFixes, timeOfFix } from '../scripts/faults/numberedFixes.js';
-import { aroundCalls, openNodeConnection } from '../scripts/lib/nodeConnection.js';
-import { createRecorder } from '../recording/recorder.js';
-import { createBuildStore } from '../storage/buildStore.js';
-import { createJournalStore } from '../storage/journalStore.js';
-import { openDatabase } from '../storage/schema.js';
-import { createTrackStore } from '../storage/trackStore.js';
+import { aroundCalls, openNodeConnection, storageOn } from '../scripts/lib/nodeConnection.js';
+import { createRecorder } from '../services/recorder.js';
+import { createTrackLibrary } from '../storage/trackLibrary.js';
 import { SECOND_MS } from '../utils/time.js';
 
 const connections = [];
@@ -37,21 +34,21 @@ export function createRig({ path, maxSamples, open } = {}) {
   const rig = {
     sql,
     beforeSql: () => {},
-    onSavedAside: jest.fn(),
     state: () => rig.recorder.state.getState(),
     wait: (seconds) => (second += seconds),
     setClock: (bySeconds) => (clockAheadMs += bySeconds * SECOND_MS),
 
     launch() {
-      const database = open ? open(watched) : openDatabase(() => watched(sql));
-      Object.assign(rig, { database, tracks: createTrackStore(database) });
+      const database = open ? open(watched) : storageOn(watched(sql));
+      Object.assign(rig, {
+        database,
+        tracks: createTrackLibrary(database, { nameTrack: async () => 'Brig' }),
+      });
       rig.recorder = createRecorder({
-        journals: createJournalStore(database),
-        builds: createBuildStore(database),
-        tracks: rig.tracks,
+        database,
+        library: rig.tracks,
         now: () => timeOfFix(second) + clockAheadMs,
         newId: () => `track ${++idCount}`,
-        onSavedAside: rig.onSavedAside,
         maxSamples,
       });
       return rig.recorder;

@@ -5,16 +5,18 @@ import { createRandom } from '../../simulation/random.js';
 const WRITES = {
   recording: 4,
   checkpointing: 26,
-  saving: 6,
+  saving: 10,
   rollingOver: 9,
   resuming: 3,
   deleting: 11,
-  trimming: 10,
+  trimming: 2,
   onFullDisk: 12,
-  salvaging: 12,
+  recalculating: 12,
+  copying: 30,
+  copyingOnFullDisk: 40,
 };
 export const ACTIVITIES = Object.keys(WRITES);
-const NEED_A_TRACK = ['deleting', 'trimming', 'salvaging'];
+const NEED_A_TRACK = ['deleting', 'trimming', 'recalculating', 'copying', 'copyingOnFullDisk'];
 // Half of the kills come at a random time. The others come straight after one of the activity's
 // writes, where a missing transaction shows, and which chance alone seldom hits.
 const IS_TIMED = [true, false];
@@ -24,7 +26,7 @@ const WINDOW = { firstMs: 20, afterHit: 1.15, afterMiss: 0.7 };
 // How long the app stays dead: a moment, or long enough for the task to begin a new segment.
 const DOWNTIMES_S = [1, 5, 30, 1200];
 
-/** Chooses when each kill comes. Kinds are drawn like cards, so 18 kills hold every kind. */
+/** Chooses when each kill comes. Kinds are drawn like cards, so 22 kills hold every kind. */
 export function createAim(seed) {
   const random = createRandom(`faults ${seed}`);
   const pick = (list) => list[Math.floor(random.between(0, list.length))];

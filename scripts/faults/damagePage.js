@@ -5,6 +5,19 @@ import { meetDamage, zeroPage } from '../lib/damage.js';
 
 const TABLES = ['journal', 'points'];
 
+/** A rejection handler for an edit of a track that damage has taken rows from. */
+export function unlessRowsAreLost(error) {
+  if (!/could not be read|readings were lost/.test(error.message)) throw error;
+}
+
+/** As a user would, who is offered it on a track whose rebuild a kill cut short. */
+export async function acceptRecalculations(library) {
+  for (const { id } of await library.list()) {
+    const track = await library.find(id);
+    if (!track.release) await library.recalculate(track).catch(unlessRowsAreLost);
+  }
+}
+
 /** Zeroes a page of the journal or the points. Gives the journal's rows that went with it. */
 export async function damagePage(path, pick) {
   const database = openStorage(nodeFiles(path));

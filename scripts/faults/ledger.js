@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { range } from 'd3-array';
 import { SECOND_MS } from '../../utils/time.js';
 import { numberOfFix } from './numberedFixes.js';
@@ -46,9 +45,7 @@ export function createLedger() {
       }
     }
     for (const [key, { isSaved, content, trim, matchesJournal }] of tracks) {
-      const isTrimOwed = (owedTrims.get(key) ?? [null]).some((owed) =>
-        isDeepStrictEqual(owed, trim),
-      );
+      const isTrimOwed = (owedTrims.get(key) ?? [null]).some((owed) => owed?.fromS === trim?.fromS);
       if (!damagedKeys.has(key) && !matchesJournal)
         yield ['halfWritten', `track ${key} has the wrong points`];
       if (!damagedKeys.has(key) && !isTrimOwed) yield ['lost', `track ${key} has lost its trim`];

@@ -2,17 +2,16 @@
 // killed. It prints what it is about to do and what was acknowledged, one JSON line each.
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
-import { writeSync } from 'node:fs';
+import { existsSync, writeSync } from 'node:fs';
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { createRecorder } from '../../recording/recorder.js';
-import { CHECKPOINT_ROWS } from '../../recording/trackBuilder.js';
+import { createRecorder } from '../../services/recorder.js';
 import { createRandom } from '../../simulation/random.js';
-import { createBuildStore } from '../../storage/buildStore.js';
-import { createJournalStore } from '../../storage/journalStore.js';
 import { openStorage } from '../../storage/openStorage.js';
-import { createTrackStore } from '../../storage/trackStore.js';
-import { meetDamage } from '../lib/damage.js';
+import { CHECKPOINT_ROWS } from '../../storage/trackBuilder.js';
+import { createTrackLibrary } from '../../storage/trackLibrary.js';
+import { meetDamage, whenCopied } from '../lib/damage.js';
 import { aroundCalls, nodeFiles } from '../lib/nodeConnection.js';
+import { acceptRecalculations, unlessRowsAreLost } from './damagePage.js';
 import { numberedFixes, timeOfFix } from './numberedFixes.js';
 
 // Stop discards a shorter track on purpose, which an audit could not tell from a loss.
@@ -21,6 +20,8 @@ const ROLL_OVER_SAMPLES = 25;
 // Long enough for points to settle, and be stored with the checkpoints.
 const LATE_BATCH_FIXES = 4 * CHECKPOINT_ROWS;
 const MOST_TRACKS = 5;
+// Enough for the tables and a short track, but not for a long one.
+const FEW_PAGES = 40;
 
 const plan = JSON.parse(process.argv[2]);
 const random = createRandom(plan.seed);
@@ -30,6 +31,7 @@ const report = (event) => writeSync(1, `${JSON.stringify(event)}\n`);
 
 let writesLeft = null;
 let fullConnection = null;
+let isShortOfRoom = plan.target === 'copyingOnFullDisk';
 let nextFix = plan.nextFix + plan.downtimeS;
 let fixesInTrack = plan.unfinishedFixes ?? 0;
 
@@ -45,24 +47,27 @@ async function callAndMaybeDie(call, sql) {
 const files = nodeFiles(plan.path, (connection) => aroundCalls(connection, callAndMaybeDie));
 const database = openStorage({
   ...files,
+  async connect(suffix) {
+    const isNew = !existsSync(files.pathOf(suffix));
+    const connection = await files.connect(suffix);
+    if (isNew && isShortOfRoom) await connection.execAsync(`PRAGMA max_page_count = ${FEW_PAGES}`);
+    return connection;
+  },
   async remove(suffix) {
     await files.remove(suffix);
     await fullConnection?.execAsync('PRAGMA max_page_count = 1000000');
   },
 });
-const tracks = createTrackStore(database);
-const builds = createBuildStore(database);
+const tracks = createTrackLibrary(database, { nameTrack: async () => null });
 const recorder = createRecorder({
-  tracks,
-  journals: createJournalStore(database),
-  builds: {
-    ofRecording: (journal) => ({
-      ...builds.ofRecording(journal),
-      async finish(...built) {
-        await builds.ofRecording(journal).finish(...built);
-        report({ saved: journal.key(), end: 'rollingOver' });
-      },
-    }),
+  database,
+  library: {
+    ...tracks,
+    async save(build) {
+      const isKept = await tracks.save(build);
+      report({ saved: build?.key, end: 'rollingOver' });
+      return isKept;
+    },
   },
   now: () => timeOfFix(nextFix),
   newId() {
@@ -122,7 +127,7 @@ async function recover() {
 async function deleteOldest() {
   const trackKey = plan.savedKeys.shift();
   report({ deleting: trackKey });
-  await tracks.remove(trackKey);
+  await tracks.remove({ key: trackKey });
   report({ deleted: trackKey });
 }
 
@@ -130,7 +135,7 @@ async function trimOrRestore() {
   const key = plan.savedKeys.at(-1);
   const part = chance(0.3) ? null : { fromS: random.between(0, 4), toS: random.between(10, 3000) };
   report({ trimming: { key, part } });
-  if (await tracks.trim({ key }, part)) report({ trimmed: { key, part } });
+  if (await tracks.trim({ key }, part).catch(unlessRowsAreLost)) report({ trimmed: { key, part } });
 }
 
 /** SQLite refuses to grow the file until a file is removed, which the reserve has to be. */
@@ -148,10 +153,30 @@ async function recordOnFullDisk() {
   });
 }
 
-if (plan.target === 'salvaging') await during('salvaging', () => meetDamage(database));
+/** Any recording goes on meanwhile. A full disk leaves the new file little room, until Try again. */
+async function copyFromDamagedFile() {
+  await recorder.wake();
+  await Promise.all([meetDamage(database), phase() === 'recording' && record()]);
+  if (isShortOfRoom) {
+    isShortOfRoom = false;
+    await database.copyAgain();
+    await whenCopied(database);
+  }
+  while (plan.unfinishedFixes !== null && phase() === 'idle') await setImmediate();
+}
+
+if (plan.target.startsWith('copying')) await during(plan.target, copyFromDamagedFile);
+// The last life may have been killed while it copied.
+await tracks.list();
+await whenCopied(database);
+await acceptRecalculations(tracks);
 await during('resuming', recover);
 if (plan.target === 'onFullDisk') await recordOnFullDisk();
 if (plan.target === 'trimming') await during('trimming', trimOrRestore);
+if (plan.target === 'recalculating') {
+  const key = plan.savedKeys.at(-1);
+  await during(plan.target, () => tracks.recalculate({ key }).catch(unlessRowsAreLost));
+}
 if (plan.target === 'deleting') await during('deleting', deleteOldest);
 while (plan.savedKeys.length > MOST_TRACKS) await during('deleting', deleteOldest);
 for (;;) {

@@ -1,61 +1,51 @@
 import { cpSync, rmSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { openJournal } from '../../recording/recorderJournal.js';
-import { finishTrack } from '../../recording/trackBuilder.js';
-import { createJournalStore } from '../../storage/journalStore.js';
+import { findJournal } from '../../storage/journal.js';
 import { openStorage } from '../../storage/openStorage.js';
-import { createBuildStore } from '../../storage/buildStore.js';
-import { toTrack, wholeColumnsOf } from '../../storage/trackRow.js';
+import { createTrackBuilder } from '../../storage/trackBuilder.js';
+import { createTrackLibrary } from '../../storage/trackLibrary.js';
+import { TRACK_TABLES, toTrack } from '../../storage/trackRow.js';
 import { meetDamage } from '../lib/damage.js';
 import { nodeFiles } from '../lib/nodeConnection.js';
+import { acceptRecalculations } from './damagePage.js';
 import { numberedFix, numberOfFix } from './numberedFixes.js';
 
-const TRACK_TABLES = ['segments', 'journal', 'points', 'heights', 'checkpoints'];
+// Behind any rows that a track has.
+const SPARE_RANGE = { pointsFrom: 1e7, pointsTo: 1e7, heightsFrom: 1e7, heightsTo: 1e7 };
 
 const isIntact = (row) =>
   Object.entries(numberedFix(numberOfFix(row))).every(([name, value]) => row[name] === value);
 
-const outline = (points) =>
-  points.map(({ segment, timeMs, lat, lon }) => [segment, timeMs, lat, lon]);
-
-/** The points and distance that a journal gives, going on from `checkpoint` if there is one. */
-async function build(journal, checkpoint) {
-  const built = { points: [], distanceM: null };
-  async function store({ points }, { distanceM }) {
-    Object.assign(built, { points: built.points.concat(outline(points)), distanceM });
-  }
-  await finishTrack(journal, { loadCheckpoint: async () => checkpoint, store, finish: store });
-  return built;
-}
-
-async function surveyTrack(track, database) {
-  const rowsOf = (table, key) =>
-    database.read((sql) =>
-      sql.getAllAsync(`SELECT * FROM ${table} WHERE trackKey = ? ORDER BY position`, [key]),
-    );
-  const journals = createJournalStore(database);
-  const journal = openJournal(await journals.find(track.key), journals);
-  const [samples, points] = [await rowsOf('journal', track.key), await rowsOf('points', track.key)];
-  const isSaved = track.status === 'saved';
-
-  const isAsBuilt = async ({ distanceM }) =>
-    isDeepStrictEqual(await build(journal), { points: outline(points), distanceM });
-
-  async function goesOnAsBuilt() {
-    const checkpoint = await createBuildStore(database).ofRecording(journal).loadCheckpoint();
-    const rest = await build(journal, checkpoint);
-    if (checkpoint) rest.points = outline(points).concat(rest.points);
-    return isDeepStrictEqual(rest, await build(journal));
+async function surveyTrack(track, sql, database) {
+  const { key, id, trim, status } = track;
+  const outline = async ({ pointsFrom, pointsTo }, { distanceM }) => ({
+    distanceM,
+    points: await sql.getAllAsync(
+      'SELECT segment, timeMs, lat, lon FROM points WHERE trackKey = ? AND position >= ? AND position < ?',
+      [key, pointsFrom, pointsTo],
+    ),
+  });
+  /** From the checkpoint on, or with a `range` from the journal alone. */
+  async function build(range) {
+    const built = await createTrackBuilder(
+      database,
+      await findJournal(database, key),
+      range,
+    ).finish();
+    return built && outline(built.range, built.stats);
   }
 
+  const samples = await sql.getAllAsync('SELECT * FROM journal WHERE trackKey = ?', [key]);
+  const [isSaved, whole] = [status === 'saved', track.whole ?? track];
+  const stored = await (isSaved ? outline(whole, whole) : build());
   return {
     isSaved,
-    trim: track.trim,
+    trim,
     fixes: samples.map(numberOfFix),
     isIntact: samples.every(isIntact),
-    content: JSON.stringify([track.id, wholeColumnsOf(track), points]),
-    matchesJournal: isSaved ? await isAsBuilt(track.whole ?? track) : await goesOnAsBuilt(),
+    content: JSON.stringify([id, whole.startedAt, whole.durationS, whole.ascentM, stored]),
+    matchesJournal: isDeepStrictEqual(stored, await build(SPARE_RANGE)),
   };
 }
 
@@ -72,7 +62,7 @@ async function surveyDatabase(sql, database) {
 
   const tracks = new Map();
   for (const row of await sql.getAllAsync('SELECT * FROM tracks ORDER BY key')) {
-    tracks.set(row.key, await surveyTrack(toTrack(row), database));
+    tracks.set(row.key, await surveyTrack(toTrack(row), sql, database));
     if (!tracks.get(row.key).isIntact) flaws.push(`track ${row.key} has a fix that was altered`);
   }
   return { tracks, flaws };
@@ -87,6 +77,7 @@ export async function survey(path) {
   cpSync(dirname(path), folder, { recursive: true, filter: (name) => !name.includes('reserve') });
   const database = openStorage(nodeFiles(join(folder, basename(path))));
   await meetDamage(database);
+  await acceptRecalculations(createTrackLibrary(database));
   const connection = await database.read((sql) => sql);
   try {
     return await surveyDatabase(connection, database);

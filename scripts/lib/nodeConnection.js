@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { openStorage } from '../../storage/openStorage.js';
 
 /** A real SQLite connection under Node, with expo-sqlite's async calls and the phone's defaults. */
 export function openNodeConnection(path = ':memory:') {
@@ -30,6 +31,18 @@ export const nodeFiles = (path, adapt = (connection) => connection) => ({
   highestNumber: () =>
     Math.max(1, ...readdirSync(dirname(path)).map((name) => -name.split(basename(path))[1] || 1)),
 });
+
+/** Storage on one connection, which stays open. It has no reserve, and no other file to turn to. */
+export const storageOn = (connection) =>
+  openStorage({
+    async connect(suffix) {
+      if (suffix) throw new Error('The file is damaged.');
+      return { ...connection, closeAsync: async () => {} };
+    },
+    remove: () => Promise.reject(new Error('There is no such file.')),
+    highestNumber: () => 1,
+    skipsReserve: true,
+  });
 
 /** The connection with every call passed through `around(call, sql)`, to delay, time or fail it. */
 export const aroundCalls = (connection, around) =>

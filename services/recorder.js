@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
+import { sum } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
+import { recoveryOf } from '../recording/recorderRecovery.js';
+import { findJournal, openJournal } from '../storage/journal.js';
+import { QUICK_ROWS, createTrackBuilder, passesCheckpoint } from '../storage/trackBuilder.js';
 import { formatDateTime } from '../utils/format.js';
-import { HOUR_MS } from '../utils/time.js';
-import { openJournal } from './recorderJournal.js';
-import { recoveryOf } from './recorderRecovery.js';
-import { QUICK_ROWS, createTrackBuilder, passesCheckpoint } from './trackBuilder.js';
+import { HOUR_MS, SECOND_MS } from '../utils/time.js';
 
 // 100 hours of fixes and pressures. At this size the track is saved and recording goes on in a new
 // one, which bounds the wait to open, trim or export a track.
@@ -28,16 +29,13 @@ const NO_TRACK = {
   writeError: null,
 };
 
-/** A state machine. `onSavedAside` gets the id of a track that was saved because it was full. */
-export function createRecorder(options) {
-  const { journals, builds, tracks, now, newId, onSavedAside, maxSamples = MAX_SAMPLES } = options;
-
+export function createRecorder({ database, library, now, newId, maxSamples = MAX_SAMPLES }) {
   /** What each event does in each phase. One that is not listed does nothing. */
   const PHASES = {
     // It is not known what storage holds. Samples may belong to a recording, so they are held.
     closed: { wake, open: recover, add: hold },
     idle: { start, offerNext },
-    recording: { add, tick, pause, save: stop, rollOver },
+    recording: { add, tick, pause, save: stop },
     // The app is off screen, and may not record there.
     paused: { unpause: resume, save },
     // An unfinished track waits for the user. A failed save may have left samples to write.
@@ -55,8 +53,9 @@ export function createRecorder(options) {
   let hasWrittenSinceTick = false;
 
   function adopt(next) {
-    [journal, builder] = [next, createTrackBuilder(next, builds.ofRecording(next))];
-    state.setState({ ...NO_TRACK, trackName: next.name, elapsedS: next.spanS() });
+    [journal, builder] = [next, createTrackBuilder(database, next)];
+    const spanMs = sum(next.segments, ({ startMs, endMs }) => Math.max(0, endMs - startMs));
+    state.setState({ ...NO_TRACK, trackName: next.name, elapsedS: spanMs / SECOND_MS });
   }
 
   /** Recording does not depend on them, so a failure is left for the next try. */
@@ -86,22 +85,21 @@ export function createRecorder(options) {
 
   async function recover() {
     launch.held ??= [];
-    const row = await journals.newestUnfinished();
-    const nowMs = launch.wokenMs ?? now();
-    const recovery =
-      row && recoveryOf(row.segments.at(-1), { nowMs, isTask: launch.wokenMs !== null });
+    const found = await findJournal(database);
+    const [nowMs, isTask] = [launch.wokenMs ?? now(), launch.wokenMs !== null];
+    const recovery = found ? recoveryOf(found.segments.at(-1), { nowMs, isTask }) : 'offer';
     const held = launch.held.splice(0);
-    if (!row || recovery === 'offer') return offer(row);
-    adopt(openJournal(row, journals));
+    if (recovery === 'offer') return offer(found);
+    adopt(found);
     if (recovery === 'newSegment') journal.beginSegment(nowMs);
     enter('recording');
-    await append(held);
+    await add(held);
   }
 
   /** Offers an unfinished track, or with none comes to rest. */
-  async function offer(row) {
-    if (!row) return enter('idle', NO_TRACK);
-    adopt(openJournal(row, journals));
+  async function offer(found) {
+    if (!found) return enter('idle', NO_TRACK);
+    adopt(found);
     // Keeps a weather watch's fixes out of the track.
     journal.changeSegment({ isClosed: true });
     await write();
@@ -111,44 +109,40 @@ export function createRecorder(options) {
   }
 
   async function offerNext() {
-    await offer(await journals.newestUnfinished().catch(() => null));
+    await offer(await findJournal(database).catch(() => null));
+  }
+
+  function newJournal() {
+    const next = openJournal(database, { id: newId(), name: formatDateTime(now()) });
+    next.beginSegment(now());
+    return next;
   }
 
   async function start() {
-    const next = openJournal({ id: newId(), name: formatDateTime(now()) }, journals);
-    next.beginSegment(now());
+    const next = newJournal();
     await next.write();
     adopt(next);
     enter('recording', { distanceM: 0, isTooShort: true });
+    database.holdReserve();
   }
 
-  async function append(samples) {
+  async function add(samples) {
     const isDue = passesCheckpoint(journal.rowCount(), journal.rowCount() + samples.length);
     journal.add(samples);
     journal.changeSegment({ endMs: now(), ...(!launch.isAttended && { unattendedMs: now() }) });
     const hasFix = samples.some(({ lat }) => lat !== null);
     if (hasFix || journal.unwrittenCount() > MOST_UNWRITTEN_PRESSURES) await write();
-    if (isDue && state.getState().phase === 'recording') await builder.catchUp().catch(() => {});
-  }
-
-  async function add(samples) {
-    await append(samples);
-    if (isFull()) await inTurn('rollOver')().catch(() => {});
-  }
-
-  function isFull() {
+    if (state.getState().phase !== 'recording' || state.getState().writeError) return;
     const isOld = now() - journal.segments[0].startMs >= LONGEST_TRACK_MS;
-    return journal.rowCount() >= (isOld ? maxSamples / 2 : maxSamples);
+    if (journal.rowCount() >= (isOld ? maxSamples / 2 : maxSamples)) await rollOver();
+    else if (isDue) await builder.catchUp().catch(() => {});
   }
 
-  async function rollOver() {
-    if (!isFull()) return;
-    const [full, fullBuilder] = [journal, builder];
-    await start();
+  function rollOver() {
     // If this fails, the full track is offered after the new one.
-    finish(full, fullBuilder)
-      .then((isKept) => isKept && onSavedAside?.(full.id))
-      .catch(() => {});
+    finish(journal, builder).then(library.namePlace, () => {});
+    adopt(newJournal());
+    return write();
   }
 
   async function tick() {
@@ -168,6 +162,7 @@ export function createRecorder(options) {
   function resume() {
     journal.beginSegment(now());
     enter('recording', { hasSaveFailed: false });
+    database.holdReserve();
     return write();
   }
 
@@ -176,25 +171,31 @@ export function createRecorder(options) {
     return save();
   }
 
+  /** Gives the track's id, or null if it is too short to keep. */
   async function finish(ended, itsBuilder, onProgress) {
     ended.changeSegment({ isClosed: true });
-    await ended.write();
+    async function attempt() {
+      await ended.write();
+      return (await library.save(await itsBuilder.finish(onProgress))) ? ended.id : null;
+    }
     // The second try starts from what is stored, which may be in a new file by then.
-    return itsBuilder.finish(onProgress).catch(() => itsBuilder.finish(onProgress));
+    return attempt().catch(attempt);
   }
 
   async function save() {
-    const [{ id, key }, hasShownFigures] = [journal, state.getState().isTooShort !== null];
-    enter('saving');
+    const hasShownFigures = state.getState().isTooShort !== null;
+    const keep = (change) =>
+      enter('interrupted', { hasSaveFailed: true, saveProgress: null, ...change });
     const onProgress = (share) => state.setState({ saveProgress: Math.floor(share * 100) / 100 });
+    enter('saving');
     try {
-      const isKept = await finish(journal, builder, onProgress);
-      if (!isKept && hasShownFigures) await tracks.remove(key());
-      if (isKept || hasShownFigures) await offerNext();
-      else enter('interrupted', { isTooShort: true, saveProgress: null });
-      return { trackId: isKept ? id : null };
+      const trackId = await finish(journal, builder, onProgress);
+      if (!trackId && hasShownFigures) await library.remove({ key: journal.key() });
+      if (trackId || hasShownFigures) await offerNext();
+      else keep({ isTooShort: true });
+      return { trackId };
     } catch (error) {
-      enter('interrupted', { hasSaveFailed: true, saveProgress: null });
+      keep();
       throw error;
     }
   }
@@ -202,7 +203,7 @@ export function createRecorder(options) {
   function discard() {
     enter('closed');
     return turns.runExclusive(() =>
-      tracks.remove(journal.key()).then(offerNext, (error) => {
+      library.remove({ key: journal.key() }).then(offerNext, (error) => {
         enter('interrupted');
         throw error;
       }),
@@ -212,6 +213,8 @@ export function createRecorder(options) {
   const handlerOf = (event) => PHASES[state.getState().phase][event];
   const atOnce = (event) => async (value) => (await handlerOf(event)?.(value)) ?? null;
   const inTurn = (event) => async () => handlerOf(event) && turns.runExclusive(atOnce(event));
+  // An unfinished track may be among those copied from a damaged file.
+  database.state.subscribe(({ damage }) => damage && inTurn('offerNext')());
 
   return {
     state,
@@ -223,8 +226,6 @@ export function createRecorder(options) {
       if (!launch.isAttended) atOnce('tick')();
       launch.isAttended = true;
     },
-    /** For when storage has gained tracks. */
-    offerNext: inTurn('offerNext'),
     start: inTurn('start'),
     /** Resolves once any fixes are on disk, or are held in memory with `writeError` set. */
     add: atOnce('add'),
