@@ -94,13 +94,13 @@ function fitAir(comparisons) {
 }
 
 /** The knots with their barometer's heights made true, going on from the `level` of the one before. */
-export function levelled(knots, comparisons, level) {
-  if (!comparisons.length) return knots.map((knot) => ({ ...knot, barometer: null }));
+export function levelled(knots, { isTrusted, failedS, comparisons }, level) {
+  if (!isTrusted || !comparisons.length) return knots.map((knot) => ({ ...knot, barometer: null }));
   const fit = fitAir(comparisons);
   const leftM = level ? level.excessM - excessAtM(fit, level.timeS, level.altM) : 0;
   return knots.map((knot) => {
     const { timeS, barometer } = knot;
-    if (!barometer) return knot;
+    if (!barometer || timeS < (failedS ?? timeS)) return { ...knot, barometer: null };
     const { altM } = barometer;
     const excessM =
       excessAtM(fit, timeS, altM) + (leftM && leftM * Math.exp((level.timeS - timeS) / RELEVEL_S));

@@ -11,7 +11,7 @@ const PARTING = { trustedM: 60, doubtedM: 25, count: 5 };
 // It is believed again once it has agreed for this long, or through such a climb.
 const PROOF = { durationS: 1500, climbM: 70 };
 
-export const NEW_TRUST = { isTrusted: true, comparisons: [] };
+export const NEW_TRUST = { isTrusted: true, failedS: null, comparisons: [] };
 
 function haveParted(comparisons, leastM) {
   const sound = comparisons.filter(({ biasM }) => biasM < leastM);
@@ -34,10 +34,10 @@ export function judgeBarometer(before, next) {
     ({ timeS }) => next.timeS - timeS < MEMORY_S,
   );
   if (haveParted(comparisons, before.isTrusted ? PARTING.trustedM : PARTING.doubtedM))
-    return { isTrusted: false, comparisons: [next] };
+    return { isTrusted: false, failedS: next.timeS, comparisons: [next] };
   const [first] = comparisons;
   const isProved =
     Math.abs(next.excessM - first.excessM) < PARTING.doubtedM &&
     (next.timeS - first.timeS > PROOF.durationS || Math.abs(next.altM - first.altM) > PROOF.climbM);
-  return { isTrusted: before.isTrusted || isProved, comparisons };
+  return { ...before, isTrusted: before.isTrusted || isProved, comparisons };
 }

@@ -1,4 +1,4 @@
-import { least, pairs, quantile, range, sum } from 'd3-array';
+import { extent, least, pairs, quantile, range, sum } from 'd3-array';
 import { clamp } from '../../../utils/clamp.js';
 import { medianOf } from '../median.js';
 
@@ -22,6 +22,7 @@ const LAND = { memoryM: 300, leastGrade: 0.02, leastNoiseM: 0.7 };
 const LEAP_PRICE = 4;
 // Errors do not fade evenly, so one may last longer by this share.
 const UNEVEN_SHARE = 0.2;
+const HILL_PER_JUMP = 1.5;
 // A jump this early is the receiver's cold start.
 const WARM_UP_S = 20;
 
@@ -103,13 +104,22 @@ function spoiledBy(jump, land) {
   const story = likeliestStory(jump, land);
   if (story.kind === 'lag') return story;
   const isBack = ({ fromS, toS, fromM, riseM, isJump }) => {
-    const left = (fromM + riseM - jump.fromM) / jump.sizeM;
-    if (fromS < jump.toS || toS - jump.toS > SPANS_S.at(-1)) return false;
-    return isJump && left < 0.5;
+    if (!isJump || fromS < jump.toS || toS - jump.toS > SPANS_S.at(-1)) return false;
+    const [before, left] = [fromM, fromM + riseM].map((altM) => (altM - jump.fromM) / jump.sizeM);
+    return left < 0.5 && Math.abs(left) < before;
   };
   const fadedS = story.toS + UNEVEN_SHARE * (story.toS - jump.toS);
   const back = land.steps.find(isBack);
   return back ? { fromS: jump.fromS, toS: back.toS + 1 } : { fromS: story.fromS, toS: fadedS };
+}
+
+/** A hill within the span stays if it is larger than an error of this size could make. */
+function withoutSpan(knots, fromS, toS, sizeM) {
+  const from = knots.findLast(({ timeS }) => timeS <= fromS) ?? knots[0];
+  const to = knots.find(({ timeS }) => timeS >= toS) ?? knots.at(-1);
+  const [lowM, highM] = extent([from.gps.altM, to.gps.altM]);
+  const isHill = ({ altM }) => Math.abs((altM - clamp(altM, lowM, highM)) / sizeM) > HILL_PER_JUMP;
+  return knots.filter(({ timeS, gps }) => timeS <= fromS || timeS >= toS || isHill(gps));
 }
 
 /** Of knots that have GPS heights, those that no jump has spoiled. */
@@ -121,7 +131,7 @@ export function withoutJumps(knots) {
     if (!step.isJump || step.fromS < explainedS) return;
     const jump = jumpAt(land.steps, first);
     const { fromS, toS } = spoiledBy(jump, land);
-    kept = kept.filter(({ timeS }) => timeS <= Math.min(fromS, jump.fromS) || timeS >= toS);
+    kept = withoutSpan(kept, Math.min(fromS, jump.fromS), toS, jump.sizeM);
     explainedS = toS;
   });
   return kept;

@@ -13,9 +13,9 @@ const BLEND = { durationS: 600, perSize: 2 };
 // The median over gusts, and the straight lines, cut each crest by this share of its bend over
 // two knots either side. A sharper corner than a road's is left as it is.
 const CREST = { share: 0.09, mostM: 0.5 };
-// A barometer's first heights wait for 20 minutes of GPS, which outlast a receiver that starts wrong,
+// A barometer's first heights wait for 24 minutes of GPS, which outvote ten that are wrong,
 // but for no more than 45 minutes.
-const FIRST_LEVEL = { knots: 240, mostBatches: 11 };
+const FIRST_LEVEL = { knots: 288, mostBatches: 11 };
 // A spoofed receiver gets no further than this.
 const NOWHERE_M = 50;
 
@@ -56,7 +56,7 @@ function settle(batches, { from, to, state }) {
   const terrain = judgeTerrain(before.terrain, screened);
   const fresh = screened.filter(({ timeS }) => timeS > (before.comparedS ?? -Infinity));
   const trust = compareSensors(fresh).reduce(judgeBarometer, before.trust);
-  const knots = levelled(screened, trust.isTrusted ? trust.comparisons : [], before.level);
+  const knots = levelled(screened, trust, before.level);
   const { heightsM, joinM, profile } = smoothHeights(
     before.profile,
     knots,

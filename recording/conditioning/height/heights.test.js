@@ -115,6 +115,18 @@ describe('by GPS alone', () => {
     check(name, climbs(150, 80, 10), HILL, { noise: 0.3 }, fault),
   );
 
+  test('nor is a second leap, which is not the end of the first', () => {
+    for (const fromS of range(430, 435))
+      check(
+        '',
+        climbs(0, 0, 5),
+        [driving(900)],
+        {},
+        leap(200, 3, 90, 170),
+        leap(130, 6, 45, fromS),
+      );
+  });
+
   test('nor is a slight cold start, or one after a silence', () => {
     const cold = (fromS, sizeM) =>
       gpsOff((second) => (second < fromS ? 0 : sizeM * Math.exp((fromS - second) / 15)));

@@ -24,8 +24,10 @@ function oddityOf(rows, at) {
   const usualMps = medianOf(ratesMps);
   const scatterMps = medianOf(ratesMps.map((rateMps) => Math.abs(rateMps - usualMps)));
   const oddMps = climbMps(rows, at) - usualMps || 0;
-  // After a repeat, a slow or frozen sensor is catching up. With no fix, it may be a lift.
-  const canStep = climbMps(rows, at - 1) !== 0 && rows[at].isFix && rows[at - 1]?.isFix;
+  // Among repeats, a slow or frozen sensor is catching up. With no fix, it may be a lift.
+  const repeats = (by) => climbMps(rows, at + by) === 0;
+  const catchesUp = repeats(-1) && (repeats(-2) || repeats(1));
+  const canStep = !catchesUp && rows[at].isFix && rows[at - 1]?.isFix;
   return {
     oddM: (oddMps * (rows[at].timeMs - rows[at - 1].timeMs)) / SECOND_MS,
     isStep:

@@ -44,6 +44,8 @@ export function withoutFaults(knots, from, faults) {
       const isInGap = timeS < gapUntilS;
       const gpsRepeats = repeatsOf(before.gpsRepeats, gps, barometer, timeS, FASTEST_WEATHER_MPS);
       const repeats = repeatsOf(before.repeats, barometer, gps, timeS, 0);
+      // The median after a freeze may still be half made of it.
+      const isStuck = repeats?.isStuck || before.repeats?.isStuck;
       const wavesM =
         isInGap && speedMps > TUNNEL.speedMps ? wavesOf(heightsNearM(knots, from + offset)) : 0;
       faults = { timeS, alongM, speedMps, gapUntilS, gpsRepeats, repeats };
@@ -58,7 +60,7 @@ export function withoutFaults(knots, from, faults) {
         steadyM,
         gps: gpsRepeats?.isStuck ? null : gps,
         barometer:
-          barometer && !repeats.isStuck
+          barometer && !isStuck
             ? { altM: barometer.altM, noiseM: barometer.noiseM + wavesM, isWind }
             : null,
         faults,

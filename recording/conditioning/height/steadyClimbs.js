@@ -36,12 +36,14 @@ export function steadyRisesM(knots) {
   const heightsM = bridgedHeightsM(knots, progress);
   const squares = cumsum(heightsM, (altM, at) => (altM - heightsM[at - 1]) ** 2);
   const riseM = (from, to) => Math.abs(heightsM[to] - heightsM[from]);
+  const runM = (from, to) => knots[to].alongM - knots[from].alongM;
   const risesM = knots.map(() => 0);
   for (const count of [...STEADY.counts, ...ON_THE_SPOT_COUNTS]) {
     for (let from = 0, to = count; to < knots.length; from++, to++) {
       const gainM = riseM(from, to);
       if (!(gainM > STEADY.leastM)) continue;
-      if (count >= ON_THE_SPOT_COUNTS[0] && knots[to].alongM - knots[from].alongM > gainM) continue;
+      const isTravelled = runM(from, to) > gainM;
+      if (isTravelled && count >= ON_THE_SPOT_COUNTS[0]) continue;
       const variance = (squares[to] - squares[from] - (gainM * gainM) / count) / (count - 1);
       if (
         gainM <
@@ -51,8 +53,11 @@ export function steadyRisesM(knots) {
         continue;
       const endsM = Math.min(riseM(from, from + count / 4), riseM(to - count / 4, to));
       if (endsM < STEADY.endShare * gainM) continue;
-      for (let at = from + 1; at <= to; at++)
+      for (let at = from + 1; at <= to; at++) {
+        // A rest on the way is no part of the climb.
+        if (isTravelled && !runM(at - 1, at)) continue;
         risesM[at] ||= (heightsM[Math.min(to, at + 2)] - heightsM[Math.max(from, at - 3)]) / 5;
+      }
     }
   }
   return risesM;

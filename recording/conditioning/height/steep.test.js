@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import * as fc from 'fast-check';
+import { altered } from '../../../simulation/outingLegs.js';
 import {
   BAROMETER,
   BOTH,
@@ -12,13 +13,15 @@ import {
   climbs,
   during,
   gpsOff,
+  leap,
+  outing,
   ramp,
   rolling,
   scatter,
   standing,
   walking,
 } from '../../../testing/outingRecipes.js';
-import { forAll } from '../../../testing/trackChecks.js';
+import { expectStats, forAll, statsOf } from '../../../testing/trackChecks.js';
 
 const lap = (lift) => [standing(90), lift, standing(40), at(13)(180, -lift.riseM)];
 const LAPS = range(3).flatMap(() => lap(at(4)(300, 450)));
@@ -65,8 +68,24 @@ describe('a ski day', () => {
         );
   });
 
-  test('counts no queue as moving', () =>
-    check('', { movingS: [3 * 480, 25] }, [...LAPS, standing(600)], BOTH));
+  test.each([NOISY, BOTH])('counts no queue as moving, with %j', (phone) =>
+    check('', { movingS: [3 * 480, 25] }, [...LAPS, standing(600)], phone),
+  );
+
+  test('loses no more of a lift than a jump of GPS height at its foot could explain', () => {
+    for (const fromS of [LAP_S + 40, LAP_S + 60])
+      check('', climbs(1350, 1350, 90), [...LAPS, standing(60)], NOISY, leap(45, 1, 420, fromS));
+  });
+
+  test('takes no peak from a pressure that freezes on a run, and catches up', () => {
+    const samples = outing(LAPS, BOTH).filter((_, second) => second % 4);
+    const { pressureHpa } = samples[330];
+    for (const end of range(420, 426))
+      expectStats(
+        statsOf(altered(samples, () => ({ pressureHpa }), 330, end)),
+        climbs(1350, 1350, 25),
+      );
+  });
 });
 
 describe('on the spot', () => {
@@ -109,6 +128,12 @@ describe('a sound barometer', () => {
 
   test('keeps what was climbed before the first fix', () =>
     check('', climbs(150, 80, 7), HILL, BOTH, during(0, 800, NO_FIX)));
+
+  test('takes no climb from a door, though a reading repeats just before it', () => {
+    const door = (second) => (Math.abs(second - 330) < 30 ? 30 : 0);
+    const offM = (second) => (second === 300 ? offM(299) : door(second) + 0.1 * Math.sin(second));
+    check('', climbs(0, 0, 0), [walking(900)], BAROMETER, barometerOff(offM));
+  });
 
   test('takes no climb from a window that is opened and shut again and again', () => {
     const window = barometerOff((second) => (second % 240 > 120 ? 15 : 0));

@@ -19,7 +19,7 @@ export function heldSpeedsMps({ intervalsS }, { reportedMps, scales, trust }, { 
   });
   const heldMps = rawMps.map((_, index) => {
     const heldS = reportedMps[index] ? HELD.distanceM / speedsMps[index] : Infinity;
-    const reach = Math.floor(Math.min(heldS, HELD.longestS) / intervalsS[index] + 1 / 3) || 1;
+    const reach = Math.round(Math.min(heldS, HELD.longestS) / intervalsS[index]) || 1;
     // At the ends the window leans inwards.
     const first = Math.max(0, Math.min(index - reach, rawMps.length - 2 * reach - 1));
     return medianOf(rawMps.slice(first, first + 2 * reach + 1));

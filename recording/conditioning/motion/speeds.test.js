@@ -53,6 +53,16 @@ describe('speed', () => {
       });
   });
 
+  test('ignores a frozen position that catches up, with uneven fixes and no speeds', () => {
+    const ride = altered(outingAlong([{ durationS: 400, speedMs: 6 }], { noise: 1 }), NO_DOPPLER);
+    const behind = (_, second) => {
+      const { lat, lon } = ride[second < 210 ? 200 : second - 4];
+      return { lat, lon };
+    };
+    const frozen = altered(ride, behind, 200, 212);
+    expectStats(statsOf(frozen.filter((_, second) => second % 3)), { maxSpeedMs: [6, 2] });
+  });
+
   test('is steady for a steady walk, with or without reported speeds', () => {
     const walk = outingAlong([{ durationS: 600, speedMs: 1.4 }], { noise: 1 });
     expectStats(statsOf(walk), { maxSpeedMs: [1.4, 0.13] });
