@@ -42,7 +42,7 @@ export function createServices(device) {
     /** What the first screen waits for. */
     async launch() {
       await load();
-      if (weather.state.getState().lastLoggedMs !== null) return;
+      if (weather.state.getState().historyFromMs !== null) return;
       await weather.add(device.edition.takeEarlierSamples());
     },
 

@@ -1,40 +1,33 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { fromLevelHpa } from '../sensing/atmosphere.js';
 import { createWeatherStore } from '../storage/weatherStore.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/time.js';
-import * as edits from '../weather/edits.js';
-import { chartRuns, curvePoints, rowOf } from '../weather/history.js';
-import { currentPressureHpa } from '../weather/readings/recentSamples.js';
-import { correctedHpa, readOut } from '../weather/readOut.js';
-import { NEW_STATION, addSample, watchForStorm } from '../weather/station.js';
+import { MINUTE_MS, SECOND_MS } from '../utils/time.js';
+import { dismiss, followStorm } from '../weather/alerts/stormAlert.js';
+import { correctedHpa } from '../weather/altimeter/altimeter.js';
+import { calibrate, resetCalibration } from '../weather/altimeter/calibration.js';
+import { chartRuns, rowOf, seaLevelPoints } from '../weather/history.js';
+import { answerHeight, undoAnswer } from '../weather/looks/answer.js';
+import { readOut } from '../weather/readOut.js';
+import { NEW_STATION, addSample } from '../weather/station.js';
 import { fromStoredState, toStoredState } from '../weather/storedState.js';
-import { GAP_MS, HISTORY_MS, locate, since } from '../weather/timeSeries.js';
-import { hasNews, viewOf } from '../weather/view.js';
+import { GAP_MS, HISTORY_MS, locate } from '../weather/timeSeries.js';
+import { hasNews, viewOf, withOpenMinute } from '../weather/view.js';
 
-// A station is rebuilt from the 3 hours of its tendency, and the end of the curve stored before them.
-const REBUILT_MS = 4 * HOUR_MS;
+// A station is rebuilt from a little more than the 3 hours of its tendency.
+const REBUILT_ROWS = 240;
 // A look, or a runtime started for one batch, may end at any moment. So its first minute is
 // estimated and saved again this often, and as soon as it has a fix.
 const URGENT_EVERY_MS = 5 * SECOND_MS;
-
-const nothingUnsaved = () => ({ edits: [], rows: [], curve: [] });
 
 /** The barometer's estimate, warnings and history, kept in the database. See docs/barometer.md. */
 export function createWeatherLog({ database, now, alertSettings, onAlert, onQuestion }) {
   const store = createWeatherStore(database);
   const turns = new Mutex();
-  let station = NEW_STATION;
-  let [view, lastUpdate, restoredMs] = [null, null, null];
-  let unsaved = nothingUnsaved();
-  const state = createStore(() => ({
-    ...readOut(station, view, false, 0),
-    historyFromMs: null,
-    lastLoggedMs: null,
-    revision: 0,
-    writeFailed: false,
-  }));
+  let [station, view, viewKey, restoredMs] = [NEW_STATION, null, null, null];
+  const stored = { historyFromMs: null, revision: 0, writeFailed: false };
+  const state = createStore(() => ({ ...readOut(station, view, false, 0), ...stored }));
+  const corrected = (sensorHpa) => correctedHpa(station.calibration, sensorHpa);
 
   function refresh() {
     const shown = state.getState();
@@ -45,69 +38,53 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
 
   async function restore() {
     if (restoredMs !== null) return;
-    const { storedState, looks, ...span } = await store.load();
-    const lastRows = () => store.rows(span.lastLoggedMs - REBUILT_MS);
-    station = await fromStoredState(storedState, JSON.parse(looks), lastRows);
-    [view, restoredMs, unsaved] = [station.open && viewOf(station), now(), nothingUnsaved()];
-    state.setState(span);
+    const { storedState, looks, historyFromMs } = await store.load();
+    const lastRows = () => store.lastRows(REBUILT_ROWS);
+    station = await fromStoredState(storedState, looks, lastRows);
+    [view, restoredMs] = [station.open && viewOf(station), now()];
+    state.setState({ historyFromMs });
     refresh();
   }
 
   async function save() {
     // Counted from the last closed minute, so that one reading with a wild time deletes nothing.
     const keepFromMs = (station.settled?.minute ?? station.open).startMs - HISTORY_MS;
-    const openRow = rowOf(station.open.startMs, currentPressureHpa(station.readings), view);
-    const rows = [...unsaved.rows, openRow];
-    const write = () =>
-      store.save({ ...unsaved, rows, storedState: toStoredState(station), keepFromMs });
+    const kept = (items) => items.filter(({ timeMs }) => timeMs >= keepFromMs);
+    const { unsaved, looks } = station;
+    const write = () => store.save(unsaved, toStoredState(station), keepFromMs);
     // Stored state that could not be read is not written over.
     const span = restoredMs !== null && (await write().catch(() => null));
-    if (span) unsaved = nothingUnsaved();
-    else for (const key of ['rows', 'curve']) unsaved[key] = since(unsaved[key], keepFromMs);
+    const left = span ? NEW_STATION.unsaved : { ...unsaved, rows: kept(unsaved.rows) };
+    station = { ...station, looks: kept(looks), unsaved: left };
     state.setState(({ revision }) => ({ ...span, revision: revision + 1, writeFailed: !span }));
-  }
-
-  function takeIn(samples, nowMs) {
-    for (const sample of samples) {
-      if (!Number.isFinite(sample?.timeMs)) continue;
-      // Nothing is measured in the future: that is a wild time, or GPS ahead of the phone's clock.
-      const timeMs = Math.floor(Math.min(sample.timeMs, nowMs));
-      const next = addSample(station, { ...sample, timeMs });
-      station = next.station;
-      if (next.droppedMs) unsaved.edits.push(['dropRow', next.droppedMs]);
-      if (!next.row) continue;
-      unsaved.rows.push(next.row);
-      unsaved.curve.push(...next.curve);
-    }
   }
 
   /** Brings the estimate, the warnings and the database up to date, if that is due. */
   async function update(isEdit) {
     const { open, readings } = station;
-    if (!open) return;
     const { stormAlert, stormSensitivity } = alertSettings();
-    const [timeMs, hasFix] = [now(), readings.fixes.length > 0];
-    const isUrgent = hasNews(station) || timeMs - restoredMs < MINUTE_MS;
-    const isStale =
-      hasFix !== lastUpdate?.hasFix || Math.abs(timeMs - lastUpdate.timeMs) >= URGENT_EVERY_MS;
-    const isSame = open.startMs === lastUpdate?.startMs && stormAlert === lastUpdate.stormAlert;
-    if (!isEdit && isSame && !(isUrgent && isStale)) return;
+    const isUrgent = hasNews(station) || now() - restoredMs < MINUTE_MS;
+    const beat = Math.floor((now() - open.startMs) / URGENT_EVERY_MS);
+    const key = String([open.startMs, stormAlert, isUrgent && [beat, readings.fixes.length > 0]]);
+    if (!isEdit && key === viewKey) return;
 
-    lastUpdate = { timeMs, startMs: open.startMs, hasFix, stormAlert };
-    view = viewOf(station);
-    const raised = stormAlert ? watchForStorm(station, view, stormSensitivity) : null;
-    if (raised) station = { ...station, warnings: raised.warnings };
+    [view, viewKey] = [viewOf(station), key];
+    const canTell = stormAlert && !view.look.isInCabin && (view.look.gps || !view.isEarly);
+    const { alert, question, ...warnings } = canTell
+      ? followStorm(station.warnings, view, stormSensitivity)
+      : station.warnings;
+    station = { ...station, warnings };
     refresh();
     await save();
-    return raised;
+    return { alert, question };
   }
 
-  async function run(job, isEdit) {
+  async function run(nextStation, isEdit = true) {
     const raised = await turns.runExclusive(async () => {
       // With no database the live figures still work, and `writeFailed` tells of the rest.
       await restore().catch(() => {});
-      job();
-      return update(isEdit);
+      station = nextStation(station);
+      return station.open && update(isEdit);
     });
     try {
       if (raised?.alert) await onAlert(raised.alert);
@@ -117,85 +94,64 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
     }
   }
 
-  const edit = (change) => run(() => (station = change(station)), true);
+  // Nothing is measured in the future: that is a wild time, or GPS ahead of the phone's clock.
+  const takeIn = (earlier, sample) =>
+    Number.isFinite(sample?.timeMs)
+      ? addSample(earlier, { ...sample, timeMs: Math.floor(Math.min(sample.timeMs, now())) })
+      : earlier;
 
-  /** Takes a field out of the rows from `fromMs` on, stored or not. */
-  function forget(editName, field, fromMs) {
-    unsaved.edits.push([editName, fromMs]);
-    for (const row of since(unsaved.rows, fromMs)) row[field] = null;
+  /** The stored rows and the open minute's, which is stored only once the next has borne its time out. */
+  function withNewest(rows) {
+    if (!(now() - station.open?.startMs <= GAP_MS)) return rows;
+    const newest = rowOf(withOpenMinute(station), station.calibration);
+    return [...rows.filter(({ timeMs }) => timeMs < newest.timeMs), newest];
   }
 
-  async function seaLevelPoints(fromMs) {
-    if (!view || view.zeroHpa === null) return [];
-    // What may yet turn out otherwise is not drawn, so that the past does not move.
-    const live = curvePoints(view, station.looks, Infinity).filter(({ isInDoubt }) => !isInDoubt);
-    const recent = [...unsaved.curve, ...live];
-    const stored = (await store.curve(fromMs)).filter(
-      ({ timeMs }) => !(timeMs >= recent[0]?.timeMs),
-    );
-    return since([...stored, ...recent], fromMs).map(({ timeMs, weatherHpa }) => ({
-      timeMs,
-      pressureHpa: fromLevelHpa(weatherHpa + view.zeroHpa + view.altimeter.shiftHpa),
-    }));
-  }
-
-  function corrected(rows) {
-    for (const row of rows) row.pressureHpa = correctedHpa(station, row.pressureHpa);
-    return rows;
+  function atSeaLevel(rows) {
+    if (!view) return [];
+    const { zeroHpa, shiftHpa } = view.altimeter;
+    return seaLevelPoints(rows, [...station.looks, { ...view.look, zeroHpa }], shiftHpa);
   }
 
   return {
     state,
     /** Between estimates, the shown figures follow the readings and the clock only by this. */
     refresh,
-    correctedHpa: (sensorHpa) => correctedHpa(station, sensorHpa),
+    correctedHpa: corrected,
     open: () => turns.runExclusive(restore),
-    add: (samples) => run(() => takeIn(samples, now()), false),
-    calibrate: (known) => edit(() => edits.calibrate(station, known, now())),
-    dismissWarning: () => edit(edits.dismissWarning),
-
-    resetCalibration: () =>
-      edit(() => {
-        forget('forgetCalibration', 'knownAltM', 0);
-        return edits.resetCalibration(station);
-      }),
+    add: (samples) => run(() => samples.reduce(takeIn, station), false),
+    calibrate: (known) => run(() => calibrate(station, known, now())),
+    resetCalibration: () => run(resetCalibration),
+    dismissWarning: () => run(() => ({ ...station, warnings: dismiss(station.warnings) })),
+    undoAnswer: () => run(() => (station.answer ? undoAnswer(station) : station)),
 
     /** Whether the phone is as high as at the time that the question, or else the verdict, names. */
     answerHeight: (isSame) =>
-      edit(() => {
+      run(() => {
         const { question, tendency } = state.getState();
         const asked = [question, tendency].find((one) => ['goneUp', 'ifLevel'].includes(one?.kind));
-        return asked ? edits.answerHeight(station, asked.fromMs, isSame) : station;
+        return asked ? answerHeight(station, view.look, asked.fromMs, isSame) : station;
       }),
 
-    undoAnswer: () =>
-      edit(() => {
-        if (!station.answer) return station;
-        forget('forgetLooks', 'look', station.answer.timeMs);
-        return edits.undoAnswer(station);
-      }),
+    async chart(spanMs, kind) {
+      const rows = withNewest(await store.chartRows(kind, now() - spanMs, now()));
+      const measured = ({ timeMs, pressureHpa }) => ({
+        timeMs,
+        pressureHpa: corrected(pressureHpa),
+      });
+      return chartRuns(kind === 'seaLevel' ? atSeaLevel(rows) : rows.map(measured));
+    },
 
-    chart: (spanMs, kind) =>
-      turns.runExclusive(async () => {
-        const toMs = now();
-        const points =
-          kind === 'seaLevel'
-            ? await seaLevelPoints(toMs - spanMs)
-            : corrected(await store.measured(toMs - spanMs, spanMs));
-        // A clock that was set back leaves rows ahead of it.
-        return chartRuns(points.filter(({ timeMs }) => timeMs <= toMs));
-      }),
-
-    history: () =>
-      turns.runExclusive(async () => {
-        const fromMs = now() - HISTORY_MS;
-        const curve = await seaLevelPoints(fromMs - GAP_MS);
-        return corrected(await store.rows(fromMs)).map(({ timeMs, pressureHpa, ...row }) => {
-          const altM = row.knownAltM ?? row.altM;
-          const near = altM !== null && curve.length > 0 && locate(curve, timeMs, 'pressureHpa');
-          const seaLevelHpa = near.nearestMs <= GAP_MS / 2 ? near.value : null;
-          return { timeMs, pressureHpa, seaLevelHpa, altM };
-        });
-      }),
+    async history() {
+      const rows = withNewest(await store.rowsSince(now() - HISTORY_MS));
+      const curve = atSeaLevel(rows);
+      return rows.map(({ timeMs, pressureHpa, ...row }) => {
+        const altM = row.knownAltM ?? row.altM;
+        // Formats 1 and 2 stored the curve in every fifth row.
+        const near = altM !== null && curve.length > 0 && locate(curve, timeMs, 'pressureHpa');
+        const seaLevelHpa = near.nearestMs <= GAP_MS / 2 ? near.value : null;
+        return { timeMs, pressureHpa: corrected(pressureHpa), seaLevelHpa, altM };
+      });
+    },
   };
 }

@@ -88,7 +88,8 @@ test('the pressure history and the calibration are there', async () => {
   const history = await log.history();
   expect(history).toHaveLength(rowCount);
   expect(history.at(-1)).toMatchObject(lastRow);
-  expect(await createWeatherStore(database).curve(0)).toHaveLength(curvePointCount);
+  const stored = await createWeatherStore(database).rowsSince(0);
+  expect(stored.filter(({ weatherHpa }) => weatherHpa !== null)).toHaveLength(curvePointCount);
 });
 
 test('every setting is there, and none is at its default', async () => {

@@ -1,83 +1,87 @@
+import { strFromU8, strToU8 } from 'fflate';
+
 // Old rows go a few at a time, so that a few minutes with the clock years ahead can't wipe the log.
 const SPARE_DELETIONS = 30;
+// Each slice of a chart keeps its lowest and highest row. Two of a week's are shorter than a gap.
+const CHART_SLICES = 2100;
 
 const SAVE_ROWS = `
-  INSERT INTO weather_history (time_ms, pressure_hpa, alt_m, known_alt_m, look)
+  REPLACE INTO weather_history (time_ms, pressure_hpa, alt_m, known_alt_m, weather_hpa, look)
   SELECT value ->> 'timeMs', round(value ->> 'pressureHpa', 3), round(value ->> 'altM', 1),
-    round(value ->> 'knownAltM', 1), value ->> 'look'
-  FROM json_each(?) WHERE true
-  ON CONFLICT DO UPDATE SET pressure_hpa = excluded.pressure_hpa, alt_m = excluded.alt_m,
-    known_alt_m = excluded.known_alt_m, look = excluded.look`;
-const SAVE_CURVE = `
-  UPDATE weather_history SET weather_hpa = round(point.value ->> 'weatherHpa', 3)
-  FROM json_each(?) AS point WHERE time_ms = point.value ->> 'timeMs'`;
+    round(value ->> 'knownAltM', 1), round(value ->> 'weatherHpa', 3), value ->> 'look'
+  FROM json_each(?)`;
 const PRUNE = `
   DELETE FROM weather_history WHERE time_ms IN
     (SELECT time_ms FROM weather_history WHERE time_ms < ? ORDER BY time_ms LIMIT ?)`;
-// Each takes a time.
 const EDITS = {
-  dropRow: 'DELETE FROM weather_history WHERE time_ms = ?',
-  forgetLooks: 'UPDATE weather_history SET look = NULL WHERE time_ms >= ?',
-  forgetCalibration: 'UPDATE weather_history SET known_alt_m = NULL WHERE time_ms >= ?',
+  forgetEstimate:
+    'UPDATE weather_history SET alt_m = NULL, known_alt_m = NULL, weather_hpa = NULL, look = NULL',
+  forgetCalibration:
+    'UPDATE weather_history SET known_alt_m = NULL, weather_hpa = iif(alt_m NOT NULL, weather_hpa, NULL)',
 };
-const SPAN = `(SELECT min(time_ms) FROM weather_history) AS historyFromMs,
-  (SELECT max(time_ms) FROM weather_history) AS lastLoggedMs`;
-// Each slice of a chart keeps its lowest and highest row. Two of a week's are shorter than a gap.
-const CHART_SLICES = 2100;
-const SINCE = 'FROM weather_history WHERE time_ms >= ?';
-const extremes = (pick) =>
-  `SELECT time_ms, ${pick}(pressure_hpa) AS pressure_hpa ${SINCE} GROUP BY CAST(time_ms / ? AS INTEGER)`;
+const LOAD = `
+  SELECT (SELECT json FROM weather_state) AS state,
+    (SELECT min(time_ms) FROM weather_history) AS historyFromMs,
+    (SELECT json_group_array(json(look)) FROM weather_history WHERE json_valid(look)) AS looks`;
+const ROWS_AS_JSON = `json_group_array(json_object('timeMs', time_ms, 'pressureHpa', pressure_hpa,
+  'altM', alt_m, 'knownAltM', known_alt_m, 'weatherHpa', weather_hpa, 'look', look))`;
+const CHART_COLUMNS = { measured: 'pressure_hpa', seaLevel: 'weather_hpa' };
+
+// As text, a covariance would be four times the size. With fewer bits, it would not stay positive.
+function pack(key, value) {
+  if (key !== 'filter') return value;
+  const half = new Float64Array(value.covariance.flatMap((row, i) => row.slice(0, i + 1)));
+  return { means: value.means, lowerHalf: btoa(strFromU8(new Uint8Array(half.buffer), true)) };
+}
+
+function unpack(key, value) {
+  if (!value?.lowerHalf) return value;
+  const half = new Float64Array(strToU8(atob(value.lowerHalf), true).buffer);
+  const at = (i, j) => (j <= i ? half[(i * (i + 1)) / 2 + j] : at(j, i));
+  return { ...value, covariance: value.means.map((_, i, all) => all.map((__, j) => at(i, j))) };
+}
 
 export function createWeatherStore(database) {
-  async function select(fields, rows, parameters) {
-    const { json } = await database.read((sql) =>
-      sql.getFirstAsync(
-        `SELECT json_group_array(json_object('timeMs', time_ms, ${fields})) AS json
-         FROM (${rows} ORDER BY time_ms)`,
-        parameters,
-      ),
-    );
-    return JSON.parse(json);
+  const first = (query, values) => database.read((sql) => sql.getFirstAsync(query, values));
+
+  async function rowsWhere(condition, values) {
+    const rows = `SELECT * FROM weather_history WHERE ${condition} ORDER BY time_ms`;
+    return JSON.parse((await first(`SELECT ${ROWS_AS_JSON} AS json FROM (${rows})`, values)).json);
   }
 
   return {
-    /** The saved state and the looks, as JSON, and the log's span. */
-    load: () =>
-      database.read((sql) =>
-        sql.getFirstAsync(
-          `SELECT (SELECT json FROM weather_state) AS storedState, ${SPAN},
-             (SELECT json_group_array(json(look)) FROM weather_history WHERE json_valid(look)) AS looks`,
-          [],
-        ),
-      ),
+    async load() {
+      const { state, looks, historyFromMs } = await first(LOAD, []);
+      // A state that can't be read is rebuilt from the rows.
+      const storedState = await (async () => JSON.parse(state, unpack))().catch(() => null);
+      return { storedState: storedState ?? {}, looks: JSON.parse(looks), historyFromMs };
+    },
 
-    /** The rows already stored first undergo the `edits`, each `[name, timeMs]`. Gives the log's span. */
-    save: ({ edits, rows, curve, storedState, keepFromMs }) =>
+    save: ({ rows, edits }, storedState, keepFromMs) =>
       database.write(async (sql) => {
-        for (const [name, timeMs] of edits) await sql.runAsync(EDITS[name], [timeMs]);
         await sql.runAsync(SAVE_ROWS, [JSON.stringify(rows)]);
-        if (curve.length) await sql.runAsync(SAVE_CURVE, [JSON.stringify(curve)]);
+        for (const { name, fromMs, toMs } of edits)
+          await sql.runAsync(`${EDITS[name]} WHERE time_ms BETWEEN ? AND ?`, [fromMs, toMs]);
         await sql.runAsync(PRUNE, [keepFromMs, rows.length + SPARE_DELETIONS]);
-        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [storedState]);
-        return sql.getFirstAsync(`SELECT ${SPAN}`, []);
+        const json = JSON.stringify(storedState, pack);
+        await sql.runAsync('REPLACE INTO weather_state (id, json) VALUES (1, ?)', [json]);
+        return sql.getFirstAsync('SELECT min(time_ms) AS historyFromMs FROM weather_history', []);
       }),
 
-    rows: (fromMs) =>
-      select(
-        "'pressureHpa', pressure_hpa, 'altM', alt_m, 'knownAltM', known_alt_m, 'weatherHpa', weather_hpa",
-        `SELECT * ${SINCE}`,
-        [fromMs],
-      ),
+    rowsSince: (fromMs) => rowsWhere('time_ms >= ?', [fromMs]),
 
-    measured: (fromMs, spanMs) =>
-      select("'pressureHpa', pressure_hpa", `${extremes('min')} UNION ${extremes('max')}`, [
-        fromMs,
-        spanMs / CHART_SLICES,
-        fromMs,
-        spanMs / CHART_SLICES,
+    lastRows: (count) =>
+      rowsWhere('time_ms IN (SELECT time_ms FROM weather_history ORDER BY 1 DESC LIMIT ?)', [
+        count,
       ]),
 
-    curve: (fromMs) =>
-      select("'weatherHpa', weather_hpa", `SELECT * ${SINCE} AND weather_hpa NOT NULL`, [fromMs]),
+    chartRows(kind, fromMs, toMs) {
+      const [lowest, highest] = ['min', 'max'].map(
+        (pick) => `SELECT time_ms FROM (SELECT time_ms, ${pick}(${CHART_COLUMNS[kind]})
+          FROM weather_history WHERE time_ms BETWEEN ? AND ? GROUP BY CAST(time_ms / ? AS INTEGER))`,
+      );
+      const values = [fromMs, toMs, (toMs - fromMs) / CHART_SLICES];
+      return rowsWhere(`time_ms IN (${lowest} UNION ${highest})`, [...values, ...values]);
+    },
   };
 }

@@ -1,5 +1,5 @@
 // pressure_hpa is the sensor's own reading. weather_hpa is the weather curve, which has no fixed
-// zero; it is filled in about every fifth row, once later readings can no longer improve it.
+// zero: the looks give it one. It is null where the height was too unsure.
 export const WEATHER_TABLES = `
   CREATE TABLE weather_history (
     time_ms INTEGER PRIMARY KEY,

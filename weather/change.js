@@ -7,8 +7,8 @@ import { tideChangeHpa } from './tide.js';
 
 export const TENDENCY_SPAN_MS = 3 * HOUR_MS;
 export const SHORTEST_SPAN_MS = HOUR_MS;
-/** Paces (see paceHpa): the most of calm weather, the least of a gale's, and the most of any. */
-export const PACE_HPA = { steady: 1, severe: 3.6, fastest: 15 };
+/** Paces (see paceHpa): the most of calm weather, a few floors', a gale's, and the most of any. */
+export const PACE_HPA = { steady: 1, jump: 2.5, severe: 3.6, fastest: 15 };
 // With an end of its range farther off than this, a figure could be a whole pace wrong.
 const WIDE_REACH_HPA = 1.5;
 
@@ -36,16 +36,6 @@ export function paceHpa({ changeHpa, tideHpa, fromMs, toMs }, hpa = changeHpa) {
 export const isWide = ({ changeHpa, lowHpa, highHpa }) =>
   Math.max(changeHpa - lowHpa, highHpa - changeHpa) > WIDE_REACH_HPA;
 
-/** The end of the range that is farther from no change. */
-export const farEndHpa = (change) =>
-  paceHpa(change, change.lowHpa) + paceHpa(change, change.highHpa) > 0
-    ? change.highHpa
-    : change.lowHpa;
-
-/** Whether its range is wide and hardly leans either way, and so says nothing. */
-export function isBlank(change) {
-  const [low, high] = [change.lowHpa, change.highHpa].map((hpa) => paceHpa(change, hpa));
-  return (
-    isWide(change) && Math.max(-low, high) < Math.max(PACE_HPA.steady, 2 * Math.min(-low, high))
-  );
-}
+/** Whether its range holds a gale's pace either way, and so says nothing. */
+export const isBlank = (change) =>
+  Math.min(-paceHpa(change, change.lowHpa), paceHpa(change, change.highHpa)) >= PACE_HPA.severe;

@@ -1,35 +1,59 @@
-import { toLevelHpa } from '../sensing/atmosphere.js';
+import { groups, sort } from 'd3-array';
+import { fromLevelHpa } from '../sensing/atmosphere.js';
 import { thinRun } from '../utils/thinRun.js';
-import { HOUR_MS } from '../utils/time.js';
-import { altitudeAt } from './altimeter/altimeter.js';
-import { chartPoints } from './estimate/curve.js';
-import { GAP_MS } from './timeSeries.js';
+import { altimeterOf, altitudeAt } from './altimeter/altimeter.js';
+import { lookOf } from './looks/look.js';
+import { GAP_MS, byTime } from './timeSeries.js';
 
-/** A row of the history, with the sensor's own pressure and the altitude with and without calibration. */
-export function rowOf(timeMs, pressureHpa, { altimeter: { gps, best } }) {
-  const [altM, bestM] = [gps, best].map((setting) => altitudeAt(setting, toLevelHpa(pressureHpa)));
-  return { timeMs, pressureHpa, altM, knownAltM: best === gps ? null : bestM };
+/** The history's row for the estimate's minute. */
+export function rowOf(estimate, calibration) {
+  const look = lookOf(estimate);
+  const { gps, best, zeroHpa } = altimeterOf(look, calibration);
+  return {
+    timeMs: look.timeMs,
+    pressureHpa: fromLevelHpa(look.levelHpa),
+    altM: altitudeAt(gps, look.levelHpa),
+    knownAltM: best === gps ? null : altitudeAt(best, look.levelHpa),
+    weatherHpa: zeroHpa === null ? null : look.curveHpa,
+    look: look.isInCabin ? null : { ...look, zeroHpa },
+  };
 }
 
-/** The estimate's curve as it is stored. Each point keeps the height of a look an hour on. */
-export const curvePoints = ({ estimate, look }, looks, untilMs) =>
-  chartPoints(estimate, untilMs).flatMap(({ timeMs, weatherHpa, isInDoubt }) => {
-    const isOwn = (one) =>
-      one.timeMs >= timeMs + HOUR_MS && one.timeMs <= look.timeMs && one.chartHpa !== null;
-    const { chartHpa } = looks.find(isOwn) ?? look;
-    return chartHpa === null ? [] : { timeMs, weatherHpa: weatherHpa + chartHpa, isInDoubt };
+/** The station with a row for its settled minute, which may also be kept as a look. */
+export function logMinute(station, isLook) {
+  const { settled, calibration, looks, unsaved } = station;
+  const row = { ...rowOf(settled, calibration), ...(!isLook && { look: null }) };
+  const rows = [...unsaved.rows, row];
+  return { ...station, looks: looks.concat(row.look ?? []), unsaved: { ...unsaved, rows } };
+}
+
+/** The station with an edit (see weatherStore.js) for the rows from `fromMs` to the open one. */
+export function withEdit(station, name, fromMs) {
+  const edits = [...station.unsaved.edits, { name, fromMs, toMs: station.open?.startMs ?? 0 }];
+  return { ...station, unsaved: { ...station.unsaved, edits } };
+}
+
+/**
+ * The stored curve's points at sea level. Each takes its zero from a look about an hour later, when
+ * GPS has settled, and then never moves. `shiftHpa` is the calibration's, and moves them all.
+ */
+export function seaLevelPoints(curve, looks, shiftHpa) {
+  const marks = sort(looks, (look) => look.timeMs);
+  return curve.flatMap(({ timeMs, weatherHpa }) => {
+    const index = Math.min(byTime.left(marks, timeMs), marks.length - 1);
+    const [own, next] = [marks[index], marks[index + 1]];
+    const zeroHpa = (next?.arrivalTimeMs <= timeMs ? next.zeroHpa : null) ?? own.zeroHpa;
+    if (weatherHpa === null || zeroHpa === null || (index > 0 && own.arrivalTimeMs > timeMs))
+      return [];
+    return { timeMs, pressureHpa: fromLevelHpa(weatherHpa + zeroHpa + shiftHpa) };
   });
+}
 
 /** Points in time order, as unbroken runs that are thinned for drawing and keep their extremes. */
 export function chartRuns(points) {
-  const runs = [];
-  let lastMs = -Infinity;
-  for (const { timeMs, pressureHpa } of points) {
-    if (timeMs - lastMs > GAP_MS) runs.push([]);
-    runs.at(-1).push({ x: timeMs, y: pressureHpa });
-    lastMs = timeMs;
-  }
-  return runs.map((run) =>
-    thinRun(run, lastMs - points[0].timeMs).map(({ x, y }) => ({ timeMs: x, pressureHpa: y })),
-  );
+  let gaps = 0;
+  const runOf = (point, i) => (point.timeMs - points[i - 1]?.timeMs > GAP_MS ? ++gaps : gaps);
+  const thin = (run) => thinRun(run, points.at(-1).timeMs - points[0].timeMs);
+  const toXy = (point) => ({ point, x: point.timeMs, y: point.pressureHpa });
+  return groups(points, runOf).map(([, run]) => thin(run.map(toXy)).map(({ point }) => point));
 }

@@ -14,7 +14,7 @@ import {
   useWeather,
 } from '../../hooks/index.js';
 import { formatDateTime, formatMeasure } from '../../utils/format.js';
-import { STORM_FALL_HPA } from '../../weather/alerts/stormSigns.js';
+import { STORM_FALL_HPA } from '../../weather/alerts/stormAlert.js';
 import { Card } from '../Card.jsx';
 import { Notice } from '../Notice.jsx';
 import { ProblemNotice } from '../ProblemNotice.jsx';

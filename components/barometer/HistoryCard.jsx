@@ -90,13 +90,13 @@ function PastAlerts() {
 export function HistoryCard() {
   const [chosen, setChosen] = useState({});
   const [nowMs, fromMs] = [useMinuteMs(), useWeather('historyFromMs')];
-  const [source, shiftHpa] = [useWeather('heightSource'), useWeather('chartShiftHpa')];
+  const [isCharted, shiftHpa] = [useWeather('isCharted'), useWeather('chartShiftHpa')];
   const shift = formatChange('pressureChange', shiftHpa, useSettings());
   const {
     span = String(
       SPANS_MS.find((spanMs) => spanMs >= nowMs - (fromMs ?? nowMs)) ?? SPANS_MS.at(-1),
     ),
-    kind = source ? 'seaLevel' : 'measured',
+    kind = isCharted ? 'seaLevel' : 'measured',
   } = chosen;
   return (
     <Card>

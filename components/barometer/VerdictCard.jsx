@@ -10,9 +10,9 @@ import { HeightButtons } from './HeightButtons.jsx';
 import { VerdictIcon, verdictLook } from './VerdictIcon.jsx';
 
 function NoVerdict() {
-  const [{ isInCabin, isLocating, trendDueMs }, wording] = [useWeather(), useWording()];
+  const [{ isInCabin, trendDueMs }, wording] = [useWeather(), useWording()];
   if (isInCabin) return <Typography>Cabin pressure says nothing of the weather.</Typography>;
-  if (isLocating || trendDueMs === null) return <Typography>Waiting for a reading.</Typography>;
+  if (trendDueMs === null) return <Typography>Waiting for a reading.</Typography>;
   const readyAt = wording.at(trendDueMs + MINUTE_MS);
   return <Typography>Look again at {readyAt} or later. The app need not stay open.</Typography>;
 }

@@ -35,7 +35,7 @@ describe('figures', () => {
       pressureHpa: null,
       tendency: null,
       trendDueMs: null,
-      lastLoggedMs: null,
+      historyFromMs: null,
     });
     expect([await rig.log.chart(DAY_MS, 'seaLevel'), await rig.log.history()]).toEqual([[], []]);
   });

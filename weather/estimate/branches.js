@@ -5,7 +5,7 @@ import { cauchyDensity, normalDensity } from './mixture.js';
 import * as model from './model.js';
 import { isAtRest, runChances, trendChances } from './regimes.js';
 
-const { AIR, AIR_EXCESS, HEIGHT, KNOWN_DATUM, LEVEL, RUN_RATE, TREND_RATE, WEATHER } = model;
+const { AIR, AIR_EXCESS, HEIGHT, DATUMS, LEVEL, RUN_RATE, TREND_RATE, WEATHER } = model;
 const { UNKNOWN_HPA, followRate, sumOf } = model;
 
 const SENSOR_NOISE_HPA = 0.03;
@@ -34,7 +34,7 @@ function followRun(filter, { to, hpaPerH = 0, meanHpaPerH, isNone }, hours, rise
   if (to === 'slope') followRate(filter, HEIGHT, RUN_RATE, hours, RUN_TREND);
   else assign(filter, HEIGHT, sumOf(HEIGHT), UNKNOWN_HPA ** 2, riseHpa);
   assign(filter, excess, [...sumOf(excess), [AIR, riseHpa]]);
-  disturb(filter, sumOf(KNOWN_DATUM), KNOWN_AGEING_HPA2_PER_H * hours);
+  disturb(filter, sumOf(DATUMS.known), KNOWN_AGEING_HPA2_PER_H * hours);
 }
 
 function grow(parent, trend, run, { hours, levelHpa, hasMoved }) {

@@ -1,21 +1,25 @@
 import { max } from 'd3-array';
+import { LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
 import { assign } from '../../sensing/kalman.js';
 import { MINUTE_MS } from '../../utils/time.js';
-import { toTenths } from '../change.js';
-import { distributionOf } from './mixture.js';
+import { SHORTEST_SPAN_MS, TENDENCY_SPAN_MS, createChange } from '../change.js';
+import { quantilesOf, rangeOf } from './mixture.js';
 import { DATUMS, HEIGHT, PAST, WEATHER, sumOf } from './model.js';
-import { byTime, locate, since } from '../timeSeries.js';
+import { locate, since } from '../timeSeries.js';
 
 // The weather of the last hours, which later readings may still change. At each knot it is a state
 // of every hypothesis, counted from the first knot, whose value is `baseHpa`. The `minutes` give the
 // detail between knots: their `sketchHpa` adds up each minute's weather as it seemed at the time.
 
 const KNOT_SPACING_MS = 20 * MINUTE_MS;
-const CHART_SPACING_MS = 5 * MINUTE_MS;
-// A point that may yet move farther than this is not drawn.
-const DRAWN_REACH_HPA = 1;
 // The range between two knots is noise up to here, and noise does not add up over a day.
 const KNOT_NOISE_HPA = 0.4;
+// The start of the 3 hours may fall in a gap, if a reading lies this near to it.
+const NEAREST_READING_MS = TENDENCY_SPAN_MS / 4;
+// The chance of a storm that is worth a question. Between looks, one lift ride reaches the usual.
+const FEARED_CHANCE = { usual: 0.07, unseen: 0.2 };
+/** On a lower climb, not even arctic air adds up to a storm's fall. */
+export const LONG_CLIMB_HPA = 200 * LEVEL_HPA_PER_M;
 
 export const createCurve = ({ startMs: timeMs, levelHpa }, baseHpa) => ({
   baseHpa,
@@ -45,41 +49,15 @@ export function addMinute(curve, timeMs, stepHpa) {
 export const climbedHpa = ({ knots }, { levelHpa }) =>
   max(knots, (knot) => knot.levelHpa) - levelHpa;
 
-/** The barometer's own change since the knot nearest to a time, which is a real reading's. */
-export function readingSince({ curve: { knots }, minute }, timeMs) {
-  const knot = knots[byTime.center(knots, timeMs)];
-  return { fromMs: knot.timeMs, changeHpa: toTenths(minute.levelHpa - knot.levelHpa) };
+/** The weather's change from a time to the newest minute, as a sum of states and a constant. */
+function changeTerms({ knots, minutes }, fromMs) {
+  const { index, share, value } = locate([...knots, minutes.at(-1)], fromMs, 'sketchHpa');
+  const [before, after] = [Math.max(0, index - 1), index].map((i) =>
+    knots[i] ? PAST + i : WEATHER,
+  );
+  const terms = [...sumOf(WEATHER), [before, share - 1], [after, -share]];
+  return [terms, value - locate(minutes, fromMs, 'sketchHpa').value];
 }
-
-/** The weather at a time within the curve, as a sum of states and a constant. */
-function weatherAt({ knots, minutes }, timeMs) {
-  const { index, share, value } = locate([...knots, minutes.at(-1)], timeMs, 'sketchHpa');
-  const terms = [
-    [PAST + index - 1, 1 - share],
-    [index < knots.length ? PAST + index : WEATHER, share],
-  ];
-  return [terms, locate(minutes, timeMs, 'sketchHpa').value - value];
-}
-
-/** The weather's change from a time to the newest minute, in the same form. */
-export function changeTerms(curve, fromMs) {
-  const [terms, plus] = weatherAt(curve, Math.max(fromMs, curve.knots[0].timeMs));
-  return [[...sumOf(WEATHER), ...terms.map(([state, weight]) => [state, -weight])], -plus];
-}
-
-const chartSlot = (minute) => Math.floor(minute?.timeMs / CHART_SPACING_MS);
-
-/** The curve's likeliest values before `untilMs`, one every few minutes, and the newest. */
-export const chartPoints = ({ curve, hypotheses }, untilMs) =>
-  curve.minutes
-    .slice(0, byTime.left(curve.minutes, untilMs))
-    .filter((one, i, all) => chartSlot(one) !== chartSlot(all[i - 1]) || !curve.minutes[i + 1])
-    .map(({ timeMs }) => {
-      const weather = distributionOf(hypotheses, ...weatherAt(curve, timeMs));
-      const [lowHpa, changeHpa, highHpa] = weather.range();
-      const isInDoubt = Math.max(changeHpa - lowHpa, highHpa - changeHpa) > DRAWN_REACH_HPA;
-      return { timeMs, weatherHpa: curve.baseHpa + changeHpa, isInDoubt };
-    });
 
 /** Drops the first knot's state, and counts the weather from the second's. */
 function moveZero(filter) {
@@ -92,7 +70,7 @@ function moveZero(filter) {
 
 /** Makes the curve final up to its second knot. */
 export function dropKnot({ curve, hypotheses }) {
-  const [lowHpa, stepHpa, highHpa] = distributionOf(hypotheses, sumOf(PAST + 1)).range();
+  const [lowHpa, stepHpa, highHpa] = rangeOf(hypotheses, sumOf(PAST + 1));
   curve.baseHpa += stepHpa;
   curve.doubtHpa = [stepHpa - lowHpa, highHpa - stepHpa].map(
     (reachHpa, i) => curve.doubtHpa[i] + Math.max(0, reachHpa - KNOT_NOISE_HPA),
@@ -100,4 +78,27 @@ export function dropKnot({ curve, hypotheses }) {
   curve.knots = curve.knots.slice(1);
   curve.minutes = since(curve.minutes, curve.knots[0].timeMs);
   for (const { filter } of hypotheses) moveZero(filter);
+}
+
+/** Where the tendency starts, and its `kind`, which is null while the span is too short to show. */
+function spanOf({ minutes }, toMs) {
+  const startMs = toMs - TENDENCY_SPAN_MS;
+  const { index, nearestMs } = locate(minutes, startMs);
+  if (index > 0 && nearestMs <= NEAREST_READING_MS) return { kind: 'threeHours', fromMs: startMs };
+  const fromMs = minutes[index].timeMs;
+  return { kind: toMs - fromMs >= SHORTEST_SPAN_MS ? 'provisional' : null, fromMs };
+}
+
+/** The filter's `own` change over the last 3 hours or less, with the worst to be feared. */
+export function tendencyOf({ hypotheses, curve, minute, spot, blindTimeMs }, toMs, lastGap) {
+  const { kind, fromMs } = spanOf(curve, toMs);
+  // The estimate ends a minute or so before the last reading, and its 3 hours start that much earlier.
+  const terms = changeTerms(curve, fromMs - (kind === 'threeHours' ? toMs - minute.startMs : 0));
+  const change = createChange(rangeOf(hypotheses, ...terms), spot, fromMs, toMs);
+  const readHpa = minute.levelHpa - locate(curve.knots, fromMs, 'levelHpa').value;
+  // What leaves room for doubt.
+  const isClimb = minute.gps && climbedHpa(curve, minute) > LONG_CLIMB_HPA;
+  const cause = isClimb ? 'climb' : blindTimeMs > fromMs ? 'noGps' : 'moving';
+  const chance = FEARED_CHANCE[cause === 'noGps' && lastGap?.toMs > fromMs ? 'unseen' : 'usual'];
+  return { ...change, kind, cause, readHpa, fearedHpa: quantilesOf(hypotheses, ...terms)(chance) };
 }

@@ -1,34 +1,29 @@
 import { sum } from 'd3-array';
 import { LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
-import { assign, copyFilter, disturb, observe } from '../../sensing/kalman.js';
+import { assign, copyFilter } from '../../sensing/kalman.js';
 import { clamp } from '../../utils/clamp.js';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time.js';
-import { PACE_HPA, TENDENCY_SPAN_MS } from '../change.js';
+import { TENDENCY_SPAN_MS } from '../change.js';
 import { tideChangeHpa } from '../tide.js';
 import { GAP_MS } from '../timeSeries.js';
 import { branchesOf } from './branches.js';
 import * as curves from './curve.js';
 import { NO_GPS, takeGpsHeight } from './gpsHeight.js';
-import { RANGE_DEVIATIONS, condense, normalDensity, normalise } from './mixture.js';
-import { AIR, AIR_EXCESS, DATUMS, WEATHER, createModel, passTime, sumOf } from './model.js';
-import { compareWithSpot, followCabin, hasTravelled, isUnderWay } from './movement.js';
+import { RANGE_DEVIATIONS, condense, normalise } from './mixture.js';
+import { AIR, AIR_EXCESS, DATUMS, WEATHER, createModel, passTime } from './model.js';
+import { compareWithSpot, followCabin, isUnderWay } from './movement.js';
 import { isAtRest, storminessOf } from './regimes.js';
 
 // A Gaussian-sum filter. Each minute every hypothesis branches into what the weather and the phone
 // may have done, the readings weigh the branches, and those that have come to agree are merged.
 
-// Near a front the air ripples many times as much as when calm. Roughness follows what is seen.
-const ROUGHNESS = { most: 40, learningMs: 15 * MINUTE_MS, fadingMs: 12 * HOUR_MS };
-// No single reading, such as the first after a gap, may teach it too much.
-const MAX_GAIN = 0.2;
+// Near a front the air ripples many times as much as when calm. Roughness follows what is seen,
+// but no one reading teaches it much.
+const ROUGHNESS = { most: 40, mostGain: 0.2, learningMs: 15 * MINUTE_MS, fadingMs: 12 * HOUR_MS };
 // Below 1, because rough air has rare large jumps that its ordinary minutes don't show.
 const USUAL_SQUARED_DEVIATIONS = 0.55;
-// How far the sea-level pressure differs at the other end of a journey.
-const ELSEWHERE_HPA = 100 * LEVEL_HPA_PER_M;
 // Across a longer gap the filter could only guess. It spans looks that are about an hour apart.
 const LONGEST_STEP_MS = 70 * MINUTE_MS;
-// "The same height" pins the weather's change down. Another leaves it that of any three hours.
-const ANSWER_ERROR_HPA = { same: 0.1, other: 1 };
 
 /** An estimate whose curve starts at `weatherHpa`, and that knows at most where an earlier one was. */
 export const createEstimate = (minute, weatherHpa = 0, { spot = null, cabin = null } = {}) => ({
@@ -40,8 +35,8 @@ export const createEstimate = (minute, weatherHpa = 0, { spot = null, cabin = nu
   spot,
   cabin,
   roughness: 1,
-  gps: NO_GPS,
-  // Weather from before this belongs to another place, and is no part of any change.
+  gpsFit: NO_GPS,
+  calibratedMs: null,
   arrivalTimeMs: minute.startMs,
   // The end of the last stretch that had no GPS height.
   blindTimeMs: null,
@@ -73,11 +68,11 @@ function stepBetween(earlier, minute, cabin) {
 }
 
 function nextRoughness(roughness, branches, { elapsedMs }) {
-  const excess = sum(branches, ({ weight, run, fit }) => {
-    const squared = fit.innovation ** 2 / fit.variance;
-    return run === 'moving' ? 0 : weight * (squared - USUAL_SQUARED_DEVIATIONS);
-  });
-  const gain = Math.min(MAX_GAIN, elapsedMs / ROUGHNESS.learningMs);
+  const surprise = (fit) => fit.innovation ** 2 / fit.variance - USUAL_SQUARED_DEVIATIONS;
+  const excess = sum(branches, (one) =>
+    one.run === 'moving' ? 0 : one.weight * surprise(one.fit),
+  );
+  const gain = Math.min(ROUGHNESS.mostGain, elapsedMs / ROUGHNESS.learningMs);
   const learnt = clamp(roughness * (1 + gain * excess), 1, ROUGHNESS.most);
   return learnt ** Math.exp(-elapsedMs / ROUGHNESS.fadingMs);
 }
@@ -90,64 +85,37 @@ export function advance(earlier, minute) {
   const cabin = followCabin(earlier.cabin, minute);
   const step = stepBetween(earlier, minute, cabin);
   const estimate = { ...copyEstimate(earlier), minute, cabin };
-  const { hypotheses, roughness } = estimate;
+  const { hypotheses, curve, roughness, gpsFit } = estimate;
   curves.keepKnot(estimate, earlier.minute.levelHpa, minute.startMs);
   for (const { filter } of hypotheses) passTime(filter, step);
-  if (!cabin && (earlier.cabin || hasTravelled(earlier.spot, minute.place))) {
-    for (const { filter } of hypotheses)
-      disturb(filter, sumOf(DATUMS.gps, DATUMS.known), ELSEWHERE_HPA ** 2);
-    estimate.arrivalTimeMs = minute.startMs;
-  }
 
   const branches = normalise(hypotheses.flatMap((one) => branchesOf(one, step)));
-  if (minute.gps && !cabin) estimate.gps = takeGpsHeight(branches, minute, earlier.gps);
+  if (minute.gps && !cabin) estimate.gpsFit = takeGpsHeight(branches, minute, gpsFit);
   const hadGps = earlier.minute.gps && minute.gps;
-  if (!hadGps && minute.timeMs - earlier.gps.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
+  if (!hadGps && minute.timeMs - gpsFit.timeMs > GAP_MS) estimate.blindTimeMs = minute.startMs;
   const restChance = sum(branches, ({ weight, run }) => (isAtRest(run) ? weight : 0));
-  if (step.elapsedMs && !cabin)
-    curves.addMinute(estimate.curve, minute.startMs, restChance * step.stepHpa);
+  if (step.elapsedMs && !cabin) curves.addMinute(curve, minute.startMs, restChance * step.stepHpa);
   if (step.hasMoved || !earlier.spot) estimate.spot = minute.place ?? earlier.spot;
   estimate.roughness = nextRoughness(roughness, branches, step);
   const hasStayed = !step.isGap && restChance > 0.5 && !isUnderWay(earlier.place);
   estimate.place = minute.place ?? (hasStayed ? earlier.place : null);
   estimate.hypotheses = condense(branches);
-  return estimate;
-}
-
-/** The estimate without the knots that its last 3 hours no longer need. */
-export function settle(earlier) {
-  const isDue = ({ curve, minute }) => curve.knots[1]?.timeMs <= minute.startMs - TENDENCY_SPAN_MS;
-  const estimate = isDue(earlier) ? copyEstimate(earlier) : earlier;
-  while (isDue(estimate)) curves.dropKnot(estimate);
+  while (curve.knots[1]?.timeMs <= minute.startMs - TENDENCY_SPAN_MS) curves.dropKnot(estimate);
   return estimate;
 }
 
 /** The estimate with these altimeter settings (see lookOf). The weather is not touched. */
-export function takeSettings(earlier, { settings, air, excessHpa, gpsFit = earlier.gps }) {
-  const estimate = { ...copyEstimate(earlier), gps: gpsFit };
+export function takeSettings(earlier, { settings, air, excessHpa, gpsFit, calibratedMs }) {
+  const estimate = { ...copyEstimate(earlier), gpsFit: gpsFit ?? earlier.gpsFit, calibratedMs };
   const { levelHpa } = estimate.minute;
   for (const { filter } of estimate.hypotheses) {
     if (air !== undefined) [filter.means[AIR], filter.means[AIR_EXCESS]] = [air, excessHpa];
     for (const [name, setting] of Object.entries(settings).filter(([, one]) => one)) {
-      const climb = [AIR, levelHpa - (setting.levelHpa ?? levelHpa)];
+      const climb = [AIR, levelHpa - setting.levelHpa];
       const variance = ((setting.errorM * LEVEL_HPA_PER_M) / RANGE_DEVIATIONS) ** 2;
       const terms = [[WEATHER, -1], [AIR_EXCESS, -1], climb];
       assign(filter, DATUMS[name], terms, variance, setting.reducedHpa);
     }
   }
-  return estimate;
-}
-
-/** The estimate once the user has said whether the phone is as high as it was at `fromMs`. */
-export function takeAnswer(earlier, { fromMs, isSame }) {
-  const reading = curves.readingSince(earlier, fromMs);
-  if (isSame && Math.abs(reading.changeHpa) > PACE_HPA.fastest) return earlier;
-  const estimate = copyEstimate(earlier);
-  const [terms, plus] = curves.changeTerms(estimate.curve, reading.fromMs);
-  const hpa = isSame ? reading.changeHpa : 0;
-  const variance = ANSWER_ERROR_HPA[isSame ? 'same' : 'other'] ** 2;
-  for (const one of estimate.hypotheses)
-    one.weight *= normalDensity(observe(one.filter, terms, hpa - plus, variance));
-  normalise(estimate.hypotheses);
   return estimate;
 }

@@ -16,16 +16,12 @@ const DISTINCT = 0.5;
 const MAX_HYPOTHESES = 8;
 const NEGLIGIBLE_WEIGHT = 1e-5;
 
-function distance({ filter: a }, { filter: b }) {
-  let total = 0;
-  for (const [state, resolution] of RESOLUTIONS) {
-    const first = a.covariance[state][state] + resolution ** 2;
-    const second = b.covariance[state][state] + resolution ** 2;
-    total += (a.means[state] - b.means[state]) ** 2 / (4 * (first + second));
-    total += Math.log((first + second) ** 2 / (4 * first * second)) / 4;
-  }
-  return total;
-}
+const distance = ({ filter: a }, { filter: b }) =>
+  sum(RESOLUTIONS, ([i, resolution]) => {
+    const [first, second] = [a, b].map(({ covariance }) => covariance[i][i] + resolution ** 2);
+    const spread = Math.log((first + second) ** 2 / (4 * first * second));
+    return ((a.means[i] - b.means[i]) ** 2 / (first + second) + spread) / 4;
+  });
 
 /** Gives `kept` the weight, the means and the covariance of the two together. */
 function merge(kept, other) {
@@ -33,14 +29,12 @@ function merge(kept, other) {
   const share = other.weight / kept.weight;
   const { means, covariance } = kept.filter;
   const apart = other.filter.means.map((mean, i) => mean - means[i]);
-  for (let i = 0; i < means.length; i++) {
-    const row = covariance[i];
-    const otherRow = other.filter.covariance[i];
-    const spread = (1 - share) * apart[i];
+  other.filter.covariance.forEach((otherRow, i) => {
+    const [row, spread] = [covariance[i], (1 - share) * apart[i]];
     means[i] += share * apart[i];
     for (let j = 0; j <= i; j++)
       covariance[j][i] = row[j] += share * (otherRow[j] - row[j] + spread * apart[j]);
-  }
+  });
 }
 
 // The floor keeps the weights defined when a reading fits no hypothesis at all.
@@ -72,37 +66,30 @@ export function condense(hypotheses) {
 
 // The logistic curve at this scale is within 0.01 of the normal distribution.
 const normalShareBelow = (z) => 1 / (1 + Math.exp(-z * (1.5976 + 0.070566 * z * z)));
-// Halvings of a search between the hypotheses' extremes: enough for 0.001 hPa.
-const SEARCH_STEPS = 20;
-const SEARCH_DEVIATIONS = 4;
+// A quantile is sought within this of the likeliest hypothesis, to within that.
+const SEARCH_HPA = { reach: 512, step: 2e-5 };
 // A range holds the truth 9 times in 10.
-const RANGE_TAIL = 0.05;
+const RANGE_SHARES = [0.05, 0.5, 0.95];
 /** That is this many deviations each way. */
 export const RANGE_DEVIATIONS = 1.645;
 const LEAST_VARIANCE = 1e-8;
 
-/** The distribution of a sum of states over all hypotheses. */
-export function distributionOf(hypotheses, terms, plus = 0) {
+/** The quantiles of a sum of states over all hypotheses, as a function of the share below. */
+export function quantilesOf(hypotheses, terms, plus = 0) {
   const bells = hypotheses.map(({ weight, filter }) => ({
     weight,
     mean: meanOf(filter, terms) + plus,
     deviation: Math.sqrt(Math.max(LEAST_VARIANCE, varianceOf(filter, terms))),
   }));
-  const shareBelow = (value) =>
-    sum(
-      bells,
-      ({ weight, mean, deviation }) => weight * normalShareBelow((value - mean) / deviation),
-    );
-  function quantile(share) {
-    let low = Math.min(...bells.map((bell) => bell.mean - SEARCH_DEVIATIONS * bell.deviation));
-    let high = Math.max(...bells.map((bell) => bell.mean + SEARCH_DEVIATIONS * bell.deviation));
-    for (let step = 0; step < SEARCH_STEPS; step++) {
-      const middle = (low + high) / 2;
-      if (shareBelow(middle) < share) low = middle;
-      else high = middle;
-    }
-    return (low + high) / 2;
-  }
-  const range = () => [RANGE_TAIL, 0.5, 1 - RANGE_TAIL].map(quantile);
-  return { shareBelow, quantile, range };
+  const shareBelow = (hpa) =>
+    sum(bells, (bell) => bell.weight * normalShareBelow((hpa - bell.mean) / bell.deviation));
+  return (share) => {
+    let hpa = bells[0].mean;
+    for (let step = SEARCH_HPA.reach / 2; step > SEARCH_HPA.step; step /= 2)
+      hpa += shareBelow(hpa) < share ? step : -step;
+    return hpa;
+  };
 }
+
+/** The low end, the median and the high end of a sum of states. */
+export const rangeOf = (...sums) => RANGE_SHARES.map(quantilesOf(...sums));

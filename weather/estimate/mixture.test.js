@@ -1,7 +1,7 @@
 import { range, sum } from 'd3-array';
 import * as fc from 'fast-check';
 import { createFilter } from '../../sensing/kalman.js';
-import { condense, distributionOf, normalise } from './mixture.js';
+import { condense, normalise, rangeOf } from './mixture.js';
 import { PAST, WEATHER, sumOf } from './model.js';
 
 function hypothesis(weight, weatherHpa, deviationHpa, run = 'still') {
@@ -9,16 +9,16 @@ function hypothesis(weight, weatherHpa, deviationHpa, run = 'still') {
   filter.means[WEATHER] = weatherHpa;
   return { weight, trend: 'calm', run, filter };
 }
-const weatherOf = (hypotheses) => distributionOf(hypotheses, sumOf(WEATHER));
+const weatherOf = (hypotheses) => rangeOf(hypotheses, sumOf(WEATHER));
 
 test('the range of one hypothesis is its middle 90%', () => {
-  const [low, middle, high] = weatherOf([hypothesis(1, 2, 1)]).range();
+  const [low, middle, high] = weatherOf([hypothesis(1, 2, 1)]);
   expect([low, middle, high]).toEqual([0.355, 2, 3.645].map((hpa) => expect.closeTo(hpa, 2)));
 });
 
 test('of two stories, the figure is the likelier one and the range holds both', () => {
   const stories = condense([hypothesis(0.2, -7, 0.01), hypothesis(0.8, 0, 0.01)]);
-  expect(weatherOf(stories).range()).toEqual([-7, 0, 0].map((hpa) => expect.closeTo(hpa, 1)));
+  expect(weatherOf(stories)).toEqual([-7, 0, 0].map((hpa) => expect.closeTo(hpa, 1)));
 });
 
 test('hypotheses that agree become one, and a negligible one is dropped', () => {

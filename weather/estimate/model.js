@@ -1,11 +1,11 @@
-import { AIR_SCALE_DEVIATION } from '../../sensing/atmosphere.js';
+import { AIR_SCALE_DEVIATION, WEATHER_TREND } from '../../sensing/atmosphere.js';
 import { assign, createFilter, disturb, fade } from '../../sensing/kalman.js';
 import { DAY_MS } from '../../utils/time.js';
 
 // The states of one hypothesis, and how they change unobserved. Pressures are levels (toLevelHpa):
 //   the sensor's level       = HEIGHT + WEATHER
-//   that, reduced by GPS     = WEATHER + AIR_EXCESS + GPS_DATUM
-//   that, by a known height  = WEATHER + AIR_EXCESS + KNOWN_DATUM
+//   that, reduced by GPS     = WEATHER + AIR_EXCESS + DATUMS.gps
+//   that, by a known height  = WEATHER + AIR_EXCESS + DATUMS.known
 // WEATHER has no fixed zero. A better idea of the height moves a datum, and so is never weather.
 export const HEIGHT = 0;
 export const WEATHER = 1;
@@ -16,17 +16,13 @@ export const RUN_RATE = 4;
 /** The share by which warm or cold air stretches a climb, and what that has added up to. */
 export const AIR = 5;
 export const AIR_EXCESS = 6;
-export const GPS_DATUM = 7;
-export const KNOWN_DATUM = 8;
+export const DATUMS = { gps: 7, known: 8 };
 /** From here on, WEATHER as it was at each of the curve's knots. */
 export const PAST = 9;
 
 export const sumOf = (...states) => states.map((state) => [state, 1]);
-export const DATUMS = { gps: GPS_DATUM, known: KNOWN_DATUM };
 export const LEVEL = sumOf(HEIGHT, WEATHER);
 
-/** The size of a trend of which nothing is known yet. */
-export const USUAL_TREND_HPA_PER_H = 0.6;
 // Far beyond any weather: a state this uncertain simply takes the next observation.
 export const UNKNOWN_HPA = 100;
 // Calm air ripples by 0.02 hPa in a minute, and in waves of half an hour. Unrest scales both.
@@ -38,9 +34,9 @@ const AIR_MEMORY_MS = 3 * DAY_MS;
 
 export function createModel(levelHpa) {
   const deviations = Array(PAST + 1).fill(0);
-  for (const state of [HEIGHT, GPS_DATUM, KNOWN_DATUM]) deviations[state] = UNKNOWN_HPA;
+  for (const state of [HEIGHT, DATUMS.gps, DATUMS.known]) deviations[state] = UNKNOWN_HPA;
   deviations[AIR] = AIR_SCALE_DEVIATION;
-  deviations[TREND_RATE] = USUAL_TREND_HPA_PER_H;
+  deviations[TREND_RATE] = WEATHER_TREND.deviationHpaPerH;
   const filter = createFilter(deviations);
   filter.means[HEIGHT] = levelHpa;
   return filter;

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
-import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
+import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M, WEATHER_TREND } from '../../sensing/atmosphere.js';
 import { clamp } from '../../utils/clamp.js';
-import { AIR, RUN_RATE, TREND_RATE, USUAL_TREND_HPA_PER_H, WEATHER } from './model.js';
+import { AIR, RUN_RATE, TREND_RATE, WEATHER } from './model.js';
 
 // A hypothesis is in one regime of each kind. These tables say how often each changes to another,
 // and the size of the new rate of pressure that the change brings.
@@ -11,7 +11,7 @@ const FRONT = { to: 'front', hpaPerH: 2.5 };
 const TREND_CHANGES = {
   calm: [{ ...FRONT, everyH: 24 }],
   front: [
-    { to: 'calm', everyH: 6, hpaPerH: USUAL_TREND_HPA_PER_H },
+    { to: 'calm', everyH: 6, hpaPerH: WEATHER_TREND.deviationHpaPerH },
     { ...FRONT, everyH: 8 },
   ],
 };
@@ -62,21 +62,19 @@ const UNSEEN_SQUALL_SHARE = 0.3;
 // A climb this high may have been a take-off, after which a cabin's air can drift for hours.
 const TAKE_OFF = { hpa: 900 * LEVEL_HPA_PER_M, pace: 0.1 };
 // Steeper weather ends sooner, so that none adds up to a hill or a mountain.
-const STEEP_FRONT_HPA_PER_H = 3;
-const STEEP_SQUALL_HPA_PER_H = 6;
+const STEEP_HPA_PER_H = { front: 3, squall: 6 };
 // Until the air's scale is known, an even climb hides any fall that lasts as long as it does.
 // Under a `masked` trend, what passes for cold air is weather. It ends when the climb does.
 const MASKED = { weight: 0.15, endChance: 0.4 };
 // Storms breed: beyond this change in the last hours, more of them come.
-const USUAL_CHANGE_HPA = 1.2;
-const MOST_STORMINESS = 10;
+const STORMINESS = { usualHpa: 1.2, most: 10 };
 const FASTEST_WALK_HPA_PER_H = 1200 * LEVEL_HPA_PER_M;
 
 export const isAtRest = (run) => run === 'still' || run === 'squall';
 
 /** How many times likelier than usual a front is. It is the same for all, so that it favours none. */
 export const storminessOf = ([{ filter }]) =>
-  clamp((filter.means[WEATHER] / USUAL_CHANGE_HPA) ** 2, 1, MOST_STORMINESS);
+  clamp((filter.means[WEATHER] / STORMINESS.usualHpa) ** 2, 1, STORMINESS.most);
 
 const stay = (regime, chance) => ({ to: regime, isNone: true, chance });
 
@@ -97,7 +95,7 @@ export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, ...s
     const ended = isWalkingUp ? 0 : MASKED.endChance;
     return [stay('masked', 1 - ended), stay('calm', ended)];
   }
-  const steepness = Math.max(1, (filter.means[TREND_RATE] / STEEP_FRONT_HPA_PER_H) ** 2);
+  const steepness = Math.max(1, (filter.means[TREND_RATE] / STEEP_HPA_PER_H.front) ** 2);
   const pace = trend === 'calm' ? step.storminess : steepness;
   const chances = chancesOf(trend, TREND_CHANGES[trend], hours, () => pace);
   if (trend !== 'calm' || !isWalkingUp) return chances;
@@ -110,7 +108,7 @@ export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, ...s
 
 /** How many times as often as the table says a change comes, given what else is known. */
 function runPace({ run, filter }, step, { to, hpaPerH }) {
-  const steepness = Math.abs(filter.means[RUN_RATE]) / STEEP_SQUALL_HPA_PER_H;
+  const steepness = Math.abs(filter.means[RUN_RATE]) / STEEP_HPA_PER_H.squall;
   if (run === 'squall' && to !== 'moving') return Math.max(1, steepness);
   if (step.isParked) return WHEN_PARKED[to];
   if (run === 'slope' && step.climbedHpa > TAKE_OFF.hpa) return TAKE_OFF.pace;

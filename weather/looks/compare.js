@@ -1,18 +1,12 @@
 import { least, max } from 'd3-array';
 import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
 import { DAY_MS, HOUR_MS } from '../../utils/time.js';
+import { HEIGHT_ERROR_M } from '../altimeter/altimeter.js';
 import { PACE_HPA, TENDENCY_SPAN_MS, createChange, isBlank, isWide, paceHpa } from '../change.js';
+import { LONG_CLIMB_HPA } from '../estimate/curve.js';
 import { RANGE_DEVIATIONS } from '../estimate/mixture.js';
 import { hasTravelled } from '../estimate/movement.js';
-import { LONG_CLIMB_HPA } from '../estimate/tendency.js';
-import {
-  JUMP_HPA,
-  isAlike,
-  isSameHeight,
-  isElsewhere,
-  readingBetween,
-  stepsHere,
-} from './sameHeight.js';
+import { isSameHeight, likenessOf, readingBetween, withClues } from './sameHeight.js';
 
 // The weather's change from earlier looks to this one. Its `kind` says what it rests on: 'here',
 // 'ifLevel' (only if the phone is as high as it was), 'byHeight', 'logged' without a break, or
@@ -22,8 +16,6 @@ import {
 const SPAN_MS = { least: 0.92 * HOUR_MS, most: 25.9 * HOUR_MS };
 // Looks are ranked by the log of how far their age is from 3 hours, plus these.
 const RANK_COSTS = { unlike: 1.5, weak: 3 };
-// A rougher height is a guess that the weather has stayed, and can't tell whether it has.
-const WORST_HEIGHT_M = 20;
 // A 12- or 24-hour change may start this share of its span early or late.
 const SPAN_SLACK = 0.25;
 
@@ -48,12 +40,13 @@ function changeBetween(then, now) {
   const kind = { yes: 'here', maybe: 'ifLevel' }[isSameHeight(then, now)];
   if (kind) return { ...readingBetween(then, now), kind };
   if (!then.place || !now.place || hasTravelled(then.place, now.place)) return null;
-  if (max([then, now], ({ settings }) => settings.gps.errorM) > WORST_HEIGHT_M) return null;
+  if (max([then, now], ({ settings }) => settings.gps.errorM) > HEIGHT_ERROR_M.sure) return null;
   const change = changeByHeight(then, now);
   return isBlank(change) ? null : change;
 }
 
 function loggedChange(then, now) {
+  if (then.arrivalTimeMs !== now.arrivalTimeMs) return null;
   const hpa = now.curveHpa - then.curveHpa;
   const [belowHpa, aboveHpa] = now.doubtHpa.map((doubtHpa, i) => doubtHpa - then.doubtHpa[i]);
   const range = [hpa - belowHpa, hpa, hpa + aboveHpa];
@@ -65,19 +58,19 @@ function bestComparison(looks, now) {
   const all = looks.flatMap((then) => {
     const change = isRecent({ fromMs: then.timeMs, toMs: now.timeMs }) && changeBetween(then, now);
     if (!change) return [];
-    const hasLeft = [then, looks.at(-1)].some((look) => isElsewhere(look, now));
+    const hasLeft = [then, looks.at(-1)].some((look) => likenessOf(look, now) === 'elsewhere');
     const isWeak =
       isWide(change) || (change.kind === 'ifLevel' && !(then.place && now.place) && hasLeft);
-    const isLike = change.kind === 'here' || (isAlike(then, now) && !isWeak && !now.hasFloors);
+    const isLike =
+      change.kind === 'here' || (likenessOf(then, now) === 'like' && !isWeak && !now.hasFloors);
     const cost = isWeak ? RANK_COSTS.weak : isLike ? 0 : RANK_COSTS.unlike;
     const offAge = Math.abs(Math.log(ageMs(change) / TENDENCY_SPAN_MS));
     return { change, isLike, isWeak, rank: offAge + cost + change.highHpa - change.lowHpa };
   });
   const best = least(all, ({ rank }) => rank);
   // A calm start must not water down a fall that has only just begun.
-  const falls = all
-    .slice(all.indexOf(best))
-    .filter((one) => one.isLike && isSevereFall(one.change));
+  const later = all.slice(all.indexOf(best));
+  const falls = later.filter(({ isLike, change }) => isLike && isSevereFall(change));
   return least(falls, ({ change }) => Math.max(change.changeHpa, paceHpa(change))) ?? best;
 }
 
@@ -88,20 +81,15 @@ export function changeSinceLook(looks, now) {
   const isFresh = now.timeMs > last?.timeMs && now.timeMs - last.timeMs <= TENDENCY_SPAN_MS;
   if (!isWeak || !isFresh || (change && isSevereFall(change))) return change;
   const before = looks.slice(0, looks.indexOf(last));
-  const earlier = bestComparison(before, { ...last, ...stepsHere(before, last) })?.change;
+  const earlier = bestComparison(before, withClues(last, { looks: before }))?.change;
   return earlier?.kind === 'here' ? { ...earlier, kind: 'earlier' } : change;
 }
 
-/**
- * The changes over 12 and 24 hours, how far the pressure is below its high of two days, and
- * whether the last day holds a quick fall that may have been a climb.
- */
+/** The changes over 12 and 24 hours, the depth below two days' high, and any fall still in doubt. */
 export function dayChanges(looks, now) {
   const changes = looks
     .filter(({ timeMs }) => timeMs < now.timeMs && now.timeMs - timeMs <= 2 * DAY_MS)
-    .map((then) =>
-      (then.arrivalTimeMs === now.arrivalTimeMs ? loggedChange : changeBetween)(then, now),
-    )
+    .map((then) => loggedChange(then, now) ?? changeBetween(then, now))
     .filter((change) => change && !isBlank(change));
   const known = changes.filter(({ kind }) => kind !== 'ifLevel');
   function over(spanMs) {
@@ -109,7 +97,7 @@ export function dayChanges(looks, now) {
     const near = known.filter((change) => offShare(change) <= SPAN_SLACK);
     return least(near, (change) => isWide(change) + offShare(change)) ?? null;
   }
-  const isDoubtfulFall = (change) => change.kind === 'ifLevel' && paceHpa(change) <= -JUMP_HPA;
+  const isDoubtfulFall = (change) => change.kind === 'ifLevel' && paceHpa(change) <= -PACE_HPA.jump;
   return {
     change12h: over(DAY_MS / 2),
     change24h: over(DAY_MS),

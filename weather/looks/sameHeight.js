@@ -9,12 +9,12 @@ import { isUnderWay } from '../estimate/movement.js';
 const SAME_PLACE = { accuracies: 2, leastM: 25 };
 // Satellites give the first outdoors. A position worse than the second is a mast's, not Wi-Fi's.
 const ACCURACY_M = { outdoors: 10, place: 100 };
-/** A change of this size, or a step at this pace, may be a few floors. */
-export const JUMP_HPA = 2.5;
 // Looks further apart than this mostly find people on their usual floor.
 const ERRAND_MS = 6 * HOUR_MS;
-// The log of the odds from which GPS heights decide between the weather and a change of height.
-const DECISIVE = 3;
+// GPS heights decide between the weather and a change of height from this many times their error.
+const DECISIVE_ERRORS = 2.5;
+// "The same height" holds until the pressure has moved on this far.
+const ANSWER_HOLDS_HPA = 1;
 
 /** The barometer's own change between two looks. */
 export function readingBetween(then, now) {
@@ -30,32 +30,32 @@ function placesOf({ place: from }, { place: to }) {
   return Math.max(from.accuracyM, to.accuracyM) <= ACCURACY_M.place ? 'near' : null;
 }
 
-/** The log of the odds, by GPS heights, that the reading is all weather and not all height. */
-function weatherEvidence(then, now) {
-  if (!then.gps || !now.gps) return 0;
-  const weatherHpa = now.gps.reducedHpa - then.gps.reducedHpa;
+/** Whether GPS heights show that the reading is height, and not weather. */
+function hasClimbed(then, now) {
+  const weatherHpa = now.gps?.reducedHpa - then.gps?.reducedHpa;
   const heightHpa = now.levelHpa - then.levelHpa - weatherHpa;
-  const variance = (then.gps.errorM ** 2 + now.gps.errorM ** 2) * LEVEL_HPA_PER_M ** 2;
-  return (weatherHpa ** 2 - heightHpa ** 2) / (2 * variance);
+  const errorHpa = Math.hypot(then.gps?.errorM, now.gps?.errorM) * LEVEL_HPA_PER_M;
+  return Math.abs(heightHpa) > Math.hypot(weatherHpa, DECISIVE_ERRORS * errorHpa);
 }
 
 const isSudden = (step) =>
-  step.toMs - step.fromMs <= ERRAND_MS && Math.abs(paceHpa(step)) >= JUMP_HPA;
+  step.toMs - step.fromMs <= ERRAND_MS && Math.abs(paceHpa(step)) >= PACE_HPA.jump;
 
 const skyOf = ({ place }) => place && place.accuracyM <= ACCURACY_M.outdoors;
 
-/** Whether both looks were outdoors, both indoors, or both without a position. */
-export const isAlike = (then, now) => skyOf(then) === skyOf(now);
-
-/** Whether only one look has a position, other than by a step from the open sky to under a roof. */
-export const isElsewhere = (then, now) => !then.place !== !now.place && !skyOf(then);
+/** 'like' if both were outdoors, indoors or unplaced, and 'elsewhere' if a position came or went indoors. */
+export function likenessOf(then, now) {
+  if (skyOf(then) === skyOf(now)) return 'like';
+  return !then.place !== !now.place && !skyOf(then) ? 'elsewhere' : 'unlike';
+}
 
 /**
- * What the steps from look to look at this place say. Weather seldom jumps there and back, so such
- * a place `hasFloors`. People seldom take a lift the same way twice, so that `isKeptUp` by weather.
+ * The look with what the user has said, and what the steps from look to look here say. Weather seldom
+ * jumps there and back, so such a place `hasFloors`. People seldom take a lift the same way twice, so
+ * that `isKeptUp` by weather.
  */
-export function stepsHere(looks, now) {
-  const here = looks.filter((then) => isAlike(then, now) && placesOf(then, now) === 'near');
+export function withClues(now, { looks, answer, movedMs }) {
+  const here = looks.filter((then) => skyOf(then) === skyOf(now) && placesOf(then, now) === 'near');
   const turns = pairs(pairs([...here, now], readingBetween));
   const isThereAndBack = ([there, back]) =>
     [there, back].some(
@@ -63,20 +63,20 @@ export function stepsHere(looks, now) {
         isSudden(step) && Math.abs(there.changeHpa + back.changeHpa) < Math.abs(step.changeHpa) / 2,
     );
   const paces = turns.at(-1)?.map((step) => paceHpa(step)) ?? [0];
-  const isKeptUp = Math.min(...paces) >= JUMP_HPA || Math.max(...paces) <= -JUMP_HPA;
-  return { hasFloors: turns.some(isThereAndBack), isKeptUp };
+  const isKeptUp = Math.min(...paces) >= PACE_HPA.jump || Math.max(...paces) <= -PACE_HPA.jump;
+  const holds = answer?.isSame && Math.abs(now.levelHpa - answer.levelHpa) < ANSWER_HOLDS_HPA;
+  const confirmedMs = holds && answer.fromMs;
+  return { ...now, hasFloors: turns.some(isThereAndBack), isKeptUp, confirmedMs, movedMs };
 }
 
 /** Whether the phone is as high as it was: 'yes', 'no' or 'maybe'. */
 export function isSameHeight(then, now) {
-  const [places, evidence] = [placesOf(then, now), weatherEvidence(then, now)];
-  if (places === 'apart' || evidence < -DECISIVE) return 'no';
-  if (places === 'near' && evidence > DECISIVE) return 'yes';
-  const reading = readingBetween(then, now);
-  if (Math.abs(paceHpa(reading)) > PACE_HPA.fastest) return 'no';
+  const [places, reading] = [placesOf(then, now), readingBetween(then, now)];
+  const isTooFast = Math.abs(paceHpa(reading)) > PACE_HPA.fastest;
+  if (places === 'apart' || isTooFast || hasClimbed(then, now)) return 'no';
   if (now.confirmedMs === then.timeMs) return 'yes';
-  const isSmall = now.hasFloors ? Math.abs(reading.changeHpa) < JUMP_HPA : !isSudden(reading);
-  const isOneFloor = isSmall || (now.isKeptUp && !now.hasFloors) || (skyOf(now) && evidence > 0);
-  if (places === 'near' && isAlike(then, now) && isOneFloor) return 'yes';
+  const isSmall = now.hasFloors ? Math.abs(reading.changeHpa) < PACE_HPA.jump : !isSudden(reading);
+  const isOneFloor = isSmall || (now.isKeptUp && !now.hasFloors) || (skyOf(now) && now.gps);
+  if (places === 'near' && skyOf(then) === skyOf(now) && isOneFloor) return 'yes';
   return then.timeMs < now.movedMs && now.movedMs <= now.timeMs ? 'no' : 'maybe';
 }

@@ -1,6 +1,6 @@
 import { mean, pairs } from 'd3-array';
+import { standardAltitudeM } from '../../sensing/atmosphere.js';
 import { SECOND_MS } from '../../utils/time.js';
-import { riseM } from './recentSamples.js';
 import { NEIGHBOUR_MS, since } from '../timeSeries.js';
 
 // A lift shows within seconds, and a walk within a minute. Slower rates are the sensor's noise.
@@ -14,16 +14,12 @@ function sustainedRateMps(pressures, { windowMs, leastMps, isAveraged }) {
     const end = pressures.length - back * size;
     const third = pressures.slice(end - (isAveraged ? size : 1), end);
     const timeMs = (third[0].timeMs + third.at(-1).timeMs) / 2;
-    return { timeMs, pressureHpa: mean(third, ({ pressureHpa }) => pressureHpa) };
+    return { timeMs, altM: standardAltitudeM(mean(third, ({ pressureHpa }) => pressureHpa)) };
   });
-  const [earlier, later] = pairs(
-    thirds,
-    (a, b) => (riseM(a, b) * SECOND_MS) / (b.timeMs - a.timeMs),
-  );
+  const rates = pairs(thirds, (a, b) => ((b.altM - a.altM) * SECOND_MS) / (b.timeMs - a.timeMs));
   // In a window that is not yet full, noise alone makes higher rates.
   const noiseMps = leastMps * Math.max(1, (0.6 * windowMs) / (thirds[2].timeMs - thirds[0].timeMs));
-  const isKeptUp = Math.min(earlier, later) > noiseMps || Math.max(earlier, later) < -noiseMps;
-  return isKeptUp ? (earlier + later) / 2 : 0;
+  return Math.min(...rates) > noiseMps || Math.max(...rates) < -noiseMps ? mean(rates) : 0;
 }
 
 /** The climb rate at the last of the pressures, or null when too little comes shortly before it. */

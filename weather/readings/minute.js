@@ -1,30 +1,17 @@
-import { median, medianIndex, sort } from 'd3-array';
-import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
+import { median, medianIndex } from 'd3-array';
 import { LEVEL_HPA_PER_M, reduceLevelHpa, toLevelHpa } from '../../sensing/atmosphere.js';
 import { FASTEST_WEATHER_MPS, followRepeats } from '../../sensing/stuckSensor.js';
+import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
 import { locate, since } from '../timeSeries.js';
 
-// A fix that states no accuracy is taken for a fair one.
-const USUAL_ACCURACY_M = 10;
-// GPS height is worse than GPS position by about this much, and seldom better than the floor.
-const HEIGHT_TO_POSITION_ERROR = 1.5;
-const HEIGHT_ERROR_FLOOR_M = 4;
-// A height from a coarser fix comes from a mast or a map, not from satellites.
-const WORST_ACCURACY_M = 50;
-// From below the lowest land to above any airliner.
-const HEIGHT_RANGE_M = [-500, 20000];
-// Readings that differ by more than this are not the sensor's noise.
-const GUST_HPA = 0.15;
+// A fix that states none is taken for a fair one. A coarse fix's height is a mast's or a map's.
+const ACCURACY_M = { usual: 10, coarse: 50 };
+// GPS height is worse than GPS position by about this much, and seldom better than the least.
+const HEIGHT_ERROR = { perAccuracy: 1.5, leastM: 4 };
+// A median farther than this from any reading lies in a step, where the phone never rested.
+const NOISE_HPA = 0.075;
 
-/** The minute's median. A tie that a gust splits goes to the side of the minute before. */
-function typicalPressureHpa(pressures, previousHpa) {
-  const sorted = sort(pressures.map(({ pressureHpa }) => pressureHpa));
-  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
-  if (high - low < GUST_HPA) return (low + high) / 2;
-  return previousHpa > (low + high) / 2 ? high : low;
-}
-
-const accuracyOf = (fix) => fix.accuracyM ?? USUAL_ACCURACY_M;
+const accuracyOf = (fix) => fix.accuracyM ?? ACCURACY_M.usual;
 
 const placeOf = (fixes) => ({
   lat: median(fixes, (fix) => fix.lat),
@@ -35,44 +22,36 @@ const placeOf = (fixes) => ({
 });
 
 const hasHeight = ({ altM, accuracyM, altAccuracyM }) =>
-  altM !== null &&
-  altM > HEIGHT_RANGE_M[0] &&
-  altM < HEIGHT_RANGE_M[1] &&
-  Math.max(accuracyM, altAccuracyM) <= WORST_ACCURACY_M;
+  altM !== null && Math.max(accuracyM, altAccuracyM) <= ACCURACY_M.coarse;
+
+const heightErrorM = (fix) =>
+  Math.max(HEIGHT_ERROR.leastM, fix.altAccuracyM ?? HEIGHT_ERROR.perAccuracy * accuracyOf(fix));
 
 /** What the fixes' heights say of the pressure reduced to sea level. */
 function compareHeights(fixes, pressures, repeat) {
-  const heights = [];
-  for (const fix of fixes.filter(hasHeight)) {
-    const levelHpa = toLevelHpa(locate(pressures, fix.timeMs, 'pressureHpa').value);
-    const errorM = fix.altAccuracyM ?? HEIGHT_TO_POSITION_ERROR * accuracyOf(fix);
-    const both = { altM: fix.altM, otherM: -levelHpa / LEVEL_HPA_PER_M };
-    repeat = followRepeats(repeat, { ...both, timeS: fix.timeMs / SECOND_MS }, FASTEST_WEATHER_MPS);
-    if (!repeat.isStuck) heights.push({ errorM, reducedHpa: reduceLevelHpa(levelHpa, fix.altM) });
-  }
-  const reducedHpa = median(heights, (height) => height.reducedHpa);
-  const errorM = Math.max(
-    HEIGHT_ERROR_FLOOR_M,
-    median(heights, (height) => height.errorM),
-  );
-  return { gps: heights.length ? { reducedHpa, errorM } : null, repeat };
+  const reducedHpa = median(fixes, ({ timeMs, altM }) => {
+    const levelHpa = toLevelHpa(locate(pressures, timeMs, 'pressureHpa').value);
+    const both = { altM, otherM: -levelHpa / LEVEL_HPA_PER_M, timeS: timeMs / SECOND_MS };
+    repeat = followRepeats(repeat, both, FASTEST_WEATHER_MPS);
+    return repeat.isStuck ? null : reduceLevelHpa(levelHpa, altM);
+  });
+  const gps = reducedHpa === undefined ? null : { reducedHpa, errorM: median(fixes, heightErrorM) };
+  return { gps, repeat };
 }
 
-/**
- * Boils the minute from `startMs` down to one pressure, one place and one GPS height. Fixes that
- * came too late for their own minute count in this one. `previous` is the last summary, or null.
- */
-export function summariseMinute({ pressures, fixes }, startMs, previous) {
+/** The minute from `startMs`, after the `previous` one, as one pressure, place and GPS height. */
+export function summariseMinute({ pressures, fixes }, startMs, untilMs, previous) {
   const own = since(pressures, startMs);
-  const pressureHpa = typicalPressureHpa(own, previous?.pressureHpa);
+  const all = own.map((reading) => reading.pressureHpa);
+  const [middleHpa, readHpa] = [median(all), all[medianIndex(all)]];
   // A fix far in time from any pressure is a cached one, perhaps from another place.
-  const usable = fixes.filter(({ timeMs }) => locate(pressures, timeMs).nearestMs <= MINUTE_MS);
+  const isNear = (timeMs) => locate(pressures, timeMs).nearestMs <= MINUTE_MS;
+  const usable = fixes.filter(({ timeMs }) => timeMs < untilMs && isNear(timeMs));
   return {
     startMs,
     timeMs: Math.round((own[0].timeMs + own.at(-1).timeMs) / 2),
-    pressureHpa,
-    levelHpa: toLevelHpa(pressureHpa),
+    levelHpa: toLevelHpa(Math.abs(middleHpa - readHpa) > NOISE_HPA ? readHpa : middleHpa),
     place: usable.length ? placeOf(usable) : null,
-    ...compareHeights(usable, pressures, previous?.repeat ?? null),
+    ...compareHeights(usable.filter(hasHeight), pressures, previous?.repeat ?? null),
   };
 }

@@ -33,10 +33,8 @@ export function createWording(settings, nowMs) {
     return `${low} ${joint} ${formatChange('pressureRange', highHpa, settings)}`;
   }
 
-  function change(range) {
-    if (isWide(range)) return ends(range, 'to');
-    return formatChange('pressureChange', range.changeHpa, settings);
-  }
+  const change = (range) =>
+    isWide(range) ? ends(range, 'to') : formatChange('pressureChange', range.changeHpa, settings);
 
   return {
     at,
@@ -61,15 +59,11 @@ export function createWording(settings, nowMs) {
     }),
 
     question({ kind, ...fall }) {
-      if (kind !== 'goneUp') {
-        const body = `${fell(fall)} since ${at(fall.fromMs)}, unless that is ${CAUTIONS[kind]}.`;
-        return { title: 'A storm may be coming', body };
-      }
-      return {
-        title: `Are you higher up than at ${at(fall.fromMs)}?`,
-        body: `${fell(fall)}. If not, a storm may be coming.`,
-        answers: { yes: 'Yes, higher', no: 'No' },
-      };
+      const caution = `${fell(fall)} since ${at(fall.fromMs)}, unless that is ${CAUTIONS[kind]}.`;
+      if (kind !== 'goneUp') return { title: 'A storm may be coming', body: caution };
+      const body = `${fell(fall)}. If not, a storm may be coming.`;
+      const answers = { yes: 'Yes, higher', no: 'No' };
+      return { title: `Are you higher up than at ${at(fall.fromMs)}?`, body, answers };
     },
 
     undo: ({ isSame, fromMs }) =>
