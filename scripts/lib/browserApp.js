@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { launchChromium } from './chromium.js';
 
 // Only so that a hang ends: the first page load bundles the app, and the machine may be busy.
-const TIMEOUT_MS = 600_000;
+const TIMEOUTS_MS = { load: 600_000, step: 120_000 };
 // Two quicker taps on one spot count as one.
 const BETWEEN_TAPS_MS = 550;
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -34,7 +34,10 @@ async function serve(script, port) {
     server.stdout.on('data', (text) => text.includes('Waiting on') && resolve());
     server.on('exit', (code) => reject(new Error(`npm run ${script} ended with ${code}`)));
   });
-  return () => process.kill(-server.pid);
+  const stop = () => process.kill(-server.pid);
+  // Ctrl-C does not reach a process group of its own.
+  process.once('exit', stop);
+  return () => process.off('exit', stop) && stop();
 }
 
 /** What a user can do on a page, by the words on the screen. */
@@ -54,10 +57,14 @@ export function userOf(page) {
     back: () => click(page.getByLabel(/back$/i).last()),
     /** Waits until the recording's timer shows at least this time. */
     recordFor: (leastS) =>
-      page.waitForFunction((least) => {
-        const time = document.querySelector('[aria-label^="Time: "]')?.ariaLabel.slice(6) ?? '';
-        return time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) >= least;
-      }, leastS),
+      page.waitForFunction(
+        (least) => {
+          const time = document.querySelector('[aria-label^="Time: "]')?.ariaLabel.slice(6) ?? '';
+          return time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) >= least;
+        },
+        leastS,
+        { timeout: TIMEOUTS_MS.step + 1000 * leastS },
+      ),
     async openFromMenu(name) {
       await tap('Menu');
       await tap(name);
@@ -73,13 +80,14 @@ export async function startBrowserApp(script) {
   return {
     async install({ query = '', ...options } = {}) {
       const context = await browser.newContext({ viewport: PHONE_SIZE, ...options });
-      context.setDefaultTimeout(TIMEOUT_MS);
+      context.setDefaultTimeout(TIMEOUTS_MS.load);
       const page = await context.newPage();
       const errors = [];
       page.on('pageerror', (error) => errors.push(error.message));
       await page.goto(`http://localhost:${port}/${query}`);
       const user = userOf(page);
       await user.see('Why it needs your location');
+      context.setDefaultTimeout(TIMEOUTS_MS.step);
       return { ...user, context, errors };
     },
     async stop() {
