@@ -10,7 +10,10 @@ import { TrackPath } from '../components/tracks/TrackPath.jsx';
 import { TrackStats } from '../components/tracks/TrackStats.jsx';
 import { TrackSummary } from '../components/tracks/TrackSummary.jsx';
 import { TrackTitle } from '../components/tracks/TrackTitle.jsx';
+import { SLOPE_FIGURES } from '../components/tracks/slopeWords.js';
 import { useTrack, useTrackOverview } from '../hooks/index.js';
+
+const FIGURES = ['Distance', 'Duration', 'Ascent', 'Descent'];
 
 function TrackDetail({ track }) {
   const { data: overview, ...loading } = useTrackOverview(track);
@@ -29,8 +32,8 @@ function TrackDetail({ track }) {
   const top = (
     <>
       {!marked && <TrackTitle track={track} />}
-      {!marked && <TrackSummary track={track} />}
       {marked && <MarkedSlope slopes={slopes} index={markedIndex} onMark={setMarkedIndex} />}
+      <TrackSummary of={marked ?? track} labels={marked ? SLOPE_FIGURES : FIGURES} />
       <TrackPath track={track} overview={overview} marked={marked} {...loading} />
     </>
   );

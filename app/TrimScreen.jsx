@@ -15,6 +15,8 @@ import { previewPart } from '../recording/trim.js';
 import { clamp } from '../utils/clamp.js';
 import { HOUR_S } from '../utils/time.js';
 
+// A forgotten Stop shows in the top speed.
+const FIGURES = ['Distance', 'Duration', 'Ascent', 'Max speed'];
 // A smaller share of the chart would lie under the handles, so the view then closes in.
 const LEAST_SHARE = 0.3;
 const LEAST_MARGIN_S = 60;
@@ -68,7 +70,7 @@ function Trim({ track, onDone }) {
   return (
     <View className="flex-1 bg-card" style={{ paddingBottom: bottom }}>
       <ScrollView contentContainerClassName="grow">
-        <TrackSummary track={preview ?? { durationS: lengthS(part) }} showsMaxSpeed />
+        <TrackSummary of={preview ?? { durationS: lengthS(part) }} labels={FIGURES} />
         <View className="min-h-32 grow">
           <TrackMap overview={overview} fitted={view} keptLines={linesOfPart(finest, part)} />
         </View>

@@ -1,6 +1,5 @@
 // A module imported without its extension has a `.web.js` twin, or one in `demo/`.
 export * as ambientSensors from './ambientSensors.js';
-export * as appConfig from './appConfig.js';
 export * as appState from './appState.js';
 export * as barometer from './barometer';
 export * as battery from './battery.js';

@@ -191,7 +191,8 @@ describe('the demo', SIDE_BY_SIDE, () => {
     await user.page.getByLabel(/^Weather: Falling/).waitFor();
     await assertAccessible(user, 'Storm');
     await user.tap('Dismiss storm alert');
-    await user.page.getByText(/^Last storm alert/).waitFor();
+    await user.button('Dismiss storm alert').waitFor({ state: 'detached' });
+    await user.page.getByText(/^Storm alert at /).waitFor();
     await assertAccessible(user, 'After a storm alert');
   });
 
@@ -199,7 +200,7 @@ describe('the demo', SIDE_BY_SIDE, () => {
     const user = await install(t, { query: '?scene=question&speed=1', viewport: SMALL_PHONE });
     await user.tap('Continue');
     await user.openFromMenu('Barometer');
-    await user.see('Have you gone up?');
+    await user.button('Yes, higher').waitFor();
     await assertAccessible(user, 'Question');
     await user.tap('No');
     await user.page.getByLabel(/^Weather: Falling/).waitFor();

@@ -143,6 +143,9 @@ test('a flight with no barometer says that its top speed and its heights are uns
   expect(user.read('Max speed')).toBe('over 540.0 km/h');
   expect(user.read('Heights from')).toBe('GPS alone');
   expect(user.text('Ascent and descent by GPS alone are rough.')).toBeVisible();
+  await user.tap('Trim');
+  await user.tap('Start later');
+  expect(user.read('Max speed')).toBe('over 540.0 km/h');
 });
 
 test('a track whose points are lost still shows its figures', async () => {

@@ -4,9 +4,11 @@ import { useSettings, useShow } from '../../hooks/index.js';
 import { unitOf } from '../../utils/units.js';
 import { Card, PillButton, Typography } from '../index.js';
 import { TableRow } from './TableRow.jsx';
-import { slopeFigures, slopeName } from './slopeWords.js';
+import { figuresOf } from './figures.js';
+import { SLOPE_FIGURES, slopeName } from './slopeWords.js';
 
 const FOLDED_COUNT = 6;
+const withoutUnit = (text) => text.split(' ')[0];
 
 /** Each climb and run in order. A tap gives `onMark` its index. */
 export function SlopeList({ slopes, onMark }) {
@@ -15,7 +17,7 @@ export function SlopeList({ slopes, onMark }) {
   const [height, distance, speed] = ['altitude', 'distance', 'speed'].map(
     (measure) => unitOf(measure, settings).symbol,
   );
-  const titles = [`Vertical\n${height}`, `Dist.\n${distance}`, 'Moving\ntime', `Top\n${speed}`];
+  const titles = [`Vertical\n${height}`, `Dist.\n${distance}`, 'Moving\ntime', `Max\n${speed}`];
   return (
     <Card title="Climbs and runs">
       <View>
@@ -24,7 +26,7 @@ export function SlopeList({ slopes, onMark }) {
           <TableRow
             key={index}
             name={slopeName(slopes, index)}
-            cells={Object.values(slopeFigures(slope, show)).map((text) => text.split(' ')[0])}
+            cells={Object.values(figuresOf(slope, SLOPE_FIGURES, show)).map(withoutUnit)}
             accessibilityHint={titles.join(', ')}
             onPress={() => onMark(index)}
           />

@@ -1,4 +1,4 @@
-import { formatDuration } from '../../utils/format.js';
+export const SLOPE_FIGURES = ['Vertical', 'Distance', 'Moving time', 'Max speed'];
 
 /** "Climb 2", "Run 2". */
 export function slopeName(slopes, index) {
@@ -6,10 +6,3 @@ export function slopeName(slopes, index) {
   const alike = slopes.filter((slope, at) => at <= index && slope.direction === direction);
   return `${direction === 'up' ? 'Climb' : 'Run'} ${alike.length}`;
 }
-
-export const slopeFigures = ({ verticalM, distanceM, movingS, maxSpeedMs }, show) => ({
-  Vertical: show('altitude', verticalM),
-  Distance: show('distance', distanceM),
-  'Moving time': formatDuration(movingS),
-  'Top speed': show('speed', maxSpeedMs),
-});
