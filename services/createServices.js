@@ -20,7 +20,7 @@ export function createServices(device) {
   const library = createTrackLibrary(database, places);
   const recorder = createRecorder({ database, library, now, newId: device.storage.newId });
   watchStorage({ storage: database, recorder, notify: device.notifications.show });
-  const weather = createWeatherServices({ database, device, settings });
+  const weather = createWeatherServices({ database: database.urgent, device, settings });
   const hardware = createHardware({ device, settings, readings, recorder, weather });
 
   let loading;

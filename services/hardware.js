@@ -90,7 +90,7 @@ export function createHardware({ device, settings, readings, recorder, weather }
     if (!isOnScreen()) {
       if (!backgroundTracking || location.state.getState().task === 'unavailable') recorder.pause();
     } else if (recorder.state.getState().phase === 'paused') {
-      recorder.unpause();
+      recorder.resume();
     }
   }
 

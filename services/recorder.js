@@ -33,18 +33,20 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
   /** What each event does in each phase. One that is not listed does nothing. */
   const PHASES = {
     // It is not known what storage holds. Samples may belong to a recording, so they are held.
-    closed: { wake, open: recover, add: hold },
+    closed: { recover, add: (samples) => launch.held?.push(samples) },
     idle: { start, offerNext },
-    recording: { add, tick, pause, save: stop },
+    recording: { add, tick, pause, save },
     // The app is off screen, and may not record there.
-    paused: { unpause: resume, save },
+    paused: { resume, save },
     // An unfinished track waits for the user. A failed save may have left samples to write.
     interrupted: { resume, save, discard, tick: () => state.getState().writeError && write() },
     saving: {},
   };
 
   const state = createStore(() => ({ phase: 'closed', ...NO_TRACK }));
-  const enter = (phase, change) => state.setState({ phase, ...change });
+  const phase = () => state.getState().phase;
+  const enter = (next, change) => state.setState({ phase: next, ...change });
+  // Nothing is held before the first try at storage: a weather watch may run for days without one.
   const launch = { wokenMs: null, held: null, isAttended: false };
   // For events that wait for storage before they change the phase.
   const turns = new Mutex();
@@ -72,23 +74,14 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     if (writeError !== state.getState().writeError) state.setState({ writeError });
   }
 
-  /** Only from the first try at storage on: a weather watch may run for days without one. */
-  function hold(samples) {
-    for (const sample of samples) launch.held?.push(sample);
-  }
-
-  function wake() {
+  async function recover(isWoken) {
     // If storage refuses, later tries must still take in the fixes held since the first.
-    launch.wokenMs ??= now();
-    return recover();
-  }
-
-  async function recover() {
+    if (isWoken) launch.wokenMs ??= now();
     launch.held ??= [];
     const found = await findJournal(database);
     const [nowMs, isTask] = [launch.wokenMs ?? now(), launch.wokenMs !== null];
     const recovery = found ? recoveryOf(found.segments.at(-1), { nowMs, isTask }) : 'offer';
-    const held = launch.held.splice(0);
+    const held = launch.held.splice(0).flat();
     if (recovery === 'offer') return offer(found);
     adopt(found);
     if (recovery === 'newSegment') journal.beginSegment(nowMs);
@@ -132,7 +125,7 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     journal.changeSegment({ endMs: now(), ...(!launch.isAttended && { unattendedMs: now() }) });
     const hasFix = samples.some(({ lat }) => lat !== null);
     if (hasFix || journal.unwrittenCount() > MOST_UNWRITTEN_PRESSURES) await write();
-    if (state.getState().phase !== 'recording' || state.getState().writeError) return;
+    if (phase() !== 'recording' || state.getState().writeError) return;
     const isOld = now() - journal.segments[0].startMs >= LONGEST_TRACK_MS;
     if (journal.rowCount() >= (isOld ? maxSamples / 2 : maxSamples)) await rollOver();
     else if (isDue) await builder.catchUp().catch(() => {});
@@ -166,11 +159,6 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     return write();
   }
 
-  function stop() {
-    journal.changeSegment({ endMs: now() });
-    return save();
-  }
-
   /** Gives the track's id, or null if it is too short to keep. */
   async function finish(ended, itsBuilder, onProgress) {
     ended.changeSegment({ isClosed: true });
@@ -187,6 +175,7 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     const keep = (change) =>
       enter('interrupted', { hasSaveFailed: true, saveProgress: null, ...change });
     const onProgress = (share) => state.setState({ saveProgress: Math.floor(share * 100) / 100 });
+    if (phase() === 'recording') journal.changeSegment({ endMs: now() });
     enter('saving');
     try {
       const trackId = await finish(journal, builder, onProgress);
@@ -210,19 +199,20 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     );
   }
 
-  const handlerOf = (event) => PHASES[state.getState().phase][event];
+  const handlerOf = (event) => PHASES[phase()][event];
   const atOnce = (event) => async (value) => (await handlerOf(event)?.(value)) ?? null;
-  const inTurn = (event) => async () => handlerOf(event) && turns.runExclusive(atOnce(event));
+  const inTurn = (event) => async (value) =>
+    handlerOf(event) && turns.runExclusive(() => atOnce(event)(value));
   // An unfinished track may be among those copied from a damaged file.
   database.state.subscribe(({ damage }) => damage && inTurn('offerNext')());
 
   return {
     state,
     /** For the location task, with no screen open: carries on any recording that was running. */
-    wake: inTurn('wake'),
+    wake: () => inTurn('recover')(true),
     /** For the app's launch: carries on, or offers, any track that was never saved. */
     async open() {
-      await inTurn('open')();
+      await inTurn('recover')();
       if (!launch.isAttended) atOnce('tick')();
       launch.isAttended = true;
     },
@@ -232,7 +222,6 @@ export function createRecorder({ database, library, now, newId, maxSamples = MAX
     /** Brings the timer and the live figures up to date, for a screen that shows them. */
     tick: atOnce('tick'),
     pause: atOnce('pause'),
-    unpause: atOnce('unpause'),
     resume: atOnce('resume'),
     /**
      * Ends the track at once, and gives `{ trackId }`. That is null for a track too short to keep,

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import * as fc from 'fast-check';
 import { ESTIMATOR_VERSION } from '../recording/estimator.js';
 import { EMPTY_SAMPLE } from '../recording/sample.js';
@@ -76,6 +77,21 @@ describe('phases', () => {
     }
   });
 
+  test('a track that looked long enough, and at Stop is not, is never offered as unfinished', async () => {
+    const phone = await recordingRig(1);
+    phone.recorder.state.setState({ distanceM: 7, isTooShort: false });
+    expect(await phone.recorder.save()).toEqual({ trackId: null });
+    expect(phone.state().phase).toBe('idle');
+  });
+
+  test('Stop goes on from the builder in memory', async () => {
+    const phone = await recordingRig(CHECKPOINT_ROWS + 300);
+    await phone.ride(200);
+    await phone.recorder.tick();
+    phone.beforeSql = failOn(/SELECT \* FROM journal/);
+    expect((await phone.save()).durationS).toBe(CHECKPOINT_ROWS + 500);
+  });
+
   test.each([-3600, -40, -5])('a clock set by %d s changes no time', async (bySeconds) => {
     const phone = await recordingRig(60);
     phone.setClock(bySeconds);
@@ -108,7 +124,7 @@ describe('phases', () => {
     const phone = await recordingRig(60);
     await phone.recorder.pause();
     await phone.ride(200);
-    await phone.recorder.unpause();
+    await phone.recorder.resume();
     await phone.ride(30);
     await phone.recorder.tick();
     expect(phone.state().elapsedS).toBe(90);
@@ -132,6 +148,54 @@ describe('phases', () => {
     await phone.recorder.start();
     await phone.ride(2);
     await phone.expectEveryFixStoredOnce();
+  });
+});
+
+describe('with Start and Stop tapped between fixes', () => {
+  const fixAt = (number) => numberedFixes(number, 1)[0];
+  const each = (from, to) => range(from, to).map((number) => [number + 0.1, [fixAt(number)]]);
+
+  /** Starts at 0.4 s, takes each `[arrivalS, samples]`, and stops at `stopS`. */
+  async function trackOf(deliveries, stopS) {
+    const phone = createRig();
+    let nowS = 0;
+    const waitUntil = (timeS) => (nowS = phone.wait(timeS - nowS));
+    waitUntil(0.4);
+    await phone.recorder.open();
+    await phone.recorder.start();
+    for (const [arrivalS, samples] of deliveries) {
+      waitUntil(arrivalS);
+      await phone.recorder.add(samples);
+    }
+    waitUntil(stopS);
+    const track = await phone.save();
+    return { ...track, lastPointMs: (await phone.pointsOf(track)).at(-1).timeMs };
+  }
+
+  test('a batch that arrives after a 900 s outage adds no time, and delays no point', async () => {
+    const pressureAt = (second) => ({
+      ...EMPTY_SAMPLE,
+      timeMs: timeOfFix(second),
+      pressureHpa: 898,
+    });
+    const outage = range(61, 965).map((second) => [second, [pressureAt(second)]]);
+    const late = [965.05, numberedFixes(61, 4)];
+    const track = await trackOf([...each(1, 61), ...outage, late, ...each(965, 1365)], 1364.4);
+    expect(track).toMatchObject({ durationS: 1364, lastPointMs: timeOfFix(1364) });
+  });
+
+  test('an hour’s sleep is a gap, and no sprint', async () => {
+    const track = await trackOf([...each(1, 301), ...each(3901, 4201)], 4200.4);
+    expect(track).toMatchObject({
+      durationS: 4200,
+      gapS: expect.closeTo(3600, -1),
+      maxSpeedMs: expect.closeTo(6, 0),
+    });
+  });
+
+  test('a last fix stamped a day ahead, 1 ms before Stop, adds no time', async () => {
+    const wild = [500.399, [{ ...fixAt(500), timeMs: timeOfFix(500 + 86_400) }]];
+    expect((await trackOf([...each(1, 500), wild], 500.4)).durationS).toBe(500);
   });
 });
 
@@ -328,7 +392,11 @@ describe('checkpoints', () => {
     await phone.sql.execAsync('DELETE FROM checkpoints');
     await phone.launch().open();
     expect(await phone.recorder.save()).toEqual({ trackId: null });
-    expect(phone.state()).toMatchObject({ phase: 'interrupted', isTooShort: true });
+    expect(phone.state()).toMatchObject({
+      phase: 'interrupted',
+      isTooShort: true,
+      hasSaveFailed: true,
+    });
     await phone.expectEveryFixStoredOnce();
   });
 });

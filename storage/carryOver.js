@@ -25,7 +25,8 @@ async function withOldFile(sql, path, job) {
 async function copy(sql, table, rows) {
   const names = (await sql.getAllAsync(`PRAGMA old.table_info(${table})`)).map(({ name }) => name);
   const insert = `INSERT OR IGNORE INTO main.${table} (${names}) SELECT ${names} FROM old.${table}`;
-  return !names.length || unlessUnreadable(sql.execAsync(`${insert} ${rows}`).then(() => true));
+  if (!names.length) return !['journal', 'points', 'segments'].includes(table);
+  return unlessUnreadable(sql.execAsync(`${insert} ${rows}`).then(() => true));
 }
 
 /** Whether all of a track's rows came. If not, it closes in on the damage from both ends. */
@@ -45,16 +46,16 @@ async function copyRows(sql, table, key) {
 }
 
 async function copyTrack(sql, key, note) {
-  const { status } = await readTrack(sql, key, 'old.tracks');
   // A recording may have gone on here before there was room for its beginning.
   const begun = await sql.getFirstAsync('SELECT status FROM tracks WHERE key = ?', [key]);
+  const isSaved = (begun ?? (await readTrack(sql, key, 'old.tracks'))).status === 'saved';
   const has = {};
   for (const table of TRACK_TABLES) has[table] = await copyRows(sql, table, key);
   const hasPoints = has.points && has.heights && !begun;
-  const isWhole = has.journal || (hasPoints && status === 'saved');
-  const needsRebuild = has.journal && !hasPoints && (begun?.status ?? status) === 'saved';
+  const isWhole = has.journal || (hasPoints && isSaved);
+  const needsRebuild = has.journal && !hasPoints && isSaved;
   await transact(sql, async () => {
-    await copy(sql, 'tracks', `WHERE key = ${key}`);
+    if (!begun) await copy(sql, 'tracks', `WHERE key = ${key}`);
     await readTrack(sql, key);
     if (!has.segments) await sql.runAsync(FILL_IN_SEGMENTS, [key]);
     if (begun && has.journal)

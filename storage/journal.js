@@ -52,7 +52,7 @@ export function openJournal(database, { key = null, id, name, segments = [], row
     const [dueCount, { endMs, isClosed }] = [rowCount, segments.at(-1)];
     const isSynced = isClosed || Math.abs(endMs - written.syncedMs) >= SYNC_EVERY_MS;
     do {
-      const batch = await database.write(writeBatch, { isSynced, isUrgent: true });
+      const batch = await database.urgent.write(writeBatch, { isSynced });
       written = { ...batch, syncedMs: isSynced ? endMs : written.syncedMs };
       newest.splice(0, newest.length - (rowCount - written.rowCount) - REMEMBERED_ROWS);
     } while (written.rowCount < dueCount);
@@ -103,5 +103,5 @@ export function findJournal(database, key) {
     track.segments = await sql.getAllAsync(inOrder, [track.key]);
     return openJournal(database, track);
   }
-  return database.read(find, { isUrgent: true });
+  return database.urgent.read(find);
 }

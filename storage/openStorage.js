@@ -20,7 +20,7 @@ const FIND_FLAW = `SELECT * FROM pragma_integrity_check('tracks')
  */
 export function openStorage(files) {
   const state = createStore(() => ({ isNearlyFull: false, damage: null }));
-  const reserve = createReserve(files, (isNearlyFull) => state.setState({ isNearlyFull }));
+  const reserve = createReserve(files, state);
   const turns = new Mutex();
   let number, damagedNumber, connection, copying;
 
@@ -77,21 +77,23 @@ export function openStorage(files) {
     }
   }
 
-  /** After damage, only a job that `isUrgent` goes on before all the tracks are in the new file. */
-  async function read(job, { isUrgent } = {}) {
-    const run = () => turns.runExclusive(() => attempt(job));
-    return run().catch(async (error) => {
-      if (!isDamage(error)) throw error;
-      if (!isUrgent) await copying;
-      return run();
-    });
+  /** A job that meets damage runs again on the new file, once `whenReady` resolves. */
+  function access(whenReady) {
+    const run = (job) => turns.runExclusive(() => attempt(job));
+    const read = (job) =>
+      run(job).catch((error) =>
+        isDamage(error) ? whenReady().then(() => run(job)) : Promise.reject(error),
+      );
+    return { read, write: (job, options) => read((sql) => transact(sql, job, options)) };
   }
-  const write = (job, options) => read((sql) => transact(sql, job, options), options);
+  const { read, write } = access(async () => copying);
 
   return {
     state,
     read,
     write,
+    /** For whatever a fix may wait on, which must not wait for all the tracks to be copied. */
+    urgent: access(async () => {}),
     holdReserve: reserve.hold,
     copyAgain: () => turns.runExclusive(() => close().then(() => open(true))),
 

@@ -12,30 +12,26 @@ const FILL = `PRAGMA synchronous = OFF;
  * Space held in a file of its own, since on a full disk nothing can be deleted from a database.
  * SQLite writes it, as it does so off the JavaScript thread.
  */
-export function createReserve(files, onNearlyFull) {
+export function createReserve(files, state) {
   const turns = new Mutex();
-  const remove = () =>
-    files.remove(SUFFIX).then(
-      () => true,
-      () => false,
-    );
-
-  async function hold() {
-    try {
-      if (!files.skipsReserve) await withConnection(files, SUFFIX, (sql) => sql.execAsync(FILL));
-      onNearlyFull(false);
-    } catch (error) {
-      await remove();
-      onNearlyFull(mayBeFullDisk(error));
-    }
-  }
 
   /** False if none was held. */
   async function release() {
-    const wasHeld = await remove();
-    if (wasHeld) onNearlyFull(true);
-    return wasHeld;
+    const [{ status }] = await Promise.allSettled([files.remove(SUFFIX)]);
+    if (status === 'fulfilled') state.setState({ isNearlyFull: true });
+    return status === 'fulfilled';
   }
 
-  return { hold: () => turns.runExclusive(hold), release: () => turns.runExclusive(release) };
+  async function hold() {
+    const error = await withConnection(files, SUFFIX, (sql) => sql.execAsync(FILL)).catch(
+      (cause) => cause,
+    );
+    if (error) await files.remove(SUFFIX).catch(() => {});
+    state.setState({ isNearlyFull: mayBeFullDisk(error) });
+  }
+
+  return {
+    hold: () => files.skipsReserve || turns.runExclusive(hold),
+    release: () => turns.runExclusive(release),
+  };
 }

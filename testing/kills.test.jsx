@@ -7,7 +7,8 @@ import { PLATFORMS, openApp, storedFixTimes } from './user.js';
 async function walkWhileRecording(options) {
   const { phone, user } = await openApp(options);
   await user.start(walkFrom(VALLEY));
-  await phone.wait(100);
+  await user.pocket(95);
+  await phone.wait(5);
   return { phone, user };
 }
 

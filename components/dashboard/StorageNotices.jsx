@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { copyOldTracks, deleteOldFile } from '../../commands/index.js';
+import { ask, copyOldTracks, deleteOldFile } from '../../commands/index.js';
 import { useDamage, useStorageWarning } from '../../hooks/index.js';
-import { ConfirmDialog } from '../ConfirmDialog.jsx';
-import { Notice } from '../Notice.jsx';
-import { PillButton } from '../PillButton.jsx';
+import { Notice, PillButton } from '../index.js';
 
 const TITLE = 'Your tracks’ file was damaged';
 
@@ -15,29 +13,27 @@ function describeDamage({ missingCount, needsRoom }) {
 }
 
 function DamageNotice({ damage }) {
-  const [step, setStep] = useState('notice');
+  const [isHidden, setIsHidden] = useState(false);
   if (damage.isCopying)
     return (
       <Notice title={TITLE} text="Copying your tracks to a new one. You can record meanwhile." />
     );
-  if (step === 'hidden') return null;
+  if (isHidden) return null;
   const outcome = describeDamage(damage);
   const deletion = { label: 'Delete old file', icon: 'trash-2' };
+  const confirm = () =>
+    ask({
+      title: 'Delete the old file?',
+      text: `${outcome} Whatever was not copied will be lost for good.`,
+      choices: [{ ...deletion, look: 'danger', onPress: deleteOldFile }],
+    });
   return (
     <Notice title={TITLE} text={`${outcome} A new file is in use, and the old one is kept.`}>
       {damage.missingCount !== 0 && (
         <PillButton label="Try again" icon="refresh-cw" onPress={copyOldTracks} />
       )}
-      <PillButton {...deletion} look="light" onPress={() => setStep('confirm')} />
-      <PillButton label="Not now" look="light" onPress={() => setStep('hidden')} />
-      {step === 'confirm' && (
-        <ConfirmDialog
-          title="Delete the old file?"
-          text={`${outcome} Whatever was not copied will be lost for good.`}
-          choices={[{ ...deletion, look: 'danger', onPress: deleteOldFile }]}
-          onDismiss={() => setStep('notice')}
-        />
-      )}
+      <PillButton {...deletion} look="light" onPress={confirm} />
+      <PillButton label="Not now" look="light" onPress={() => setIsHidden(true)} />
     </Notice>
   );
 }

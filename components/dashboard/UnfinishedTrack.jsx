@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { discardRecording, resumeRecording } from '../../commands/index.js';
-import { useRecorder, useSaveTrack, useSettings } from '../../hooks/index.js';
-import { formatDuration, formatMeasure } from '../../utils/format.js';
-import { ConfirmDialog } from '../ConfirmDialog.jsx';
-import { Notice } from '../Notice.jsx';
-import { PillButton } from '../PillButton.jsx';
+import { useRecorder, useSaveTrack, useShow } from '../../hooks/index.js';
+import { formatDuration } from '../../utils/format.js';
+import { ConfirmDialog, Notice, PillButton } from '../index.js';
 
 const TOO_SHORT = 'That is too short to save: the GPS signal was too weak, or you hardly moved.';
 
 function useSummary() {
   const { trackName, distanceM, elapsedS, isTooShort } = useRecorder();
-  const settings = useSettings();
-  const distance =
-    distanceM === null ? '' : `${formatMeasure('distance', distanceM, settings)} in `;
+  const show = useShow();
+  const distance = distanceM === null ? '' : `${show('distance', distanceM)} in `;
   const summary = `${distance}${formatDuration(elapsedS)}, started ${trackName}.`;
   return isTooShort ? `${summary} ${TOO_SHORT}` : summary;
 }
