@@ -6,8 +6,8 @@ import { cumsum, greatest, range } from 'd3-array';
 const LONGEST_S = 130;
 // The fastest climb on foot. Each metre travelled above a stroll's pace may bring one more.
 const STEEPEST = { climbMps: 0.45, strollMps: 0.7, margin: 1.2 };
-// A run-in gains this much in so many knots, and twice running keeps no more than this share.
-const SLOWING = { leastM: 6, knots: 4, kept: 0.75 };
+// A run-in keeps this rate over so many knots, and twice running no more than this share of it.
+const SLOWING = { leastMps: 0.3, knots: 4, kept: 0.75 };
 
 const possibleM = (from, to) =>
   Math.max(
@@ -15,7 +15,8 @@ const possibleM = (from, to) =>
     to.alongM - from.alongM - STEEPEST.strollMps * (to.timeS - from.timeS),
   );
 
-const gainM = (knots, at) => Math.abs(knots[at + SLOWING.knots]?.gps.altM - knots[at]?.gps.altM);
+const rateMps = (knots, from, to = from + SLOWING.knots) =>
+  Math.abs(knots[to]?.gps.altM - knots[from]?.gps.altM) / (knots[to]?.timeS - knots[from]?.timeS);
 
 function tooSteepCount(knots) {
   const early = knots.filter(({ timeS }) => timeS - knots[0].timeS < 1.5 * LONGEST_S);
@@ -27,8 +28,7 @@ function tooSteepCount(knots) {
     const at = greatest(range(warmAt, early.length), (at) => climbM(at) - reachM(at));
     const isOver = early[at - 1]?.timeS - early[0].timeS < LONGEST_S;
     const goesOn =
-      gainM(knots, at) >
-      SLOWING.kept * Math.max(SLOWING.leastM, (SLOWING.knots * climbM(at)) / (at - warmAt));
+      rateMps(knots, at) > SLOWING.kept * Math.max(SLOWING.leastMps, rateMps(knots, warmAt, at));
     if (!isOver || goesOn || climbM(at) <= STEEPEST.margin * reachM(at)) return warmAt;
     warmAt = at;
   }
@@ -36,9 +36,9 @@ function tooSteepCount(knots) {
 
 function slowingCount(knots) {
   const slows = (at, later) =>
-    gainM(knots, at + later * SLOWING.knots) < SLOWING.kept ** later * gainM(knots, at);
+    rateMps(knots, at + later * SLOWING.knots) < SLOWING.kept ** later * rateMps(knots, at);
   let at = 0;
-  while (gainM(knots, at) > SLOWING.leastM && slows(at, 1) && slows(at, 2)) at++;
+  while (rateMps(knots, at) > SLOWING.leastMps && slows(at, 1) && slows(at, 2)) at++;
   return at;
 }
 

@@ -127,6 +127,12 @@ describe('by GPS alone', () => {
       );
   });
 
+  test('nor is a cold start that a lost signal follows', () => {
+    const cold = gpsOff((second) => -100 * (1 - ramp(second, 0, 80)));
+    // Only the climb after the gap can be known.
+    check('', climbs(158, 0, 8), [walking(600, 240)], {}, cold, during(95, 205, NO_FIX));
+  });
+
   test('nor is a slight cold start, or one after a silence', () => {
     const cold = (fromS, sizeM) =>
       gpsOff((second) => (second < fromS ? 0 : sizeM * Math.exp((fromS - second) / 15)));
