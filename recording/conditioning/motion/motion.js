@@ -54,14 +54,18 @@ function estimateRun(fixes, fromMs, toMs) {
 }
 
 /** A move that was not seen to be travelled: across a gap, from a frozen position, or very slowly. */
-function unseenMove(last, { timeMs }, { stepM, driftM, speedMps }) {
+function unseenMove(last, fix, { stepM, driftM, speedMps }) {
+  const { timeMs } = fix;
   const seenMs = timeMs - last.timeMs > SIGNAL_LOST_MS ? last.timeMs : last.fresh.timeMs;
   // A move that only just outgrew the drift has built up since the last one.
   const stepMs = timeMs - (stepM > 2 * driftM ? seenMs : last.placedMs);
   if (isOutOfReach(stepM, stepMs, Math.max(last.paceMps, speedMps ?? Infinity))) return null;
   const meanMps = (stepM * SECOND_MS) / stepMs;
+  // Part of the move may have been made, and taken for drift, before the signal was lost.
+  const seenMps = (haversineM(last.fresh, fix) * SECOND_MS) / (timeMs - seenMs);
   return {
-    speedMps: stepMs > SIGNAL_LOST_MS ? meanMps : (speedMps ?? meanMps),
+    speedMps:
+      stepMs > SIGNAL_LOST_MS ? Math.min(meanMps, seenMps || meanMps) : (speedMps ?? meanMps),
     movingS: stepM / Math.max(meanMps, UNSEEN.slowestMps, UNSEEN.paceShare * last.paceMps),
   };
 }

@@ -63,6 +63,13 @@ describe('speed', () => {
     expectStats(statsOf(frozen.filter((_, second) => second % 3)), { maxSpeedMs: [6, 2] });
   });
 
+  test('across a lost signal is no more than its two fixes show', () => {
+    const lift = { durationS: 100, speedMs: 3 };
+    const queue = (_, second) => ({ speedMs: 0, accuracyM: second > 299 ? 40 : 16 });
+    const samples = outingAlong([lift, { durationS: 200, speedMs: 0.12 }, lift]);
+    expectStats(statsOf(altered(samples, queue, 101, 313)), { maxSpeedMs: [3, 0.2] });
+  });
+
   test('is steady for a steady walk, with or without reported speeds', () => {
     const walk = outingAlong([{ durationS: 600, speedMs: 1.4 }], { noise: 1 });
     expectStats(statsOf(walk), { maxSpeedMs: [1.4, 0.13] });

@@ -1,8 +1,9 @@
 import { standardAltitudeM } from '../../../sensing/atmosphere.js';
-import { screenGpsHeightM, screenPressureHpa } from '../../../sensing/screening.js';
+import { screenFix } from '../../../sensing/screenFix.js';
+import { screenPressureHpa } from '../../../sensing/screening.js';
 import { clamp } from '../../../utils/clamp.js';
-import { wrapLongitude } from '../../../utils/geo.js';
 import { MAX_SPEED_MPS, POINT_ACCURACY_M } from '../../limits.js';
+import { EMPTY_SAMPLE } from '../../sample.js';
 import { NEVER_MS } from '../window.js';
 
 // Thousands of years from now, and still far from the last moment that a Date can hold.
@@ -19,29 +20,25 @@ const SAME_MOMENT_MS = 1200;
 export const isTime = (timeMs) => timeMs !== null && Math.abs(timeMs) < FARTHEST_TIME_MS;
 
 const positive = (value, most) => (value > 0 && value <= most ? value : null);
-const speedOf = (mps) =>
-  mps !== null && mps >= 0 && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MPS);
+const speedOf = (mps) => (mps !== null && mps < TRACE_MPS ? 0 : positive(mps, MAX_SPEED_MPS));
 
 /** The sample with null for each value that is missing or impossible. */
 export function entryOf(sample) {
-  const { lat, lon, accuracyM } = sample;
-  const isOnEarth = lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 360;
-  // A receiver with no position reports 0°, 0°.
-  const hasFix = isOnEarth && (lat !== 0 || lon !== 0);
+  const fix = screenFix(sample);
+  const { lat, lon, altM, speedMs, accuracyM, altAccuracyM } = fix ?? EMPTY_SAMPLE;
   const pressureHpa = screenPressureHpa(sample);
   return {
     timeMs: Math.round(sample.timeMs),
-    hasFix,
-    // iOS voids a position with a negative accuracy.
-    isFix: hasFix && !(accuracyM > POINT_ACCURACY_M || accuracyM < 0),
-    lat: hasFix ? lat : null,
-    lon: hasFix ? wrapLongitude(lon) : null,
-    reportedMps: speedOf(sample.speedMs),
-    // Android reports an unknown heading or accuracy as exactly 0.
-    headingDeg: positive(sample.headingDeg, 360),
-    accuracyM: accuracyM > 0 ? clamp(accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M) : null,
-    gpsAltM: hasFix ? screenGpsHeightM(sample) : null,
-    altAccuracyM: hasFix ? positive(sample.altAccuracyM, WORST_ACCURACY_M) : null,
+    hasFix: fix !== null,
+    isFix: fix !== null && accuracyM <= POINT_ACCURACY_M,
+    lat,
+    lon,
+    reportedMps: speedOf(speedMs),
+    // Android reports an unknown heading as exactly 0.
+    headingDeg: fix && positive(sample.headingDeg, 360),
+    accuracyM: accuracyM && clamp(accuracyM, BEST_ACCURACY_M, WORST_ACCURACY_M),
+    gpsAltM: altM,
+    altAccuracyM: positive(altAccuracyM, WORST_ACCURACY_M),
     barometerAltM: pressureHpa && standardAltitudeM(pressureHpa),
   };
 }
