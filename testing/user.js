@@ -66,9 +66,10 @@ function createUser(phone) {
         .reduce((seconds, part) => seconds * 60 + Number(part), 0),
 
     async tap(name) {
-      expect(user.button(name)).toBeEnabled();
-      if (isTakenByKeyboard(user.button(name))) keyboard.isOpen = keyboard.isStuck;
-      else await fire(user.button(name), 'press');
+      const button = user.button(name);
+      expect(button).toBeEnabled();
+      if (isTakenByKeyboard(button)) keyboard.isOpen = keyboard.isStuck;
+      else await fire(button, 'press');
     },
 
     /** Two taps on one spot. `findNext` gives what is under the finger after the first. */

@@ -61,9 +61,9 @@ export function PlainMap({ label, region, strokes = [], topSpeed, position, onMo
           {strokes.map((stroke, index) => (
             <Lines key={index} {...stroke} {...view} size={size} />
           ))}
+          {dot(topSpeed, { color: 'danger', label: topSpeed?.label, side: roomierSide })}
           {dot(places.start, { color: 'brand', label: 'Start', side: 'below' })}
           {dot(places.end, { color: 'ink', label: 'End' })}
-          {dot(topSpeed, { color: 'danger', label: topSpeed?.label, side: roomierSide })}
           {dot(places.spot ?? position, { color: 'position' })}
         </Svg>
       </Draggable>
