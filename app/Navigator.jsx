@@ -1,7 +1,8 @@
 import { DefaultTheme, createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { needGps } from '../commands/index.js';
-import { ErrorNet, StormBanner, colors, fonts } from '../components/index.js';
+import { StormBanner } from '../components/barometer/StormBanner.jsx';
+import { ErrorNet, colors, fonts } from '../components/index.js';
 import { TopBar } from '../components/dashboard/TopBar.jsx';
 import { useSettings } from '../hooks/index.js';
 import { BarometerScreen } from './BarometerScreen.jsx';

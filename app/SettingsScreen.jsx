@@ -1,12 +1,6 @@
 import { Platform, View } from 'react-native';
-import {
-  AlertsCard,
-  Card,
-  Page,
-  Segmented,
-  SettingSwitch,
-  Typography,
-} from '../components/index.js';
+import { AlertsCard } from '../components/barometer/AlertsCard.jsx';
+import { Card, Page, Segmented, SettingSwitch, Typography } from '../components/index.js';
 import { changeSettings } from '../commands/index.js';
 import { version } from '../device/appConfig.js';
 import { useIsMissing, useSettings } from '../hooks/index.js';
@@ -61,8 +55,9 @@ export function SettingsScreen() {
         </Typography>
         <Typography>
           Location gives your altitude, speed and tracks. Weather watch uses it to follow your
-          height, so that hills are not taken for weather. The barometer keeps where each look was,
-          with its 7 days of history. Those places stay on this phone too, and are in no export.
+          height, so that hills are not taken for weather. The barometer keeps your last position,
+          and where each look was for as long as its 7 days of history. Those places stay on this
+          phone too, and are in no export.
         </Typography>
       </Card>
       <Card title="About">

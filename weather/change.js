@@ -38,4 +38,5 @@ export const isWide = ({ changeHpa, lowHpa, highHpa }) =>
 
 /** Whether its range holds a gale's pace either way, and so says nothing. */
 export const isBlank = (change) =>
+  isWide(change) &&
   Math.min(-paceHpa(change, change.lowHpa), paceHpa(change, change.highHpa)) >= PACE_HPA.severe;

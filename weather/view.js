@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../utils/time.js';
 import { altimeterOf } from './altimeter/altimeter.js';
-import { isBlank, isWide } from './change.js';
+import { PACE_HPA, isBlank, isWide } from './change.js';
 import { tendencyOf } from './estimate/curve.js';
 import { advance, canGoOn, createEstimate, takeSettings } from './estimate/estimate.js';
 import { hasArrived } from './estimate/movement.js';
@@ -39,9 +39,8 @@ export function withOpenMinute(station, untilMs = Infinity) {
 export const hasNews = ({ open, settled, readings, answer }) =>
   open.isResumed || open.isUndone || open.known || answer || (!settled.place && readings.fixes[0]);
 
-/** The filter's `own` change where it has watched the weather, and else that since an earlier look. */
-function changeToShow(own, sinceLook, lastGap) {
-  if (own.kind && !(lastGap?.toMs > own.fromMs)) return own;
+/** The filter's `own` change if it spans 3 hours and can tell, and else that since an earlier look. */
+function changeAcrossGaps(own, sinceLook) {
   const isPlainer =
     isWide(own) && own.cause === 'noGps' && ['here', 'ifLevel'].includes(sinceLook?.kind);
   return own.kind === 'threeHours' && !isPlainer ? own : sinceLook;
@@ -53,8 +52,9 @@ export function viewOf(station) {
   const estimate = hasNews(station) ? withOpenMinute(station) : station.settled;
   const look = withClues(lookOf(estimate), station);
   const own = tendencyOf(estimate, lastReadingMs(readings), lastGap);
-  const sinceLook = changeSinceLook(looks, look);
-  const change = look.isInCabin ? null : changeToShow(own, sinceLook, lastGap);
+  const isWatched = own.kind && !(lastGap?.toMs > own.fromMs);
+  const sinceLook = isWatched && own.lowHpa > -PACE_HPA.jump ? null : changeSinceLook(looks, look);
+  const change = look.isInCabin ? null : isWatched ? own : changeAcrossGaps(own, sinceLook);
   const change3h = own.kind === 'threeHours' && change !== own && !isBlank(own) ? own : null;
   const day = { change3h, ...dayChanges(looks, look) };
   const isEarly =

@@ -15,12 +15,7 @@ import {
 } from '../../hooks/index.js';
 import { formatDateTime, formatMeasure } from '../../utils/format.js';
 import { STORM_FALL_HPA } from '../../weather/alerts/stormAlert.js';
-import { Card } from '../Card.jsx';
-import { Notice } from '../Notice.jsx';
-import { ProblemNotice } from '../ProblemNotice.jsx';
-import { Segmented } from '../Segmented.jsx';
-import { SettingSwitch } from '../SettingSwitch.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, Notice, ProblemNotice, Segmented, SettingSwitch, Typography } from '../index.js';
 
 const SENSITIVITIES = { low: 'Low', normal: 'Normal', high: 'High' };
 

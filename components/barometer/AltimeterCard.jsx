@@ -2,10 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSettings, useWeather, useWording } from '../../hooks/index.js';
 import { formatChange, formatMeasure } from '../../utils/format.js';
-import { Card } from '../Card.jsx';
-import { Figure } from '../Figure.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, Figure, PillButton, Typography } from '../index.js';
 import { CalibrationSheet } from './CalibrationSheet.jsx';
 
 function AltimeterFigures() {

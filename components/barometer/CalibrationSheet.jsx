@@ -7,12 +7,7 @@ import {
   parseKnownHeight,
   parseSeaLevelPressure,
 } from '../../weather/altimeter/calibrationInput.js';
-import { Notice } from '../Notice.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Sheet } from '../Sheet.jsx';
-import { SheetInput } from '../SheetInput';
-import { TextField } from '../TextField.jsx';
-import { Typography } from '../Typography.jsx';
+import { Notice, PillButton, Sheet, SheetInput, TextField, Typography } from '../index.js';
 
 // iOS's number pads have no minus sign, for heights below sea level.
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

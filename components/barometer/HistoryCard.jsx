@@ -13,12 +13,7 @@ import {
 import { formatChange } from '../../utils/format.js';
 import { DAY_MS, HOUR_MS } from '../../utils/time.js';
 import { unitOf } from '../../utils/units.js';
-import { Card } from '../Card.jsx';
-import { LineChart } from '../LineChart.jsx';
-import { Message } from '../Message.jsx';
-import { Pending } from '../Pending.jsx';
-import { Segmented } from '../Segmented.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, LineChart, Message, Pending, Segmented, Typography } from '../index.js';
 
 const SPANS = {
   [3 * HOUR_MS]: '3 h',

@@ -1,7 +1,6 @@
 import { useIsFresh, useMotionProblem, useWeather } from '../../hooks/index.js';
 import { formatDateTime } from '../../utils/format.js';
-import { Notice } from '../Notice.jsx';
-import { ProblemNotice } from '../ProblemNotice.jsx';
+import { Notice, ProblemNotice } from '../index.js';
 
 function NoReadings() {
   const lastMs = useWeather('lastReadingMs');

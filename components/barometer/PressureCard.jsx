@@ -1,8 +1,6 @@
 import { useSettings, useWeather } from '../../hooks/index.js';
 import { formatChange, formatMeasure } from '../../utils/format.js';
-import { Card } from '../Card.jsx';
-import { FigureRow } from '../Figure.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, FigureRow, Typography } from '../index.js';
 
 export function PressureCard() {
   const settings = useSettings();

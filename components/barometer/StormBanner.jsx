@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { askForNotificationsOnce, dismissWarning } from '../../commands/index.js';
 import { useWeather, useWording } from '../../hooks/index.js';
-import { IconButton } from '../IconButton.jsx';
-import { Message } from '../Message.jsx';
+import { IconButton, Message } from '../index.js';
 import { HeightButtons } from './HeightButtons.jsx';
 
 const ALERT = {

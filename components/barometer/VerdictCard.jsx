@@ -2,10 +2,7 @@ import { View } from 'react-native';
 import { undoAnswer } from '../../commands/index.js';
 import { useVerdict, useWeather, useWording } from '../../hooks/index.js';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time.js';
-import { Card } from '../Card.jsx';
-import { FigureRow } from '../Figure.jsx';
-import { PillButton } from '../PillButton.jsx';
-import { Typography } from '../Typography.jsx';
+import { Card, FigureRow, PillButton, Typography } from '../index.js';
 import { HeightButtons } from './HeightButtons.jsx';
 import { VerdictIcon, verdictLook } from './VerdictIcon.jsx';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Icon } from '../Icon.jsx';
+import { Icon } from '../index.js';
 
 const ICONS = {
   rising: 'arrow-up-right',

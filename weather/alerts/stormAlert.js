@@ -30,6 +30,7 @@ function signsOf(change, fallHpa) {
     stormShare: isSure ? share : 0,
     fearedShare: shareOf(fearedHpa - Math.min(0, tideHpa)),
     isFalling: kind !== 'ifLevel' && shareOf(changeHpa - Math.max(0, tideHpa)) >= EASED_SHARE,
+    isOver: shareOf(lowHpa) < 1 && shareOf(fearedHpa - Math.max(0, tideHpa)) < EASED_SHARE,
     isInDoubt: isWatched ? cause !== 'moving' && highHpa - lowHpa > NARROW_HPA : !isSure,
   };
 }
@@ -54,12 +55,12 @@ export function followStorm(warnings, { own, change: shown, look, sinceLook }, s
   const isBeyond =
     shown?.kind === 'here' || (shown?.fromMs < look.arrivalTimeMs && shown.kind !== 'earlier');
   const watched = signsOf(own, STORM_FALL_HPA[sensitivity]);
-  const { change, stormShare, fearedShare, isFalling, isInDoubt } =
+  const { change, stormShare, fearedShare, isFalling, isOver, isInDoubt } =
     isBeyond && watched.stormShare < 1 ? signsOf(shown, STORM_FALL_HPA[sensitivity]) : watched;
   const { changeHpa, fromMs, toMs: timeMs } = change;
   const { alerts } = warnings;
   const quietMs = Math.abs(timeMs - warnings.episode?.fallTimeMs);
-  const hasEased = change.kind === 'threeHours' && !isFalling && fearedShare < EASED_SHARE;
+  const hasEased = change.kind === 'threeHours' && isOver;
   if (hasEased && quietMs > ALERT_KEPT_MS) return { alerts, episode: null };
   const episode = quietMs <= EPISODE_MS ? warnings.episode : null;
   const goOn = (state) => ({ ...state, fallTimeMs: timeMs });
@@ -81,7 +82,8 @@ export function followStorm(warnings, { own, change: shown, look, sinceLook }, s
     if (fearedShare < 1 || !isInDoubt) return warnings;
     return { alerts, episode: goOn({ question, askedMs: timeMs }), question };
   }
-  return question ? { alerts, episode: goOn({ ...episode, question }) } : dismiss(warnings);
+  const asked = { ...episode, question: question || episode.question };
+  return isOver ? dismiss(warnings) : { alerts, episode: goOn(asked) };
 }
 
 /** Hides the episode's alert or question. */

@@ -222,6 +222,21 @@ describe('calibration', () => {
     expect(await outcome()).toEqual(plain);
   });
 
+  test('with no GPS, the chart keeps an earlier one’s hours, and a reset empties it', async () => {
+    const samples = day([{ minutes: 40, fix: 'none' }]);
+    for (const [from, to, knownAltM] of [
+      [0, 1, 900],
+      [1, 30, 400],
+    ]) {
+      await rig.play(samples.slice(from, to));
+      await rig.log.calibrate({ knownAltM });
+    }
+    await rig.play(samples.slice(30));
+    expect((await seaLevelCurve()).map(Math.round)).toEqual(Array(40).fill(1015));
+    await rig.log.resetCalibration();
+    expect(await seaLevelCurve()).toEqual([]);
+  });
+
   test('GPS takes over again after hours on the move', async () => {
     const samples = day([{ minutes: 5 }, { minutes: 240, speedMs: 1.3 }]);
     await rig.play(samples.slice(0, 5));

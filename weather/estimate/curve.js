@@ -23,8 +23,8 @@ export const LONG_CLIMB_HPA = 200 * LEVEL_HPA_PER_M;
 
 export const createCurve = ({ startMs: timeMs, levelHpa }, baseHpa) => ({
   baseHpa,
-  // How far all that is final may have been lower or higher, added up.
-  doubtHpa: [0, 0],
+  // What all that is final adds to a range.
+  doubtHpa: [0, 0, 0],
   knots: [{ timeMs, sketchHpa: 0, levelHpa }],
   minutes: [{ timeMs, sketchHpa: 0 }],
 });
@@ -70,11 +70,10 @@ function moveZero(filter) {
 
 /** Makes the curve final up to its second knot. */
 export function dropKnot({ curve, hypotheses }) {
-  const [lowHpa, stepHpa, highHpa] = rangeOf(hypotheses, sumOf(PAST + 1));
-  curve.baseHpa += stepHpa;
-  curve.doubtHpa = [stepHpa - lowHpa, highHpa - stepHpa].map(
-    (reachHpa, i) => curve.doubtHpa[i] + Math.max(0, reachHpa - KNOT_NOISE_HPA),
-  );
+  const step = rangeOf(hypotheses, sumOf(PAST + 1));
+  const beyondNoise = (hpa) => Math.sign(hpa) * Math.max(0, Math.abs(hpa) - KNOT_NOISE_HPA);
+  curve.baseHpa += step[1];
+  curve.doubtHpa = curve.doubtHpa.map((hpa, i) => hpa + beyondNoise(step[i] - step[1]));
   curve.knots = curve.knots.slice(1);
   curve.minutes = since(curve.minutes, curve.knots[0].timeMs);
   for (const { filter } of hypotheses) moveZero(filter);

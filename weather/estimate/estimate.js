@@ -42,11 +42,8 @@ export const createEstimate = (minute, weatherHpa = 0, { spot = null, cabin = nu
   blindTimeMs: null,
 });
 
-const copyEstimate = (estimate) => ({
-  ...estimate,
-  curve: { ...estimate.curve },
-  hypotheses: estimate.hypotheses.map((one) => ({ ...one, filter: copyFilter(one.filter) })),
-});
+const copyHypotheses = ({ hypotheses }) =>
+  hypotheses.map((one) => ({ ...one, filter: copyFilter(one.filter) }));
 
 function stepBetween(earlier, minute, cabin) {
   const { minute: last, spot, curve, roughness } = earlier;
@@ -84,8 +81,12 @@ export const canGoOn = ({ minute }, nextMs) =>
 export function advance(earlier, minute) {
   const cabin = followCabin(earlier.cabin, minute);
   const step = stepBetween(earlier, minute, cabin);
-  const estimate = { ...copyEstimate(earlier), minute, cabin };
-  const { hypotheses, curve, roughness, gpsFit } = estimate;
+  const [hypotheses, curve, gpsFit] = [
+    copyHypotheses(earlier),
+    { ...earlier.curve },
+    earlier.gpsFit,
+  ];
+  const estimate = { ...earlier, hypotheses, curve, minute, cabin };
   curves.keepKnot(estimate, earlier.minute.levelHpa, minute.startMs);
   for (const { filter } of hypotheses) passTime(filter, step);
 
@@ -96,7 +97,7 @@ export function advance(earlier, minute) {
   const restChance = sum(branches, ({ weight, run }) => (isAtRest(run) ? weight : 0));
   if (step.elapsedMs && !cabin) curves.addMinute(curve, minute.startMs, restChance * step.stepHpa);
   if (step.hasMoved || !earlier.spot) estimate.spot = minute.place ?? earlier.spot;
-  estimate.roughness = nextRoughness(roughness, branches, step);
+  estimate.roughness = nextRoughness(earlier.roughness, branches, step);
   const hasStayed = !step.isGap && restChance > 0.5 && !isUnderWay(earlier.place);
   estimate.place = minute.place ?? (hasStayed ? earlier.place : null);
   estimate.hypotheses = condense(branches);
@@ -106,16 +107,15 @@ export function advance(earlier, minute) {
 
 /** The estimate with these altimeter settings (see lookOf). The weather is not touched. */
 export function takeSettings(earlier, { settings, air, excessHpa, gpsFit, calibratedMs }) {
-  const estimate = { ...copyEstimate(earlier), gpsFit: gpsFit ?? earlier.gpsFit, calibratedMs };
-  const { levelHpa } = estimate.minute;
-  for (const { filter } of estimate.hypotheses) {
+  const hypotheses = copyHypotheses(earlier);
+  for (const { filter } of hypotheses) {
     if (air !== undefined) [filter.means[AIR], filter.means[AIR_EXCESS]] = [air, excessHpa];
     for (const [name, setting] of Object.entries(settings).filter(([, one]) => one)) {
-      const climb = [AIR, levelHpa - setting.levelHpa];
+      const climb = [AIR, earlier.minute.levelHpa - setting.levelHpa];
       const variance = ((setting.errorM * LEVEL_HPA_PER_M) / RANGE_DEVIATIONS) ** 2;
       const terms = [[WEATHER, -1], [AIR_EXCESS, -1], climb];
       assign(filter, DATUMS[name], terms, variance, setting.reducedHpa);
     }
   }
-  return estimate;
+  return { ...earlier, hypotheses, gpsFit: gpsFit ?? earlier.gpsFit, calibratedMs };
 }

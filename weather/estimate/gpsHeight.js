@@ -7,8 +7,7 @@ import { DATUMS, UNKNOWN_HPA, reducedLevel, sumOf } from './model.js';
 
 // GPS height errors last a minute or two, so fixes closer together than that partly repeat. Those
 // of a poor fix come from walls and cliffs, and last much longer.
-const ERROR_MEMORY_MS = 90 * SECOND_MS;
-const POOR_FIX_M = 10;
+const ERROR_MEMORY = { ms: 90 * SECOND_MS, poorM: 10 };
 // A minute's median is off by this share of what each fix claims.
 const MEDIAN_SHARE = 0.75;
 // Now and then a height is off by tens of metres, and then tends to stay so for a while.
@@ -23,7 +22,7 @@ export const NO_GPS = { timeMs: null, agreedMs: 0, outlierChance: 0 };
 export function takeGpsHeight(hypotheses, { gps, timeMs }, last) {
   const terms = reducedLevel(DATUMS.gps);
   const sinceMs = last.timeMs === null ? Infinity : Math.max(SECOND_MS, timeMs - last.timeMs);
-  const memoryMs = ERROR_MEMORY_MS * Math.max(1, gps.errorM / POOR_FIX_M) ** 2;
+  const memoryMs = ERROR_MEMORY.ms * Math.max(1, gps.errorM / ERROR_MEMORY.poorM) ** 2;
   const errorHpa = MEDIAN_SHARE * gps.errorM * LEVEL_HPA_PER_M;
   const noise = errorHpa ** 2 / Math.tanh(sinceMs / (2 * memoryMs));
   const lingering = last.outlierChance * Math.exp(-sinceMs / OUTLIERS.memoryMs);

@@ -68,18 +68,16 @@ export function condense(hypotheses) {
 const normalShareBelow = (z) => 1 / (1 + Math.exp(-z * (1.5976 + 0.070566 * z * z)));
 // A quantile is sought within this of the likeliest hypothesis, to within that.
 const SEARCH_HPA = { reach: 512, step: 2e-5 };
-// A range holds the truth 9 times in 10.
-const RANGE_SHARES = [0.05, 0.5, 0.95];
-/** That is this many deviations each way. */
+/** A range holds the truth 9 times in 10, which is this many deviations each way. */
 export const RANGE_DEVIATIONS = 1.645;
-const LEAST_VARIANCE = 1e-8;
+const RANGE_SHARES = [0.05, 0.5, 0.95];
 
 /** The quantiles of a sum of states over all hypotheses, as a function of the share below. */
 export function quantilesOf(hypotheses, terms, plus = 0) {
   const bells = hypotheses.map(({ weight, filter }) => ({
     weight,
     mean: meanOf(filter, terms) + plus,
-    deviation: Math.sqrt(Math.max(LEAST_VARIANCE, varianceOf(filter, terms))),
+    deviation: Math.sqrt(Math.max(SEARCH_HPA.step ** 2, varianceOf(filter, terms))),
   }));
   const shareBelow = (hpa) =>
     sum(bells, (bell) => bell.weight * normalShareBelow((hpa - bell.mean) / bell.deviation));

@@ -22,6 +22,7 @@ export const PAST = 9;
 
 export const sumOf = (...states) => states.map((state) => [state, 1]);
 export const LEVEL = sumOf(HEIGHT, WEATHER);
+export const reducedLevel = (datum) => sumOf(WEATHER, AIR_EXCESS, datum);
 
 // Far beyond any weather: a state this uncertain simply takes the next observation.
 export const UNKNOWN_HPA = 100;
@@ -37,9 +38,8 @@ export function createModel(levelHpa) {
   for (const state of [HEIGHT, DATUMS.gps, DATUMS.known]) deviations[state] = UNKNOWN_HPA;
   deviations[AIR] = AIR_SCALE_DEVIATION;
   deviations[TREND_RATE] = WEATHER_TREND.deviationHpaPerH;
-  const filter = createFilter(deviations);
-  filter.means[HEIGHT] = levelHpa;
-  return filter;
+  const means = deviations.map((_, state) => (state === HEIGHT ? levelHpa : 0));
+  return createFilter(deviations, means);
 }
 
 /** Moves `state` by a `rate` that wanders. Exact, so a minute and a week's gap take one step each. */
@@ -69,5 +69,3 @@ export function passTime(filter, { elapsedMs, hours, tideHpa, unrest }) {
     assign(filter, datum, [...sumOf(datum), [AIR_EXCESS, 1 - kept]]);
   assign(filter, AIR_EXCESS, [[AIR_EXCESS, kept]]);
 }
-
-export const reducedLevel = (datum) => sumOf(WEATHER, AIR_EXCESS, datum);

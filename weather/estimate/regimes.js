@@ -83,10 +83,11 @@ function chancesOf(regime, changes, hours, paceOf) {
   const expected = changes.map((change) => (paceOf(change) * hours) / change.everyH);
   const total = sum(expected);
   const changed = Math.min(regime === 'still' ? MOST_CHANGED_FROM_REST : 1, 1 - Math.exp(-total));
-  return [
-    stay(regime, 1 - changed),
-    ...changes.map((change, i) => ({ ...change, chance: (changed * expected[i]) / (total || 1) })),
-  ];
+  const shares = changes.map((one, i) => ({
+    ...one,
+    chance: (changed * expected[i]) / total || 0,
+  }));
+  return [stay(regime, 1 - changed), ...shares];
 }
 
 export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, ...step }) {
@@ -121,7 +122,6 @@ function runPace({ run, filter }, step, { to, hpaPerH }) {
 
 export function runChances(hypothesis, step) {
   if (step.hasMoved) return [stay('moving', 1)];
-  const { run } = hypothesis;
   const paceOf = (change) => runPace(hypothesis, step, change);
-  return chancesOf(run, RUN_CHANGES[run], step.hours, paceOf);
+  return chancesOf(hypothesis.run, RUN_CHANGES[hypothesis.run], step.hours, paceOf);
 }

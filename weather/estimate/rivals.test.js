@@ -212,7 +212,8 @@ test.each([
   const { rig, alerts } = await live([calm(3), ...legs].map((leg) => ({ ...leg, ...INDOORS })));
   const { lowHpa, highHpa } = rig.shown().tendency;
   const trueHpa = legs[0].weatherHpa ?? 0;
-  expect([alerts, lowHpa - 1 < trueHpa, trueHpa < highHpa + 1]).toEqual([[], true, true]);
+  // Stairs are likelier, so the whole jump lies at the very end of a range that holds 9 times in 10.
+  expect([alerts, lowHpa <= trueHpa, trueHpa < highHpa + 0.25]).toEqual([[], true, true]);
 });
 
 test.each([10, 20])(
@@ -312,12 +313,18 @@ test('a fall that is surely weather asks nothing on its way to the alert', async
   expect([alerts.length, questions]).toEqual([1, []]);
 });
 
-test('after a pause in a storm, a steep fall indoors is more of the same', async () => {
-  const legs = [calm(3, { weatherHpa: -10 }), calm(1), calm(1, { weatherHpa: -5 })];
-  const { rig } = await live(legs.map((leg) => ({ ...leg, ...INDOORS })));
-  expect(rig.shown().tendency.changeHpa).toBeLessThan(-8);
-  expect(rig.shown().tendency.highHpa).toBeLessThan(-7);
-});
+test.each([
+  [-10, -5, -8, -7],
+  [-11, -7.5, -10, -3],
+])(
+  'after %d hPa and a pause, %d in an hour indoors is more of the same',
+  async (firstHpa, nextHpa, likelyHpa, leastHpa) => {
+    const legs = [calm(3, { weatherHpa: firstHpa }), calm(1), calm(1, { weatherHpa: nextHpa })];
+    const { rig } = await live(legs.map((leg) => ({ ...leg, ...INDOORS })));
+    expect(rig.shown().tendency.changeHpa).toBeLessThan(likelyHpa);
+    expect(rig.shown().tendency.highHpa).toBeLessThan(leastHpa);
+  },
+);
 
 describe('an answer', () => {
   async function answered(isYes, plan, options) {
@@ -363,6 +370,12 @@ describe('an answer', () => {
     const { rig, questions } = await live([...GENTLE_HILL, calm(0.3)]);
     expect([questions.length, rig.shown().question]).toEqual([1, null]);
     expect(widthOf(rig.shown())).toBeLessThan(2);
+  });
+
+  test('still awaited, the day’s change is as doubtful as that of the last hours', async () => {
+    const { rig } = await live([calm(7, { everyS: 300 }), ...STORM_IN_LOOKS]);
+    const { lowHpa, highHpa } = rig.shown().change12h;
+    expect([lowHpa < -5, highHpa > -1]).toEqual([true, true]);
   });
 
   test('left out, the day’s change keeps the doubt', async () => {

@@ -41,15 +41,14 @@ function changeBetween(then, now) {
   if (kind) return { ...readingBetween(then, now), kind };
   if (!then.place || !now.place || hasTravelled(then.place, now.place)) return null;
   if (max([then, now], ({ settings }) => settings.gps.errorM) > HEIGHT_ERROR_M.sure) return null;
-  const change = changeByHeight(then, now);
-  return isBlank(change) ? null : change;
+  return changeByHeight(then, now);
 }
 
-function loggedChange(then, now) {
-  if (then.arrivalTimeMs !== now.arrivalTimeMs) return null;
-  const hpa = now.curveHpa - then.curveHpa;
-  const [belowHpa, aboveHpa] = now.doubtHpa.map((doubtHpa, i) => doubtHpa - then.doubtHpa[i]);
-  const range = [hpa - belowHpa, hpa, hpa + aboveHpa];
+/** The change along the curve, where that is unbroken. */
+function changeOverDay(then, now) {
+  if (then.arrivalTimeMs !== now.arrivalTimeMs)
+    return likenessOf(then, now) === 'elsewhere' ? null : changeBetween(then, now);
+  const range = now.rangeHpa.map((hpa, i) => hpa - then.curveHpa - then.doubtHpa[i]);
   return { ...createChange(range, now.spot, then.timeMs, now.timeMs), kind: 'logged' };
 }
 
@@ -57,7 +56,7 @@ function loggedChange(then, now) {
 function bestComparison(looks, now) {
   const all = looks.flatMap((then) => {
     const change = isRecent({ fromMs: then.timeMs, toMs: now.timeMs }) && changeBetween(then, now);
-    if (!change) return [];
+    if (!change || isBlank(change)) return [];
     const hasLeft = [then, looks.at(-1)].some((look) => likenessOf(look, now) === 'elsewhere');
     const isWeak =
       isWide(change) || (change.kind === 'ifLevel' && !(then.place && now.place) && hasLeft);
@@ -89,7 +88,7 @@ export function changeSinceLook(looks, now) {
 export function dayChanges(looks, now) {
   const changes = looks
     .filter(({ timeMs }) => timeMs < now.timeMs && now.timeMs - timeMs <= 2 * DAY_MS)
-    .map((then) => loggedChange(then, now) ?? changeBetween(then, now))
+    .map((then) => changeOverDay(then, now))
     .filter((change) => change && !isBlank(change));
   const known = changes.filter(({ kind }) => kind !== 'ifLevel');
   function over(spanMs) {
@@ -97,11 +96,13 @@ export function dayChanges(looks, now) {
     const near = known.filter((change) => offShare(change) <= SPAN_SLACK);
     return least(near, (change) => isWide(change) + offShare(change)) ?? null;
   }
-  const isDoubtfulFall = (change) => change.kind === 'ifLevel' && paceHpa(change) <= -PACE_HPA.jump;
+  const isOpenFall = (fall) =>
+    paceHpa(fall) <= -PACE_HPA.jump &&
+    !known.some(({ fromMs, lowHpa }) => fromMs <= fall.fromMs && lowHpa > fall.changeHpa / 2);
   return {
     change12h: over(DAY_MS / 2),
     change24h: over(DAY_MS),
     belowHighHpa: max([0, ...known.map(({ highHpa }) => -highHpa)]),
-    mayHaveFallen: changes.filter(isRecent).some(isDoubtfulFall),
+    mayHaveFallen: changes.some((one) => !known.includes(one) && isRecent(one) && isOpenFall(one)),
   };
 }

@@ -8,6 +8,7 @@ import { AIR, AIR_EXCESS, DATUMS, WEATHER, reducedLevel, sumOf } from '../estima
  */
 export function lookOf({ hypotheses, minute, curve, cabin, ...known }) {
   const medianOf = (state) => quantilesOf(hypotheses, sumOf(state))(0.5);
+  const weatherHpa = rangeOf(hypotheses, sumOf(WEATHER), curve.baseHpa);
   function settingBy(datum) {
     const [lowHpa, reducedHpa, highHpa] = rangeOf(hypotheses, reducedLevel(datum));
     const reachHpa = Math.max(reducedHpa - lowHpa, highHpa - reducedHpa);
@@ -19,7 +20,8 @@ export function lookOf({ hypotheses, minute, curve, cabin, ...known }) {
     levelHpa: minute.levelHpa,
     gps: minute.gps,
     isInCabin: cabin !== null,
-    curveHpa: curve.baseHpa + medianOf(WEATHER),
+    curveHpa: weatherHpa[1],
+    rangeHpa: weatherHpa.map((hpa, i) => hpa + curve.doubtHpa[i]),
     doubtHpa: curve.doubtHpa,
     air: medianOf(AIR),
     excessHpa: medianOf(AIR_EXCESS),

@@ -50,12 +50,14 @@ export function likenessOf(then, now) {
 }
 
 /**
- * The look with what the user has said, and what the steps from look to look here say. Weather seldom
+ * The look with what the user has said, and what the steps from visit to visit here say. Weather seldom
  * jumps there and back, so such a place `hasFloors`. People seldom take a lift the same way twice, so
  * that `isKeptUp` by weather.
  */
 export function withClues(now, { looks, answer, movedMs }) {
-  const here = looks.filter((then) => skyOf(then) === skyOf(now) && placesOf(then, now) === 'near');
+  const here = looks
+    .filter((then, i) => then.arrivalTimeMs !== looks[i + 1]?.arrivalTimeMs)
+    .filter((then) => skyOf(then) === skyOf(now) && placesOf(then, now) === 'near');
   const turns = pairs(pairs([...here, now], readingBetween));
   const isThereAndBack = ([there, back]) =>
     [there, back].some(

@@ -1,4 +1,4 @@
-import { median, medianIndex } from 'd3-array';
+import { median, medianIndex, sort } from 'd3-array';
 import { LEVEL_HPA_PER_M, reduceLevelHpa, toLevelHpa } from '../../sensing/atmosphere.js';
 import { FASTEST_WEATHER_MPS, followRepeats } from '../../sensing/stuckSensor.js';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time.js';
@@ -8,8 +8,16 @@ import { locate, since } from '../timeSeries.js';
 const ACCURACY_M = { usual: 10, coarse: 50 };
 // GPS height is worse than GPS position by about this much, and seldom better than the least.
 const HEIGHT_ERROR = { perAccuracy: 1.5, leastM: 4 };
-// A median farther than this from any reading lies in a step, where the phone never rested.
-const NOISE_HPA = 0.075;
+// Readings that differ by more than this are not the sensor's noise.
+const GUST_HPA = 0.15;
+
+/** The minute's median. A tie that a gust splits goes to the side of the minute before. */
+function typicalLevelHpa(pressures, previousHpa) {
+  const sorted = sort(pressures.map(({ pressureHpa }) => pressureHpa));
+  const [low, high] = [sorted[(sorted.length - 1) >> 1], sorted[sorted.length >> 1]];
+  const middleHpa = toLevelHpa((low + high) / 2);
+  return high - low < GUST_HPA ? middleHpa : toLevelHpa(previousHpa > middleHpa ? high : low);
+}
 
 const accuracyOf = (fix) => fix.accuracyM ?? ACCURACY_M.usual;
 
@@ -42,15 +50,13 @@ function compareHeights(fixes, pressures, repeat) {
 /** The minute from `startMs`, after the `previous` one, as one pressure, place and GPS height. */
 export function summariseMinute({ pressures, fixes }, startMs, untilMs, previous) {
   const own = since(pressures, startMs);
-  const all = own.map((reading) => reading.pressureHpa);
-  const [middleHpa, readHpa] = [median(all), all[medianIndex(all)]];
   // A fix far in time from any pressure is a cached one, perhaps from another place.
   const isNear = (timeMs) => locate(pressures, timeMs).nearestMs <= MINUTE_MS;
   const usable = fixes.filter(({ timeMs }) => timeMs < untilMs && isNear(timeMs));
   return {
     startMs,
     timeMs: Math.round((own[0].timeMs + own.at(-1).timeMs) / 2),
-    levelHpa: toLevelHpa(Math.abs(middleHpa - readHpa) > NOISE_HPA ? readHpa : middleHpa),
+    levelHpa: typicalLevelHpa(own, previous?.levelHpa),
     place: usable.length ? placeOf(usable) : null,
     ...compareHeights(usable.filter(hasHeight), pressures, previous?.repeat ?? null),
   };

@@ -24,7 +24,6 @@ const PACES = [
 
 // What the rest of the day makes of the last hours.
 const STORM = {
-  level: 'Levelling off',
   falling: stormy('Strong wind or a storm may be coming.'),
   otherwise: stormy('The storm may not be over. Wind is often strongest as the pressure turns.'),
 };
@@ -34,11 +33,10 @@ const LOW = {
   otherwise: plain('Pressure is still low, so bad weather may last or return.'),
 };
 const LONG_FALL = {
-  level: 'Levelling off',
   falling: plain('It has been falling for hours. Wind or rain is often on the way.'),
   otherwise: plain('This may be only a pause in the day’s fall.'),
 };
-const ELSEWHERE = { otherwise: plain('There is no look here to tell what it has done since.') };
+const ELSEWHERE = { level: 'Steady', otherwise: plain('There is no look here yet to tell more.') };
 const DOUBTFUL = { otherwise: plain('It fell earlier. Unless you went up, expect bad weather.') };
 
 const LOOKALIKES = { rising: 'a descent', falling: 'a climb', steady: 'a change of height' };
@@ -74,7 +72,7 @@ function sureVerdict(change, context) {
   const [direction, isWarning] = [directionOf(pace), Math.abs(pace) >= PACE_HPA.severe];
   const [, words, outlook] =
     direction === 'steady'
-      ? [0, context?.level ?? 'Steady', steadyOutlook(change)]
+      ? [0, context ? (context.level ?? 'Levelling off') : 'Steady', steadyOutlook(change)]
       : PACES.find(([mostHpa]) => pace <= mostHpa);
   const inContext = !isWarning && context?.[direction === 'falling' ? 'falling' : 'otherwise'];
   return { direction, words, isWarning: isWarning || context === STORM, ...(inContext || outlook) };

@@ -32,6 +32,12 @@ test.each([
   expect([metric.tendency(tendency), imperial.tendency(tendency)]).toEqual([hpa, psi]);
 });
 
+test('a range is hidden only if it holds a gale either way', () => {
+  const range = { kind: 'threeHours', fromMs: ago(3), toMs: NOW_MS, tideHpa: 0, changeHpa: 0 };
+  const shown = (hpa) => metric.tendency({ ...range, lowHpa: -hpa, highHpa: hpa });
+  expect([shown(2), shown(14)]).toEqual(['Between −2 and +2 hPa in 3 hours', null]);
+});
+
 test('a wide change over the day shows both ends', () => {
   expect(metric.change({ lowHpa: -5, changeHpa: -1, highHpa: 2 })).toBe('−5 to +2 hPa');
 });

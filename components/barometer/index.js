@@ -1,9 +1,0 @@
-export { AlertsCard } from './AlertsCard.jsx';
-export { AltimeterCard } from './AltimeterCard.jsx';
-export { DemoScenesCard } from './DemoScenesCard.jsx';
-export { ExportHistoryButton } from './ExportHistoryButton.jsx';
-export { HistoryCard } from './HistoryCard.jsx';
-export { LogNotices } from './LogNotices.jsx';
-export { PressureCard } from './PressureCard.jsx';
-export { StormBanner } from './StormBanner.jsx';
-export { VerdictCard } from './VerdictCard.jsx';
