@@ -624,3 +624,19 @@ test('Start and Resume take the reserve', async () => {
   await rig.recorder.resume();
   expect(holdReserve).toHaveBeenCalledTimes(2);
 });
+
+test('fixes that come faster than the disk share one write, so no queue grows', async () => {
+  const rig = await recordingRig(1);
+  let [letWrite, commitCount] = [null, 0];
+  const slowDisk = new Promise((resolve) => (letWrite = resolve));
+  rig.beforeSql = (text) => text === 'COMMIT' && ++commitCount && slowDisk;
+  const adding = [];
+  for (let fix = 0; fix < 50; fix++) {
+    adding.push(rig.ride(1));
+    await new Promise(setImmediate);
+  }
+  letWrite();
+  await Promise.all(adding);
+  expect(commitCount).toBe(2);
+  await rig.expectEveryFixStoredOnce();
+});

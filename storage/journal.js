@@ -19,6 +19,8 @@ const BEGIN_TRACK = `INSERT OR IGNORE INTO tracks (key, id, name, status, starte
 export function openJournal(database, { key = null, id, name, segments = [], rowCount = 0 }) {
   const newest = [];
   let written = { rowCount, segmentCount: 0, sql: null, syncedMs: 0 };
+  // On a slow disk, all who ask during one write share the next.
+  let [latest, waiting] = [Promise.resolve(), null];
 
   function newestFrom(first, count) {
     const index = first - (rowCount - newest.length);
@@ -48,7 +50,8 @@ export function openJournal(database, { key = null, id, name, segments = [], row
     return { sql, segmentCount, rowCount: first + rows.length };
   }
 
-  async function write() {
+  async function writeAll() {
+    waiting = null;
     const [dueCount, { endMs, isClosed }] = [rowCount, segments.at(-1)];
     const isSynced = isClosed || Math.abs(endMs - written.syncedMs) >= SYNC_EVERY_MS;
     do {
@@ -65,7 +68,7 @@ export function openJournal(database, { key = null, id, name, segments = [], row
     key: () => key,
     rowCount: () => rowCount,
     unwrittenCount: () => rowCount - written.rowCount,
-    write,
+    write: () => (latest = waiting ??= latest.then(writeAll, writeAll)),
     changeSegment: (change) => Object.assign(segments.at(-1), change),
 
     beginSegment(startMs) {
