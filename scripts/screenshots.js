@@ -1,4 +1,4 @@
-// Takes the README's pictures from the demo, in about five minutes.
+// Takes the README's pictures from the demo, in about eight minutes.
 import { startBrowserApp } from './lib/browserApp.js';
 
 const RECORDING_S = 70 * 60;
@@ -8,7 +8,6 @@ const app = await startBrowserApp('demo');
 try {
   const { page, tap, see, back, openFromMenu, recordFor } = await app.install({
     deviceScaleFactor: 1.5,
-    query: '?speed=25',
   });
   async function shoot(name) {
     await page.mouse.move(0, 0);
