@@ -23,6 +23,11 @@ const spread = (values) => extent(values).reduce((low, high) => high - low);
 const withoutFix = ({ timeMs, pressureHpa }) => ({ timeMs, lat: null, lon: null, pressureHpa });
 const withoutPressure = (sample) => ({ ...sample, pressureHpa: null });
 
+const isSound = (value) =>
+  typeof value === 'object'
+    ? Object.values(value ?? {}).every(isSound)
+    : typeof value !== 'number' || Number.isFinite(value);
+
 describe('history', () => {
   test('has a row a minute, with the sea-level pressure of each', async () => {
     await rig.play(day([falling(0.2, 3, { everyS: 1 }), falling(4, 3)]));
@@ -242,10 +247,6 @@ describe('survival', () => {
       altAccuracyM: number(0, 60),
       pressureHpa: number(200, 1200),
     });
-    const isSound = (value) =>
-      typeof value === 'object'
-        ? Object.values(value ?? {}).every(isSound)
-        : typeof value !== 'number' || Number.isFinite(value);
     await fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 80 }), async (steps) => {
         await startAfresh();
@@ -259,6 +260,37 @@ describe('survival', () => {
         expect(rig.shown().lastReadingMs).not.toBeNull();
       }),
       { seed: 1, numRuns: 25, endOnFailure: true },
+    );
+  });
+
+  test('any taps between any looks leave every figure a number or null', async () => {
+    const taps = [
+      () => rig.log.answerHeight(true),
+      () => rig.log.answerHeight(false),
+      () => rig.log.undoAnswer(),
+      () => rig.log.calibrate({ knownAltM: 420 }),
+      () => rig.log.resetCalibration(),
+      () => rig.log.dismissWarning(),
+      () => rig.restart(),
+    ];
+    const step = fc.record({
+      minutes: fc.constantFrom(0.2, 1, 30, 120, 600),
+      fix: fc.constantFrom('none', 'none', 'wifi', 'good'),
+      weatherHpa: fc.constantFrom(0, -6, 4),
+      tapped: fc.array(fc.nat(taps.length - 1), { maxLength: 3 }),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 12 }), async (steps) => {
+        await startAfresh();
+        const samples = day(steps.map((leg) => ({ ...leg, everyS: leg.minutes * 60 })));
+        for (const [i, { tapped }] of steps.entries()) {
+          await rig.play([samples[i]]);
+          for (const tap of tapped) await taps[tap]();
+          expect(isSound([rig.shown(), await rig.log.history()])).toBe(true);
+          expect(rig.shown()).toMatchObject({ writeFailed: false });
+        }
+      }),
+      { seed: 1, numRuns: 20 },
     );
   });
 });

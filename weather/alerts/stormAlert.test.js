@@ -1,8 +1,11 @@
 import { least } from 'd3-array';
 import { openNodeConnection } from '../../scripts/lib/nodeConnection.js';
-import { day, falling } from '../../simulation/weatherLegs.js';
+import { calm, day, falling } from '../../simulation/weatherLegs.js';
 import { createWeatherRig } from '../../simulation/weatherRig.js';
 import { DAY_MS } from '../../utils/time.js';
+
+// For long days, which take less time so.
+const SPARSE = { everyS: 150 };
 
 let rig;
 beforeEach(async () => {
@@ -24,13 +27,15 @@ describe('storm alert', () => {
     'at %s sensitivity, 12 hours of %d hPa in 3 give %d',
     async (stormSensitivity, per3hHpa, count) => {
       rig.settings.stormSensitivity = stormSensitivity;
-      await rig.play(day([falling(12, per3hHpa)], { tideScale: 1 }));
+      await rig.play(day([falling(12, per3hHpa, SPARSE)], { tideScale: 1 }));
       expect(rig.alerts).toHaveLength(count);
     },
   );
 
   test('one unbroken fall on the move gives one alert, and a later storm another', async () => {
-    await rig.play(day([falling(18, 5, { speedMs: 2 }), { minutes: 360 }, falling(3, 6)]));
+    await rig.play(
+      day([falling(18, 5, { speedMs: 2, ...SPARSE }), calm(6, SPARSE), falling(3, 6)]),
+    );
     expect(rig.alerts).toHaveLength(2);
   });
 
@@ -52,7 +57,7 @@ describe('storm alert', () => {
 
   test('a tropical tide of 4.5 hPa is shown with its usual share, but is no storm', async () => {
     const states = await rig.play(
-      day([{ minutes: 1440 }], { home: { lat: -3, lon: -60, altM: 60 }, tideScale: 1.9 }),
+      day([calm(24, SPARSE)], { home: { lat: -3, lon: -60, altM: 60 }, tideScale: 1.9 }),
     );
     const { changeHpa, tideHpa } = least(states, (state) => state.tendency?.changeHpa).tendency;
     expect([changeHpa < -4.5, tideHpa < -2]).toEqual([true, true]);
@@ -60,7 +65,7 @@ describe('storm alert', () => {
   });
 
   test('switching it off hides it at once and raises no more', async () => {
-    const samples = day([falling(4, 6), { minutes: 480 }, falling(3, 6)]);
+    const samples = day([falling(4, 6), calm(8, SPARSE), falling(3, 6)]);
     await rig.play(samples.slice(0, 240));
     rig.settings.stormAlert = false;
     rig.log.refresh();
@@ -72,7 +77,7 @@ describe('storm alert', () => {
   });
 
   test('follows the fall, and leaves its deepest figure for a week', async () => {
-    const samples = day([falling(3, 7), { minutes: 330 }]);
+    const samples = day([falling(3, 7), calm(5.5, SPARSE)]);
     await rig.play(samples.slice(0, 180));
     const { alert, tendency, isStormy } = rig.shown();
     expect(alert).toMatchObject({ timeMs: rig.alerts[0].timeMs, changeHpa: tendency.changeHpa });

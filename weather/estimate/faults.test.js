@@ -109,7 +109,7 @@ const PHONES = [
 
 async function live(legs, fix, { everyS, connection, restMinutes = 195, ...options }) {
   const rig = await createWeatherRig(connection);
-  const rest = { minutes: restMinutes, fix, everyS: 60 };
+  const rest = { minutes: restMinutes, fix, everyS: 150 };
   const day = [rest, ...legs.map((leg) => ({ everyS, ...leg })), rest];
   const states = await rig.play(weatherDay(day, options));
   // A reading on a condition claims nothing, and one from two GPS heights only its range.
@@ -178,5 +178,5 @@ test.each([
     fault: (sample) => ({ ...leg.fault(sample), ...missing }),
   }));
   const { states } = await live(legs, 'good', PHONES[1]);
-  expect(states[300]).toMatchObject({ altitudeM: null, seaLevelHpa: null, tendency: null });
+  expect(states[180]).toMatchObject({ altitudeM: null, seaLevelHpa: null, tendency: null });
 });
