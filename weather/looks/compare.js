@@ -9,8 +9,7 @@ import { hasTravelled } from '../estimate/movement.js';
 import { isSameHeight, likenessOf, readingBetween, withClues } from './sameHeight.js';
 
 // The weather's change from earlier looks to this one. Its `kind` says what it rests on: 'here',
-// 'ifLevel' (only if the phone is as high as it was), 'byHeight', 'logged' without a break, or
-// 'earlier', which ends at the last look.
+// 'ifLevel' (only if the phone is as high as it was), 'byHeight', or 'earlier', at the last place.
 
 // From a little under an hour to a little over a day, for those who look at about the same times.
 const SPAN_MS = { least: 0.92 * HOUR_MS, most: 25.9 * HOUR_MS };
@@ -49,12 +48,15 @@ function changeOverDay(then, now) {
   if (then.arrivalTimeMs !== now.arrivalTimeMs)
     return likenessOf(then, now) === 'elsewhere' ? null : changeBetween(then, now);
   const range = now.rangeHpa.map((hpa, i) => hpa - then.curveHpa - then.doubtHpa[i]);
-  return { ...createChange(range, now.spot, then.timeMs, now.timeMs), kind: 'logged' };
+  return createChange(range, now.spot, then.timeMs, now.timeMs);
 }
 
 /** The comparison with the look that is most like this one and nearest to 3 hours old. */
 function bestComparison(looks, now) {
-  const all = looks.flatMap((then) => {
+  const all = looks.flatMap((then, i) => {
+    // A position that was lost soon after a look, and is back, was lost on the way: in a tunnel, say.
+    const wasPlaced = looks[i - 1]?.place && then.timeMs - looks[i - 1].timeMs <= TENDENCY_SPAN_MS;
+    if (wasPlaced && !then.place && now.place) return [];
     const change = isRecent({ fromMs: then.timeMs, toMs: now.timeMs }) && changeBetween(then, now);
     if (!change || isBlank(change)) return [];
     const hasLeft = [then, looks.at(-1)].some((look) => likenessOf(look, now) === 'elsewhere');

@@ -115,6 +115,7 @@ test.each([
 
 test.each([
   ['a new place with no height', [wifi(1), wifi(4, TO_WORK)]],
+  ['a desk reached by the underground', [wifi(1), blind(1.25, { climbM: -25 }), wifi(2, TO_WORK)]],
   ['a fall that no weather makes', [blind(1), blind(14, { climbM: 1000 })]],
   [
     'a roof reached after a look on the way',
