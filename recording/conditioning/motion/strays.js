@@ -60,6 +60,12 @@ const jumpM = ({ eastM, northM }) => lengthOf(eastM, northM);
 const isStray = (piece, savedM, aroundS) =>
   piece.spanS < Math.min(aroundS, LONGEST_STRAY_S) && savedM > piece.lengthM + SCATTER_M;
 
+/** First fixes that froze are not false: the pace after them accounts for the jump. */
+function isFalseStart(first, next) {
+  const lengthM = Math.max(first.lengthM, (first.spanS * next.lengthM) / next.spanS);
+  return isStray({ ...first, lengthM }, jumpM(next), next.spanS);
+}
+
 function join(before, after) {
   before.fixes = before.fixes.concat(after.fixes);
   before.lengthM += after.lengthM;
@@ -83,7 +89,7 @@ export function withoutStrays(fixes) {
     else kept.push(piece);
   }
   while (kept.length > 1 && isStray(kept.at(-1), jumpM(kept.at(-1)), kept.at(-2).spanS)) kept.pop();
-  while (kept.length > 1 && isStray(kept[0], jumpM(kept[1]), kept[1].spanS)) kept.shift();
+  while (kept.length > 1 && isFalseStart(kept[0], kept[1])) kept.shift();
 
   const runs = [];
   for (const piece of kept) {

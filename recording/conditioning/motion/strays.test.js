@@ -144,3 +144,8 @@ describe('stray fixes', () => {
     expectStats(stats, { distanceM: [distanceM, 4] });
   });
 });
+
+test('a position that freezes soon after Start loses nothing before it', () => {
+  const frozen = () => ({ lat: WALK[20].lat, lon: WALK[20].lon, speedMs: 0, headingDeg: null });
+  expectStats(statsOf(altered(WALK, frozen, 20, 55)), { distanceM: [800, 20] });
+});
