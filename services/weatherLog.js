@@ -14,14 +14,12 @@ import { fromStoredState, toStoredState } from '../weather/storedState.js';
 import { GAP_MS, HISTORY_MS, locate } from '../weather/timeSeries.js';
 import { hasNews, viewOf, withOpenMinute } from '../weather/view.js';
 
-// A station is rebuilt from a little more than the 3 hours of its tendency.
-const REBUILT_ROWS = 240;
 // A look, or a runtime started for one batch, may end at any moment. So its first minute is
 // estimated and saved again this often, and as soon as it has a fix.
 const URGENT_EVERY_MS = 5 * SECOND_MS;
 
 /** The barometer's estimate, warnings and history, kept in the database. See docs/barometer.md. */
-export function createWeatherLog({ database, now, alertSettings, onAlert, onQuestion }) {
+export function createWeatherLog({ database, now, alertSettings, onWarning }) {
   const store = createWeatherStore(database);
   const turns = new Mutex();
   let [station, view, viewKey, restoredMs] = [NEW_STATION, null, null, null];
@@ -39,8 +37,7 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
   async function restore() {
     if (restoredMs !== null) return;
     const { storedState, looks, historyFromMs } = await store.load();
-    const lastRows = () => store.lastRows(REBUILT_ROWS);
-    station = await fromStoredState(storedState, looks, lastRows);
+    station = await fromStoredState(storedState, looks, store.lastRows);
     [view, restoredMs] = [station.open && viewOf(station), now()];
     state.setState({ historyFromMs });
     refresh();
@@ -70,13 +67,13 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
 
     [view, viewKey] = [viewOf(station), key];
     const canTell = stormAlert && !view.look.isInCabin && (view.look.gps || !view.isEarly);
-    const { alert, question, ...warnings } = canTell
+    const { raised, ...warnings } = canTell
       ? followStorm(station.warnings, view, stormSensitivity)
       : station.warnings;
     station = { ...station, warnings };
     refresh();
     await save();
-    return { alert, question };
+    return raised;
   }
 
   async function run(nextStation, isEdit = true) {
@@ -86,12 +83,8 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
       station = nextStation(station);
       return station.open && update(isEdit);
     });
-    try {
-      if (raised?.alert) await onAlert(raised.alert);
-      if (raised?.question) await onQuestion(raised.question);
-    } catch {
-      // A refused notification must not stop the log; the banner still shows the warning.
-    }
+    // A refused notification must not stop the log; the banner still shows the warning.
+    if (raised) await onWarning(...raised).catch(() => {});
   }
 
   // Nothing is measured in the future: that is a wild time, or GPS ahead of the phone's clock.
@@ -100,11 +93,12 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
       ? addSample(earlier, { ...sample, timeMs: Math.floor(Math.min(sample.timeMs, now())) })
       : earlier;
 
-  /** The stored rows and the open minute's, which is stored only once the next has borne its time out. */
-  function withNewest(rows) {
-    if (!(now() - station.open?.startMs <= GAP_MS)) return rows;
-    const newest = rowOf(withOpenMinute(station), station.calibration);
-    return [...rows.filter(({ timeMs }) => timeMs < newest.timeMs), newest];
+  /** The stored rows as shown, with the open minute's, which is stored only once the next bears it out. */
+  function shownRows(saved) {
+    const isOpen = now() - station.open?.startMs <= GAP_MS;
+    const newest = isOpen && rowOf(withOpenMinute(station), station.calibration);
+    const rows = newest ? [...saved.filter((row) => row.timeMs < newest.timeMs), newest] : saved;
+    return rows.map((row) => ({ ...row, pressureHpa: corrected(row.pressureHpa) }));
   }
 
   function atSeaLevel(rows) {
@@ -134,23 +128,19 @@ export function createWeatherLog({ database, now, alertSettings, onAlert, onQues
       }),
 
     async chart(spanMs, kind) {
-      const rows = withNewest(await store.chartRows(kind, now() - spanMs, now()));
-      const measured = ({ timeMs, pressureHpa }) => ({
-        timeMs,
-        pressureHpa: corrected(pressureHpa),
-      });
-      return chartRuns(kind === 'seaLevel' ? atSeaLevel(rows) : rows.map(measured));
+      const rows = shownRows(await store.chartRows(kind, now() - spanMs, now()));
+      return chartRuns(kind === 'seaLevel' ? atSeaLevel(rows) : rows);
     },
 
     async history() {
-      const rows = withNewest(await store.rowsSince(now() - HISTORY_MS));
+      const rows = shownRows(await store.rowsSince(now() - HISTORY_MS));
       const curve = atSeaLevel(rows);
       return rows.map(({ timeMs, pressureHpa, ...row }) => {
         const altM = row.knownAltM ?? row.altM;
         // Formats 1 and 2 stored the curve in every fifth row.
         const near = altM !== null && curve.length > 0 && locate(curve, timeMs, 'pressureHpa');
         const seaLevelHpa = near.nearestMs <= GAP_MS / 2 ? near.value : null;
-        return { timeMs, pressureHpa: corrected(pressureHpa), seaLevelHpa, altM };
+        return { timeMs, pressureHpa, seaLevelHpa, altM };
       });
     },
   };

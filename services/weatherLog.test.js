@@ -152,17 +152,17 @@ describe('survival', () => {
   });
 
   test('a failing notification stops nothing', async () => {
-    const onAlert = jest.fn().mockRejectedValue(new Error('refused'));
+    const onWarning = jest.fn().mockRejectedValue(new Error('refused'));
     const samples = day([falling(4, 6)]);
     const now = () => samples.at(-1).timeMs;
     const log = createWeatherLog({
       database: storageOn(connection),
       now,
       alertSettings: () => rig.settings,
-      onAlert,
+      onWarning,
     });
     await log.add(samples);
-    expect(onAlert.mock.calls).toEqual([[log.state.getState().alert]]);
+    expect(onWarning.mock.calls).toEqual([['alert', log.state.getState().alert]]);
   });
 
   test('a failed write is shown, and made good later', async () => {

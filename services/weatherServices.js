@@ -5,18 +5,14 @@ import { createWeatherLog } from './weatherLog.js';
 export function createWeatherServices({ database, device, settings }) {
   const { notifications, appState, clock } = device;
 
-  const notify = (id) => async (event) => {
-    if (appState.isOnScreen()) return;
-    const wording = createWording(settings.state.getState(), clock.now());
-    await notifications.show({ id, ...wording[id](event) });
-  };
-
   const log = createWeatherLog({
     database,
     now: clock.now,
     alertSettings: settings.state.getState,
-    onAlert: notify('alert'),
-    onQuestion: notify('question'),
+    async onWarning(id, warning) {
+      const wording = createWording(settings.state.getState(), clock.now());
+      if (!appState.isOnScreen()) await notifications.show({ id, ...wording[id](warning) });
+    },
   });
 
   log.state.subscribe(({ question }, before) => {

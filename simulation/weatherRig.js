@@ -23,8 +23,7 @@ export async function createWeatherRig(connection) {
         database,
         now: () => rig.nowMs,
         alertSettings: () => rig.settings,
-        onAlert: (alert) => rig.alerts.push(alert),
-        onQuestion: (question) => rig.questions.push(question),
+        onWarning: async (kind, warning) => rig[`${kind}s`].push(warning),
       });
       if (connection) await rig.log.open();
     },

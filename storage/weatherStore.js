@@ -25,6 +25,8 @@ const LOAD = `
     (SELECT json_group_array(json(look)) FROM weather_history WHERE json_valid(look)) AS looks`;
 const ROWS_AS_JSON = `json_group_array(json_object('timeMs', time_ms, 'pressureHpa', pressure_hpa,
   'altM', alt_m, 'knownAltM', known_alt_m, 'weatherHpa', weather_hpa, 'look', look))`;
+// A station is rebuilt from a little more than the 3 hours of its tendency.
+const LAST_TIMES = 'SELECT time_ms FROM weather_history ORDER BY 1 DESC LIMIT 240';
 const CHART_COLUMNS = { measured: 'pressure_hpa', seaLevel: 'weather_hpa' };
 
 // As text, a covariance would be four times the size. With fewer bits, it would not stay positive.
@@ -70,10 +72,7 @@ export function createWeatherStore(database) {
 
     rowsSince: (fromMs) => rowsWhere('time_ms >= ?', [fromMs]),
 
-    lastRows: (count) =>
-      rowsWhere('time_ms IN (SELECT time_ms FROM weather_history ORDER BY 1 DESC LIMIT ?)', [
-        count,
-      ]),
+    lastRows: () => rowsWhere(`time_ms IN (${LAST_TIMES})`, []),
 
     chartRows(kind, fromMs, toMs) {
       const [lowest, highest] = ['min', 'max'].map(

@@ -52,5 +52,3 @@ const signed = (text) => (parseFloat(text) > 0 ? `+${text}` : text.replace('-', 
 /** A change, with its sign either way: "+1.2 hPa", "−0.4 hPa". */
 export const formatChange = (measure, value, settings) =>
   signed(formatMeasure(measure, value, settings));
-
-export const formatSignedNumber = (value, unit) => signed(formatNumber(value, unit));

@@ -32,6 +32,8 @@ export function paceHpa({ changeHpa, tideHpa, fromMs, toMs }, hpa = changeHpa) {
   return toTenths(beyondTideHpa * Math.sqrt(TENDENCY_SPAN_MS / spanMs));
 }
 
+export const isSevereFall = (change) => paceHpa(change) <= -PACE_HPA.severe;
+
 /** Whether a change needs both ends of its range, and not one figure. */
 export const isWide = ({ changeHpa, lowHpa, highHpa }) =>
   Math.max(changeHpa - lowHpa, highHpa - changeHpa) > WIDE_REACH_HPA;

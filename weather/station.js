@@ -18,7 +18,7 @@ export const NEW_STATION = {
   looks: [],
   calibration: null,
   answer: null,
-  // When the user last said that the phone had changed height.
+  // When the phone last flew, or the user said that it had changed height.
   movedMs: null,
   warnings: NO_WARNINGS,
   unsaved: { rows: [], edits: [] },
@@ -39,6 +39,7 @@ function closeMinute(station, nextMs, isResumed) {
     settled,
     readings: { ...readings, fixes: readings.fixes.filter(isWaiting) },
     lastGap: isGap ? { fromMs, toMs: nextMs } : station.lastGap,
+    movedMs: settled.cabin ? open.startMs : station.movedMs,
     answer: Math.abs(nextMs - answer?.timeMs) <= UNDO_MS ? answer : null,
   };
   return logMinute(closed, isGap || hourOf(nextMs) > hourOf(open.startMs));

@@ -60,5 +60,5 @@ export function viewOf(station) {
   const isEarly =
     open.isResumed && !answer && lastReadingMs(readings) - open.startMs < FIRST_FIX_MS;
   const altimeter = altimeterOf(look, calibration);
-  return { estimate, look, altimeter, own, sinceLook, change, day, isEarly };
+  return { look, altimeter, own, sinceLook, change, day, isEarly };
 }

@@ -1,26 +1,18 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSettings, useWeather, useWording } from '../../hooks/index.js';
 import { formatChange, formatMeasure } from '../../utils/format.js';
-import { Card, Figure, PillButton, Typography } from '../index.js';
-import { CalibrationSheet } from './CalibrationSheet.jsx';
+import { Card, FigureRow, PillButton, Sheet, Typography } from '../index.js';
+import { CalibrationForm } from './CalibrationForm.jsx';
 
 function AltimeterFigures() {
   const [weather, settings, wording] = [useWeather(), useSettings(), useWording()];
+  const figures = {
+    'Barometric altitude': formatMeasure('altitude', weather.altitudeM, settings),
+    'Climb rate': formatChange('verticalRate', weather.climbRateMps, settings),
+  };
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        <Figure
-          label="Barometric altitude"
-          variant="figure"
-          className="min-w-[48%]"
-          value={formatMeasure('altitude', weather.altitudeM, settings)}
-        />
-        <Figure
-          label="Climb rate"
-          value={formatChange('verticalRate', weather.climbRateMps, settings)}
-        />
-      </View>
+      <FigureRow inColumns variant="figure" figures={figures} />
       <Typography variant="note">{wording.altitude(weather)}</Typography>
     </>
   );
@@ -28,11 +20,16 @@ function AltimeterFigures() {
 
 export function AltimeterCard() {
   const [isCalibrating, setIsCalibrating] = useState(false);
+  const close = () => setIsCalibrating(false);
   return (
     <Card title="Altimeter">
       <AltimeterFigures />
       <PillButton label="Calibrate" icon="sliders" onPress={() => setIsCalibrating(true)} />
-      {isCalibrating && <CalibrationSheet onClose={() => setIsCalibrating(false)} />}
+      {isCalibrating && (
+        <Sheet title="Calibration" onClose={close}>
+          <CalibrationForm onDone={close} />
+        </Sheet>
+      )}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ const SPANS = {
   [2 * DAY_MS]: '48 h',
   [7 * DAY_MS]: '7 days',
 };
-const SPANS_MS = Object.keys(SPANS).map(Number);
+const spanFor = (loggedMs) => Object.keys(SPANS).find((ms) => ms >= Math.min(loggedMs, 7 * DAY_MS));
 const KINDS = { seaLevel: 'Sea level', measured: 'Measured' };
 const TITLES = { seaLevel: 'Pressure at sea level', measured: 'Measured pressure' };
 const EMPTY = {
@@ -83,16 +83,13 @@ function PastAlerts() {
 }
 
 export function HistoryCard() {
-  const [chosen, setChosen] = useState({});
+  const [chosenSpan, setSpan] = useState(null);
+  const [chosenKind, setKind] = useState(null);
   const [nowMs, fromMs] = [useMinuteMs(), useWeather('historyFromMs')];
   const [isCharted, shiftHpa] = [useWeather('isCharted'), useWeather('chartShiftHpa')];
   const shift = formatChange('pressureChange', shiftHpa, useSettings());
-  const {
-    span = String(
-      SPANS_MS.find((spanMs) => spanMs >= nowMs - (fromMs ?? nowMs)) ?? SPANS_MS.at(-1),
-    ),
-    kind = isCharted ? 'seaLevel' : 'measured',
-  } = chosen;
+  const span = chosenSpan ?? spanFor(nowMs - (fromMs ?? nowMs));
+  const kind = chosenKind ?? (isCharted ? 'seaLevel' : 'measured');
   return (
     <Card>
       <View className="min-h-[182px] justify-center">
@@ -101,18 +98,8 @@ export function HistoryCard() {
       {kind === 'seaLevel' && shiftHpa !== 0 && (
         <Typography variant="note">Calibration has moved this whole chart by {shift}.</Typography>
       )}
-      <Segmented
-        label="Period"
-        options={SPANS}
-        value={span}
-        onChange={(value) => setChosen({ ...chosen, span: value })}
-      />
-      <Segmented
-        label="Pressure shown"
-        options={KINDS}
-        value={kind}
-        onChange={(value) => setChosen({ ...chosen, kind: value })}
-      />
+      <Segmented label="Period" options={SPANS} value={span} onChange={setSpan} />
+      <Segmented label="Pressure shown" options={KINDS} value={kind} onChange={setKind} />
       <PastAlerts />
     </Card>
   );

@@ -5,15 +5,11 @@ import { Card, FigureRow, Typography } from '../index.js';
 export function PressureCard() {
   const settings = useSettings();
   const { pressureHpa, seaLevelHpa, calibration } = useWeather();
+  const here = formatMeasure('pressure', pressureHpa, settings);
+  const atSeaLevel = formatMeasure('pressure', seaLevelHpa, settings);
   return (
     <Card title="Pressure">
-      <FigureRow
-        inColumns
-        figures={{
-          Here: formatMeasure('pressure', pressureHpa, settings),
-          'At sea level': formatMeasure('pressure', seaLevelHpa, settings),
-        }}
-      />
+      <FigureRow inColumns figures={{ Here: here, 'At sea level': atSeaLevel }} />
       {Boolean(calibration?.offsetHpa) && (
         <Typography variant="note">
           Sensor corrected by {formatChange('pressureChange', calibration.offsetHpa, settings)}.

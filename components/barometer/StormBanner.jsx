@@ -5,13 +5,8 @@ import { useWeather, useWording } from '../../hooks/index.js';
 import { IconButton, Message } from '../index.js';
 import { HeightButtons } from './HeightButtons.jsx';
 
-const ALERT = {
-  fill: 'bg-danger',
-  live: 'assertive',
-  color: 'on-dark',
-  label: 'Dismiss storm alert',
-};
-const CAUTION = { fill: 'bg-caution', live: 'polite', color: 'ink', label: 'Close caution' };
+const ALERT = { fill: 'bg-danger', color: 'on-dark', label: 'Dismiss storm alert' };
+const CAUTION = { fill: 'bg-caution', color: 'ink', label: 'Close caution' };
 
 /** Above every screen: a storm alert, a caution, or the question whether a fall is a storm's. */
 export function StormBanner() {
@@ -23,7 +18,8 @@ export function StormBanner() {
 
   if (!isShown) return null;
   const { title, body, answers } = alert ? wording.alert(alert) : wording.question(question);
-  const { fill, live, ...close } = alert ? ALERT : CAUTION;
+  const { fill, ...close } = alert ? ALERT : CAUTION;
+  const live = alert ? 'assertive' : 'polite';
   const icon = answers ? 'help-circle' : 'cloud-lightning';
   return (
     <View role="alert" aria-live={live} className={`gap-2 py-2 pl-4 pr-1 ${fill}`}>

@@ -8,10 +8,10 @@ import { VerdictIcon, verdictLook } from './VerdictIcon.jsx';
 
 function NoVerdict() {
   const [{ isInCabin, trendDueMs }, wording] = [useWeather(), useWording()];
-  if (isInCabin) return <Typography>Cabin pressure says nothing of the weather.</Typography>;
-  if (trendDueMs === null) return <Typography>Waiting for a reading.</Typography>;
+  if (isInCabin) return 'Cabin pressure says nothing of the weather.';
+  if (trendDueMs === null) return 'Waiting for a reading.';
   const readyAt = wording.at(trendDueMs + MINUTE_MS);
-  return <Typography>Look again at {readyAt} or later. The app need not stay open.</Typography>;
+  return `Look again at ${readyAt} or later, in this place. The app need not stay open.`;
 }
 
 /** Confirms or denies the verdict's condition, or takes that back. */
@@ -23,11 +23,9 @@ function Condition() {
   return <HeightButtons same="Same height" other="Changed" look="soft" />;
 }
 
-function DayChanges() {
-  const wording = useWording();
-  const changes = [useWeather('change3h'), useWeather('change12h'), useWeather('change24h')].filter(
-    Boolean,
-  );
+function DayChanges({ tendency, wording }) {
+  const all = [useWeather('change3h'), useWeather('change12h'), useWeather('change24h')];
+  const changes = all.filter((change) => change && change.fromMs !== tendency?.fromMs);
   if (changes.length === 0) return null;
   const figures = changes.map((change) => [
     `Last ${Math.round((change.toMs - change.fromMs) / HOUR_MS)} hours`,
@@ -60,9 +58,9 @@ export function VerdictCard() {
         </View>
         <VerdictIcon verdict={verdict} size={32} className="p-3" />
       </View>
-      {verdict ? <Typography>{verdict.outlook}</Typography> : <NoVerdict />}
+      <Typography>{verdict?.outlook ?? <NoVerdict />}</Typography>
       <Condition />
-      <DayChanges />
+      <DayChanges tendency={tendency} wording={wording} />
     </Card>
   );
 }

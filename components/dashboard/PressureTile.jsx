@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsMissing, useMotionProblem, useVerdict } from '../../hooks/index.js';
-import { Tappable } from '../Tappable.jsx';
-import { Typography } from '../Typography.jsx';
 import { VerdictIcon, verdictLook } from '../barometer/VerdictIcon.jsx';
+import { Tappable, Typography } from '../index.js';
 import { BlockedTile } from './BlockedTile.jsx';
 import { Tile } from './Tile.jsx';
 
@@ -11,7 +10,6 @@ function BarometerLink() {
   const verdict = useVerdict();
   return (
     <Tappable
-      role="button"
       aria-label={verdict ? `Open barometer. ${verdict.words}` : 'Open barometer'}
       onPress={() => navigation.navigate('Barometer')}
       className="max-w-[40%] items-center justify-center bg-brand-tint px-3 active:bg-brand-soft"

@@ -45,11 +45,11 @@ function questionOf(change, sinceLook) {
 
 /** The alert with its worst fall. One that begins after that has ended is another fall. */
 function deepened(alert, { changeHpa, fromMs, toMs }) {
-  const isOwn = fromMs < alert.toMs && toMs - alert.timeMs < EPISODE_MS;
+  const isOwn = fromMs < alert.toMs + GAP_MS && toMs - alert.timeMs < EPISODE_MS;
   return isOwn && changeHpa < alert.changeHpa ? { ...alert, changeHpa, fromMs, toMs } : alert;
 }
 
-/** The warnings after a view (see viewOf), and the `alert` or `question` that begins with it. */
+/** The warnings after a view (see viewOf), and the alert or question that it has `raised`. */
 export function followStorm(warnings, { own, change: shown, look, sinceLook }, sensitivity) {
   // The filter knows the odds of a fall that it has seen from its start.
   const isBeyond =
@@ -69,7 +69,7 @@ export function followStorm(warnings, { own, change: shown, look, sinceLook }, s
   if (stormShare >= 1 && (!episode?.hasAlert || isWorse)) {
     const alert = { timeMs, changeHpa, fromMs, toMs: timeMs };
     const ofWeek = since([...alerts, alert], timeMs - HISTORY_MS);
-    return { alerts: ofWeek, episode: goOn({ hasAlert: true }), alert };
+    return { alerts: ofWeek, episode: goOn({ hasAlert: true }), raised: ['alert', alert] };
   }
   if (episode?.hasAlert && isFalling) {
     const deepest = alerts.map((one) => (one === alerts.at(-1) ? deepened(one, change) : one));
@@ -80,7 +80,7 @@ export function followStorm(warnings, { own, change: shown, look, sinceLook }, s
   // An answer covers its own fall, and not one that begins after it.
   if (!episode || (episode.isDismissed && fromMs > episode.askedMs - GAP_MS)) {
     if (fearedShare < 1 || !isInDoubt) return warnings;
-    return { alerts, episode: goOn({ question, askedMs: timeMs }), question };
+    return { alerts, episode: goOn({ question, askedMs: timeMs }), raised: ['question', question] };
   }
   const asked = { ...episode, question: question || episode.question };
   return isOver ? dismiss(warnings) : { alerts, episode: goOn(asked) };
@@ -99,7 +99,7 @@ export function shownWarnings({ alerts, episode }, nowMs) {
   return {
     isStormy,
     alert: isStormy && !episode.isDismissed ? alerts.at(-1) : null,
-    alerts: alerts.filter(({ timeMs }) => nowMs - timeMs <= HISTORY_MS),
+    alerts: alerts.filter(({ timeMs }) => Math.abs(nowMs - timeMs) <= HISTORY_MS),
     question: (quietMs <= EPISODE_MS && !episode.isDismissed && episode.question) || null,
   };
 }

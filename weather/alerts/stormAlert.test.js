@@ -93,6 +93,13 @@ describe('storm alert', () => {
     expect(rig.shown().alerts).toEqual([]);
   });
 
+  test('one raised with the clock a year ahead is not listed once that is put right', async () => {
+    await rig.play(day([falling(1.5, 10)]));
+    rig.nowMs -= 365 * DAY_MS;
+    rig.log.refresh();
+    expect(rig.shown().alerts).toEqual([]);
+  });
+
   test('a much worse fall that night alerts again, and each alert keeps its own worst fall', async () => {
     const samples = day(
       [falling(3, 4.8), falling(8, 2.8), falling(3, 12), falling(2, 2.6)].map((leg) => ({

@@ -54,10 +54,8 @@ export function calibrate(station, { knownAltM = null, knownSeaLevelHpa = null }
   if (!open || Math.abs(timeMs - lastReadingMs(readings)) > NEIGHBOUR_MS) {
     throw new Error('There is no pressure reading to calibrate. Wait for one, then try again.');
   }
-  const [entry, sensorHpa] = [
-    { timeMs, knownAltM, knownSeaLevelHpa },
-    currentPressureHpa(readings),
-  ];
+  const entry = { timeMs, knownAltM, knownSeaLevelHpa };
+  const sensorHpa = currentPressureHpa(readings);
   const { look, altimeter } = viewOf(station);
   const { altM, offsetHpa } = solve(entry, sensorHpa, earlier?.offsetHpa ?? 0, look);
   const known = atKnownHeight(sensorHpa, altM, entry);

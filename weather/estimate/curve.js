@@ -14,8 +14,6 @@ import { locate, since } from '../timeSeries.js';
 const KNOT_SPACING_MS = 20 * MINUTE_MS;
 // The range between two knots is noise up to here, and noise does not add up over a day.
 const KNOT_NOISE_HPA = 0.4;
-// The start of the 3 hours may fall in a gap, if a reading lies this near to it.
-const NEAREST_READING_MS = TENDENCY_SPAN_MS / 4;
 // The chance of a storm that is worth a question. Between looks, one lift ride reaches the usual.
 const FEARED_CHANCE = { usual: 0.07, unseen: 0.2 };
 /** On a lower climb, not even arctic air adds up to a storm's fall. */
@@ -82,9 +80,8 @@ export function dropKnot({ curve, hypotheses }) {
 /** Where the tendency starts, and its `kind`, which is null while the span is too short to show. */
 function spanOf({ minutes }, toMs) {
   const startMs = toMs - TENDENCY_SPAN_MS;
-  const { index, nearestMs } = locate(minutes, startMs);
-  if (index > 0 && nearestMs <= NEAREST_READING_MS) return { kind: 'threeHours', fromMs: startMs };
-  const fromMs = minutes[index].timeMs;
+  const fromMs = minutes[0].timeMs;
+  if (fromMs <= startMs) return { kind: 'threeHours', fromMs: startMs };
   return { kind: toMs - fromMs >= SHORTEST_SPAN_MS ? 'provisional' : null, fromMs };
 }
 

@@ -81,11 +81,8 @@ export const canGoOn = ({ minute }, nextMs) =>
 export function advance(earlier, minute) {
   const cabin = followCabin(earlier.cabin, minute);
   const step = stepBetween(earlier, minute, cabin);
-  const [hypotheses, curve, gpsFit] = [
-    copyHypotheses(earlier),
-    { ...earlier.curve },
-    earlier.gpsFit,
-  ];
+  const { gpsFit } = earlier;
+  const [hypotheses, curve] = [copyHypotheses(earlier), { ...earlier.curve }];
   const estimate = { ...earlier, hypotheses, curve, minute, cabin };
   curves.keepKnot(estimate, earlier.minute.levelHpa, minute.startMs);
   for (const { filter } of hypotheses) passTime(filter, step);

@@ -42,7 +42,7 @@ export function createModel(levelHpa) {
   return createFilter(deviations, means);
 }
 
-/** Moves `state` by a `rate` that wanders. Exact, so a minute and a week's gap take one step each. */
+/** Moves `state` by a `rate` that wanders. Exact, so a minute and an hour's gap take one step each. */
 export function followRate(filter, state, rate, hours, { deviationHpaPerH, memoryH }) {
   const kept = Math.exp(-hours / memoryH);
   const carriedH = memoryH * (1 - kept);

@@ -55,8 +55,6 @@ const RUN_CHANGES = {
 const WHEN_PARKED = { still: 1, squall: 1, moving: 0.2, slope: 0.04 };
 // A phone that is watched lying still is seldom about to start up a gentle slope.
 const GENTLE_FROM_REST_SHARE = 0.06;
-// However far apart two looks are, people tend to be back where they were.
-const MOST_CHANGED_FROM_REST = 0.5;
 // Few squalls leave a lasting step between two looks.
 const UNSEEN_SQUALL_SHARE = 0.3;
 // A climb this high may have been a take-off, after which a cabin's air can drift for hours.
@@ -82,12 +80,9 @@ const stay = (regime, chance) => ({ to: regime, isNone: true, chance });
 function chancesOf(regime, changes, hours, paceOf) {
   const expected = changes.map((change) => (paceOf(change) * hours) / change.everyH);
   const total = sum(expected);
-  const changed = Math.min(regime === 'still' ? MOST_CHANGED_FROM_REST : 1, 1 - Math.exp(-total));
-  const shares = changes.map((one, i) => ({
-    ...one,
-    chance: (changed * expected[i]) / total || 0,
-  }));
-  return [stay(regime, 1 - changed), ...shares];
+  const changed = 1 - Math.exp(-total);
+  const each = changes.map((one, i) => ({ ...one, chance: changed * (expected[i] / total || 0) }));
+  return [stay(regime, 1 - changed), ...each];
 }
 
 export function trendChances({ trend, filter }, { hours, hasMoved, stepHpa, ...step }) {

@@ -1,22 +1,42 @@
 import { least } from 'd3-array';
 import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
-import { DAY_MS } from '../../utils/time.js';
+import { clamp } from '../../utils/clamp.js';
+import { DAY_MS, HOUR_MS } from '../../utils/time.js';
+import { HEIGHT_ERROR_M } from '../altimeter/altimeter.js';
 import { TENDENCY_SPAN_MS } from '../change.js';
+import { LONG_CLIMB_HPA } from '../estimate/curve.js';
 import { excessKept } from '../estimate/model.js';
 import { hasTravelled } from '../estimate/movement.js';
 import { isSameHeight } from './sameHeight.js';
 
 // "The same height" is good to a floor, and unseen weather to this after 3 hours, or far away.
 const ERROR_M = { floor: 3, unseen: 20, far: 160 };
+const STORM_HPA_PER_H = 2;
+const MOST_AIR = 2 * AIR_SCALE_DEVIATION;
+
+/** The air's share of a climb (see AIR). What GPS finds beyond a storm's pace is more of it. */
+function airBetween({ air, levelHpa, settings: { gps } }, now, ageMs) {
+  const readHpa = now.levelHpa - levelHpa;
+  if (!now.gps || gps.errorM > HEIGHT_ERROR_M.sure || Math.abs(readHpa) < LONG_CLIMB_HPA)
+    return air;
+  const foundHpa = now.gps.reducedHpa - gps.reducedHpa - air * readHpa;
+  const stormHpa = (STORM_HPA_PER_H * ageMs) / HOUR_MS;
+  const beyondHpa = foundHpa - clamp(foundHpa, -stormHpa, stormHpa);
+  return clamp(air + beyondHpa / readHpa, -MOST_AIR, MOST_AIR);
+}
 
 /** What an earlier look's setting comes to now. */
 function carry(then, now, { reducedHpa, errorM }) {
   const same = isSameHeight(then, now);
   const [readHpa, ageMs] = [now.levelHpa - then.levelHpa, Math.abs(now.timeMs - then.timeMs)];
-  const [weatherHpa, airHpa] = same === 'no' ? [0, then.air * readHpa] : [readHpa, 0];
+  const air = same === 'no' ? airBetween(then, now, ageMs) : then.air;
+  const [weatherHpa, airHpa] = same === 'no' ? [0, air * readHpa] : [readHpa, 0];
   const isFar = then.isInCabin || hasTravelled(then.spot, now.place ?? now.spot);
-  const unseenM = isFar ? ERROR_M.far : ERROR_M.unseen * Math.sqrt(ageMs / TENDENCY_SPAN_MS);
-  const unsureM = ((same === 'no' ? 2 * AIR_SCALE_DEVIATION : 1) * readHpa) / LEVEL_HPA_PER_M;
+  const spans = ageMs / TENDENCY_SPAN_MS;
+  // At another height, a whole storm can pass unseen.
+  const growth = Math.max(Math.sqrt(spans), same === 'no' ? spans : 0);
+  const unseenM = isFar ? ERROR_M.far : ERROR_M.unseen * growth;
+  const unsureM = ((same === 'no' ? MOST_AIR : 1) * readHpa) / LEVEL_HPA_PER_M;
   const isHere = same === 'yes';
   const setting = {
     levelHpa: now.levelHpa,
@@ -24,7 +44,7 @@ function carry(then, now, { reducedHpa, errorM }) {
     errorM: isHere ? Math.max(errorM, ERROR_M.floor) : Math.hypot(errorM, unseenM, unsureM),
   };
   const excessHpa = then.excessHpa * excessKept(ageMs) + airHpa;
-  return { ...then, ...setting, isHere, excessHpa, curveHpa: then.curveHpa + weatherHpa };
+  return { ...then, ...setting, isHere, air, excessHpa, curveHpa: then.curveHpa + weatherHpa };
 }
 
 /** What a new estimate starts from (see takeSettings): the settings that earlier looks best support. */

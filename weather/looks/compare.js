@@ -1,11 +1,20 @@
-import { least, max } from 'd3-array';
+import { least, max, pairs } from 'd3-array';
 import { AIR_SCALE_DEVIATION, LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
 import { DAY_MS, HOUR_MS } from '../../utils/time.js';
 import { HEIGHT_ERROR_M } from '../altimeter/altimeter.js';
-import { PACE_HPA, TENDENCY_SPAN_MS, createChange, isBlank, isWide, paceHpa } from '../change.js';
+import {
+  PACE_HPA,
+  TENDENCY_SPAN_MS,
+  createChange,
+  isBlank,
+  isSevereFall,
+  isWide,
+  paceHpa,
+} from '../change.js';
 import { LONG_CLIMB_HPA } from '../estimate/curve.js';
 import { RANGE_DEVIATIONS } from '../estimate/mixture.js';
 import { hasTravelled } from '../estimate/movement.js';
+import { since } from '../timeSeries.js';
 import { isSameHeight, likenessOf, readingBetween, withClues } from './sameHeight.js';
 
 // The weather's change from earlier looks to this one. Its `kind` says what it rests on: 'here',
@@ -20,18 +29,20 @@ const SPAN_SLACK = 0.25;
 
 const ageMs = ({ fromMs, toMs }) => toMs - fromMs;
 const isRecent = (change) => ageMs(change) >= SPAN_MS.least && ageMs(change) <= SPAN_MS.most;
-const isSevereFall = (change) => paceHpa(change) <= -PACE_HPA.severe;
+// A height that no GPS has borne out only supposes that the weather has stayed.
+const isMeasured = (look) =>
+  look.gpsFit.agreedMs > 0 && look.settings.gps.errorM <= HEIGHT_ERROR_M.sure;
 
 function changeByHeight(then, now) {
   const [from, to] = [then.settings.gps, now.settings.gps];
   const heightHpa = now.levelHpa - to.reducedHpa - (then.levelHpa - from.reducedHpa);
-  const hpa = to.reducedHpa - from.reducedHpa - then.air * heightHpa;
+  const hpa = to.reducedHpa - from.reducedHpa - now.air * heightHpa;
   const airHpa = RANGE_DEVIATIONS * AIR_SCALE_DEVIATION * heightHpa;
   const reachHpa = Math.hypot(LEVEL_HPA_PER_M * Math.hypot(from.errorM, to.errorM), airHpa);
   // A look's first GPS height can be far off, so only the barometer can rule calm weather out.
   const leastHpa = Math.abs(heightHpa) < reachHpa ? hpa : 0;
   const range = [Math.min(hpa - reachHpa, leastHpa), hpa, Math.max(hpa + reachHpa, leastHpa)];
-  const cause = -heightHpa > LONG_CLIMB_HPA ? 'climb' : 'moving';
+  const cause = Math.abs(heightHpa) > LONG_CLIMB_HPA ? 'climb' : 'moving';
   return { ...createChange(range, now.spot, then.timeMs, now.timeMs), kind: 'byHeight', cause };
 }
 
@@ -39,8 +50,7 @@ function changeBetween(then, now) {
   const kind = { yes: 'here', maybe: 'ifLevel' }[isSameHeight(then, now)];
   if (kind) return { ...readingBetween(then, now), kind };
   if (!then.place || !now.place || hasTravelled(then.place, now.place)) return null;
-  if (max([then, now], ({ settings }) => settings.gps.errorM) > HEIGHT_ERROR_M.sure) return null;
-  return changeByHeight(then, now);
+  return [then, now].every(isMeasured) ? changeByHeight(then, now) : null;
 }
 
 /** The change along the curve, where that is unbroken. */
@@ -92,7 +102,7 @@ export function dayChanges(looks, now) {
     .filter(({ timeMs }) => timeMs < now.timeMs && now.timeMs - timeMs <= 2 * DAY_MS)
     .map((then) => changeOverDay(then, now))
     .filter((change) => change && !isBlank(change));
-  const known = changes.filter(({ kind }) => kind !== 'ifLevel');
+  const known = changes.filter((change) => change.kind !== 'ifLevel' && change.cause !== 'climb');
   function over(spanMs) {
     const offShare = (change) => Math.abs(ageMs(change) / spanMs - 1);
     const near = known.filter((change) => offShare(change) <= SPAN_SLACK);
@@ -101,10 +111,14 @@ export function dayChanges(looks, now) {
   const isOpenFall = (fall) =>
     paceHpa(fall) <= -PACE_HPA.jump &&
     !known.some(({ fromMs, lowHpa }) => fromMs <= fall.fromMs && lowHpa > fall.changeHpa / 2);
+  // A fall at the last place may be going on here too.
+  const away = since(looks, now.timeMs - DAY_MS / 2).filter((then) => !changeOverDay(then, now));
+  const steps = pairs(away, (from, to) => from.place && to.place && changeBetween(from, to));
+  const doubts = [...changes.filter((one) => !known.includes(one) || isWide(one)), ...steps];
   return {
     change12h: over(DAY_MS / 2),
     change24h: over(DAY_MS),
     belowHighHpa: max([0, ...known.map(({ highHpa }) => -highHpa)]),
-    mayHaveFallen: changes.some((one) => !known.includes(one) && isRecent(one) && isOpenFall(one)),
+    mayHaveFallen: doubts.some((one) => one && isRecent(one) && isOpenFall(one)),
   };
 }

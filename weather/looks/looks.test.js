@@ -115,7 +115,17 @@ test.each([
 
 test.each([
   ['a new place with no height', [wifi(1), wifi(4, TO_WORK)]],
+  ['the same after a GPS height', [lookAfter(1), wifi(1.5, { ...TO_WORK, weatherHpa: -4 })]],
   ['a desk reached by the underground', [wifi(1), blind(1.25, { climbM: -25 }), wifi(2, TO_WORK)]],
+  [
+    'a landing with no GPS',
+    [
+      calm(1),
+      calm(0.3, { speedMs: 200, climbM: 1900 }),
+      calm(2, INDOORS),
+      calm(0.4, { ...INDOORS, climbM: -2100, weatherHpa: -15 }),
+    ],
+  ],
   ['a fall that no weather makes', [blind(1), blind(14, { climbM: 1000 })]],
   [
     'a roof reached after a look on the way',
@@ -130,6 +140,20 @@ test.each([
   expect([card(rig), rig.alerts, rig.questions]).toEqual([null, [], []]);
 });
 
+test('a drive to a pass on a cold day is no storm, and leaves sea-level pressure', async () => {
+  const drive = lookAfter(1.2, { eastM: 40000, climbM: 1700 });
+  const rig = await live([lookAfter(1), lookAfter(1.5), drive, lookAfter(2)], { warmerK: -18 });
+  expect([card(rig), rig.questions]).toEqual([expect.stringMatching(/^Steady/), []]);
+  const [valley] = await seaLevels(rig);
+  expect(valley.pressureHpa - rig.shown().seaLevelHpa).toBeLessThan(3);
+});
+
+test('a range that warm air on a descent has widened says so, and is not the day’s change', async () => {
+  const descent = lookAfter(12, { eastM: 30000, climbM: -1200, weatherHpa: -4 });
+  const rig = await live([lookAfter(1, { climbM: 1200 }), descent], { warmerK: 10 });
+  expect([card(rig), rig.shown().change12h]).toEqual([expect.stringMatching(/warm or cold/), null]);
+});
+
 test('a tropical afternoon is the daily swing', async () => {
   const manaus = {
     home: { lat: -3, lon: -60, altM: 60 },
@@ -137,6 +161,12 @@ test('a tropical afternoon is the daily swing', async () => {
     tideScale: 1,
   };
   expect(card(await live([wifi(1), wifi(6)], manaus))).toMatch(/^Steady\. −4\.\d .* daily swing/);
+  expect(card(await live([wifi(0.1), blind(0.9), blind(6)], manaus))).toMatch(/^Little .* swing/);
+});
+
+test('cold air under a mountain is no low', async () => {
+  const resort = { home: { ...MONDAY.home, altM: 2400 }, warmerK: -20 };
+  expect(card(await live(looks(2, 180), resort))).toMatch(/^Steady/);
 });
 
 describe('a storm', () => {
@@ -151,7 +181,8 @@ describe('a storm', () => {
     ['in looks at a Wi-Fi position', everyTwoHours(WIFI), 1, []],
     ['in looks with no position', everyTwoHours(INDOORS), 0, ['goneUp']],
     ['in looks along a coast', everyTwoHours({ eastM: 8000 }), 1, []],
-    ['overnight at home', [wifi(15), wifi(9, { weatherHpa: -10 })], 1, []],
+    ['overnight at home', [wifi(12), wifi(3), wifi(9, { weatherHpa: -10 })], 1, []],
+    ['or a hotel room after its lobby', [wifi(15), wifi(9, { climbM: 75 })], 0, ['goneUp']],
     [
       'in the last of four calm hours',
       [lookAfter(1), lookAfter(2.5), lookAfter(1.5, { weatherHpa: -4.2 })],
@@ -184,6 +215,47 @@ describe('a storm', () => {
       questions,
     ]);
     if (alertCount || questions.length) expect(verdictOf(rig.shown()).speaksOfStorm).toBe(true);
+  });
+
+  const steps = (hours, changes) => changes.flatMap((weatherHpa) => wifi(hours, { weatherHpa }));
+
+  test('that turns sharply is no lift ride, so the next one alerts too', async () => {
+    const rig = await live([steps(2, [0, -4, -5, -4, 4, 4]), steps(9, [5, 0, 0, -11])]);
+    expect(rig.alerts).toHaveLength(2);
+  });
+
+  test('that is seen in small steps needs no condition', async () => {
+    const rig = await live([steps(1.2, [0, 0, -1.4, -1.4, -1.4])]);
+    expect(card(rig)).toMatch(/^Falling quickly\. .*, here/);
+  });
+
+  test('that is worse at the next look deepens its alert', async () => {
+    const rig = await live([0, -5, -11].map((weatherHpa) => lookAfter(3, { weatherHpa })));
+    expect(rig.shown().alerts).toMatchObject([{ changeHpa: expect.closeTo(-11, 0) }]);
+  });
+
+  test('that has raised an alert is not played down as a climb', async () => {
+    const rig = await live([looks(5, 45, WIFI), looks(5, 45, { ...WIFI, weatherHpa: -1.6 })]);
+    expect(verdictOf({ ...rig.shown(), isStormy: true }).outlook).toMatch(/^Strong wind/);
+  });
+
+  test('that is no longer in doubt, and short of an alert, is a plain caution', async () => {
+    const rig = await live([wifi(1), steps(3, [-5]), steps(4, [-4.2])]);
+    const { body } = createWording({ pressureUnit: 'hPa' }, rig.nowMs).question(
+      rig.shown().question,
+    );
+    expect(body).toMatch(/^Pressure fell 4\.\d hPa since 11:00\.$/);
+  });
+
+  test('that was seen at the last place rules out reassurance at this one', async () => {
+    const rig = await live([steps(3, [0, -3, -3]), wifi(2, TO_WORK), wifi(2)]);
+    expect(verdictOf(rig.shown()).isReassuring).toBe(false);
+  });
+
+  test('that GPS heights suggest rules out reassurance at the next look', async () => {
+    const drive = lookAfter(3, { eastM: 90000, climbM: 100, weatherHpa: -6 });
+    const rig = await live([lookAfter(1), drive, lookAfter(2)]);
+    expect(verdictOf(rig.shown()).isReassuring).toBe(false);
   });
 
   test('overnight in a hut is asked about, leaves the evening as drawn, and is not forgotten', async () => {
@@ -317,6 +389,11 @@ describe('the altimeter between looks', () => {
   test('claims no height by the weather of a place far away', async () => {
     const shown = await calibrated([wifi(1), wifi(3, { eastM: 900_000, weatherHpa: -15 })]);
     expect(shown.heightErrorM).toBeGreaterThan(Math.abs(shown.altitudeM - 400));
+  });
+
+  test('claims no height at a new place after a night that could hide a storm', async () => {
+    const rig = await live([lookAfter(1), wifi(9, { ...TO_WORK, weatherHpa: -13 })]);
+    expect(rig.shown().altitudeM).toBeNull();
   });
 
   test('gives no sea-level pressure that only supposes the weather to have stayed', async () => {

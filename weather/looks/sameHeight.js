@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 import { LEVEL_HPA_PER_M } from '../../sensing/atmosphere.js';
 import { haversineM } from '../../utils/geo.js';
 import { HOUR_MS } from '../../utils/time.js';
-import { PACE_HPA, createChange, paceHpa } from '../change.js';
+import { PACE_HPA, createChange, isSevereFall, paceHpa } from '../change.js';
 import { isUnderWay } from '../estimate/movement.js';
 
 // Two positions of one place differ by less than this many times their joint accuracy.
@@ -49,26 +49,39 @@ export function likenessOf(then, now) {
   return !then.place !== !now.place && !skyOf(then) ? 'elsewhere' : 'unlike';
 }
 
-/**
- * The look with what the user has said, and what the steps from visit to visit here say. Weather seldom
- * jumps there and back, so such a place `hasFloors`. People seldom take a lift the same way twice, so
- * that `isKeptUp` by weather.
- */
+/** People seldom take a lift the same way twice. */
+function isKeptUp(...steps) {
+  const paces = steps.map((step) => (step ? paceHpa(step) : 0));
+  return Math.min(...paces) >= PACE_HPA.jump || Math.max(...paces) <= -PACE_HPA.jump;
+}
+
+/** Weather seldom jumps there and back, except at the bottom of a long fall. */
+function isLiftRide(there, i, steps) {
+  const leftHpa = Math.abs(there.changeHpa + steps[i + 1]?.changeHpa);
+  const isUndone = (step) => isSudden(step) && leftHpa < Math.abs(step.changeHpa) / 2;
+  return steps.slice(i, i + 2).some(isUndone) && !isKeptUp(steps[i - 1], there);
+}
+
+/** Nobody has a usual floor in a new place: the first look in a hotel is in its lobby. */
+const isJump = (step, i) => isSudden(step) || (i === 0 && isSevereFall(step));
+
+/** The look with what the user has said, and what the steps from visit to visit here say. */
 export function withClues(now, { looks, answer, movedMs }) {
-  const here = looks
-    .filter((then, i) => then.arrivalTimeMs !== looks[i + 1]?.arrivalTimeMs)
-    .filter((then) => skyOf(then) === skyOf(now) && placesOf(then, now) === 'near');
-  const turns = pairs(pairs([...here, now], readingBetween));
-  const isThereAndBack = ([there, back]) =>
-    [there, back].some(
-      (step) =>
-        isSudden(step) && Math.abs(there.changeHpa + back.changeHpa) < Math.abs(step.changeHpa) / 2,
-    );
-  const paces = turns.at(-1)?.map((step) => paceHpa(step)) ?? [0];
-  const isKeptUp = Math.min(...paces) >= PACE_HPA.jump || Math.max(...paces) <= -PACE_HPA.jump;
+  const isHere = (then) =>
+    then.timeMs < now.timeMs && skyOf(then) === skyOf(now) && placesOf(then, now) === 'near';
+  const stepsOf = (some) => pairs([...some.filter(isHere), now], readingBetween);
+  const steps = stepsOf(
+    looks.filter((one, i) => one.arrivalTimeMs !== looks[i + 1]?.arrivalTimeMs),
+  );
   const holds = answer?.isSame && Math.abs(now.levelHpa - answer.levelHpa) < ANSWER_HOLDS_HPA;
-  const confirmedMs = holds && answer.fromMs;
-  return { ...now, hasFloors: turns.some(isThereAndBack), isKeptUp, confirmedMs, movedMs };
+  return {
+    ...now,
+    hasFloors: steps.some(isLiftRide),
+    isKeptUp: isKeptUp(steps.at(-2), steps.at(-1)),
+    lastJumpMs: stepsOf(looks).findLast(isJump)?.toMs ?? 0,
+    confirmedMs: holds && answer.fromMs,
+    movedMs,
+  };
 }
 
 /** Whether the phone is as high as it was: 'yes', 'no' or 'maybe'. */
@@ -77,7 +90,10 @@ export function isSameHeight(then, now) {
   const isTooFast = Math.abs(paceHpa(reading)) > PACE_HPA.fastest;
   if (places === 'apart' || isTooFast || hasClimbed(then, now)) return 'no';
   if (now.confirmedMs === then.timeMs) return 'yes';
-  const isSmall = now.hasFloors ? Math.abs(reading.changeHpa) < PACE_HPA.jump : !isSudden(reading);
+  // Small steps from visit to visit are weather, whatever they add up to.
+  const isStepwise = then.timeMs >= now.lastJumpMs && then.arrivalTimeMs !== now.arrivalTimeMs;
+  const isSmooth = isStepwise || !isJump(reading, 0);
+  const isSmall = now.hasFloors ? Math.abs(reading.changeHpa) < PACE_HPA.jump : isSmooth;
   const isOneFloor = isSmall || (now.isKeptUp && !now.hasFloors) || (skyOf(now) && now.gps);
   if (places === 'near' && skyOf(then) === skyOf(now) && isOneFloor) return 'yes';
   return then.timeMs < now.movedMs && now.movedMs <= now.timeMs ? 'no' : 'maybe';

@@ -1,7 +1,8 @@
 import { PACE_HPA, isBlank, isWide, paceHpa } from '../change.js';
 
 // A low is this far below the pressure of the last two days, or below the usual at sea level.
-const LOW_HPA = { depth: 8, seaLevel: 1000 };
+// Cold air under a mountain lowers the sea-level figure too.
+const LOW_HPA = { depth: 8, seaLevel: 1000, perM: 0.01 };
 // Over 12 or 24 hours, calm records stay within this pace.
 const LONG_FALL_HPA = 1.5;
 
@@ -42,7 +43,7 @@ const DOUBTFUL = { otherwise: plain('It fell earlier. Unless you went up, expect
 const LOOKALIKES = { rising: 'a descent', falling: 'a climb', steady: 'a change of height' };
 const CAUSES = {
   noGps: (direction) => `GPS missed part of this time, so ${LOOKALIKES[direction]} looks the same.`,
-  climb: () => 'On a climb, warm or cold air looks the same.',
+  climb: () => 'Over so much height, warm or cold air looks the same.',
   moving: () => 'On the move, GPS height is too rough to say more.',
 };
 
@@ -52,18 +53,20 @@ const directionOf = (pace) =>
 function contextOf({ isStormy, belowHighHpa, seaLevelHpa, change12h, change24h, ...weather }) {
   const hasFallen = (change) => change && paceHpa(change) <= -LONG_FALL_HPA;
   if (isStormy) return STORM;
-  if (belowHighHpa >= LOW_HPA.depth || (seaLevelHpa ?? Infinity) < LOW_HPA.seaLevel) return LOW;
+  const lowHpa = LOW_HPA.seaLevel - LOW_HPA.perM * (weather.altitudeM ?? 0);
+  if (belowHighHpa >= LOW_HPA.depth || (seaLevelHpa ?? Infinity) < lowHpa) return LOW;
   if ([change12h, change24h].some(hasFallen)) return LONG_FALL;
   if (weather.tendency.kind === 'earlier') return ELSEWHERE;
   return weather.mayHaveFallen || weather.question ? DOUBTFUL : null;
 }
 
+const isSwing = (change) => directionOf(paceHpa({ ...change, tideHpa: 0 })) !== 'steady';
+
 function steadyOutlook(change) {
-  const { kind, changeHpa, lowHpa, tideHpa } = change;
-  if (paceHpa(change, lowHpa) <= -PACE_HPA.steady) return plain('A slow fall cannot be ruled out.');
-  if (directionOf(paceHpa({ ...change, tideHpa: 0 })) !== 'steady' && changeHpa * tideHpa > 0)
-    return calm('This is the usual daily swing, not a change of weather.');
-  if (kind === 'threeHours') return calm('The weather is likely to stay as it is.');
+  const mayFall = paceHpa(change, change.lowHpa) <= -PACE_HPA.steady;
+  if (mayFall) return plain('A slow fall cannot be ruled out.');
+  if (isSwing(change)) return calm('This is the usual daily swing, not a change of weather.');
+  if (change.kind === 'threeHours') return calm('The weather is likely to stay as it is.');
   return calm('No sign of a change so far.');
 }
 
@@ -83,8 +86,9 @@ function unsureVerdict(change, context) {
   const { lowHpa, highHpa, kind, cause } = change;
   if (kind === 'ifLevel') {
     const way = directionOf(paceHpa(change));
-    const doubt = context?.otherwise.outlook ?? 'Going down would hide a fall.';
-    if (way === 'steady') return { words: 'Little change', doubt };
+    const doubt = isSwing(change) ? 'It fits the daily swing.' : 'Going down would hide a fall.';
+    if (way === 'steady')
+      return { words: 'Little change', doubt: context?.otherwise.outlook ?? doubt };
     return { words: `May be ${way}`, doubt: `It may only be ${LOOKALIKES[way]}.` };
   }
   // A range leans if one end is twice as far from no change as the other.
@@ -105,8 +109,9 @@ export function verdictOf(weather) {
   // A range may hold a storm only because nothing was seen. A reading has to show the fall.
   const { changeHpa, lowHpa, readHpa = changeHpa } = change;
   const seenHpa = Math.min(changeHpa, Math.max(lowHpa, readHpa));
-  const mayBeStorm = isStormy || question || paceHpa(change, seenHpa) <= -PACE_HPA.severe;
+  const mayBeStorm = question || paceHpa(change, seenHpa) <= -PACE_HPA.severe;
   const { doubt, ...verdict } = unsureVerdict(change, mayBeStorm ? null : contextOf(weather));
   const outlook = mayBeStorm ? stormy(`${doubt} It could be a storm.`) : plain(doubt);
-  return { direction: 'unsure', ...verdict, ...outlook, isWarning: isStormy };
+  const inStorm = isStormy && STORM[changeHpa < 0 ? 'falling' : 'otherwise'];
+  return { direction: 'unsure', ...verdict, ...(inStorm || outlook), isWarning: isStormy };
 }

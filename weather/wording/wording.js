@@ -1,12 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import {
-  formatChange,
-  formatMeasure,
-  formatRecentTime,
-  formatSignedNumber,
-} from '../../utils/format.js';
+import { formatChange, formatMeasure, formatRecentTime } from '../../utils/format.js';
 import { MINUTE_MS } from '../../utils/time.js';
-import { unitOf } from '../../utils/units.js';
 import { isBlank, isWide } from '../change.js';
 
 // The phone's GPS may give a height only once a minute.
@@ -19,22 +13,22 @@ const HEIGHT_SOURCES = {
 };
 
 // What else a fall may be, where nobody could say which it is.
-const CAUTIONS = { climb: 'cold air on your climb', noGps: 'a climb', moving: 'a GPS error' };
+const CAUTIONS = { climb: 'cold or warm air', noGps: 'a climb', moving: 'a GPS error' };
 
 /** The barometer's figures in words, for the screen and for notifications alike. */
-export function createWording(settings, nowMs) {
+export function createWording(units, nowMs) {
   const at = (timeMs) => formatRecentTime(timeMs, nowMs);
   const between = ({ fromMs, toMs }) => `from ${at(fromMs)} to ${at(toMs)}`;
   const fell = ({ changeHpa }) =>
-    `Pressure fell ${formatMeasure('pressureChange', Math.abs(changeHpa), settings)}`;
+    `Pressure fell ${formatMeasure('pressureChange', Math.abs(changeHpa), units)}`;
 
   function ends({ lowHpa, highHpa }, joint) {
-    const low = formatSignedNumber(lowHpa, unitOf('pressureRange', settings));
-    return `${low} ${joint} ${formatChange('pressureRange', highHpa, settings)}`;
+    const [low, high] = [lowHpa, highHpa].map((hpa) => formatChange('pressureRange', hpa, units));
+    return `${low.split(' ')[0]} ${joint} ${high}`;
   }
 
   const change = (range) =>
-    isWide(range) ? ends(range, 'to') : formatChange('pressureChange', range.changeHpa, settings);
+    isWide(range) ? ends(range, 'to') : formatChange('pressureChange', range.changeHpa, units);
 
   return {
     at,
@@ -59,7 +53,8 @@ export function createWording(settings, nowMs) {
     }),
 
     question({ kind, ...fall }) {
-      const caution = `${fell(fall)} since ${at(fall.fromMs)}, unless that is ${CAUTIONS[kind]}.`;
+      const doubt = kind ? `, unless that is ${CAUTIONS[kind]}` : '';
+      const caution = `${fell(fall)} since ${at(fall.fromMs)}${doubt}.`;
       if (kind !== 'goneUp') return { title: 'A storm may be coming', body: caution };
       const body = `${fell(fall)}. If not, a storm may be coming.`;
       const answers = { yes: 'Yes, higher', no: 'No' };
@@ -75,7 +70,7 @@ export function createWording(settings, nowMs) {
       const setMs = heightSource === 'gps' ? weather.lastGpsHeightMs : weather.calibration.timeMs;
       const age =
         nowMs - setMs < JUST_NOW_MS ? 'just now' : `${formatDistanceStrict(setMs, nowMs)} ago`;
-      const error = formatMeasure('altitude', Math.max(1, heightErrorM), settings);
+      const error = formatMeasure('altitude', Math.max(1, heightErrorM), units);
       const dispute = weather.isHeightDisputed ? ' GPS disagrees: check what you entered.' : '';
       return `Good to about ${error}, ${HEIGHT_SOURCES[heightSource]} ${age}.${dispute}`;
     },

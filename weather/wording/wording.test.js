@@ -44,7 +44,7 @@ test('a wide change over the day shows both ends', () => {
 
 test.each([
   ['goneUp', /^Are you higher up than at 09:10\? Pressure fell 5\.0 hPa\./],
-  ['climb', /^A storm may be coming Pressure fell 5\.0 hPa since 09:10, unless that is cold air/],
+  ['climb', /^A storm may be coming Pressure fell 5\.0 hPa since 09:10, unless that is cold or/],
 ])('the %s question', (kind, words) => {
   const { title, body, answers } = metric.question({ kind, fromMs: ago(3), changeHpa: -5 });
   expect(`${title} ${body}`).toMatch(words);

@@ -7,7 +7,7 @@ import {
   parseKnownHeight,
   parseSeaLevelPressure,
 } from '../../weather/altimeter/calibrationInput.js';
-import { Notice, PillButton, Sheet, SheetInput, TextField, Typography } from '../index.js';
+import { Notice, PillButton, SheetInput, TextField, Typography } from '../index.js';
 
 // iOS's number pads have no minus sign, for heights below sea level.
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -22,7 +22,7 @@ function useNumberField(name, measure, parse) {
   };
 }
 
-function CalibrationForm({ onDone }) {
+export function CalibrationForm({ onDone }) {
   const isCalibrated = useWeather('calibration') !== null;
   const height = useNumberField('Known height', 'altitude', parseKnownHeight);
   const pressure = useNumberField('Known sea-level pressure', 'pressure', parseSeaLevelPressure);
@@ -80,13 +80,5 @@ function CalibrationForm({ onDone }) {
         />
       )}
     </>
-  );
-}
-
-export function CalibrationSheet({ onClose }) {
-  return (
-    <Sheet title="Calibration" onClose={onClose}>
-      <CalibrationForm onDone={onClose} />
-    </Sheet>
   );
 }
