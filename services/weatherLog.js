@@ -10,7 +10,7 @@ import { chartRuns, rowOf, seaLevelPoints } from '../weather/history.js';
 import { answerHeight, undoAnswer } from '../weather/looks/answer.js';
 import { readOut } from '../weather/readOut.js';
 import { NEW_STATION, addSample } from '../weather/station.js';
-import { fromStoredState, toStoredState } from '../weather/storedState.js';
+import { VERSION, fromStoredState } from '../weather/storedState.js';
 import { GAP_MS, HISTORY_MS, locate } from '../weather/timeSeries.js';
 import { hasNews, viewOf, withOpenMinute } from '../weather/view.js';
 
@@ -47,8 +47,8 @@ export function createWeatherLog({ database, now, alertSettings, onWarning }) {
     // Counted from the last closed minute, so that one reading with a wild time deletes nothing.
     const keepFromMs = (station.settled?.minute ?? station.open).startMs - HISTORY_MS;
     const kept = (items) => items.filter(({ timeMs }) => timeMs >= keepFromMs);
-    const { unsaved, looks } = station;
-    const write = () => store.save(unsaved, toStoredState(station), keepFromMs);
+    const { unsaved, looks, ...barometer } = station;
+    const write = () => store.save(unsaved, { version: VERSION, barometer }, keepFromMs);
     // Stored state that could not be read is not written over.
     const span = restoredMs !== null && (await write().catch(() => null));
     const left = span ? NEW_STATION.unsaved : { ...unsaved, rows: kept(unsaved.rows) };

@@ -4,15 +4,9 @@ import { lookOf } from './looks/look.js';
 import { NEW_STATION, addSample } from './station.js';
 import { withOpenMinute } from './view.js';
 
-const VERSION = 4;
+export const VERSION = 4;
 // The rows have heights and no positions: they were somewhere within reach of the last one.
 const ROUGH_FIX = { accuracyM: 50, altAccuracyM: 6, speedMs: null };
-
-/** The station without what is stored in the history's rows. */
-export const toStoredState = ({ looks, unsaved, ...barometer }) => ({
-  version: VERSION,
-  barometer,
-});
 
 /** The warnings in a state of any version. Up to version 3, there was only the last alert. */
 function warningsIn({ warnings = NEW_STATION.warnings, episode, lastAlert = episode?.alert }) {

@@ -15,9 +15,8 @@ function NoVerdict() {
 }
 
 /** Confirms or denies the verdict's condition, or takes that back. */
-function Condition() {
+function Condition({ tendency, wording }) {
   const [answer, question] = [useWeather('answer'), useWeather('question')];
-  const [tendency, wording] = [useWeather('tendency'), useWording()];
   if (answer) return <PillButton label={wording.undo(answer)} look="quiet" onPress={undoAnswer} />;
   if (tendency?.kind !== 'ifLevel' || question?.kind === 'goneUp') return null;
   return <HeightButtons same="Same height" other="Changed" look="soft" />;
@@ -59,7 +58,7 @@ export function VerdictCard() {
         <VerdictIcon verdict={verdict} size={32} className="p-3" />
       </View>
       <Typography>{verdict?.outlook ?? <NoVerdict />}</Typography>
-      <Condition />
+      <Condition tendency={tendency} wording={wording} />
       <DayChanges tendency={tendency} wording={wording} />
     </Card>
   );

@@ -50,10 +50,8 @@ export const climbedHpa = ({ knots }, { levelHpa }) =>
 /** The weather's change from a time to the newest minute, as a sum of states and a constant. */
 function changeTerms({ knots, minutes }, fromMs) {
   const { index, share, value } = locate([...knots, minutes.at(-1)], fromMs, 'sketchHpa');
-  const [before, after] = [Math.max(0, index - 1), index].map((i) =>
-    knots[i] ? PAST + i : WEATHER,
-  );
-  const terms = [...sumOf(WEATHER), [before, share - 1], [after, -share]];
+  const stateAt = (i) => (i < knots.length ? PAST + Math.max(0, i) : WEATHER);
+  const terms = [...sumOf(WEATHER), [stateAt(index - 1), share - 1], [stateAt(index), -share]];
   return [terms, value - locate(minutes, fromMs, 'sketchHpa').value];
 }
 

@@ -65,10 +65,8 @@ function stepBetween(earlier, minute, cabin) {
 }
 
 function nextRoughness(roughness, branches, { elapsedMs }) {
-  const surprise = (fit) => fit.innovation ** 2 / fit.variance - USUAL_SQUARED_DEVIATIONS;
-  const excess = sum(branches, (one) =>
-    one.run === 'moving' ? 0 : one.weight * surprise(one.fit),
-  );
+  const surprise = ({ fit }) => fit.innovation ** 2 / fit.variance - USUAL_SQUARED_DEVIATIONS;
+  const excess = sum(branches, (one) => (one.run === 'moving' ? 0 : one.weight * surprise(one)));
   const gain = Math.min(ROUGHNESS.mostGain, elapsedMs / ROUGHNESS.learningMs);
   const learnt = clamp(roughness * (1 + gain * excess), 1, ROUGHNESS.most);
   return learnt ** Math.exp(-elapsedMs / ROUGHNESS.fadingMs);

@@ -61,7 +61,7 @@ export function condense(hypotheses) {
     if (nearest && (isFull || distance(nearest, one) < DISTINCT)) merge(nearest, one);
     else if (!isFull) kept.push(one);
   }
-  return normalise(kept.map(({ weight, trend, run, filter }) => ({ weight, trend, run, filter })));
+  return normalise(kept.map(({ fit, ...one }) => one));
 }
 
 // The logistic curve at this scale is within 0.01 of the normal distribution.
