@@ -1,3 +1,4 @@
+import { min, pairs, sum } from 'd3-array';
 import { FASTEST_WEATHER_MPS } from '../../../sensing/stuckSensor.js';
 import { medianOf } from '../median.js';
 import { MEMORY_S, MOST_AIR_SHARE } from './airFit.js';
@@ -6,8 +7,9 @@ import { MEMORY_S, MOST_AIR_SHARE } from './airFit.js';
 // fault jumps away, or comes back.
 
 // The sensors have parted if they are this far apart, besides weather and air, and have been drawing
-// apart for so many comparisons. A barometer that has failed once gets less room.
-const PARTING = { trustedM: 60, doubtedM: 25, count: 5 };
+// apart for so many comparisons, each with this share of the way. A barometer that has failed once
+// gets less room.
+const PARTING = { trustedM: 60, doubtedM: 25, count: 5, leastShare: 0.08 };
 // It is believed again once it has agreed for this long, or through such a climb.
 const PROOF = { durationS: 1500, climbM: 70 };
 
@@ -23,9 +25,9 @@ function haveParted(comparisons, leastM) {
     (key) => sound.at(-1)[key] - usual(key),
   );
   const allowedM = leastM + MOST_AIR_SHARE * Math.abs(climbM) + FASTEST_WEATHER_MPS * elapsedS;
-  const drawsAway = (one, at) =>
-    (one.excessM - sound[earlier.length + at - 1].excessM) * apartM > 0;
-  return Math.abs(apartM) > allowedM && sound.slice(-PARTING.count).every(drawsAway);
+  const lastM = sound.slice(-PARTING.count - 1).map(({ excessM }) => excessM * Math.sign(apartM));
+  const stepsM = pairs(lastM, (fromM, toM) => toM - fromM);
+  return Math.abs(apartM) > allowedM && min(stepsM) > PARTING.leastShare * Math.abs(sum(stepsM));
 }
 
 /** Whether the barometer `isTrusted` after one more comparison, and the `comparisons` that still count. */

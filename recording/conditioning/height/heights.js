@@ -13,9 +13,9 @@ const BLEND = { durationS: 600, perSize: 2 };
 // The median over gusts, and the straight lines, cut each crest by this share of its bend over
 // two knots either side. A sharper corner than a road's is left as it is.
 const CREST = { share: 0.09, mostM: 0.5 };
-// A barometer's first heights wait for 24 minutes of GPS, which outvote ten that are wrong,
+// A barometer's first heights wait for 24 minutes of sound GPS, which outvote ten that are wrong,
 // but for no more than 45 minutes.
-const FIRST_LEVEL = { knots: 288, mostBatches: 11 };
+const FIRST_LEVEL = { knots: 288, soundM: 30, mostBatches: 11 };
 // A spoofed receiver gets no further than this.
 const NOWHERE_M = 50;
 
@@ -94,7 +94,8 @@ function settle(batches, { from, to, state }) {
 function waits(batches, state) {
   if (state?.last || batches.length >= FIRST_LEVEL.mostBatches) return false;
   const pressures = batches.flat().filter(({ barometer }) => barometer);
-  return pressures.length > 0 && pressures.filter(({ gps }) => gps).length < FIRST_LEVEL.knots;
+  const compared = pressures.filter(({ gps }) => gps?.biasM < FIRST_LEVEL.soundM);
+  return pressures.length > 0 && compared.length < FIRST_LEVEL.knots;
 }
 
 /** Fixes that went nowhere before a jump were spoofed. The barometer's climb meanwhile still counts. */

@@ -3,7 +3,9 @@ import { medianOf } from '../median.js';
 import { NEVER_MS } from '../window.js';
 
 // A window, a fan or a door steps the pressure at once. No traveller changes their climb so fast.
-const STEP = { leastMps: 4, perScatter: 6, calmMps: 1.5, leastM: 4 };
+// A gust stays below this, and is left to the knots' medians: half of one would pass for a lasting step.
+// At a track's ends no median reaches past it.
+const STEP = { leastMps: 6.5, atEndsMps: 4, perScatter: 6, calmMps: 1.5, leastM: 4 };
 // The pressure has settled this long after a step, and a gust that began with one is over.
 const SETTLING_MS = 7 * SECOND_MS;
 const NEIGHBOURS = 6;
@@ -28,12 +30,13 @@ function oddityOf(rows, at) {
   const repeats = (by) => climbMps(rows, at + by) === 0;
   const catchesUp = repeats(-1) && (repeats(-2) || repeats(1));
   const canStep = !catchesUp && rows[at].isFix && rows[at - 1]?.isFix;
+  const leastMps = ratesMps.length > 2 * NEIGHBOURS ? STEP.leastMps : STEP.atEndsMps;
   return {
     oddM: (oddMps * (rows[at].timeMs - rows[at - 1].timeMs)) / SECOND_MS,
     isStep:
       canStep &&
       scatterMps < STEP.calmMps &&
-      Math.abs(oddMps) > STEP.leastMps + STEP.perScatter * scatterMps,
+      Math.abs(oddMps) > leastMps + STEP.perScatter * scatterMps,
   };
 }
 

@@ -129,6 +129,24 @@ describe('a sound barometer', () => {
   test('keeps what was climbed before the first fix', () =>
     check('', climbs(150, 80, 7), HILL, BOTH, during(0, 800, NO_FIX)));
 
+  test('is not doubted for a first fix that runs in', () => {
+    const runIn = gpsOff((second) => 100 * (1 - ramp(second, 500, 150)) - second / 200);
+    check(
+      '',
+      { ascentM: [150, 12], heightSource: 'barometer' },
+      HILL,
+      BAROMETER,
+      runIn,
+      during(0, 500, NO_FIX),
+    );
+  });
+
+  test('keeps its level through a gust that builds up and ends at once', () => {
+    const gust = (second) => (second > 300 ? 0 : 5.5 * ramp(second, 294, 3));
+    const offM = (second) => gust(second) + 0.1 * Math.sin(second);
+    check('', climbs(0, 0, 0), [walking(900)], BAROMETER, barometerOff(offM));
+  });
+
   test('takes no climb from a door, though a reading repeats just before it', () => {
     const door = (second) => (Math.abs(second - 330) < 30 ? 30 : 0);
     const offM = (second) => (second === 300 ? offM(299) : door(second) + 0.1 * Math.sin(second));
