@@ -111,6 +111,18 @@ describe('on the spot', () => {
       { noise: 0.3 },
     ],
     [
+      'so does a slow one',
+      climbs(60, 60, 8),
+      around(...rolling(2, standing, 700, 60)),
+      { noise: 0.3 },
+    ],
+    [
+      'a fast lift is no jump of GPS height',
+      climbs(200, 200, 10),
+      around(standing(70, 200), standing(120), standing(70, -200)),
+      { noise: 0.3 },
+    ],
+    [
       'wind at a rest is no climb',
       { ...climbs(0, 0, 1), movingS: [600, 10] },
       around(standing(1200)),
@@ -120,7 +132,31 @@ describe('on the spot', () => {
   ])('%s', check);
 });
 
+test('a hill that GPS makes up is no climb if its accuracy admits to it', () => {
+  const hill = gpsOff((second) => 60 * (ramp(second, 500, 90) - ramp(second, 590, 90)));
+  check(
+    '',
+    climbs(0, 0, 8),
+    [walking(1500)],
+    { noise: 0.3 },
+    hill,
+    during(500, 680, { altAccuracyM: 60 }),
+  );
+});
+
 describe('a sound barometer', () => {
+  test('is scaled by a tenth at most', () => {
+    const legs = [walking(200), walking(1000, 400), walking(200)];
+    const tooLow = ({ altM }) => ({ altM: 800 + 0.84 * (altM - 800) });
+    check('', { ascentM: [360, 8] }, legs, BAROMETER, tooLow);
+  });
+
+  test('takes its level from good fixes, though they come after half an hour of weak ones', () => {
+    const weak = during(0, 1900, { accuracyM: 45 });
+    const off = gpsOff((second) => (second < 1900 ? 50 : 0));
+    check('', { maxAltM: [800, 8] }, [walking(3600)], BOTH, weak, off);
+  });
+
   test.each([0, 300, 900])('overrules ten minutes of GPS that is 40 m off from %d s', (fromS) => {
     const off = gpsOff((second) => (second < fromS ? 0 : 40 * (1 - ramp(second, fromS + 570, 30))));
     check('', { ...climbs(150, 80, 7), maxAltM: [950, 8] }, HILL, BOTH, off);

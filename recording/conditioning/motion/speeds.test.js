@@ -20,6 +20,13 @@ describe('speed', () => {
       15,
     ));
 
+  test('ignores a spike of half the pace, which the positions do not bear out', () => {
+    const run = outingAlong([{ durationS: 200, speedMs: 18 }], { noise: 1 });
+    expectStats(statsOf(altered(run, () => ({ speedMs: 27 }), 100, 103)), {
+      maxSpeedMs: [18, 0.5],
+    });
+  });
+
   test('keeps a sprint of a few seconds', () => {
     const legs = [
       [100, 5],

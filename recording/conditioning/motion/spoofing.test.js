@@ -51,6 +51,9 @@ test.each([
   check('', { ...wanted, ...climbs(0, 0, 5) }, HIKE, BOTH, spoofed(fromS, toS));
 });
 
+test('what the barometer saw climbed before the first true fix counts', () =>
+  check('', climbs(300, 0, 12), [walking(2400, 300)], BOTH, spoofed(0, 600)));
+
 test('a flight with no fix is no spoofing', () => {
   const legs = [walking(300), at(200)(3000), walking(300)];
   check('', { distanceM: [600720, 2000] }, legs, NOISY, during(300, 3301, NO_FIX));
